@@ -1,0 +1,68 @@
+// The one check that forms and the server both run.
+import type * as z from 'zod/mini';
+import { isDay, localDay } from '../time';
+import { profileSchema, type ProfileFields } from './profile';
+import { RECORD_TYPES, whenOf, type Collection, type FieldsOf } from './table';
+
+/** A message for each refused field, keyed by its dotted path. */
+export type FieldMessages = Record<string, string>;
+
+export type Checked<T> = { ok: true; value: T } | { ok: false; message: string; fields: FieldMessages };
+
+/** The latest instant and the latest plain date that do not count as the future. */
+export interface Present {
+  latestMs: number;
+  latestDay: string;
+}
+
+export const CLOCK_GRACE_MS = 5 * 60_000;
+const EARLIEST_ZONE_MS = 14 * 3_600_000;
+const MOST_FIELD_MESSAGES = 20;
+
+export function presentOnDevice(now: Date): Present {
+  const latestMs = now.getTime() + CLOCK_GRACE_MS;
+  return { latestMs, latestDay: localDay(new Date(latestMs)) };
+}
+
+/** For the server, which does not know the user's zone: any date that has begun somewhere. */
+export function presentAnywhere(now: Date): Present {
+  const latestMs = now.getTime() + CLOCK_GRACE_MS;
+  return { latestMs, latestDay: new Date(latestMs + EARLIEST_ZONE_MS).toISOString().slice(0, 10) };
+}
+
+export function refusal(fields: FieldMessages): Checked<never> {
+  return { ok: false, message: [...new Set(Object.values(fields))].join(' '), fields };
+}
+
+export function checkWith<T>(schema: z.ZodMiniType<T>, input: unknown): Checked<T> {
+  const result = schema.safeParse(input);
+  if (result.success) return { ok: true, value: result.data };
+  const fields: FieldMessages = {};
+  for (const issue of result.error.issues.slice(0, MOST_FIELD_MESSAGES)) {
+    fields[issue.path.join('.') || 'body'] ??= issue.message;
+  }
+  return refusal(fields);
+}
+
+export function checkRecord<C extends Collection>(
+  collection: C,
+  input: unknown,
+  present: Present,
+): Checked<FieldsOf<C>> {
+  const { schema, happened, datedBy } = RECORD_TYPES[collection];
+  const checked = checkWith(schema as z.ZodMiniType<FieldsOf<Collection>>, input) as Checked<FieldsOf<C>>;
+  if (!checked.ok || !happened) return checked;
+  const when = whenOf(collection, checked.value);
+  if (isDay(when)) {
+    return when > present.latestDay ? refusal({ [datedBy]: 'Date cannot be in the future.' }) : checked;
+  }
+  return Date.parse(when) > present.latestMs
+    ? refusal({ [datedBy]: 'Date and time cannot be in the future.' })
+    : checked;
+}
+
+export function checkProfile(input: unknown, present: Present): Checked<ProfileFields> {
+  const checked = checkWith(profileSchema, input);
+  const isAhead = checked.ok && (checked.value.diagnosisYear ?? 0) > +present.latestDay.slice(0, 4);
+  return isAhead ? refusal({ diagnosisYear: 'Year of diagnosis cannot be in the future.' }) : checked;
+}

@@ -1,0 +1,125 @@
+// The kinds of field that schemas are built from. Every message names the field and the cause.
+import * as z from 'zod/mini';
+import { FIRST_DAY, isClockTime, isDay, isInstant } from '../time';
+
+export const NOTE_LIMIT = 500;
+export const TEXT_LIMIT = 200;
+
+function missingOr(label: string, cause: string): { error: (issue: { input?: unknown }) => string } {
+  return {
+    error: ({ input }) => `${label} ${input === undefined || input === null ? 'is required' : cause}.`,
+  };
+}
+
+/** Counts as people do: an emoji is one character, although it takes two code units. */
+function fitsIn(value: string, limit: number): boolean {
+  return value.length <= limit || (value.length <= limit * 2 && [...value].length <= limit);
+}
+
+function trimmedText(label: string, limit: number): z.ZodMiniString<string> {
+  return z.string(missingOr(label, 'must be text')).check(
+    z.trim(),
+    z.refine((value: string) => fitsIn(value, limit), `${label} can be at most ${limit} characters.`),
+    z.meta({ maxLength: limit }),
+  );
+}
+
+export function text(label: string): z.ZodMiniType<string, string> {
+  return trimmedText(label, TEXT_LIMIT).check(z.minLength(1, `${label} is required.`));
+}
+
+type Optional<T> = z.ZodMiniOptional<z.ZodMiniType<T | undefined, unknown>>;
+
+/** Null and blank text both mean that the field is absent. */
+export function optional<T>(field: z.ZodMiniType<T>): Optional<T> {
+  return z.optional(
+    z.pipe(
+      z.nullable(field),
+      z.transform((value) => (value === null || value === '' ? undefined : value)),
+    ),
+  );
+}
+
+export function optionalText(label: string, limit = TEXT_LIMIT): Optional<string> {
+  return optional(trimmedText(label, limit));
+}
+
+export function note(label = 'Note'): Optional<string> {
+  return optionalText(label, NOTE_LIMIT);
+}
+
+export function wholeNumber(label: string, least: number, most: number): z.ZodMiniType<number, number> {
+  const refusal = { ...missingOr(label, `must be a whole number from ${least} to ${most}`), abort: true };
+  return z.int(refusal).check(z.gte(least, refusal), z.lte(most, refusal));
+}
+
+export const AMOUNT_LIMIT = 10_000_000;
+
+export function amount(label: string): z.ZodMiniType<number, number> {
+  return z
+    .number(missingOr(label, 'must be a number'))
+    .check(
+      z.gt(0, `${label} must be more than 0.`),
+      z.lte(AMOUNT_LIMIT, `${label} can be at most ${AMOUNT_LIMIT}.`),
+    );
+}
+
+export function choice<Key extends string>(
+  label: string,
+  labels: Record<Key, string>,
+): z.ZodMiniType<Key, Key> {
+  const keys = Object.keys(labels) as Key[];
+  return z.enum(keys, missingOr(label, `must be one of: ${keys.join(', ')}`));
+}
+
+export function list<T>(label: string, item: z.ZodMiniType<T>, most: number): z.ZodMiniType<T[]> {
+  return z
+    .array(item, missingOr(label, 'must be a list'))
+    .check(z.maxLength(most, `${label} can hold at most ${most}.`));
+}
+
+export function group<Shape extends z.core.$ZodLooseShape>(
+  label: string,
+  shape: Shape,
+): z.ZodMiniObject<Shape> {
+  return z.object(shape, missingOr(label, 'must be an object'));
+}
+
+function dated(
+  label: string,
+  format: string,
+  example: string,
+  isValid: (value: string) => boolean,
+): z.ZodMiniType<string, string> {
+  const refusal = { ...missingOr(label, `must be a real ${example}`), abort: true };
+  return z.string(refusal).check(
+    z.refine((value: string) => !/^\d{4}-/.test(value) || value >= FIRST_DAY, {
+      error: `${label} cannot be before 1900.`,
+      abort: true,
+    }),
+    z.refine(isValid, refusal),
+    z.meta({ format }),
+  );
+}
+
+export function day(label: string): z.ZodMiniType<string, string> {
+  return dated(label, 'date', 'date, such as 2027-03-31', isDay);
+}
+
+export function instant(label = 'Date and time'): z.ZodMiniType<string, string> {
+  return dated(
+    label,
+    'date-time',
+    'date and time with its offset, such as 2027-03-31T23:30:00-04:00',
+    isInstant,
+  );
+}
+
+export function clockTime(label: string): z.ZodMiniType<string, string> {
+  const refusal = missingOr(label, 'must be a time of day, such as 08:00');
+  return z.string(refusal).check(z.refine(isClockTime, refusal));
+}
+
+export function uuid(label: string): z.ZodMiniType<string, string> {
+  return z.guid(missingOr(label, 'must be a UUID')).check(z.toLowerCase());
+}

@@ -1,0 +1,81 @@
+// Every record type, declared once. Routes, storage, sync, export and deletion are driven from this table.
+import type * as z from 'zod/mini';
+import { dayOf } from '../time';
+import {
+  activitySchema,
+  appointmentSchema,
+  bleedSchema,
+  bruiseSchema,
+  petechiaeSchema,
+  plateletSchema,
+  shareExportSchema,
+  wellbeingSchema,
+} from './entries';
+import { doseSchema, planSchema } from './treatments';
+
+interface RecordType {
+  schema: z.ZodMiniType;
+  /** The day or instant that dates a record. */
+  datedBy: string;
+  /** With `date` there is one record a day, and the date is its id. */
+  addressedBy: 'id' | 'date';
+  /** A thing that happened cannot be dated in the future. */
+  happened: boolean;
+  one: string;
+  many: string;
+}
+
+// prettier-ignore
+export const RECORD_TYPES = {
+  platelets:    { schema: plateletSchema,    datedBy: 'takenAt',    addressedBy: 'id',   happened: true,  one: 'platelet count',       many: 'platelet counts' },
+  bruises:      { schema: bruiseSchema,      datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bruise entry',         many: 'bruise entries' },
+  petechiae:    { schema: petechiaeSchema,   datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'petechiae entry',      many: 'petechiae entries' },
+  bleeds:       { schema: bleedSchema,       datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bleed',                many: 'bleeds' },
+  wellbeing:    { schema: wellbeingSchema,   datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'fatigue & mood entry', many: 'fatigue & mood entries' },
+  plans:        { schema: planSchema,        datedBy: 'startDate',  addressedBy: 'id',   happened: false, one: 'treatment plan',       many: 'treatment plans' },
+  doses:        { schema: doseSchema,        datedBy: 'at',         addressedBy: 'id',   happened: true,  one: 'dose log',             many: 'dose logs' },
+  appointments: { schema: appointmentSchema, datedBy: 'at',         addressedBy: 'id',   happened: false, one: 'appointment',          many: 'appointments' },
+  activity:     { schema: activitySchema,    datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'activity day',         many: 'activity days' },
+  exports:      { schema: shareExportSchema, datedBy: 'createdAt',  addressedBy: 'id',   happened: false, one: 'shared summary',       many: 'shared summaries' },
+} as const satisfies Record<string, RecordType>;
+
+export type Collection = keyof typeof RECORD_TYPES;
+export const COLLECTIONS = Object.keys(RECORD_TYPES) as Collection[];
+
+export interface Stamps {
+  id: string;
+  /** The `updatedAt` of the first write that the server stored under this id. It never changes. */
+  createdAt: string;
+  updatedAt: string;
+  /** The account's change counter at the last write; 0 until the server has the record. */
+  version: number;
+}
+
+/** What a deletion leaves. */
+export interface Marker {
+  id: string;
+  deleted: true;
+  updatedAt: string;
+  version: number;
+}
+
+type FieldsByCollection = { [C in Collection]: z.output<(typeof RECORD_TYPES)[C]['schema']> };
+
+export type FieldsOf<C extends Collection> = FieldsByCollection[C];
+export type RecordOf<C extends Collection = Collection> = FieldsOf<C> & Stamps;
+
+/** Every record of every type. */
+export type RecordsByCollection = { [C in Collection]: RecordOf<C>[] };
+
+export function isMarker(answer: object): answer is Marker {
+  return 'deleted' in answer;
+}
+
+/** The day or instant that dates the record. */
+export function whenOf(collection: Collection, record: object): string {
+  return (record as Record<string, string>)[RECORD_TYPES[collection].datedBy] ?? '';
+}
+
+export function recordDay(collection: Collection, record: object): string {
+  return dayOf(whenOf(collection, record));
+}

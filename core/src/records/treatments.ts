@@ -1,0 +1,90 @@
+import * as z from 'zod/mini';
+import { DOSE_STATUSES, INFUSION_LOCATIONS, MEDICINE_FORMS, PLAN_STATUSES, SCHEDULE_TYPES } from './choices';
+import {
+  amount,
+  choice,
+  clockTime,
+  day,
+  group,
+  instant,
+  list,
+  note,
+  optional,
+  optionalText,
+  text,
+  uuid,
+  wholeNumber,
+} from './fields';
+
+const weekday = wholeNumber('Weekday', 1, 7);
+
+const regimenFields = {
+  dose: optional(amount('Amount')),
+  unit: text('Unit'),
+  route: text('Route'),
+  scheduleType: choice('Schedule', SCHEDULE_TYPES),
+  times: z._default(list('Times', clockTime('Time'), 12), []),
+  intervalDays: optional(wholeNumber('Days between doses', 2, 366)),
+  weekdays: optional(list('Weekdays', weekday, 7)),
+  cycle: optional(
+    group('Days on and off', {
+      onDays: wholeNumber('Days on', 1, 366),
+      offDays: wholeNumber('Days off', 1, 366),
+    }),
+  ),
+  alternateDose: optional(amount('Amount on alternate days')),
+  amounts: optional(
+    list(
+      'Different amounts',
+      group('A different amount', {
+        weekday: optional(weekday),
+        time: optional(clockTime('Time')),
+        dose: amount('Amount'),
+      }),
+      84,
+    ),
+  ),
+};
+
+export const planSchema = group('A treatment plan', {
+  ...regimenFields,
+  medicationCode: optionalText('Medication code'),
+  customName: optionalText('Medicine name'),
+  form: optional(choice('Form', MEDICINE_FORMS)),
+  chemblId: optionalText('ChEMBL id'),
+  startDate: day('Start date'),
+  endDate: optional(day('End date')),
+  status: z._default(choice('Status', PLAN_STATUSES), 'active'),
+  endedAt: optional(instant('Time ended')),
+  changes: optional(
+    list(
+      'Changes',
+      group('A change', {
+        ...regimenFields,
+        from: day('Date of change'),
+        anchor: optional(day('Next dose on')),
+      }),
+      500,
+    ),
+  ),
+  pauses: optional(
+    list(
+      'Pauses',
+      group('A pause', { from: day('First paused day'), until: optional(day('Last paused day')) }),
+      500,
+    ),
+  ),
+});
+
+export const doseSchema = group('A dose log', {
+  planId: uuid('Treatment'),
+  at: instant(),
+  status: choice('Status', DOSE_STATUSES),
+  amount: optional(amount('Amount')),
+  unit: optionalText('Unit'),
+  scheduledDate: optional(day('Scheduled date')),
+  scheduledTime: optional(clockTime('Scheduled time')),
+  injectionSite: optionalText('Injection site'),
+  infusionLocation: optional(choice('Infusion location', INFUSION_LOCATIONS)),
+  note: note(),
+});

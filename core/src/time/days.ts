@@ -1,0 +1,56 @@
+// A day is `YYYY-MM-DD` and a month is `YYYY-MM`. Both sort as text, and no time zone touches them.
+
+export interface DayRange {
+  from: string;
+  /** Included. */
+  to: string;
+}
+
+export const FIRST_DAY = '1900-01-01';
+export const LAST_DAY = '9999-12-31';
+export const ALL_DAYS: DayRange = { from: FIRST_DAY, to: LAST_DAY };
+
+const DAY_MS = 86_400_000;
+
+/** Days since 1970-01-01, for loops that would otherwise parse dates over and over. */
+export function dayNumber(day: string): number {
+  return Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / DAY_MS;
+}
+
+export function dayFromNumber(number: number): string {
+  return new Date(number * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function isDay(text: string): boolean {
+  return /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && dayFromNumber(dayNumber(text)) === text;
+}
+
+export function addDays(day: string, count: number): string {
+  return dayFromNumber(dayNumber(day) + count);
+}
+
+/** Positive when `to` is later. */
+export function daysBetween(from: string, to: string): number {
+  return dayNumber(to) - dayNumber(from);
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(day: string): number {
+  return new Date(dayNumber(day) * DAY_MS).getUTCDay() || 7;
+}
+
+export function isWithin(day: string, range: DayRange): boolean {
+  return day >= range.from && day <= range.to;
+}
+
+export function monthOf(day: string): string {
+  return day.slice(0, 7);
+}
+
+export function addMonths(month: string, count: number): string {
+  return new Date(Date.UTC(+month.slice(0, 4), +month.slice(5, 7) - 1 + count)).toISOString().slice(0, 7);
+}
+
+export function daysOfMonth(month: string): DayRange {
+  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
+}

@@ -1,0 +1,36 @@
+const plainNode = {
+  testEnvironment: 'node',
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // These ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(jose|env-paths)/)'],
+};
+
+const mobileAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+function phone(platform) {
+  return {
+    displayName: platform,
+    rootDir: 'mobile',
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+    moduleNameMapper: mobileAlias,
+    setupFiles: ['<rootDir>/test/phone/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...plainNode, displayName: 'core', rootDir: 'core', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    { ...plainNode, displayName: 'server', rootDir: 'server', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    {
+      ...plainNode,
+      displayName: 'device',
+      rootDir: 'mobile',
+      testMatch: ['<rootDir>/test/data/**/*.test.ts'],
+      moduleNameMapper: mobileAlias,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
