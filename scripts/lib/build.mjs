@@ -1,0 +1,68 @@
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { EXPO_ENV, fromRoot, run, tool } from './run.mjs';
+import { filesUnder, whenStale } from './stale.mjs';
+
+const SHARED_INPUTS = ['package.json', 'package-lock.json', 'core/src', 'scripts/lib/build.mjs'];
+
+const APP_INPUTS = ['app', 'src', 'assets', 'public', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  const quality = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, quality));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+async function exportApp() {
+  await rm(fromRoot('dist/app'), { recursive: true, force: true });
+  await run([...tool('expo'), 'export', '--platform', 'web', '--output-dir', fromRoot('dist/app')], {
+    cwd: fromRoot('mobile'),
+    // The browser build always talks to the server that serves it.
+    env: { ...EXPO_ENV, WEB_BASE_PATH: '/app', EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' },
+  });
+  const compressible = filesUnder('dist/app').filter((file) => /\.(js|css|html|ttf)$/.test(file));
+  await Promise.all(compressible.map((file) => precompress(fromRoot(file))));
+}
+
+async function bundleServer() {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(await readFile(fromRoot('package.json'), 'utf8'));
+  await rm(fromRoot('dist/server'), { recursive: true, force: true });
+  await build({
+    entryPoints: [fromRoot('server/src/cli.ts')],
+    outfile: fromRoot('dist/server/cli.js'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  });
+  await writeFile(fromRoot('dist/server/package.json'), '{ "type": "module" }\n');
+}
+
+export function buildApp() {
+  return whenStale(
+    {
+      name: 'app',
+      title: 'Building the app for the browser (about a minute the first time)',
+      inputs: [...SHARED_INPUTS, ...APP_INPUTS.map((name) => `mobile/${name}`)],
+      output: 'dist/app/index.html',
+    },
+    exportApp,
+  );
+}
+
+export function buildServer() {
+  return whenStale(
+    {
+      name: 'server',
+      title: 'Building the server',
+      inputs: [...SHARED_INPUTS, 'server/src'],
+      output: 'dist/server/cli.js',
+    },
+    bundleServer,
+  );
+}
