@@ -15,17 +15,34 @@ import {
   uuid,
   wholeNumber,
 } from './fields';
+import { doseLogProblems, planProblems, type Problem } from './treatmentRules';
+
+export const MOST_TIMES = 12;
 
 const weekday = wholeNumber('Weekday', 1, 7);
+
+function sorted<T>(): z.core.$ZodCheck<T[]> {
+  return z.overwrite<T[]>((items) => (Array.isArray(items) ? [...items].sort() : items));
+}
+
+/** Rules that span fields. They run once every field is sound by itself. */
+function obeying<T>(problemsOf: (value: T) => Problem[]): z.core.$ZodCheck<T> {
+  return z.check<T>(({ value, issues }) => {
+    if (issues.length > 0) return;
+    for (const [path, message] of problemsOf(value)) {
+      issues.push({ code: 'custom', input: value, path: path.split('.'), message });
+    }
+  });
+}
 
 const regimenFields = {
   dose: optional(amount('Amount')),
   unit: text('Unit'),
   route: text('Route'),
   scheduleType: choice('Schedule', SCHEDULE_TYPES),
-  times: z._default(list('Times', clockTime('Time'), 12), []),
+  times: z._default(list('Times', clockTime('Time'), MOST_TIMES).check(sorted()), []),
   intervalDays: optional(wholeNumber('Days between doses', 2, 366)),
-  weekdays: optional(list('Weekdays', weekday, 7)),
+  weekdays: optional(list('Weekdays', weekday, 7).check(sorted())),
   cycle: optional(
     group('Days on and off', {
       onDays: wholeNumber('Days on', 1, 366),
@@ -46,7 +63,7 @@ const regimenFields = {
   ),
 };
 
-export const planSchema = group('A treatment plan', {
+const planShape = group('A treatment plan', {
   ...regimenFields,
   medicationCode: optionalText('Medication code'),
   customName: optionalText('Medicine name'),
@@ -76,7 +93,7 @@ export const planSchema = group('A treatment plan', {
   ),
 });
 
-export const doseSchema = group('A dose log', {
+const doseShape = group('A dose log', {
   planId: uuid('Treatment'),
   at: instant(),
   status: choice('Status', DOSE_STATUSES),
@@ -88,3 +105,12 @@ export const doseSchema = group('A dose log', {
   infusionLocation: optional(choice('Infusion location', INFUSION_LOCATIONS)),
   note: note(),
 });
+
+export type Regimen = z.output<z.ZodMiniObject<typeof regimenFields>>;
+export type PlanFields = z.output<typeof planShape>;
+export type PlanChange = NonNullable<PlanFields['changes']>[number];
+export type PlanPause = NonNullable<PlanFields['pauses']>[number];
+export type DoseLogFields = z.output<typeof doseShape>;
+
+export const planSchema = planShape.check(obeying(planProblems));
+export const doseSchema = doseShape.check(obeying(doseLogProblems));

@@ -1,0 +1,50 @@
+import { dayOf, isWithin, type DayRange } from '../time';
+import { doseLogDay, dueDoses, logsOfDose } from './dueDoses';
+import { earliestDay, latestDay } from './steps';
+import type { DoseLog, DueDose, TreatmentPlan } from './types';
+
+export interface DoseCounts {
+  taken: number;
+  missed: number;
+  skipped: number;
+  notLogged: number;
+  /** Unlogged doses from before the plan was entered. They are not among `notLogged`. */
+  beforeDiary: number;
+  /** How many of `taken` answer no due dose. */
+  extra: number;
+  /** Doses with more than one log. Each counts once above. */
+  loggedTwice: number;
+}
+
+export function isBeforeDiary(plan: TreatmentPlan, dose: DueDose): boolean {
+  return dose.state === 'notLogged' && !!plan.createdAt && dose.date < dayOf(plan.createdAt);
+}
+
+/** A log counts on the day of the dose that it answers. The range may run past today. */
+export function countDoses(
+  plan: TreatmentPlan,
+  logs: readonly DoseLog[],
+  range: DayRange,
+  today: string,
+): DoseCounts {
+  const counts = { taken: 0, missed: 0, skipped: 0, notLogged: 0, beforeDiary: 0, extra: 0, loggedTwice: 0 };
+  const uncounted = new Set(logs.filter((log) => log.planId === plan.id && isWithin(doseLogDay(log), range)));
+  const own = [...uncounted];
+  const lastLogged = own.reduce((latest, log) => latestDay(latest, doseLogDay(log)), today);
+  for (const dose of dueDoses(
+    plan,
+    own,
+    { from: range.from, to: earliestDay(range.to, lastLogged) },
+    today,
+  )) {
+    if (isBeforeDiary(plan, dose)) counts.beforeDiary++;
+    else if (dose.state !== 'due' && dose.state !== 'upcoming') counts[dose.state]++;
+    if (dose.otherLogs) counts.loggedTwice++;
+    for (const log of logsOfDose(dose)) uncounted.delete(log);
+  }
+  for (const { status } of uncounted) {
+    counts[status]++;
+    if (status === 'taken') counts.extra++;
+  }
+  return counts;
+}
