@@ -1,17 +1,91 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 
+const PAGE_COLOUR = '#0D0F1A';
+const GOLD = '#D4A843';
+
+const appId = process.env.APP_ID ?? 'org.example.symptomdiary';
+
+const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+
+const collected = (kind: string) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+});
+
 const config: ExpoConfig = {
   name: 'Symptom Diary',
   slug: 'symptom-diary',
   scheme: 'symptomdiary',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  backgroundColor: '#0D0F1A',
-  web: { output: 'single', lang: 'en-GB', themeColor: '#0D0F1A' },
+  backgroundColor: PAGE_COLOUR,
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: ['Health', 'Fitness', 'EmailAddress', 'Name', 'OtherUserContent'].map(
+        collected,
+      ),
+    },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE_COLOUR,
+    },
+    permissions: android(
+      'SCHEDULE_EXACT_ALARM',
+      'health.READ_STEPS',
+      'health.READ_EXERCISE',
+      'health.READ_DISTANCE',
+    ),
+    // Expo's template and libraries ask for these; the diary uses none of them.
+    blockedPermissions: [
+      ...android(
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
+      ),
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', lang: 'en-GB', themeColor: PAGE_COLOUR, favicon: './assets/favicon.png' },
   // Only the browser build has a base path; on a phone it would move the bundled assets.
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
-  plugins: ['expo-router'],
+  plugins: [
+    // Changes to a native file run in reverse order, so this one has the last word.
+    './plugins/withoutPush',
+    './plugins/withDiaryStorage',
+    ['expo-router', { sitemap: false }],
+    'expo-mail-composer',
+    '@react-native-community/datetimepicker',
+    // Its backup rules also keep the diary out of Android's phone-to-phone transfer.
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: GOLD }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE_COLOUR }],
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+    'react-native-health-connect',
+    [
+      'react-native-health',
+      {
+        healthSharePermission:
+          'Your steps, exercise minutes and walking distance are shown in your diary and saved to your account.',
+        // Apple requires this text of any app that links HealthKit's writing calls.
+        healthUpdatePermission: 'The diary only reads from Health. It never adds or changes anything there.',
+      },
+    ],
+  ],
 };
 
 export default config;

@@ -1,18 +1,52 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { ensureInstalled } from './install.mjs';
 import { EXPO_ENV, fromRoot, run, tool } from './run.mjs';
 import { filesUnder, whenStale } from './stale.mjs';
 
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'core/src', 'scripts/lib/build.mjs'];
 
-const APP_INPUTS = ['app', 'src', 'assets', 'public', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+const APP_INPUTS = [
+  'package.json',
+  'index.ts',
+  'index.web.ts',
+  'app',
+  'src',
+  'assets',
+  'public',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+];
 
 async function precompress(file) {
   const bytes = await readFile(file);
   const quality = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, quality));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+/** The worker keeps the app's own files, and nothing from the API, so that the page opens offline. */
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: fromRoot('dist/app'),
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    // The default would leave out fonts that come from packages.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: 'index.html',
+    swDest: fromRoot('dist/app/sw.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    // An open page has all its code already, so a new version can take over at once.
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
 async function exportApp() {
@@ -22,6 +56,7 @@ async function exportApp() {
     // The browser build always talks to the server that serves it.
     env: { ...EXPO_ENV, WEB_BASE_PATH: '/app', EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' },
   });
+  await writeServiceWorker();
   const compressible = filesUnder('dist/app').filter((file) => /\.(js|css|html|ttf)$/.test(file));
   await Promise.all(compressible.map((file) => precompress(fromRoot(file))));
 }
@@ -49,7 +84,7 @@ export function buildApp() {
       name: 'app',
       title: 'Building the app for the browser (about a minute the first time)',
       inputs: [...SHARED_INPUTS, ...APP_INPUTS.map((name) => `mobile/${name}`)],
-      output: 'dist/app/index.html',
+      output: 'dist/app/sw.js',
     },
     exportApp,
   );
@@ -65,4 +100,10 @@ export function buildServer() {
     },
     bundleServer,
   );
+}
+
+export async function buildAll() {
+  await ensureInstalled();
+  await buildApp();
+  await buildServer();
 }
