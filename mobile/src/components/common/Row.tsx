@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { themedStyles } from '@/hooks/theme';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  danger?: boolean;
+  /** With no ground or side padding of its own, for use inside a card or dialog. */
+  bare?: boolean;
+  onPress?: () => void;
+  /** Takes the chevron's place. */
+  trailing?: ReactNode;
+  /** Further lines, such as a badge. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { title, detail, icon, danger, bare, onPress, trailing, children, testID } = props;
+  const styles = useStyles();
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame testID={testID} {...(onPress && { onPress })} style={[styles.row, !bare && styles.ground]}>
+      {icon && <IconDisc name={icon} tone={danger ? 'danger' : 'gold'} />}
+      <View style={styles.words}>
+        <Text variant="strong" tone={danger ? 'danger' : 'normal'}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="detail" tone="quiet">
+            {detail}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="quiet" />)}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  ground: {
+    minHeight: 60,
+    padding: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+    borderColor: colors.cardEdge,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1, gap: 2 },
+}));

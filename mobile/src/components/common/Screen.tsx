@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, SPACE } from '@/constants/layout';
+import { themedStyles, useColors } from '@/hooks/theme';
+import { InnerHeader, TabHeader } from './ScreenHeader';
+
+export interface ScreenProps {
+  /** `inner` has a back arrow and a centred title, `tab` a large title, and `plain` neither. */
+  variant?: 'inner' | 'tab' | 'plain';
+  title?: string;
+  /** Sits at the end of the header. */
+  action?: ReactNode;
+  onBack?: () => void;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Floats over the content's bottom corner. The content scrolls clear of it. */
+  floating?: ReactNode;
+  /** False for content that scrolls itself, such as a FlatList; give that `SCREEN_CONTENT`. */
+  scroll?: boolean;
+  refresh?: { refreshing: boolean; onRefresh: () => void };
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export const SCREEN_CONTENT = { ...COLUMN, padding: SPACE.lg } as const;
+const FLOATING_CLEARANCE = 96;
+
+export function Screen(props: ScreenProps): ReactElement {
+  const {
+    variant = 'inner',
+    title,
+    action,
+    footer,
+    floating,
+    scroll = true,
+    refresh,
+    scrollRef,
+    children,
+  } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const tabHeader = variant === 'tab' && title !== undefined && <TabHeader title={title} action={action} />;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    // The tab bar keeps clear of the home bar itself.
+    paddingBottom: variant === 'tab' ? 0 : insets.bottom,
+  };
+  return (
+    // Android draws edge to edge, so it needs the padding too: its window no longer shrinks for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.page}
+    >
+      <View style={[styles.fill, safeArea]}>
+        {variant === 'inner' && <InnerHeader title={title ?? ''} action={action} onBack={props.onBack} />}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            // A keyboard can then scroll a page that holds only text.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, !!floating && styles.clearOfFloating]}
+            refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.gold} />}
+          >
+            {tabHeader}
+            {children}
+          </ScrollView>
+        ) : (
+          <>
+            {tabHeader && <View style={styles.fixedHeader}>{tabHeader}</View>}
+            {children}
+          </>
+        )}
+        {!!footer && (
+          <View style={styles.footerEdge}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        )}
+        {!!floating && (
+          <View style={styles.floatingAnchor}>
+            <View style={styles.floating}>{floating}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: { ...SCREEN_CONTENT, flexGrow: 1, gap: SPACE.md, paddingBottom: SPACE.xl },
+  clearOfFloating: { paddingBottom: FLOATING_CLEARANCE },
+  fixedHeader: { ...SCREEN_CONTENT, paddingBottom: SPACE.md },
+  footerEdge: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  footer: { ...SCREEN_CONTENT, gap: SPACE.sm, paddingVertical: SPACE.md },
+  floatingAnchor: {
+    ...COLUMN,
+    position: 'absolute',
+    bottom: 0,
+    height: FLOATING_CLEARANCE,
+    pointerEvents: 'box-none',
+  },
+  floating: { position: 'absolute', right: SPACE.lg, bottom: SPACE.lg },
+}));

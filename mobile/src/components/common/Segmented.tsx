@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { themedStyles } from '@/hooks/theme';
+import { optionPairs, type Options } from './options';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedProps<Value extends string | number> {
+  /** Read aloud, not shown. */
+  label: string;
+  options: Options<Value>;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value extends string | number>(props: SegmentedProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+      {optionPairs(props.options).map(([value, label]) => {
+        const selected = value === props.value;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => props.onChange(value)}
+            style={[styles.segment, selected && styles.selected]}
+          >
+            <Text variant="label" tone={selected ? 'onFill' : 'quiet'} centred>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm, borderRadius: 9 },
+  selected: { backgroundColor: colors.gold },
+}));

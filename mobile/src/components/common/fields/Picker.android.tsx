@@ -1,0 +1,17 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { PickerButton } from './PickerButton';
+import { pickedValue, pickerMoment, type PickerProps } from './pickerValue';
+
+export function Picker(props: PickerProps): ReactElement {
+  const open = (): void =>
+    DateTimePickerAndroid.open({
+      mode: props.mode,
+      value: pickerMoment(props),
+      is24Hour: true,
+      onChange: (event, moment) => {
+        if (event.type === 'set' && moment) props.onChange(pickedValue(props, moment));
+      },
+    });
+  return <PickerButton {...props} onOpen={open} />;
+}

@@ -1,0 +1,43 @@
+// For iOS. Android and the browser have files of their own.
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useScheme } from '@/hooks/theme';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { PickerButton } from './PickerButton';
+import { pickedValue, pickerMoment, type PickerProps } from './pickerValue';
+
+export function Picker(props: PickerProps): ReactElement {
+  const scheme = useScheme();
+  const [draft, setDraft] = useState<Date>();
+  const close = (): void => setDraft(undefined);
+  return (
+    <>
+      <PickerButton {...props} onOpen={() => setDraft(pickerMoment(props))} />
+      {draft && (
+        <Dialog title={props.label} onClose={close}>
+          <DateTimePicker
+            testID="wheel"
+            mode={props.mode}
+            display="spinner"
+            locale="en-GB"
+            themeVariant={scheme}
+            value={draft}
+            onChange={(_event, moment) => moment && setDraft(moment)}
+            style={styles.wheel}
+          />
+          <Button
+            label="Done"
+            onPress={() => {
+              props.onChange(pickedValue(props, draft));
+              close();
+            }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });

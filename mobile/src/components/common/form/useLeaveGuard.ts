@@ -1,0 +1,30 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { confirm } from '../questions';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+}
+
+/** Asks before unsaved input is lost to the back arrow, a swipe, Android's back button or a closing tab. */
+export function useLeaveGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+
+  usePreventRemove(unsaved, ({ data }) => {
+    void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
+}

@@ -1,0 +1,12 @@
+import { Platform } from 'react-native';
+
+// The build embeds the files (expo-font's plugin). Android names a font by its file, iOS by its PostScript name.
+export const FONTS =
+  Platform.OS === 'ios'
+    ? { regular: 'Inter-Regular', strong: 'Inter-SemiBold' }
+    : { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' };
+
+/** A size that follows the user's text setting. Phones scale plain numbers themselves. */
+export function textSize(points: number): number {
+  return points;
+}
