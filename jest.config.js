@@ -18,6 +18,15 @@ function phone(platform) {
   };
 }
 
+function release(name) {
+  return {
+    ...plainNode,
+    displayName: name,
+    rootDir: 'scripts',
+    testMatch: [`<rootDir>/test/${name}.test.ts`],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -32,5 +41,7 @@ module.exports = {
     },
     phone('ios'),
     phone('android'),
+    release('phones'),
+    release('install'),
   ],
 };
