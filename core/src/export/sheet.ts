@@ -1,0 +1,44 @@
+import Papa from 'papaparse';
+import { dayOf, timeOf } from '../time';
+import type { Cell } from './columns';
+
+/** A row's cells by heading. */
+export type Row = Record<string, Cell>;
+
+/** Rows of one kind. Their headings are listed even when there are no rows, so a file's columns are predictable. */
+export interface RowGroup {
+  headings: string[];
+  rows: Row[];
+}
+
+const FIRST_HEADINGS = ['Record', 'Date', 'Time', 'Time zone'];
+const LAST_HEADINGS = ['Note', 'Id', 'Plan id', 'Created', 'Updated', 'Sync'];
+
+// Without it, Excel reads the file in the computer's old code page and spoils accents and ×10⁹/L.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+// The library's own pattern lets a formula through when the cell has more than one line.
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
+
+/** `when` is a day, or an instant as the clock stood where it was entered. */
+export function startRow(kind: string, when: string): Row {
+  const row = { Record: kind, Date: dayOf(when) };
+  if (when === row.Date) return row;
+  // A bare `+01:00` would be taken for a formula.
+  return { ...row, Time: timeOf(when), 'Time zone': `UTC${when.endsWith('Z') ? '+00:00' : when.slice(-6)}` };
+}
+
+export function toCsv(groups: RowGroup[]): string {
+  const used = new Set([...FIRST_HEADINGS, ...groups.flatMap(({ headings }) => headings)]);
+  const headings = [
+    ...[...used].filter((heading) => !LAST_HEADINGS.includes(heading)),
+    ...LAST_HEADINGS.filter((heading) => used.has(heading)),
+  ];
+  const rows = groups.flatMap((group) => group.rows.map((row) => headings.map((heading) => row[heading])));
+  const text = Papa.unparse([headings, ...rows], {
+    escapeFormulae: FORMULA,
+    // Spreadsheets also offer to split on these.
+    quotes: (cell: unknown) => typeof cell === 'string' && /[;\t]/.test(cell),
+  });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
+}

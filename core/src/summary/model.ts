@@ -1,0 +1,124 @@
+// What a summary says, in order. The PDF and the preview on screen both show this and nothing else.
+import { formatDay } from '../time';
+import {
+  activityChart,
+  formatRange,
+  hasEntries,
+  laneKey,
+  plateletChart,
+  symptomChart,
+  treatmentLanes,
+  wellbeingChart,
+  type Chart,
+  type Table,
+} from '../trends';
+import { keyFigures, type Figure } from './figures';
+import { SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
+import { entryTable, withoutEmptyColumns, withWellbeingNotes } from './tables';
+import { doseTable, treatmentTable } from './treatments';
+
+export type SummaryBlock = { title: string; caption?: string } & ({ chart: Chart } | { table: Table });
+
+export interface Summary {
+  /** For files and emails, so it names neither the person nor the condition. */
+  fileName: string;
+  subject: string;
+  title: string;
+  name: string;
+  range: string;
+  provenance: string;
+  figures: Figure[];
+  blocks: SummaryBlock[];
+}
+
+export const NOTHING_RECORDED = 'Nothing recorded in this range.';
+
+function tableBlock(title: string, table: Table, caption?: string): SummaryBlock {
+  return {
+    title,
+    table: withoutEmptyColumns(table),
+    caption: table.rows.length > 0 ? caption : NOTHING_RECORDED,
+  };
+}
+
+function chartBlocks(chart: Chart, caption?: string): SummaryBlock[] {
+  return hasEntries(chart) || chart.lanes.length > 0 ? [{ title: chart.title, chart, caption }] : [];
+}
+
+function openingChart(request: SummaryRequest): SummaryBlock[] {
+  const { sections, records, scheduledLogs, range, profile, today } = request;
+  const lanes = sections.includes('treatments')
+    ? treatmentLanes(records.plans, [...records.doses, ...scheduledLogs], range, today)
+    : [];
+  const readings = sections.includes('platelets') ? records.platelets : [];
+  const chart = plateletChart(readings, profile.plateletReference, lanes, range);
+  if (!hasEntries(chart))
+    return chartBlocks({ ...chart, title: 'Treatment periods', panels: [] }, laneKey(lanes));
+  const title = lanes.length > 0 ? 'Platelets and treatment' : chart.title;
+  return chartBlocks(
+    { ...chart, title },
+    `The dashed line is the patient’s own reference value. ${laneKey(lanes)}`.trim(),
+  );
+}
+
+function blocksOf(request: SummaryRequest): SummaryBlock[] {
+  const { sections, records, range } = request;
+  const when = (section: SummarySection, make: () => SummaryBlock | SummaryBlock[]): SummaryBlock[] =>
+    sections.includes(section) ? [make()].flat() : [];
+  const entries = (section: Parameters<typeof entryTable>[1]): SummaryBlock[] =>
+    when(section, () => tableBlock(SUMMARY_SECTIONS[section], entryTable(request, section)));
+
+  const symptoms = (['bruises', 'petechiae', 'bleeds'] as const).filter((symptom) =>
+    sections.includes(symptom),
+  );
+  const weekly = symptomChart(
+    Object.fromEntries(symptoms.map((symptom) => [symptom, records[symptom]])),
+    range,
+  );
+  const wellbeing = wellbeingChart(records.wellbeing, range);
+  const activity = activityChart(records.activity, range);
+
+  return [
+    ...openingChart(request),
+    ...when('treatments', () =>
+      tableBlock(
+        'Treatments',
+        treatmentTable(request),
+        'A dose counts on the day it was due. “Not logged” means that nothing was entered; it does not mean missed.',
+      ),
+    ),
+    ...entries('bleeds'),
+    ...chartBlocks(weekly, 'Weeks run from Monday to Sunday. Days outside the range are not counted.'),
+    ...when('wellbeing', () => chartBlocks(wellbeing)),
+    ...when('activity', () => chartBlocks(activity, 'Read from the phone’s health data.')),
+    ...entries('platelets'),
+    ...entries('bruises'),
+    ...entries('petechiae'),
+    ...entries('appointments'),
+    ...when('treatments', () => tableBlock('Dose log', doseTable(request))),
+    ...when('wellbeing', () =>
+      tableBlock('Fatigue & mood by day', withWellbeingNotes(request, wellbeing.table)),
+    ),
+    ...when('activity', () => tableBlock('Activity by day', activity.table)),
+  ];
+}
+
+export function buildSummary(request: SummaryRequest): Summary {
+  const { profile, range, today } = request;
+  return {
+    fileName: `diary-summary-${range.from}-to-${range.to}`,
+    subject: `Diary summary, ${formatRange(range)}`,
+    title: 'ITP diary summary',
+    name: profile.displayName ?? 'Name not given',
+    range: formatRange(range),
+    provenance: [
+      profile.diagnosisYear && `Diagnosed in ${profile.diagnosisYear}.`,
+      'Everything here was entered by the patient or their carer, and has not been checked by a clinician.',
+      `Made on ${formatDay(today)}.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+    figures: keyFigures(request),
+    blocks: blocksOf(request),
+  };
+}

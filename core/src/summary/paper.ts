@@ -1,0 +1,48 @@
+import { CHART_TEXT_SIZE, type Ink } from '../trends';
+
+/** In points. */
+export const A4_PAGE = { width: 595, height: 842, margin: 36 };
+
+/** Chosen to stay apart on a black-and-white printer. */
+export const PAPER_INKS: Record<Ink, string> = {
+  grid: '#E4E5EC',
+  quiet: '#5A5D6B',
+  text: '#1E2761',
+  data: '#9A7414',
+  wash: '#D4A84324',
+  period: '#CDD2EA',
+};
+
+const { grid, quiet, text, data } = PAPER_INKS;
+
+export const PAPER_STYLE = `
+@page {
+  size: A4;
+  margin: ${A4_PAGE.margin}pt;
+  @bottom-right { content: counter(page) " of " counter(pages); font: 7.5pt Helvetica, Roboto, Arial, sans-serif; color: ${quiet}; }
+}
+html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
+body { margin: 0; color: #1B1D29; background: #FFF; font: 8.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; }
+p, h1, h2, dl, dd { margin: 0; }
+h1, h2, dt, .kind { color: ${text}; }
+h2, dt, .kind { font-size: 7.5pt; font-weight: 700; letter-spacing: 0.09em; text-transform: uppercase; }
+h1 { font-size: 20pt; line-height: 1.2; overflow-wrap: anywhere; }
+h2 { margin: 14pt 0 4pt; font-size: 8.5pt; break-after: avoid; }
+header { padding-bottom: 7pt; border-bottom: 1.5pt solid ${data}; }
+.kind { color: #7A5C0E; }
+.who { display: flex; justify-content: space-between; align-items: baseline; gap: 16pt; margin: 2pt 0 3pt; }
+.range { font-size: 11pt; font-weight: 700; color: ${text}; white-space: nowrap; }
+.quiet, dt, th { color: ${quiet}; }
+dl { display: flex; gap: 7pt; margin-top: 10pt; }
+dl div { flex: 0 1 25%; box-sizing: border-box; padding: 7pt 9pt; border-radius: 6pt; background: #F4F5F9; }
+dd b { font-size: 20pt; line-height: 1.25; color: ${text}; }
+.caption { margin-bottom: 4pt; font-size: 7.5pt; break-after: avoid; }
+.chart, tr { break-inside: avoid; }
+svg { display: block; width: 100%; height: auto; font-size: ${CHART_TEXT_SIZE}px; }
+table { width: 100%; border-collapse: collapse; }
+th { padding: 2pt 9pt 2pt 0; border-bottom: 0.75pt solid ${quiet}; font-size: 7.5pt; text-align: left; white-space: nowrap; }
+td { padding: 2pt 9pt 2pt 0; border-bottom: 0.5pt solid ${grid}; vertical-align: top; white-space: pre-line; }
+td.short { white-space: pre; }
+td.long { min-width: 70pt; overflow-wrap: anywhere; }
+td:first-child::first-line { font-weight: 600; color: ${text}; }
+`;

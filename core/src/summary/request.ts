@@ -1,0 +1,58 @@
+import type { DoseLog } from '../dosing';
+import {
+  checkWith,
+  recordDay,
+  shareExportSchema,
+  whenOf,
+  type Checked,
+  type Collection,
+  type FieldsOf,
+  type ProfileFields,
+  type RecordOf,
+  type RecordsByCollection,
+} from '../records';
+import { isWithin, type DayRange } from '../time';
+
+export const SUMMARY_SECTIONS = {
+  platelets: 'Platelet counts',
+  treatments: 'Treatments and doses',
+  bleeds: 'Bleeds',
+  bruises: 'Bruises',
+  petechiae: 'Petechiae',
+  wellbeing: 'Fatigue & mood',
+  appointments: 'Appointments',
+  activity: 'Activity',
+} as const;
+
+export type SummarySection = keyof typeof SUMMARY_SECTIONS;
+
+export interface SummaryRequest {
+  range: DayRange;
+  sections: readonly SummarySection[];
+  today: string;
+  profile: ProfileFields;
+  /** Every plan, and at least the range's records of the other types. More does no harm. */
+  records: Omit<RecordsByCollection, 'exports'>;
+  /** The logs that answer the range's doses, whenever they were made. */
+  scheduledLogs: readonly DoseLog[];
+}
+
+/** The record that is kept of a shared summary, or why the choice cannot make one. */
+export function checkSummaryChoice(
+  range: DayRange,
+  sections: readonly SummarySection[],
+): Checked<FieldsOf<'exports'>> {
+  return checkWith(shareExportSchema, { rangeStart: range.from, rangeEnd: range.to, sections });
+}
+
+/** By each entry's own day, oldest first. */
+export function entriesOf<C extends Exclude<Collection, 'exports'>>(
+  { records, range }: SummaryRequest,
+  collection: C,
+): RecordOf<C>[] {
+  return (records[collection] as RecordOf<C>[])
+    .filter((record) => isWithin(recordDay(collection, record), range))
+    .map((record) => ({ record, moment: Date.parse(whenOf(collection, record)) }))
+    .sort((a, b) => a.moment - b.moment)
+    .map(({ record }) => record);
+}

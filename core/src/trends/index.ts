@@ -1,0 +1,7 @@
+export * from './chart';
+export * from './geometry';
+export * from './lanes';
+export * from './series';
+export { CHART_TEXT_SIZE, type ChartLabel, type ChartPath, type Ink } from './shapes';
+export * from './spans';
+export * from './weeks';

@@ -1,0 +1,90 @@
+import {
+  describeLoggedAmount,
+  dueDoses,
+  stepOn,
+  treatmentPeriods,
+  type DoseLog,
+  type TreatmentPlan,
+} from '../dosing';
+import { planForm, planName } from '../medications';
+import { dayOf, daysBetween, formatDay, isWithin, type DayRange } from '../time';
+import { formatRange, type Lane, type Table } from './chart';
+
+function laneOf(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRange, today: string): Lane {
+  const isInfusion = (day: string): boolean =>
+    planForm(plan) === 'infusion' || stepOn(plan, day).regimen.scheduleType === 'oneOffInfusion';
+  const isMarked = (day: string): boolean =>
+    isInfusion(day) || stepOn(plan, day).regimen.scheduleType === 'asNeeded';
+
+  const periods = treatmentPeriods(plan, range);
+  const bars = periods.filter(({ from }) => !isMarked(from));
+  const hasMarks = bars.length < periods.length || periods.length === 0;
+  const own = hasMarks ? logs.filter(({ planId }) => planId === plan.id) : [];
+  const taken = own
+    .filter(({ status, at }) => status === 'taken' && isWithin(dayOf(at), range))
+    // With no period in the range, a mark is all that can show a dose taken outside the plan's dates.
+    .filter(({ at }) => periods.length === 0 || isMarked(dayOf(at)))
+    .map((log) => ({ day: dayOf(log.at), taken: true, label: describeLoggedAmount(log, plan) ?? '' }));
+  const notLogged = periods
+    .filter(({ from }) => isInfusion(from))
+    .flatMap((period) =>
+      dueDoses(plan, own, period, today)
+        .filter(({ state }) => state === 'notLogged' || state === 'due')
+        .map(({ date }) => ({ day: date, taken: false, label: period.label })),
+    );
+  return { label: planName(plan), bars, marks: [...taken, ...notLogged] };
+}
+
+/**
+ * A row for each medicine. Its plans share the row unless their bars would overlap. `logs` must hold those made
+ * in the range and those that answer its doses; a log that is both may be there twice.
+ */
+export function treatmentLanes(
+  plans: readonly TreatmentPlan[],
+  logs: readonly DoseLog[],
+  range: DayRange,
+  today: string,
+): Lane[] {
+  const distinct = [...new Map(logs.map((log) => [log.id ?? log, log])).values()];
+  const lanes: Lane[] = [];
+  for (const plan of [...plans].sort((a, b) => daysBetween(b.startDate, a.startDate))) {
+    const lane = laneOf(plan, distinct, range, today);
+    if (lane.bars.length + lane.marks.length === 0) continue;
+    const begins = lane.bars[0]?.from;
+    const shared = lanes.find(
+      ({ label, bars }) => label === lane.label && (!begins || bars.every(({ to }) => to < begins)),
+    );
+    if (shared)
+      Object.assign(shared, { bars: shared.bars.concat(lane.bars), marks: shared.marks.concat(lane.marks) });
+    else lanes.push(lane);
+  }
+  return lanes;
+}
+
+/** Says what the shapes in the lanes mean, naming only those that are there. */
+export function laneKey(lanes: Lane[]): string {
+  const marks = lanes.flatMap((lane) => lane.marks);
+  return [
+    lanes.some(({ bars }) => bars.length > 0) && 'Bars show treatment as planned.',
+    marks.some(({ taken }) => taken) && 'A solid diamond is a dose taken.',
+    marks.some(({ taken }) => !taken) && 'An open diamond is an infusion not logged.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Oldest first. */
+export function laneTable(lanes: Lane[]): Table {
+  const rows = lanes.flatMap(({ label: medicine, bars, marks }) => [
+    ...bars.map(({ from, to, label }) => ({
+      day: from,
+      cells: [formatRange({ from, to }), medicine, label],
+    })),
+    ...marks.map(({ day, taken, label }) => ({
+      day,
+      cells: [formatDay(day), medicine, [label, taken ? 'taken' : 'not logged'].filter(Boolean).join(', ')],
+    })),
+  ]);
+  rows.sort((a, b) => daysBetween(b.day, a.day));
+  return { columns: ['Dates', 'Treatment', 'Amount'], rows: rows.map(({ cells }) => cells) };
+}

@@ -1,0 +1,140 @@
+import { valueTicks } from './axes';
+import type { Panel } from './chart';
+import {
+  CHART_TEXT_SIZE,
+  box,
+  dot,
+  tenths,
+  textWidth,
+  type ChartLabel,
+  type ChartPath,
+  type Frame,
+  type Shapes,
+} from './shapes';
+
+interface Plotted {
+  at: number;
+  value: number;
+  x: number;
+  y: number;
+}
+
+const WIDEST_BAR = 28;
+const ROOM_FOR_A_VALUE = 1.08;
+
+function ticksOf({ ticks, points, reference = 0, style, height }: Panel): number[] {
+  if (ticks) return ticks;
+  const highest = points.reduce((most, { value }) => Math.max(most, value), reference);
+  if (style === 'readings') return valueTicks(Math.max(highest * ROOM_FOR_A_VALUE, 10), 5);
+  return valueTicks(highest, height < 50 ? 1 : 2);
+}
+
+function formatTick(value: number): string {
+  return value >= 10_000 || (value >= 1000 && value % 500 === 0) ? `${value / 1000}k` : String(value);
+}
+
+function barPaths({ barDays = 1 }: Panel, plotted: Plotted[], frame: Frame, bottom: number): ChartPath[] {
+  const bars = plotted.map(({ at, value, y }) => {
+    if (value === 0) return '';
+    const [start, end] = [frame.x(at - barDays / 2), frame.x(at + barDays / 2)];
+    // Gaps between very thin bars would only shimmer.
+    const width = end - start < 2 ? Math.max(end - start, 0.4) : Math.min((end - start) * 0.7, WIDEST_BAR);
+    const height = Math.max(bottom - y, 1);
+    return box((start + end - width) / 2, bottom - height, width, height, width < 6 ? 0 : 2);
+  });
+  return [{ d: bars.join(''), ink: 'data' }];
+}
+
+function linePaths({ style }: Panel, plotted: Plotted[], frame: Frame, bottom: number): ChartPath[] {
+  const [first, last] = [plotted[0], plotted[plotted.length - 1]];
+  if (!first || !last) return [];
+  const joined = (a?: Plotted, b?: Plotted): boolean =>
+    !!a && !!b && (style === 'readings' || b.at - a.at <= 1);
+  const room =
+    style === 'days'
+      ? frame.x(first.at + 0.5) - frame.x(first.at - 0.5)
+      : (frame.right - frame.left) / plotted.length;
+  const radius = room >= 12 ? 3.5 : room >= 5 ? 2.2 : 1.2;
+  const dotEach = room >= (style === 'days' ? 5 : 2);
+
+  let line = '';
+  let dots = '';
+  plotted.forEach((point, index) => {
+    const continues = joined(plotted[index - 1], point);
+    const isAlone = !continues && !joined(point, plotted[index + 1]);
+    if (!isAlone) line += `${continues ? 'L' : 'M'}${point.x} ${point.y}`;
+    if (isAlone || dotEach) dots += dot(point.x, point.y, radius);
+  });
+  return [
+    { d: style === 'readings' && line ? `${line}V${bottom}H${first.x}z` : '', ink: 'wash' },
+    { d: line, ink: 'data', strokeWidth: room >= 5 ? 2 : room >= 2 ? 1.4 : 0.8 },
+    { d: dots, ink: 'data' },
+  ];
+}
+
+/** Each count beside its dot, while there are few enough to be read. A dip's goes underneath. */
+function valueLabels(plotted: Plotted[], frame: Frame, bottom: number): ChartLabel[] {
+  if (plotted.length > (frame.right - frame.left) / 20) return [];
+  const labels: ChartLabel[] = [];
+  plotted.forEach(({ value, x, y }, index) => {
+    const [before, after] = [plotted[index - 1], plotted[index + 1]];
+    const isDip = (before?.y ?? y) + (after?.y ?? y) < 2 * y && y + 18 < bottom;
+    const text = String(value);
+    const half = textWidth(text) / 2;
+    const label: ChartLabel = {
+      text,
+      x: Math.min(Math.max(x, frame.left + half), frame.right - half),
+      y: isDip ? y + 16 : y - 8,
+      ink: 'text',
+      anchor: 'middle',
+      strong: true,
+    };
+    const collides = labels.some(
+      (other) =>
+        Math.abs(other.x - label.x) < half + textWidth(other.text) / 2 + 2 &&
+        Math.abs(other.y - label.y) < CHART_TEXT_SIZE,
+    );
+    if (!collides) labels.push(label);
+  });
+  return labels;
+}
+
+/** The panel's heading goes just above `top`. */
+export function drawPanel(panel: Panel, frame: Frame, top: number): Shapes {
+  const { left, right } = frame;
+  const bottom = top + panel.height;
+  const ticks = ticksOf(panel);
+  const [lowest = 0, highest = 1] = [ticks[0], ticks[ticks.length - 1]];
+  const y = (value: number): number =>
+    tenths(bottom - ((value - lowest) / (highest - lowest)) * panel.height);
+  const plotted = panel.points.map(({ at, value }) => ({ at, value, x: tenths(frame.x(at)), y: y(value) }));
+
+  const paths: ChartPath[] = [
+    { d: ticks.map((tick) => `M${left} ${y(tick)}H${right}`).join(''), ink: 'grid', strokeWidth: 1 },
+    ...(panel.style === 'bars' ? barPaths : linePaths)(panel, plotted, frame, bottom),
+  ];
+  const labels: ChartLabel[] = [
+    { text: panel.label, x: left, y: top - 9, ink: 'text', anchor: 'start', strong: true },
+    ...ticks.map((tick): ChartLabel => ({
+      text: formatTick(tick),
+      x: left - 6,
+      y: y(tick) + 4,
+      ink: 'quiet',
+      anchor: 'end',
+    })),
+  ];
+  if (panel.style === 'readings') labels.push(...valueLabels(plotted, frame, bottom));
+  if (panel.reference !== undefined) {
+    // Named in a key above the plot, where no count can run through the words.
+    const text = `Reference ${panel.reference}`;
+    const key = `M${tenths(right - textWidth(text) - 20)} ${top - 13}h18`;
+    paths.push({
+      d: `M${left} ${y(panel.reference)}H${right}${key}`,
+      ink: 'quiet',
+      strokeWidth: 1,
+      dash: '4 3',
+    });
+    labels.push({ text, x: right, y: top - 9, ink: 'quiet', anchor: 'end' });
+  }
+  return { paths, labels };
+}
