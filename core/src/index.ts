@@ -3,6 +3,7 @@ export * from './dosing';
 export * from './export';
 export * from './medications';
 export * from './records';
+export * from './reminders';
 export * from './summary';
 export * from './time';
 export * from './trends';

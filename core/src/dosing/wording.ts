@@ -41,18 +41,28 @@ function describeDays({ regimen, anchor }: Step): string {
   }
 }
 
-/** Neighbours that differ only by weekday share a phrase; the order stays, because the first match wins. */
-function describeExceptions({ amounts = [], unit }: Regimen): string[] {
-  const groups: { dose: number; time?: string; weekdays: number[] }[] = [];
+interface ExceptionGroup {
+  dose: number;
+  time?: string;
+  weekdays: number[];
+}
+
+/** Joins neighbours that differ only by weekday. The order stays, because the first match wins. */
+export function groupExceptions({ amounts = [] }: Regimen): ExceptionGroup[] {
+  const groups: ExceptionGroup[] = [];
   for (const { dose, time, weekday } of amounts) {
     const last = groups.at(-1);
     if (weekday && last?.weekdays.length && last.dose === dose && last.time === time)
       last.weekdays.push(weekday);
     else groups.push({ dose, time, weekdays: weekday ? [weekday] : [] });
   }
-  return groups.map(({ dose, time, weekdays }) => {
+  return groups;
+}
+
+function describeExceptions(regimen: Regimen): string[] {
+  return groupExceptions(regimen).map(({ dose, time, weekdays }) => {
     const days = weekdays.length > 0 ? ` on ${listInWords(weekdays.map(weekdayName))}` : '';
-    return `${formatAmount(dose, unit)}${days}${time ? ` at ${time}` : ''}`;
+    return `${formatAmount(dose, regimen.unit)}${days}${time ? ` at ${time}` : ''}`;
   });
 }
 

@@ -17,6 +17,8 @@ import {
 } from './fields';
 import { doseLogProblems, planProblems, type Problem } from './treatmentRules';
 
+export { sharesRhythm } from './treatmentRules';
+
 export const MOST_TIMES = 12;
 
 const weekday = wholeNumber('Weekday', 1, 7);
