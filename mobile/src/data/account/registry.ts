@@ -1,0 +1,153 @@
+// The accounts of which this device holds anything, and their tokens.
+import type { Profile } from '@symptom-diary/core/records';
+import type { SecretStore } from '../../services/secrets/types';
+import type { KeyValueStore } from '../../services/storage/types';
+import { createTurns } from '../inTurn';
+import { parseStored } from '../storedJson';
+import { MIGRATIONS, type Migration } from './migrations';
+
+export const REGISTRY_KEY = 'accounts';
+
+export interface Preferences {
+  appearance: 'dark' | 'light' | 'system';
+  doseReminders: boolean;
+  appointmentReminders: boolean;
+  activityConnected: boolean;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'dark',
+  doseReminders: false,
+  appointmentReminders: true,
+  activityConnected: false,
+};
+
+export interface Account {
+  id: string;
+  /** A lapsed account was signed out by the server, and keeps its unsent writes and its old token. */
+  status: 'signedIn' | 'lapsed' | 'wiping';
+  /** Only while signed in. */
+  profile?: Profile;
+  preferences?: Partial<Preferences>;
+  deletionRequestedAt?: string;
+  /** The server has recorded the request, and will finish it whatever this device does. */
+  deletionReceived?: boolean;
+  /** Set with `wiping` when the server has confirmed the deletion. */
+  isDeleted?: boolean;
+}
+
+interface Stored {
+  format: number;
+  accounts: Account[];
+}
+
+export class NewerFormat extends Error {}
+
+export class Registry {
+  private readonly inTurn = createTurns();
+
+  private constructor(
+    private readonly store: KeyValueStore,
+    private readonly secrets: SecretStore,
+    private stored: Stored,
+    private tokens: Record<string, string>,
+  ) {}
+
+  static async open(
+    store: KeyValueStore,
+    secrets: SecretStore,
+    migrations: Migration[] = MIGRATIONS,
+  ): Promise<Registry> {
+    const format = migrations.length + 1;
+    const [[text], secret] = await Promise.all([store.read([REGISTRY_KEY]), secrets.read()]);
+    const stored = parseStored<Stored>(text, (value) => value.format >= 1 && Array.isArray(value.accounts));
+    if (!stored) {
+      // An iPhone's keychain outlives an uninstall.
+      if (secret) await secrets.clear();
+      return new Registry(store, secrets, { format, accounts: [] }, {});
+    }
+    if (stored.format > format)
+      throw new NewerFormat(
+        'This diary was stored by a newer version of the app. Update the app to open it.',
+      );
+
+    const registry = new Registry(
+      store,
+      secrets,
+      stored,
+      parseStored<Record<string, string>>(secret, Boolean) ?? {},
+    );
+    for (const migrate of migrations.slice(stored.format - 1)) {
+      await migrate(store);
+      await registry.write({ ...registry.stored, format: registry.stored.format + 1 });
+    }
+    return registry;
+  }
+
+  get accounts(): Account[] {
+    return this.stored.accounts;
+  }
+
+  find(id: string): Account | undefined {
+    return this.accounts.find((account) => account.id === id);
+  }
+
+  tokenOf(id: string): string | undefined {
+    return this.tokens[id];
+  }
+
+  /** Takes up whatever an earlier sign-in to the same account left. */
+  signIn(profile: Profile, token: string): Promise<void> {
+    return this.inTurn(async () => {
+      const { id } = profile;
+      await this.writeTokens({ ...this.tokensOfOthers(id), [id]: token });
+      await this.write({
+        ...this.stored,
+        accounts: [...this.others(id), { ...this.find(id), id, status: 'signedIn', profile }],
+      });
+    });
+  }
+
+  /** Does nothing once the account has been forgotten. */
+  update(id: string, change: (account: Account) => Account): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.find(id))
+        await this.write({
+          ...this.stored,
+          accounts: this.accounts.map((account) => (account.id === id ? change(account) : account)),
+        });
+    });
+  }
+
+  /** The entry goes after the token, since it is what makes the next launch finish a wipe. */
+  forget(id: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.writeTokens(this.tokensOfOthers(id));
+      await this.write({ ...this.stored, accounts: this.others(id) });
+    });
+  }
+
+  others(id: string): Account[] {
+    return this.accounts.filter((account) => account.id !== id);
+  }
+
+  private tokensOfOthers(id: string): Record<string, string> {
+    return Object.fromEntries(
+      Object.entries(this.tokens).filter(([owner]) => owner !== id && this.find(owner)),
+    );
+  }
+
+  private async writeTokens(tokens: Record<string, string>): Promise<void> {
+    await (Object.keys(tokens).length > 0
+      ? this.secrets.write(JSON.stringify(tokens))
+      : this.secrets.clear());
+    this.tokens = tokens;
+  }
+
+  private async write(stored: Stored): Promise<void> {
+    await (stored.accounts.length > 0
+      ? this.store.write([[REGISTRY_KEY, JSON.stringify(stored)]])
+      : this.store.remove([REGISTRY_KEY]));
+    this.stored = stored;
+  }
+}

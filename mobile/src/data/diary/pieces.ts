@@ -1,0 +1,26 @@
+// How the cache is cut up: one stored value for each collection and month.
+import { recordDay, type Collection, type RecordOf } from '@symptom-diary/core/records';
+import { monthOf } from '@symptom-diary/core/time';
+import { parseStored } from '../storedJson';
+
+export const CACHE_PREFIX = 'cache/';
+
+export function pieceKey(collection: Collection, month: string): string {
+  return `${CACHE_PREFIX}${collection}/${month}`;
+}
+
+/** The day of the due dose that a log answers; for anything else, its own day. */
+export function scheduledDay(collection: Collection, record: object): string {
+  return (record as { scheduledDate?: string }).scheduledDate ?? recordDay(collection, record);
+}
+
+/** A dose logged in another month than it was due lies in both, so that either month is read alone. */
+export function monthsOf(collection: Collection, record: object): string[] {
+  const own = monthOf(recordDay(collection, record));
+  const scheduled = monthOf(scheduledDay(collection, record));
+  return own === scheduled ? [own] : [own, scheduled];
+}
+
+export function parsePiece(text: string | null | undefined): RecordOf[] | undefined {
+  return parseStored<RecordOf[]>(text, (records) => records.every(({ id }) => typeof id === 'string'));
+}

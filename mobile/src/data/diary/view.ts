@@ -1,0 +1,151 @@
+// What screens see: the cache with the outbox laid over it.
+import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
+import { addDays, ALL_DAYS, isWithin, monthOf, type DayRange } from '@symptom-diary/core/time';
+import type { Cache } from './cache';
+import type { Outbox, Write } from './outbox';
+import { monthsOf, scheduledDay } from './pieces';
+
+export type Entry<C extends Collection = Collection> = RecordOf<C> & {
+  sync?: 'pending' | 'failed';
+  syncMessage?: string;
+};
+
+export interface LatestQuery<C extends Collection> {
+  match?: (entry: Entry<C>) => boolean;
+  /** No month before this day's is read. */
+  since?: string;
+}
+
+/** An answer from memory, or the months to load before there is one. */
+export type Lookup<T> = { found: T; missing?: undefined } | { found?: undefined; missing: string[] };
+
+const MOST_MONTHS_A_STEP = 24;
+
+export class DiaryView {
+  private readonly remembered = new Map<Collection, Map<string, unknown>>();
+  private readonly entriesOfWrites = new WeakMap<Write, Entry>();
+
+  constructor(
+    private readonly cache: Cache,
+    private readonly outbox: Outbox,
+  ) {}
+
+  forget(collection: Collection): void {
+    this.remembered.delete(collection);
+    if (collection === 'plans') this.remembered.delete('doses');
+  }
+
+  /** Oldest first. */
+  months(collection: Collection): string[] {
+    return this.remember(collection, 'months', () => {
+      const unsent = this.unsent(collection).flatMap((entry) => monthsOf(collection, entry));
+      return [...new Set([...this.cache.months(collection), ...unsent])].sort();
+    });
+  }
+
+  /** Oldest first, by instant. */
+  within<C extends Collection>(
+    collection: C,
+    range: DayRange,
+    by: 'ownDay' | 'scheduledDay' = 'ownDay',
+  ): Lookup<Entry<C>[]> {
+    return this.remember(collection, `${by} ${range.from} ${range.to}`, () => {
+      const months = this.months(collection).filter(
+        (month) => month >= monthOf(range.from) && month <= monthOf(range.to),
+      );
+      const missing = months.filter((month) => !this.cache.piece(collection, month));
+      if (missing.length > 0) return { missing };
+
+      const dayOf = by === 'ownDay' ? recordDay : scheduledDay;
+      const entries = months.flatMap((month) =>
+        this.month(collection, month).filter((entry) => {
+          const day = dayOf(collection, entry);
+          return isWithin(day, range) && day.startsWith(month);
+        }),
+      );
+      const timed = entries.map((entry) => ({ entry, at: Date.parse(whenOf(collection, entry)) }));
+      timed.sort((a, b) => a.at - b.at || Date.parse(a.entry.createdAt) - Date.parse(b.entry.createdAt));
+      return { found: timed.map(({ entry }) => entry as unknown as Entry<C>) };
+    });
+  }
+
+  /** `day` is where to look first. */
+  one<C extends Collection>(collection: C, id: string, day?: string): Lookup<Entry<C> | null> {
+    const write = this.outbox.find(collection, id);
+    const entry = write ? this.entryOf(write) : this.cache.find(collection, id);
+    if (write || entry)
+      return { found: entry && this.isShown(collection, entry) ? (entry as unknown as Entry<C>) : null };
+
+    const unread = this.cache.months(collection).filter((month) => !this.cache.piece(collection, month));
+    if (day && unread.includes(monthOf(day))) return { missing: [monthOf(day)] };
+    return unread.length > 0 && day !== id ? { missing: unread } : { found: null };
+  }
+
+  latest<C extends Collection>(
+    collection: C,
+    { match = () => true, since = ALL_DAYS.from }: LatestQuery<C>,
+  ): Lookup<Entry<C> | null> {
+    const months = this.months(collection)
+      .filter((month) => month >= monthOf(since))
+      .reverse();
+    const timeOf = (entry: Entry<C>): number => Date.parse(whenOf(collection, entry));
+    let best: Entry<C> | null = null;
+    for (const [at, month] of months.entries()) {
+      // After a flight west, a later instant can fall on an earlier day.
+      if (best && month < monthOf(addDays(recordDay(collection, best), -2))) break;
+      const { found } = this.within(collection, { from: `${month}-01`, to: `${month}-31` });
+      if (!found) return { missing: months.slice(at, at + Math.min(at + 1, MOST_MONTHS_A_STEP)) };
+      const last = found.filter(match).at(-1);
+      if (last && (!best || timeOf(last) > timeOf(best))) best = last;
+    }
+    return { found: best };
+  }
+
+  private remember<T>(collection: Collection, key: string, compute: () => T): T {
+    const answers = this.remembered.get(collection) ?? new Map<string, unknown>();
+    this.remembered.set(collection, answers);
+    if (!answers.has(key)) answers.set(key, compute());
+    return answers.get(key) as T;
+  }
+
+  private month(collection: Collection, month: string): Entry[] {
+    const replaced = this.remember(
+      collection,
+      'replaced',
+      () => new Set(this.writesTo(collection).map(({ id }) => id)),
+    );
+    const cached = [...(this.cache.piece(collection, month) ?? [])].filter(({ id }) => !replaced.has(id));
+    const unsent = this.unsent(collection).filter((entry) => monthsOf(collection, entry).includes(month));
+    return [...cached, ...unsent].filter((entry) => this.isShown(collection, entry));
+  }
+
+  /** A deleted plan takes its logs along at once, before the server has said so of each. */
+  private isShown(collection: Collection, entry: Entry): boolean {
+    if (collection !== 'doses') return true;
+    const planIds = this.remember(
+      'plans',
+      'ids',
+      () => new Set(this.within('plans', ALL_DAYS).found?.map(({ id }) => id)),
+    );
+    return planIds.has((entry as Entry<'doses'>).planId);
+  }
+
+  private writesTo(collection: Collection): Write[] {
+    return this.outbox.all().filter((write) => write.collection === collection);
+  }
+
+  private unsent(collection: Collection): Entry[] {
+    return this.remember(collection, 'unsent', () =>
+      this.writesTo(collection).flatMap((write) => this.entryOf(write) ?? []),
+    );
+  }
+
+  private entryOf(write: Write): Entry | undefined {
+    const { fields, id, createdAt, updatedAt, refusal } = write;
+    if (fields && !this.entriesOfWrites.has(write)) {
+      const badge = refusal ? { sync: 'failed', syncMessage: refusal } : { sync: 'pending' };
+      this.entriesOfWrites.set(write, { ...fields, id, createdAt, updatedAt, version: 0, ...badge } as Entry);
+    }
+    return this.entriesOfWrites.get(write);
+  }
+}

@@ -1,0 +1,22 @@
+import { erasableServices } from '../services/erasers';
+import { secrets } from '../services/secrets';
+import { storage } from '../services/storage';
+import type { Platform } from './account/platform';
+import { createApi } from './api';
+
+// A phone build is given its server's address. A browser is served by that server.
+const serverAddress = process.env.EXPO_PUBLIC_API_URL ?? globalThis.location?.origin ?? '';
+
+export const thisPlatform: Platform = {
+  store: storage,
+  secrets,
+  api: createApi(serverAddress),
+  now: () => new Date(),
+  cancelReminders: async () => erasableServices().reminders?.erase(),
+  async eraseServices() {
+    // All are tried, even if one fails.
+    const erasures = Object.values(erasableServices()).map((service) => service.erase());
+    await Promise.allSettled(erasures);
+    await Promise.all(erasures);
+  },
+};

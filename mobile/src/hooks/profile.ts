@@ -1,0 +1,16 @@
+import { DEFAULT_PLATELET_REFERENCE, type Profile } from '@symptom-diary/core/records';
+import { useDiaryStore } from '../stores/device';
+
+const NOBODY: Profile = {
+  id: '',
+  email: '',
+  plateletReference: DEFAULT_PLATELET_REFERENCE,
+  createdAt: '',
+  updatedAt: '',
+  version: 0,
+};
+
+/** Blank while signed out. */
+export function useProfile(): Profile {
+  return useDiaryStore(({ profile }) => profile ?? NOBODY);
+}

@@ -1,0 +1,25 @@
+import type { TabLock } from './types';
+
+// After a reload, the page that was here can hold the lock a moment longer.
+const HANDOVER_MS = 1500;
+
+let isHeld = false;
+
+export const tabLock: TabLock = {
+  claim: ({ takeOver, onLost }) =>
+    new Promise((resolve) => {
+      if (isHeld) return resolve(true);
+      const options = takeOver ? { steal: true } : { signal: AbortSignal.timeout(HANDOVER_MS) };
+      navigator.locks
+        .request('diary', options, () => {
+          isHeld = true;
+          resolve(true);
+          return new Promise(() => {});
+        })
+        .catch(() => {
+          if (!isHeld) return resolve(false);
+          isHeld = false;
+          onLost();
+        });
+    }),
+};

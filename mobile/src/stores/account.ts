@@ -1,0 +1,83 @@
+import type { ServerInfo, SignInAnswer } from '@symptom-diary/core/api';
+import { AppState } from 'react-native';
+import { thisPlatform } from '../data/thisPlatform';
+import { network } from '../services/network';
+import { tabLock } from '../services/tabLock';
+import { device, useAccount } from './device';
+
+export { useAccount } from './device';
+
+export interface SignInOptions {
+  /** False on the page for deleting an account, which must not make one. */
+  createAccount?: boolean;
+}
+
+// Long enough for the first screen to be drawn from the cache before the network is stirred.
+const FIRST_CONTACT_DELAY_MS = 150;
+
+let isWatching = false;
+
+async function learnAboutServer(): Promise<void> {
+  const { phase, googleClientId } = useAccount.getState();
+  if (phase !== 'signedOut' || googleClientId) return;
+  const answer = await thisPlatform
+    .api<ServerInfo>({ method: 'GET', path: '/health' })
+    .catch(() => undefined);
+  useAccount.setState({ googleClientId: answer?.data.googleClientId });
+}
+
+function contactServer(): void {
+  void device.contactServer();
+  void learnAboutServer();
+}
+
+function watchDevice(): void {
+  network.onChange(contactServer);
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    // A locked phone refuses its secrets, so a launch in the background may have failed.
+    if (useAccount.getState().phase === 'unreadable') void startApp();
+    else contactServer();
+  });
+  useAccount.subscribe(({ phase }, previous) => {
+    if (phase !== previous.phase) void learnAboutServer();
+  });
+}
+
+export async function startApp({ takeOver = false } = {}): Promise<void> {
+  if (!isWatching) watchDevice();
+  isWatching = true;
+  const hasDiary = await tabLock.claim({ takeOver, onLost: () => void device.standDown() });
+  if (!hasDiary) return device.standDown();
+  await device.start();
+  setTimeout(() => void device.contactServer(), FIRST_CONTACT_DELAY_MS);
+}
+
+export async function requestEmailCode(email: string): Promise<void> {
+  await thisPlatform.api({ method: 'POST', path: '/auth/email-code', body: { email } });
+}
+
+async function signIn(path: string, body: object): Promise<void> {
+  const { data } = await thisPlatform.api<SignInAnswer>({ method: 'POST', path, body });
+  await device.signIn(data);
+}
+
+export function signInWithCode(email: string, code: string, options?: SignInOptions): Promise<void> {
+  return signIn('/auth/email-code/verify', { email, code, ...options });
+}
+
+export function signInWithGoogle(idToken: string, options?: SignInOptions): Promise<void> {
+  return signIn('/auth/google', { idToken, ...options });
+}
+
+export function signOut(): Promise<void> {
+  return device.signOut();
+}
+
+export function requestDeletion(): Promise<void> {
+  return device.requestDeletion();
+}
+
+export function retryDeletion(): Promise<void> {
+  return device.retryDeletion();
+}

@@ -1,0 +1,80 @@
+// The one running Device, and the stores through which screens watch it.
+import type { Profile } from '@symptom-diary/core/records';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { Device, type DeviceState } from '../data/account/device';
+import { DEFAULT_PREFERENCES, type Preferences } from '../data/account/registry';
+import type { Session } from '../data/account/session';
+import type { Diary } from '../data/diary/diary';
+import { syncStatusOf, type SyncStatus } from '../data/sync/status';
+import { thisPlatform } from '../data/thisPlatform';
+import { accountStore, resetAccountStores } from './accountStore';
+
+interface AccountState extends DeviceState {
+  googleClientId?: string;
+  deletionRequestedAt?: string;
+  deletionReceived?: boolean;
+}
+
+interface DiaryState {
+  /** Set anew on each change to what it holds, which is what makes selectors look again. */
+  diary?: Diary;
+  profile?: Profile;
+  status: SyncStatus;
+}
+
+export const useAccount = create<AccountState>(() => ({ phase: 'starting' }));
+
+export const usePreferences = accountStore<Preferences>(() => DEFAULT_PREFERENCES);
+
+export const useDiaryStore = accountStore<DiaryState>(() => ({
+  status: {
+    online: true,
+    slow: false,
+    progress: 0,
+    dosesReady: false,
+    complete: false,
+    unsent: 0,
+    failed: 0,
+  },
+}));
+
+function keepIfAlike<T>(previous: T, next: T): T {
+  return shallow(previous, next) ? previous : next;
+}
+
+function publish(): void {
+  const { session, account, state } = device;
+  if (session) {
+    const { diary, sync } = session;
+    useDiaryStore.setState(({ profile, status }) => ({
+      diary,
+      profile: keepIfAlike(profile, diary.profile),
+      status: keepIfAlike(status, syncStatusOf(diary, sync.activity)),
+    }));
+    usePreferences.setState(
+      (previous) => keepIfAlike(previous, { ...DEFAULT_PREFERENCES, ...account?.preferences }),
+      true,
+    );
+  } else if (useDiaryStore.getState().diary) {
+    resetAccountStores();
+  }
+  const { deletionRequestedAt, deletionReceived } = account ?? {};
+  useAccount.setState(
+    (previous) =>
+      keepIfAlike(previous, {
+        ...state,
+        deletionRequestedAt,
+        deletionReceived,
+        googleClientId: previous.googleClientId,
+      }),
+    true,
+  );
+}
+
+export const device = new Device(thisPlatform, publish);
+
+export function currentSession(): Session {
+  if (!device.session) throw new Error('You are signed out. Sign in and try again.');
+  return device.session;
+}

@@ -1,0 +1,90 @@
+import type { LookupHit } from '@symptom-diary/core/api';
+import {
+  COLLECTIONS,
+  type Collection,
+  type FieldsOf,
+  type ProfileFields,
+  type RecordsByCollection,
+} from '@symptom-diary/core/records';
+import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
+import { randomUUID } from 'expo-crypto';
+import type { Target } from '../data/diary/outbox';
+import type { Entry } from '../data/diary/view';
+import { dismissNotices } from '../data/sync/status';
+import { thisPlatform } from '../data/thisPlatform';
+import { currentSession, device, useDiaryStore } from './device';
+
+export { InvalidRecord } from '../data/diary/diary';
+export type { Entry, LatestQuery, Lookup, DiaryView } from '../data/diary/view';
+export type { SyncStatus } from '../data/sync/status';
+export type { Write } from '../data/diary/outbox';
+
+export function newId(): string {
+  return randomUUID();
+}
+
+/** Resolves once the write is on disk. Saving again with the same id replaces the record. */
+export async function saveRecord<C extends Collection>(
+  collection: C,
+  fields: FieldsOf<C>,
+  id: string = newId(),
+): Promise<Entry<C>> {
+  return currentSession().diary.save(collection, fields, id);
+}
+
+export async function deleteRecord(collection: Collection, id: string): Promise<void> {
+  await currentSession().diary.delete(collection, id);
+}
+
+export async function saveProfile(change: Partial<ProfileFields>): Promise<void> {
+  await currentSession().diary.saveProfile(change);
+}
+
+export async function discardWrite(collection: Target, id: string): Promise<void> {
+  await currentSession().diary.discard(collection, id);
+}
+
+export async function retryWrite(collection: Target, id: string): Promise<void> {
+  await currentSession().diary.retry(collection, id);
+}
+
+/** By each record's own day, oldest first. */
+export async function readRecords<C extends Collection>(
+  collection: C,
+  range: DayRange = ALL_DAYS,
+): Promise<Entry<C>[]> {
+  return currentSession().diary.read(collection, (view) => view.within(collection, range));
+}
+
+/** By the day of the due dose that each answers, which is how `dueDoses` wants them. */
+export async function readDoseLogs(range: DayRange): Promise<Entry<'doses'>[]> {
+  return currentSession().diary.read('doses', (view) => view.within('doses', range, 'scheduledDay'));
+}
+
+export async function readEverything(range: DayRange = ALL_DAYS): Promise<RecordsByCollection> {
+  const lists = await Promise.all(
+    COLLECTIONS.map(async (collection) => [collection, await readRecords(collection, range)]),
+  );
+  return Object.fromEntries(lists) as RecordsByCollection;
+}
+
+/** False when the server was not reached. */
+export async function pullNow(): Promise<boolean> {
+  return device.session?.sync.run({ pull: true }) ?? false;
+}
+
+export async function dismissNotice(): Promise<void> {
+  await dismissNotices(currentSession().diary);
+  useDiaryStore.setState(({ status }) => ({ status: { ...status, notice: undefined } }));
+}
+
+export async function lookupMedication(q: string): Promise<LookupHit[]> {
+  const { token } = currentSession();
+  const { data } = await thisPlatform.api<{ items: LookupHit[] }>({
+    method: 'GET',
+    path: '/medications/lookup',
+    query: { q },
+    token,
+  });
+  return data.items;
+}
