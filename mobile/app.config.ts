@@ -4,6 +4,11 @@ import { version } from '../package.json';
 const PAGE_COLOUR = '#0D0F1A';
 const GOLD = '#D4A843';
 
+// Embedded, so that the first screen waits for no font.
+const FONT_FILES = ['400Regular', '600SemiBold'].map(
+  (weight) => `../node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+);
+
 const appId = process.env.APP_ID ?? 'org.example.symptomdiary';
 
 const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
@@ -67,6 +72,7 @@ const config: ExpoConfig = {
     './plugins/withoutPush',
     './plugins/withDiaryStorage',
     ['expo-router', { sitemap: false }],
+    ['expo-font', { fonts: FONT_FILES }],
     'expo-mail-composer',
     '@react-native-community/datetimepicker',
     // Its backup rules also keep the diary out of Android's phone-to-phone transfer.

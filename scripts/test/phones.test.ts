@@ -175,6 +175,12 @@ describe('expo prebuild', () => {
     expect(info.UIBackgroundModes).toBeUndefined();
   });
 
+  test('both phones embed the typeface', () => {
+    const fonts = ['Inter_400Regular.ttf', 'Inter_600SemiBold.ttf'];
+    expect(info.UIAppFonts).toEqual(fonts);
+    expect(readdirSync(path.join(scratch, 'mobile/android/app/src/main/assets/fonts'))).toEqual(fonts);
+  });
+
   test('iOS requires TLS, and leaves the diary out of iCloud backups', () => {
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
     expect(info.RCTAsyncStorageExcludeFromBackup).toBeUndefined();
