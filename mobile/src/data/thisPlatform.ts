@@ -5,7 +5,7 @@ import type { Platform } from './account/platform';
 import { createApi } from './api';
 
 // A phone build is given its server's address. A browser is served by that server.
-const serverAddress = process.env.EXPO_PUBLIC_API_URL ?? globalThis.location?.origin ?? '';
+export const serverAddress = process.env.EXPO_PUBLIC_API_URL ?? globalThis.location?.origin ?? '';
 
 export const thisPlatform: Platform = {
   store: storage,

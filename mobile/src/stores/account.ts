@@ -1,6 +1,6 @@
 import type { ServerInfo, SignInAnswer } from '@symptom-diary/core/api';
 import { AppState } from 'react-native';
-import { thisPlatform } from '../data/thisPlatform';
+import { serverAddress, thisPlatform } from '../data/thisPlatform';
 import { network } from '../services/network';
 import { tabLock } from '../services/tabLock';
 import { device, useAccount } from './device';
@@ -14,6 +14,8 @@ export interface SignInOptions {
 
 // Long enough for the first screen to be drawn from the cache before the network is stirred.
 const FIRST_CONTACT_DELAY_MS = 150;
+
+export const deletionPageAddress = `${serverAddress.replace(/\/$/, '')}/delete-account`;
 
 let isWatching = false;
 

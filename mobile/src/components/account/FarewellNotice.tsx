@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/common/Notice';
+import { useAccount } from '@/stores/account';
+
+const NOTICES = {
+  deleted: {
+    tone: 'done',
+    title: 'Your data is deleted',
+    message: 'Your account and every entry are gone from the server and from this device.',
+  },
+  expired: {
+    tone: 'gold',
+    title: 'Your sign-in has run out',
+    message:
+      'Sign in again to go on. Any entries that were not yet sent are kept on this device, and are sent when you do.',
+  },
+  deletionUnconfirmed: {
+    tone: 'danger',
+    title: 'Deletion not confirmed',
+    message:
+      'Your sign-in ran out before the server confirmed it. Sign in to the same account, and the deletion will go ahead without asking again.',
+  },
+} as const;
+
+/** Says why the user is signed out, when they did not simply choose to be. */
+export function FarewellNotice(): ReactNode {
+  const farewell = useAccount((account) => account.farewell);
+  return farewell && <Notice {...NOTICES[farewell]} />;
+}
