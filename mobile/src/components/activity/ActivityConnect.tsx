@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { useActivityConnected } from '@/hooks/activity';
+import { ABOUT_ACTIVITY, connectActivity, useActivity } from '@/stores/activity';
+
+const BEFORE_CONNECTING =
+  'The figures are saved to your account. If this diary is someone else’s, connect only a phone that they carry.';
+
+/** The connection's state, with Connect while there is none. It has no ground of its own: put it in a card. */
+export function ActivityConnect(): ReactElement {
+  const isConnected = useActivityConnected();
+  const { connecting, problem } = useActivity();
+
+  if (isConnected) return <Row bare icon="walk" title="Activity connected" detail={ABOUT_ACTIVITY} />;
+  return (
+    <Stack>
+      <Row
+        bare
+        icon="walk-outline"
+        title="Activity not connected"
+        detail={`${ABOUT_ACTIVITY} ${BEFORE_CONNECTING}`}
+      />
+      <Stack aria-live="polite">
+        {!!problem && <Notice message={problem} />}
+        <Button compact variant="secondary" label="Connect" busy={connecting} onPress={connectActivity} />
+      </Stack>
+    </Stack>
+  );
+}
