@@ -18,8 +18,7 @@ export interface DiaryExport {
   exportedAt: string;
   /** Present when the device may not hold everything, and says why. */
   caveat?: string;
-  /** Absent if the device no longer has it. */
-  profile?: Profile;
+  profile: Profile;
   records: { [C in Collection]: readonly (RecordOf<C> & Unsent)[] };
 }
 
@@ -48,12 +47,13 @@ export function diaryJson({ exportedAt, caveat, profile, records }: DiaryExport)
 }
 
 export function diaryCsv({ profile, records }: DiaryExport): string {
-  const profiles = profile ? [{ subject: profile, when: profile.createdAt }] : [];
   return toCsv([
     ...COLLECTIONS.flatMap((collection) => [
       recordRows<Collection, RecordOf>(collection, records[collection], records.plans, STAMP_COLUMNS),
       ...(collection === 'plans' ? timelineRows(records.plans.map(wholeTimeline), PLAN_ID) : []),
     ]),
-    rowGroup('Profile', { ...PROFILE_COLUMNS, ...STAMP_COLUMNS }, profiles),
+    rowGroup('Profile', { ...PROFILE_COLUMNS, ...STAMP_COLUMNS }, [
+      { subject: profile, when: profile.createdAt },
+    ]),
   ]);
 }

@@ -1,5 +1,5 @@
 // What a summary says, in order. The PDF and the preview on screen both show this and nothing else.
-import { formatDay } from '../time';
+import { formatDay, type DayRange } from '../time';
 import {
   activityChart,
   formatRange,
@@ -19,10 +19,12 @@ import { doseTable, treatmentTable } from './treatments';
 
 export type SummaryBlock = { title: string; caption?: string } & ({ chart: Chart } | { table: Table });
 
-export interface Summary {
-  /** For files and emails, so it names neither the person nor the condition. */
+interface SummaryNames {
   fileName: string;
   subject: string;
+}
+
+export interface Summary extends SummaryNames {
   title: string;
   name: string;
   range: string;
@@ -88,7 +90,10 @@ function blocksOf(request: SummaryRequest): SummaryBlock[] {
       ),
     ),
     ...entries('bleeds'),
-    ...chartBlocks(weekly, 'Weeks run from Monday to Sunday. Days outside the range are not counted.'),
+    ...chartBlocks(
+      weekly,
+      'The number of entries. Weeks run from Monday to Sunday. Days outside the range are not counted.',
+    ),
     ...when('wellbeing', () => chartBlocks(wellbeing)),
     ...when('activity', () => chartBlocks(activity, 'Read from the phone’s health data.')),
     ...entries('platelets'),
@@ -103,11 +108,18 @@ function blocksOf(request: SummaryRequest): SummaryBlock[] {
   ];
 }
 
-export function buildSummary(request: SummaryRequest): Summary {
-  const { profile, range, today } = request;
+/** For the files and the email. They name neither the person nor the condition. */
+export function summaryNames(range: DayRange): SummaryNames {
   return {
     fileName: `diary-summary-${range.from}-to-${range.to}`,
     subject: `Diary summary, ${formatRange(range)}`,
+  };
+}
+
+export function buildSummary(request: SummaryRequest): Summary {
+  const { profile, range, today } = request;
+  return {
+    ...summaryNames(range),
     title: 'ITP diary summary',
     name: profile.displayName ?? 'Name not given',
     range: formatRange(range),

@@ -2,6 +2,7 @@ import type { DoseLog } from '../dosing';
 import {
   checkWith,
   recordDay,
+  refusal,
   shareExportSchema,
   whenOf,
   type Checked,
@@ -11,7 +12,7 @@ import {
   type RecordOf,
   type RecordsByCollection,
 } from '../records';
-import { isWithin, type DayRange } from '../time';
+import { addDays, isWithin, type DayRange } from '../time';
 
 export const SUMMARY_SECTIONS = {
   platelets: 'Platelet counts',
@@ -41,8 +42,13 @@ export interface SummaryRequest {
 export function checkSummaryChoice(
   range: DayRange,
   sections: readonly SummarySection[],
+  today: string,
 ): Checked<FieldsOf<'exports'>> {
-  return checkWith(shareExportSchema, { rangeStart: range.from, rangeEnd: range.to, sections });
+  // Days ahead can hold appointments, but a mistyped year would chart an open-ended plan for centuries.
+  if (range.to > addDays(today, 366))
+    return refusal({ rangeEnd: 'Last day can be at most a year from today.' });
+  const [rangeStart, rangeEnd] = [range.from || undefined, range.to || undefined];
+  return checkWith(shareExportSchema, { rangeStart, rangeEnd, sections });
 }
 
 /** By each entry's own day, oldest first. */

@@ -8,6 +8,8 @@ import { box, fitText, tenths, textWidth, type ChartLabel, type Frame, type Shap
 export interface Drawing extends Shapes {
   width: number;
   height: number;
+  plotTop: number;
+  plotBottom: number;
   /** The x of each row of the chart's table. */
   rowsX: number[];
 }
@@ -99,6 +101,8 @@ export function drawChart(chart: Chart, width: number): Drawing {
   return {
     width,
     height: lanesTop + chart.lanes.length * LANE_HEIGHT,
+    plotTop: HEADING_HEIGHT,
+    plotBottom: bottom,
     paths: parts.flatMap(({ paths }) => paths).filter(({ d }) => d !== ''),
     labels: parts.flatMap(({ labels }) => labels),
     rowsX: chart.rowsAt.map((at) => tenths(frame.x(at))),

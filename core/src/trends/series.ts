@@ -74,7 +74,7 @@ export function symptomChart(entries: SymptomEntries, range: DayRange): Chart {
   });
 
   return {
-    title: 'Entries each week',
+    title: 'Symptoms by week',
     range,
     panels,
     lanes: [],

@@ -1,0 +1,107 @@
+import {
+  CHART_TEXT_SIZE,
+  drawChart,
+  nearestRow,
+  type Chart,
+  type Drawing,
+  type Ink,
+} from '@symptom-diary/core/trends';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { FONTS } from '@/constants/fonts';
+import { COLUMN, SPACE } from '@/constants/layout';
+import { themedStyles, useColors, useScheme } from '@/hooks/theme';
+
+interface ChartCanvasProps {
+  chart: Chart;
+  /** A row of the chart's table, to mark with a line. */
+  selectedRow?: number;
+  onSelectRow?: (row: number | undefined) => void;
+}
+
+/** The screen's edge, and a card's padding and border, on both sides. */
+const CARD_INSET = 2 * (SPACE.lg + SPACE.lg + 1);
+
+const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactElement {
+  const colors = useColors();
+  const inks: Record<Ink, string> = {
+    grid: colors.hairline,
+    quiet: colors.quiet,
+    text: colors.text,
+    // The lighter gold is too faint for a line on white.
+    data: useScheme() === 'dark' ? colors.gold : colors.goldDeep,
+    wash: colors.goldWash,
+    period: colors.outline,
+  };
+  return (
+    <Svg width={drawing.width} height={drawing.height} strokeLinecap="round" strokeLinejoin="round">
+      {drawing.paths.map(({ d, ink, strokeWidth, dash }, index) =>
+        strokeWidth ? (
+          <Path
+            key={index}
+            d={d}
+            fill="none"
+            stroke={inks[ink]}
+            strokeWidth={strokeWidth}
+            strokeDasharray={dash}
+          />
+        ) : (
+          <Path key={index} d={d} fill={inks[ink]} />
+        ),
+      )}
+      {drawing.labels.map(({ text, x, y, ink, anchor, strong }, index) => (
+        <SvgText
+          key={index}
+          x={x}
+          y={y}
+          fill={inks[ink]}
+          textAnchor={anchor}
+          fontSize={CHART_TEXT_SIZE}
+          fontFamily={strong ? FONTS.strong : FONTS.regular}
+        >
+          {text}
+        </SvgText>
+      ))}
+    </Svg>
+  );
+});
+
+export function ChartCanvas({ chart, selectedRow, onSelectRow }: ChartCanvasProps): ReactElement {
+  const styles = useStyles();
+  // The usual width is known before layout, which saves drawing every chart twice.
+  const usualWidth = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - CARD_INSET;
+  const [width, setWidth] = useState(usualWidth);
+  const drawing = useMemo(() => drawChart(chart, width), [chart, width]);
+  const cursorX = selectedRow === undefined ? undefined : drawing.rowsX[selectedRow];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${chart.title} chart`}
+      style={{ height: drawing.height }}
+      // A tab that is out of sight measures 0.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.round(layout.width))}
+      onStartShouldSetResponder={() => !!onSelectRow}
+      onResponderRelease={({ nativeEvent }) => onSelectRow?.(nearestRow(drawing, nativeEvent.locationX))}
+    >
+      <View style={styles.picture}>
+        <Picture drawing={drawing} />
+      </View>
+      {cursorX !== undefined && (
+        <View
+          style={[
+            styles.cursor,
+            { left: cursorX - 0.5, top: drawing.plotTop, height: drawing.plotBottom - drawing.plotTop },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Untouchable, so that a tap's position is always measured from the chart's own corner.
+  picture: { position: 'absolute', pointerEvents: 'none' },
+  cursor: { position: 'absolute', width: 1, backgroundColor: colors.text, pointerEvents: 'none' },
+}));

@@ -1,0 +1,93 @@
+import { hasEntries, laneKey, laneTable, type Chart } from '@symptom-diary/core/trends';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { SPACE } from '@/constants/layout';
+import { ChartCanvas } from './ChartCanvas';
+import { ChartTable } from './ChartTable';
+import { Readout } from './Readout';
+
+interface ChartCardProps {
+  title: string;
+  /** Undefined while its entries load. */
+  chart: Chart | undefined;
+  /** Shown when the range has no entries. */
+  empty: ReactNode;
+  /** Shown under the chart. */
+  children?: ReactNode;
+}
+
+function TappableChart({ chart }: { chart: Chart }): ReactElement {
+  // Kept by position and not by row, so that it stays put when an entry arrives or the range changes.
+  const [selectedAt, setSelectedAt] = useState<number>();
+  const found = chart.rowsAt.findIndex((at) => at === selectedAt);
+  const selectedRow = found < 0 ? undefined : found;
+  const row = chart.table.rows.at(selectedRow ?? -1);
+  const needsPoints = chart.panels.some(({ style, points }) => style !== 'bars' && points.length === 1);
+  return (
+    <>
+      {row && <Readout columns={chart.table.columns} row={row} />}
+      <ChartCanvas
+        chart={chart}
+        selectedRow={selectedRow}
+        onSelectRow={(tapped) => setSelectedAt(tapped === undefined ? undefined : chart.rowsAt[tapped])}
+      />
+      {chart.lanes.length > 0 && (
+        <Text variant="caption" tone="quiet">
+          {laneKey(chart.lanes)}
+        </Text>
+      )}
+      {needsPoints && (
+        <Text variant="detail" tone="quiet">
+          You need 2 points in this range to draw a line.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function ChartTables({ chart }: { chart: Chart }): ReactElement {
+  return (
+    <>
+      {hasEntries(chart) && <ChartTable label={chart.title} table={chart.table} />}
+      {chart.lanes.length > 0 && <ChartTable label="Treatment periods" table={laneTable(chart.lanes)} />}
+    </>
+  );
+}
+
+export function ChartCard({ title, chart, empty, children }: ChartCardProps): ReactElement {
+  const [asTable, setAsTable] = useState(false);
+  const isEmpty = chart && !hasEntries(chart);
+  const shown = isEmpty ? chart.lanes.length > 0 && { ...chart, panels: [] } : chart;
+  const toggle = asTable ? 'View as chart' : 'View as table';
+  return (
+    <Card
+      title={title}
+      aside={
+        shown && (
+          <Button
+            compact
+            variant="plain"
+            label={toggle}
+            aria-label={`${toggle}: ${title}`}
+            onPress={() => setAsTable(!asTable)}
+            style={styles.toggle}
+          />
+        )
+      }
+    >
+      {!chart && <Skeleton height={240} />}
+      {isEmpty && empty}
+      {shown && (asTable ? <ChartTables chart={shown} /> : <TappableChart chart={shown} />)}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Its touch area reaches into the card's padding, so the title stays where other cards have theirs.
+  toggle: { marginVertical: -14, marginRight: -SPACE.sm },
+});

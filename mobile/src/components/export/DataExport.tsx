@@ -1,0 +1,70 @@
+import { diaryCsv, diaryJson } from '@symptom-diary/core/export';
+import { countOf, dayOf, toInstant } from '@symptom-diary/core/time';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { Inline } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { useProfile } from '@/hooks/profile';
+import { useSyncCaveat } from '@/hooks/sync';
+import { files } from '@/services/files';
+import { pullNow, readEverything } from '@/stores/diary';
+import { HandOverStatus } from './HandOverStatus';
+import { useHandOver } from './useHandOver';
+
+const WRITERS = { json: diaryJson, csv: diaryCsv };
+type Format = keyof typeof WRITERS;
+
+export function DataExport({ title = 'Export my data' }: { title?: string }): ReactElement {
+  const profile = useProfile();
+  const caveat = useSyncCaveat();
+  const { job, run, ...status } = useHandOver<Format>();
+
+  // The pull that starts an export can change both.
+  const latest = useRef({ profile, caveat });
+  useEffect(() => {
+    latest.current = { profile, caveat };
+  });
+
+  const exportAs = (format: Format): Promise<boolean> =>
+    run(format, async (beginStep) => {
+      await beginStep('Checking for newer entries…');
+      await pullNow();
+      await beginStep('Reading your diary…');
+      const records = await readEverything();
+      const count = Object.values(records).reduce((sum, list) => sum + list.length, 0);
+      await beginStep(`Writing ${countOf(count, 'record')}…`);
+      const exportedAt = toInstant(new Date());
+      const text = WRITERS[format]({ ...latest.current, exportedAt, records });
+      return files.prepareShare({ name: `diary-export-${dayOf(exportedAt)}`, format, text });
+    });
+
+  return (
+    <Card title={title}>
+      <Text variant="detail" tone="quiet">
+        Your profile and every entry, including any not yet sent. CSV opens in a spreadsheet, and JSON is for
+        other software. Anyone who has the file can read it.
+      </Text>
+      {!!caveat && <Notice message={caveat} />}
+      <Inline>
+        {(['csv', 'json'] as const).map((format) => (
+          <Button
+            key={format}
+            compact
+            variant="secondary"
+            icon={files.hasShareSheet ? 'share-outline' : 'download-outline'}
+            label={`Export ${format.toUpperCase()}`}
+            busy={job === format}
+            onPress={() => void exportAs(format)}
+            style={styles.button}
+          />
+        ))}
+      </Inline>
+      <HandOverStatus {...status} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState } from 'react';
+import { messageOf } from '@/components/common/toast';
+import type { HandOver } from '@/services/files/types';
+
+/** Shows a step and lets the screen draw it. It rejects once the screen has gone, as it does at sign-out. */
+export type BeginStep = (words: string) => Promise<void>;
+
+interface HandOverState<Job> {
+  job?: Job;
+  step?: string;
+  failure?: string;
+}
+
+interface HandOverControl<Job> extends HandOverState<Job> {
+  /** Resolves true once the files are made and the system has been asked to take them. */
+  run: (job: Job, prepare: (beginStep: BeginStep) => Promise<HandOver>) => Promise<boolean>;
+}
+
+/** Runs one export at a time, with its progress and its failure. */
+export function useHandOver<Job extends string>(): HandOverControl<Job> {
+  const [state, setState] = useState<HandOverState<Job>>({});
+  const running = useRef(false);
+  const onScreen = useRef(true);
+
+  useEffect(() => {
+    onScreen.current = true;
+    return () => {
+      onScreen.current = false;
+    };
+  }, []);
+
+  const run: HandOverControl<Job>['run'] = async (job, prepare) => {
+    if (running.current) return false;
+    running.current = true;
+    const assertOnScreen = (): void => {
+      if (!onScreen.current) throw new Error('The screen was closed.');
+    };
+    try {
+      const handOver = await prepare(async (step) => {
+        setState({ job, step });
+        await new Promise((drawn) => setTimeout(drawn, 20));
+        assertOnScreen();
+      });
+      assertOnScreen();
+      setState({});
+      handOver().catch((error) => setState({ failure: `The file could not be opened. ${messageOf(error)}` }));
+      return true;
+    } catch (error) {
+      setState({ failure: `The file could not be made. ${messageOf(error)}` });
+      return false;
+    } finally {
+      running.current = false;
+    }
+  };
+
+  return { ...state, run };
+}

@@ -1,0 +1,35 @@
+import { rangeOfSpan, SPANS, type Span } from '@symptom-diary/core/trends';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '@/components/common/Button';
+import { Screen } from '@/components/common/Screen';
+import { Segmented } from '@/components/common/Segmented';
+import { useToday } from '@/hooks/clock';
+import { ActivityCard, PlateletCard, SymptomCard, WellbeingCard } from './cards';
+
+export function TrendsScreen(): ReactElement {
+  const today = useToday();
+  const [span, setSpan] = useState<Span>('threeMonths');
+  const range = useMemo(() => rangeOfSpan(span, today), [span, today]);
+  return (
+    <Screen
+      variant="tab"
+      title="Trends"
+      action={
+        <Button
+          compact
+          variant="secondary"
+          icon="share-outline"
+          label="Share summary"
+          onPress={() => router.push({ pathname: '/share', params: { span } })}
+        />
+      }
+    >
+      <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />
+      <PlateletCard range={range} />
+      <SymptomCard range={range} />
+      <WellbeingCard range={range} />
+      <ActivityCard range={range} />
+    </Screen>
+  );
+}

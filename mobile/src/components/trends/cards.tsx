@@ -1,0 +1,99 @@
+import type { DayRange } from '@symptom-diary/core/time';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ChartCard } from '@/components/charts/ChartCard';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { choose } from '@/components/common/questions';
+import { useActivityChart, usePlateletChart, useSymptomChart, useWellbeingChart } from '@/hooks/trends';
+import { usePreferences } from '@/stores/preferences';
+
+interface CardProps {
+  range: DayRange;
+}
+
+export function PlateletCard({ range }: CardProps): ReactElement {
+  return (
+    <ChartCard
+      title="Platelets"
+      chart={usePlateletChart(range)}
+      empty={
+        <EmptyPrompt
+          compact
+          icon="flask-outline"
+          title="No counts in this range"
+          action={{ label: 'Add a platelet count', onPress: () => router.push('/log/platelets') }}
+        />
+      }
+    />
+  );
+}
+
+export function SymptomCard({ range }: CardProps): ReactElement {
+  return (
+    <ChartCard
+      title="Symptoms by week"
+      chart={useSymptomChart(range)}
+      empty={
+        <EmptyPrompt
+          compact
+          icon="bandage-outline"
+          title="No bruises, petechiae or bleeds in this range"
+          action={{ label: 'Add an entry', onPress: () => void addSymptom() }}
+        />
+      }
+    />
+  );
+}
+
+async function addSymptom(): Promise<void> {
+  const route = await choose({
+    title: 'Add an entry',
+    choices: [
+      { label: 'Bruise', value: '/log/bruise' },
+      { label: 'Petechiae', value: '/log/petechiae' },
+      { label: 'Bleed', value: '/log/bleed' },
+    ],
+  });
+  if (route) router.push(route);
+}
+
+export function WellbeingCard({ range }: CardProps): ReactElement {
+  return (
+    <ChartCard
+      title="Fatigue & mood"
+      chart={useWellbeingChart(range)}
+      empty={
+        <EmptyPrompt
+          compact
+          icon="happy-outline"
+          title="No fatigue or mood in this range"
+          action={{ label: 'Add today’s', onPress: () => router.push('/log/wellbeing') }}
+        />
+      }
+    />
+  );
+}
+
+/** Days that another phone has read are charted even where this device is not connected. */
+export function ActivityCard({ range }: CardProps): ReactElement {
+  const chart = useActivityChart(range);
+  const isConnected = usePreferences(({ activityConnected }) => activityConnected);
+  return (
+    <ChartCard
+      title="Activity"
+      chart={chart}
+      empty={
+        isConnected && (
+          <EmptyPrompt
+            compact
+            icon="walk-outline"
+            title="No activity in this range"
+            message="Days appear here once your phone has counted steps."
+          />
+        )
+      }
+    >
+      {!isConnected && <EmptyPrompt compact icon="walk-outline" title="Activity not connected" />}
+    </ChartCard>
+  );
+}

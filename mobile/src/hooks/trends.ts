@@ -1,0 +1,52 @@
+// Each chart of Trends from the entries of its range. Undefined means still loading.
+import type { DayRange } from '@symptom-diary/core/time';
+import {
+  activityChart,
+  plateletChart,
+  symptomChart,
+  treatmentLanes,
+  wellbeingChart,
+  wholeWeeks,
+  type Chart,
+} from '@symptom-diary/core/trends';
+import { useMemo } from 'react';
+import { useProfile } from '@/hooks/profile';
+import { useDoseLogs, usePlans, useRecords } from '@/hooks/records';
+
+export function usePlateletChart(range: DayRange): Chart | undefined {
+  const { plateletReference } = useProfile();
+  const readings = useRecords('platelets', range);
+  const plans = usePlans();
+  const logs = useRecords('doses', range);
+  const scheduledLogs = useDoseLogs(range);
+  const lanes = useMemo(
+    () => logs && scheduledLogs && treatmentLanes(plans, [...logs, ...scheduledLogs], range, range.to),
+    [plans, logs, scheduledLogs, range],
+  );
+  return useMemo(
+    () => readings && lanes && plateletChart(readings, plateletReference, lanes, range),
+    [readings, plateletReference, lanes, range],
+  );
+}
+
+/** A week's count is of the whole week, even where the range begins in the middle of it. */
+export function useSymptomChart(range: DayRange): Chart | undefined {
+  const weeks = useMemo(() => wholeWeeks(range), [range]);
+  const bruises = useRecords('bruises', weeks);
+  const petechiae = useRecords('petechiae', weeks);
+  const bleeds = useRecords('bleeds', weeks);
+  return useMemo(
+    () => bruises && petechiae && bleeds && symptomChart({ bruises, petechiae, bleeds }, weeks),
+    [bruises, petechiae, bleeds, weeks],
+  );
+}
+
+export function useWellbeingChart(range: DayRange): Chart | undefined {
+  const days = useRecords('wellbeing', range);
+  return useMemo(() => days && wellbeingChart(days, range), [days, range]);
+}
+
+export function useActivityChart(range: DayRange): Chart | undefined {
+  const days = useRecords('activity', range);
+  return useMemo(() => days && activityChart(days, range), [days, range]);
+}
