@@ -22,10 +22,14 @@ const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
 
 /** `when` is a day, or an instant as the clock stood where it was entered. */
 export function startRow(kind: string, when: string): Row {
-  const row = { Record: kind, Date: dayOf(when) };
-  if (when === row.Date) return row;
+  if (when === dayOf(when)) return { Record: kind, Date: when };
   // A bare `+01:00` would be taken for a formula.
-  return { ...row, Time: timeOf(when), 'Time zone': `UTC${when.endsWith('Z') ? '+00:00' : when.slice(-6)}` };
+  return {
+    Record: kind,
+    Date: dayOf(when),
+    Time: timeOf(when),
+    'Time zone': `UTC${when.endsWith('Z') ? '+00:00' : when.slice(-6)}`,
+  };
 }
 
 export function toCsv(groups: RowGroup[]): string {

@@ -125,7 +125,7 @@ export function buildSummary(request: SummaryRequest): Summary {
     range: formatRange(range),
     provenance: [
       profile.diagnosisYear && `Diagnosed in ${profile.diagnosisYear}.`,
-      'Everything here was entered by the patient or their carer, and has not been checked by a clinician.',
+      'Records entered by the patient or a carer, not checked by a clinician.',
       `Made on ${formatDay(today)}.`,
     ]
       .filter(Boolean)

@@ -8,7 +8,7 @@ export const PAPER_INKS: Record<Ink, string> = {
   grid: '#E4E5EC',
   quiet: '#5A5D6B',
   text: '#1E2761',
-  data: '#9A7414',
+  data: '#B08824',
   wash: '#D4A84324',
   period: '#CDD2EA',
 };
@@ -34,14 +34,15 @@ header { padding-bottom: 7pt; border-bottom: 1.5pt solid ${data}; }
 .range { font-size: 11pt; font-weight: 700; color: ${text}; white-space: nowrap; }
 .quiet, dt, th { color: ${quiet}; }
 dl { display: flex; gap: 7pt; margin-top: 10pt; }
-dl div { flex: 0 1 25%; box-sizing: border-box; padding: 7pt 9pt; border-radius: 6pt; background: #F4F5F9; }
+dl div { flex: 0 1 25%; box-sizing: border-box; padding: 7pt 4pt 7pt 9pt; border-radius: 6pt; background: #F4F5F9; }
+dd { font-size: 7.5pt; }
 dd b { font-size: 20pt; line-height: 1.25; color: ${text}; }
 .caption { margin-bottom: 4pt; font-size: 7.5pt; break-after: avoid; }
 .chart, tr { break-inside: avoid; }
 svg { display: block; width: 100%; height: auto; font-size: ${CHART_TEXT_SIZE}px; }
 table { width: 100%; border-collapse: collapse; }
 th { padding: 2pt 9pt 2pt 0; border-bottom: 0.75pt solid ${quiet}; font-size: 7.5pt; text-align: left; white-space: nowrap; }
-td { padding: 2pt 9pt 2pt 0; border-bottom: 0.5pt solid ${grid}; vertical-align: top; white-space: pre-line; }
+td { padding: 1.5pt 9pt 1.5pt 0; border-bottom: 0.5pt solid ${grid}; vertical-align: top; white-space: pre-line; }
 td.short { white-space: pre; }
 td.long { min-width: 70pt; overflow-wrap: anywhere; }
 td:first-child::first-line { font-weight: 600; color: ${text}; }

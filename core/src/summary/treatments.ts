@@ -4,6 +4,7 @@ import {
   describeLoggedPlace,
   describeStep,
   doseLogDay,
+  earliestDay,
   lastDayOf,
   type DoseLog,
   type TreatmentPlan,
@@ -12,6 +13,7 @@ import { timelineIn, type PlanTimeline } from '../export/rows';
 import { planName } from '../medications';
 import { DOSE_STATUSES } from '../records';
 import {
+  addDays,
   dayOf,
   daysBetween,
   formatDay,
@@ -23,13 +25,15 @@ import {
 import type { Table } from '../trends';
 import { entriesOf, type SummaryRequest } from './request';
 
-/** The plans that ran in the range or have a log in it, earliest first. */
+/** The plans that ran in the range or have a log in it: those still running first, then the latest to end. */
 export function timelinesOf(request: SummaryRequest): PlanTimeline[] {
   const logged = new Set(entriesOf(request, 'doses').map(({ planId }) => planId));
+  const endOf = ({ plan }: PlanTimeline): string =>
+    earliestDay(lastDayOf(plan), addDays(request.range.to, 1));
   return request.records.plans
     .map((plan) => timelineIn(plan, request.range))
     .filter(({ plan, steps }) => steps.length > 0 || logged.has(plan.id ?? ''))
-    .sort((a, b) => daysBetween(b.plan.startDate, a.plan.startDate));
+    .sort((a, b) => daysBetween(endOf(a), endOf(b)) || daysBetween(b.plan.startDate, a.plan.startDate));
 }
 
 function describeTreatment({ plan, steps }: PlanTimeline, range: DayRange): string {

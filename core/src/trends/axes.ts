@@ -17,12 +17,13 @@ export interface TimeTick {
 
 /** Whole round numbers from 0 to at least `highest`, in at most `mostSteps` steps. */
 export function valueTicks(highest: number, mostSteps: number): number[] {
+  // With few steps, finer sizes keep the top of the scale near the data.
+  const sizes = mostSteps > 2 ? [1, 2, 2.5, 5] : [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
   const least = Math.max(1, highest / mostSteps);
   const power = 10 ** Math.floor(Math.log10(least));
   const step =
-    [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8]
-      .map((multiple) => multiple * power)
-      .find((size) => size >= least && Number.isInteger(size)) ?? 10 * power;
+    sizes.map((multiple) => multiple * power).find((size) => size >= least && Number.isInteger(size)) ??
+    10 * power;
   return Array.from({ length: Math.max(1, Math.ceil(highest / step)) + 1 }, (_, index) => index * step);
 }
 

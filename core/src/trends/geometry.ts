@@ -32,12 +32,14 @@ function frameOf({ range }: Chart, width: number): Frame {
 
 function drawLanes(lanes: Lane[], frame: Frame, top: number): Shapes {
   const labels: ChartLabel[] = [];
+  let tracks = '';
   let bars = '';
   const marks = { taken: '', notLogged: '' };
   lanes.forEach((lane, index) => {
     const y = top + (index + 1) * LANE_HEIGHT - BAR_HEIGHT - 2;
     const text = fitText(lane.label, frame.right - frame.left);
     labels.push({ text, x: frame.left, y: y - 5, ink: 'text', anchor: 'start', strong: true });
+    tracks += `M${frame.left} ${y + BAR_HEIGHT / 2}H${frame.right}`;
     for (const bar of lane.bars) {
       const x = frame.x(dayNumber(bar.from));
       // A hairline short, so that a change of amount shows as a joint.
@@ -56,6 +58,7 @@ function drawLanes(lanes: Lane[], frame: Frame, top: number): Shapes {
   });
   return {
     paths: [
+      { d: tracks, ink: 'grid', strokeWidth: 1 },
       { d: bars, ink: 'period' },
       { d: marks.taken, ink: 'text' },
       { d: marks.notLogged, ink: 'quiet', strokeWidth: 1 },

@@ -20,13 +20,13 @@ interface Plotted {
 }
 
 const WIDEST_BAR = 28;
-const ROOM_FOR_A_VALUE = 1.08;
+const ROOM_FOR_A_VALUE = 1.1;
 
-function ticksOf({ ticks, points, reference = 0, style, height }: Panel): number[] {
+function ticksOf({ ticks, points, reference = 0, style }: Panel): number[] {
   if (ticks) return ticks;
   const highest = points.reduce((most, { value }) => Math.max(most, value), reference);
-  if (style === 'readings') return valueTicks(Math.max(highest * ROOM_FOR_A_VALUE, 10), 5);
-  return valueTicks(highest, height < 50 ? 1 : 2);
+  if (style === 'readings') return valueTicks(Math.max(highest * ROOM_FOR_A_VALUE, 10), 6);
+  return valueTicks(highest, 2);
 }
 
 function formatTick(value: number): string {
@@ -77,13 +77,15 @@ function valueLabels(plotted: Plotted[], frame: Frame, bottom: number): ChartLab
   if (plotted.length > (frame.right - frame.left) / 20) return [];
   const labels: ChartLabel[] = [];
   plotted.forEach(({ value, x, y }, index) => {
-    const [before, after] = [plotted[index - 1], plotted[index + 1]];
-    const isDip = (before?.y ?? y) + (after?.y ?? y) < 2 * y && y + 18 < bottom;
+    const [before, after] = [plotted[index - 1]?.y ?? y, plotted[index + 1]?.y ?? y];
+    const isDip = Math.max(before, after) <= y && Math.min(before, after) < y && y + 18 < bottom;
+    // On a slope, the label leans away from the line that climbs past it.
+    const lean = isDip ? 0 : Number(before < y - 12) - Number(after < y - 12);
     const text = String(value);
     const half = textWidth(text) / 2;
     const label: ChartLabel = {
       text,
-      x: Math.min(Math.max(x, frame.left + half), frame.right - half),
+      x: tenths(Math.min(Math.max(x + lean * half, frame.left + half), frame.right - half)),
       y: isDip ? y + 16 : y - 8,
       ink: 'text',
       anchor: 'middle',
@@ -127,7 +129,7 @@ export function drawPanel(panel: Panel, frame: Frame, top: number): Shapes {
   if (panel.reference !== undefined) {
     // Named in a key above the plot, where no count can run through the words.
     const text = `Reference ${panel.reference}`;
-    const key = `M${tenths(right - textWidth(text) - 20)} ${top - 13}h18`;
+    const key = `M${tenths(right - textWidth(text) - 17)} ${top - 13}h18`;
     paths.push({
       d: `M${left} ${y(panel.reference)}H${right}${key}`,
       ink: 'quiet',

@@ -1,5 +1,6 @@
 import { MOODS, PLATELET_UNIT, recordDay, type FieldsOf } from '../records';
 import { dayFromNumber, dayNumber, formatDay, formatInstant, isWithin, timeOf, type DayRange } from '../time';
+import { valueTicks } from './axes';
 import { formatCount, type Chart, type Lane, type Point } from './chart';
 import { isoWeek, weekStart } from './weeks';
 
@@ -73,10 +74,16 @@ export function symptomChart(entries: SymptomEntries, range: DayRange): Chart {
     return { label: SYMPTOMS[symptom], style: 'bars' as const, barDays: 7, points, height: 44 };
   });
 
+  // One scale for all, so that bars of the same height mean the same count.
+  const highest = panels
+    .flatMap(({ points }) => points)
+    .reduce((most, { value }) => Math.max(most, value), 2);
+  const ticks = valueTicks(highest, 2);
+
   return {
     title: 'Symptoms by week',
     range,
-    panels,
+    panels: panels.map((panel) => ({ ...panel, ticks })),
     lanes: [],
     table: {
       columns: ['Week from', ...panels.map(({ label }) => label)],

@@ -25,14 +25,15 @@ const CARD_INSET = 2 * (SPACE.lg + SPACE.lg + 1);
 
 const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactElement {
   const colors = useColors();
+  const isDark = useScheme() === 'dark';
   const inks: Record<Ink, string> = {
     grid: colors.hairline,
     quiet: colors.quiet,
     text: colors.text,
     // The lighter gold is too faint for a line on white.
-    data: useScheme() === 'dark' ? colors.gold : colors.goldDeep,
+    data: isDark ? colors.gold : colors.goldDeep,
     wash: colors.goldWash,
-    period: colors.outline,
+    period: isDark ? '#3D4468' : '#D5D9EC',
   };
   return (
     <Svg width={drawing.width} height={drawing.height} strokeLinecap="round" strokeLinejoin="round">
