@@ -1,5 +1,6 @@
 export * from './api';
 export * from './dosing';
+export * from './entries';
 export * from './export';
 export * from './medications';
 export * from './records';

@@ -1,1 +1,1 @@
-export const MOTION_MS = { quick: 150, steady: 220 } as const;
+export const MOTION_MS = 200;

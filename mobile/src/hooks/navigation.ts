@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
+import { currentStage, type Stage } from './stage';
 
-/** A screen opened by a link or a reload has nothing beneath it, so it goes to Today. */
+const HOMES: Record<Stage, string> = { welcome: '/welcome', onboarding: '/onboarding', diary: '/' };
+
+export function goHome(): void {
+  router.replace(HOMES[currentStage()]);
+}
+
+/** A screen opened by a link or a reload has nothing beneath it, so it goes home. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else goHome();
 }

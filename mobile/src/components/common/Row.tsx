@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface RowProps {
   title: string;
   detail?: string;
+  /** Small text opposite the title, such as a time. */
+  aside?: string;
   icon?: IconName;
   danger?: boolean;
   /** With no ground or side padding of its own, for use inside a card or dialog. */
@@ -22,16 +24,23 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { title, detail, icon, danger, bare, onPress, trailing, children, testID } = props;
+  const { title, detail, aside, icon, danger, bare, onPress, trailing, children, testID } = props;
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame testID={testID} {...(onPress && { onPress })} style={[styles.row, !bare && styles.ground]}>
       {icon && <IconDisc name={icon} tone={danger ? 'danger' : 'gold'} />}
       <View style={styles.words}>
-        <Text variant="strong" tone={danger ? 'danger' : 'normal'}>
-          {title}
-        </Text>
+        <View style={styles.head}>
+          <Text variant="strong" tone={danger ? 'danger' : 'normal'} style={styles.title}>
+            {title}
+          </Text>
+          {!!aside && (
+            <Text variant="caption" tone="quiet">
+              {aside}
+            </Text>
+          )}
+        </View>
         {!!detail && (
           <Text variant="detail" tone="quiet">
             {detail}
@@ -55,5 +64,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.cardEdge,
     backgroundColor: colors.card,
   },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   words: { flex: 1, gap: 2 },
 }));

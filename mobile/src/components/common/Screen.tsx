@@ -24,7 +24,7 @@ export interface ScreenProps {
 }
 
 export const SCREEN_CONTENT = { ...COLUMN, padding: SPACE.lg } as const;
-const FLOATING_CLEARANCE = 96;
+export const FLOATING_CLEARANCE = 96;
 
 export function Screen(props: ScreenProps): ReactElement {
   const {

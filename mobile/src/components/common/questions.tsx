@@ -1,7 +1,7 @@
 // Questions in the app's own dialog, because `Alert` does nothing in a browser.
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { create } from 'zustand';
+import { accountStore } from '@/stores/accountStore';
 import { Button, type ButtonVariant } from './Button';
 import { Dialog } from './Dialog';
 
@@ -16,7 +16,7 @@ interface OpenQuestion extends Question<unknown> {
   answer: (value: unknown) => void;
 }
 
-const useQuestion = create<{ open?: OpenQuestion }>(() => ({ open: undefined }));
+const useQuestion = accountStore<{ open?: OpenQuestion }>(() => ({ open: undefined }));
 
 /** Resolves with the chosen value, or with undefined if the dialog is dismissed. */
 export function choose<const Value>(question: Question<Value>): Promise<Value | undefined> {

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
-import { create } from 'zustand';
+import { accountStore } from '@/stores/accountStore';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ const LONG_MS = 7000;
 /** Above the tab bar, the Add button and a form's Save button. */
 const LIFT = 148;
 
-const useToast = create<{ toast?: Toast }>(() => ({ toast: undefined }));
+const useToast = accountStore<{ toast?: Toast }>(() => ({ toast: undefined }));
 
 function hideToast(): void {
   useToast.setState({ toast: undefined });

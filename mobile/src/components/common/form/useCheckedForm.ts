@@ -48,6 +48,8 @@ export interface CheckedForm<Values extends FieldValues> extends FormStatus {
   field: <Name extends FieldPath<Values>>(name: Name) => Binding<FieldPathValue<Values, Name>>;
   set: <Name extends FieldPath<Values>>(name: Name, value: FieldPathValue<Values, Name>) => void;
   reset: UseFormReturn<Values>['reset'];
+  /** Brings the errors up to date after a change to something that is kept outside the form. */
+  recheck: () => void;
 }
 
 // Core's paths hold dots, which react-hook-form would read as nesting, so they travel as one error's `types`.
@@ -96,9 +98,13 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     return saved;
   }
 
+  function recheck(): void {
+    if (formState.isSubmitted) void trigger();
+  }
+
   const set: CheckedForm<Values>['set'] = (name, value) => {
     setValue(name, value, { shouldDirty: true });
-    if (formState.isSubmitted) void trigger();
+    recheck();
   };
 
   return {
@@ -106,6 +112,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     messages,
     set,
     reset,
+    recheck,
     field: (name) => ({
       value: get(values, name),
       onChange: (value) => set(name, value),

@@ -1,0 +1,41 @@
+import { whenOf, type RecordOf } from '../records';
+import { dayOf, timeOf } from '../time';
+
+/** What a person enters and finds in the Diary, in the order of the Add menu. */
+export const ENTRY_COLLECTIONS = [
+  'platelets',
+  'bruises',
+  'petechiae',
+  'bleeds',
+  'wellbeing',
+  'doses',
+  'appointments',
+] as const;
+
+export type EntryCollection = (typeof ENTRY_COLLECTIONS)[number];
+
+export type TimelineItem<Extra = unknown> = {
+  [C in EntryCollection]: {
+    collection: C;
+    record: RecordOf<C> & Extra;
+    day: string;
+    /** `HH:mm`, or empty for an entry about the whole day. */
+    time: string;
+    order: number;
+  };
+}[EntryCollection];
+
+/** Newest first. Each entry stands on its own day, and one about the whole day heads it. */
+export function timeline<Extra>(records: {
+  [C in EntryCollection]?: readonly (RecordOf<C> & Extra)[];
+}): TimelineItem<Extra>[] {
+  const items = ENTRY_COLLECTIONS.flatMap((collection) =>
+    (records[collection] ?? []).map((record) => {
+      const when = whenOf(collection, record);
+      const time = timeOf(when);
+      const order = time ? Date.parse(when) : Number.MAX_SAFE_INTEGER;
+      return { collection, record, day: dayOf(when), time, order } as TimelineItem<Extra>;
+    }),
+  );
+  return items.sort((a, b) => (a.day === b.day ? b.order - a.order : a.day < b.day ? 1 : -1));
+}

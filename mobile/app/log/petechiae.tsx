@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { RecordLoader } from '@/components/common/form/RecordLoader';
+import { PetechiaeForm } from '@/components/entries/PetechiaeForm';
+
+export default function PetechiaeRoute(): ReactElement {
+  return <RecordLoader collection="petechiae" form={PetechiaeForm} />;
+}

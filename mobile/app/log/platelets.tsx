@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { RecordLoader } from '@/components/common/form/RecordLoader';
+import { PlateletForm } from '@/components/entries/PlateletForm';
+
+export default function PlateletRoute(): ReactElement {
+  return <RecordLoader collection="platelets" form={PlateletForm} />;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { RecordLoader } from '@/components/common/form/RecordLoader';
+import { WellbeingForm } from '@/components/entries/WellbeingForm';
+
+export default function WellbeingRoute(): ReactElement {
+  return <RecordLoader collection="wellbeing" form={WellbeingForm} />;
+}

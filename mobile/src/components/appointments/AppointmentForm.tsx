@@ -1,0 +1,40 @@
+import { APPOINTMENT_REMINDERS, APPOINTMENT_TYPES } from '@symptom-diary/core/records';
+import { addDays, localDay, localMoment, toInstant } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import type { Entry } from '@/hooks/records';
+import { ChoiceField } from '../common/fields/ChoiceField';
+import { DateTimeField } from '../common/fields/DateFields';
+import { NoteField } from '../common/fields/NoteField';
+import { TextField } from '../common/fields/TextField';
+import { RecordFormScreen } from '../common/form/RecordFormScreen';
+import { useRecordForm } from '../common/form/useRecordForm';
+import { ENTRY_KINDS } from '../entries/kinds';
+
+function tomorrowMorning(): string {
+  return toInstant(localMoment(addDays(localDay(new Date()), 1), '09:00'));
+}
+
+export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): ReactElement {
+  const form = useRecordForm({
+    collection: 'appointments',
+    entry,
+    defaultValues: {
+      type: entry?.type ?? 'haematology',
+      at: entry?.at ?? tomorrowMorning(),
+      place: entry?.place ?? '',
+      reminder: entry?.reminder ?? 'none',
+      notes: entry?.notes ?? '',
+    },
+    savedMessage: 'Appointment saved',
+  });
+
+  return (
+    <RecordFormScreen form={form} title={ENTRY_KINDS.appointments.name}>
+      <ChoiceField label="Type" options={APPOINTMENT_TYPES} {...form.field('type')} />
+      <DateTimeField {...form.field('at')} />
+      <TextField label="Place" placeholder="Optional" {...form.field('place')} />
+      <ChoiceField label="Reminder" options={APPOINTMENT_REMINDERS} {...form.field('reminder')} />
+      <NoteField label="Notes" {...form.field('notes')} />
+    </RecordFormScreen>
+  );
+}

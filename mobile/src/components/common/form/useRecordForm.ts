@@ -1,0 +1,67 @@
+import {
+  checkRecord,
+  presentOnDevice,
+  RECORD_TYPES,
+  refusal,
+  type Checked,
+  type Collection,
+  type FieldMessages,
+  type FieldsOf,
+} from '@symptom-diary/core/records';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { Entry } from '@/hooks/records';
+import { newId, saveRecord } from '@/stores/diary';
+import { showSaved } from '../toast';
+import { useCheckedForm, type CheckedForm } from './useCheckedForm';
+
+interface RecordFormOptions<C extends Collection, Values> {
+  collection: C;
+  /** The entry being edited, if any. */
+  entry?: Entry<C>;
+  defaultValues: Values;
+  /** From what was typed to the record's fields. A field left as empty text counts as absent. */
+  toFields?: (values: Values) => object;
+  /** Messages about the typed text itself. They take the place of the schema's for the same field. */
+  refuse?: (values: Values) => Record<string, string | undefined>;
+  /** A last question. Resolve false to stay on the form. */
+  beforeSave?: (fields: FieldsOf<C>) => Promise<boolean>;
+  savedMessage?: string;
+}
+
+export interface RecordForm<C extends Collection, Values extends FieldValues> extends CheckedForm<Values> {
+  collection: C;
+  entry?: Entry<C>;
+  /** The record's id, fixed when the form opens so that a repeated save is the same record. */
+  id: string;
+}
+
+function withoutBlanks(fields: object): object {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== '' && value !== undefined),
+  );
+}
+
+export function useRecordForm<C extends Collection, Values extends FieldValues>(
+  options: RecordFormOptions<C, Values>,
+): RecordForm<C, Values> {
+  const { collection, entry, defaultValues, toFields, refuse, beforeSave, savedMessage = 'Saved' } = options;
+  const [id] = useState(() => entry?.id ?? newId());
+
+  function check(values: Values): Checked<FieldsOf<C>> {
+    const fields = withoutBlanks(toFields?.(values) ?? values);
+    const checked = checkRecord(collection, fields, presentOnDevice(new Date()));
+    const typed = withoutBlanks(refuse?.(values) ?? {}) as FieldMessages;
+    if (Object.keys(typed).length === 0) return checked;
+    return refusal({ ...(checked.ok ? {} : checked.fields), ...typed });
+  }
+
+  async function save(fields: FieldsOf<C>): Promise<boolean> {
+    if (beforeSave && !(await beforeSave(fields))) return false;
+    await saveRecord(collection, fields, RECORD_TYPES[collection].addressedBy === 'id' ? id : undefined);
+    showSaved(savedMessage);
+    return true;
+  }
+
+  return { ...useCheckedForm({ defaultValues, check, save }), collection, entry, id };
+}

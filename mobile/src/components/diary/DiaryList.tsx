@@ -1,0 +1,35 @@
+import { ENTRY_COLLECTIONS, type EntryCollection } from '@symptom-diary/core/entries';
+import { RECORD_TYPES } from '@symptom-diary/core/records';
+import { formatNearDay } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { useToday } from '@/hooks/clock';
+import { usePagedTimeline } from '@/hooks/timeline';
+import { EmptyPrompt } from '../common/EmptyPrompt';
+import { EntryList } from '../entries/EntryList';
+import { addEntry, ENTRY_KINDS } from '../entries/kinds';
+
+function NoEntries({ filter }: { filter?: EntryCollection }): ReactElement {
+  const first = filter ?? 'platelets';
+  return (
+    <EmptyPrompt
+      icon={filter ? ENTRY_KINDS[filter].icon : 'book-outline'}
+      title={filter ? `No ${RECORD_TYPES[filter].many} yet` : 'Your diary is empty'}
+      message="Everything that you record appears here, day by day."
+      action={{ label: `Add your first ${RECORD_TYPES[first].one}`, onPress: () => addEntry(first) }}
+    />
+  );
+}
+
+export function DiaryList({ filter }: { filter?: EntryCollection }): ReactElement {
+  const today = useToday();
+  const { items, hasMore, showMore } = usePagedTimeline(filter ? [filter] : ENTRY_COLLECTIONS);
+  return (
+    <EntryList
+      items={items}
+      hasMore={hasMore}
+      onEndReached={showMore}
+      groupOf={({ day }) => formatNearDay(day, today)}
+      empty={<NoEntries filter={filter} />}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { isDay } from '@symptom-diary/core/time';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useToday } from '@/hooks/clock';
+import { useRecord, type Entry } from '@/hooks/records';
+import { DateField } from '../common/fields/DateFields';
+import { NoteField } from '../common/fields/NoteField';
+import { RecordFormScreen } from '../common/form/RecordFormScreen';
+import { useRecordForm } from '../common/form/useRecordForm';
+import { FatigueField } from './FatigueField';
+import { ENTRY_KINDS } from './kinds';
+import { MoodField } from './MoodField';
+
+function valuesOf(entry?: Entry<'wellbeing'>): { fatigue: number; mood: number | null; note: string } {
+  return { fatigue: entry?.fatigue ?? 0, mood: entry?.mood ?? null, note: entry?.note ?? '' };
+}
+
+/** There is one record a day, so the date chooses which record the form shows. */
+export function WellbeingForm({ entry: opened }: { entry?: Entry<'wellbeing'> }): ReactElement {
+  const today = useToday();
+  const [date, setDate] = useState(opened?.date ?? today);
+  const entry = useRecord('wellbeing', isDay(date) ? date : undefined, date) ?? undefined;
+  const form = useRecordForm({
+    collection: 'wellbeing',
+    entry,
+    defaultValues: valuesOf(entry),
+    toFields: (values) => ({ ...values, date }),
+    savedMessage: 'Fatigue & mood saved',
+  });
+
+  const showEntry = useEffectEvent(() => {
+    if (!form.dirty) form.reset(valuesOf(entry));
+  });
+  useEffect(() => showEntry(), [entry]);
+  const recheck = useEffectEvent(form.recheck);
+  useEffect(() => recheck(), [date]);
+
+  return (
+    <RecordFormScreen form={form} title={ENTRY_KINDS.wellbeing.name}>
+      <DateField
+        label="Date"
+        value={date}
+        onChange={setDate}
+        error={form.messages.date}
+        hint={entry && 'This day has an entry. Saving replaces it.'}
+      />
+      <FatigueField label="Fatigue" {...form.field('fatigue')} />
+      <MoodField label="Mood" {...form.field('mood')} />
+      <NoteField {...form.field('note')} />
+    </RecordFormScreen>
+  );
+}

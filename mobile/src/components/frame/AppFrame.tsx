@@ -1,0 +1,36 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { startApp, useAccount } from '@/stores/account';
+import { AccountGate } from '../account/AccountGate';
+import { QuestionHost } from '../common/questions';
+import { ToastHost } from '../common/toast';
+import { BackgroundWork } from './BackgroundWork';
+import { Navigator } from './Navigator';
+import { StatusFrame } from './StatusFrame';
+import { SwitcherCover } from './SwitcherCover';
+import { Theme } from './Theme';
+
+void preventAutoHideAsync();
+
+export function AppFrame(): ReactElement {
+  const phase = useAccount((account) => account.phase);
+
+  useEffect(() => void startApp(), []);
+  useEffect(() => {
+    if (phase !== 'starting') hide();
+  }, [phase]);
+
+  return (
+    <Theme>
+      <AccountGate>
+        <StatusFrame>
+          <Navigator />
+        </StatusFrame>
+        {phase === 'signedIn' && <BackgroundWork />}
+      </AccountGate>
+      <ToastHost />
+      <QuestionHost />
+      <SwitcherCover />
+    </Theme>
+  );
+}

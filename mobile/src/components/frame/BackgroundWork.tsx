@@ -1,0 +1,20 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivitySync } from '../activity/ActivitySync';
+
+const AFTER_FIRST_SCREEN_MS = 300;
+
+/** What runs unseen while someone is signed in. It starts late, so that its modules stay off the launch path. */
+export function BackgroundWork(): ReactElement | null {
+  const [started, setStarted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setStarted(true), AFTER_FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!started) return null;
+  return (
+    <>
+      <ActivitySync />
+    </>
+  );
+}

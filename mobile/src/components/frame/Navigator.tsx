@@ -1,0 +1,38 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStage } from '@/hooks/stage';
+
+/** Any route left out of this list and the ones below is open to all: Privacy and the deletion page. */
+const DIARY_ROUTES = [
+  '(tabs)',
+  'appointments',
+  'not-synced',
+  'log/appointment',
+  'log/bleed',
+  'log/bruise',
+  'log/petechiae',
+  'log/platelets',
+  'log/wellbeing',
+  'settings/credits',
+  'settings/profile',
+  'share',
+];
+
+export function Navigator(): ReactElement {
+  const stage = useStage();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={stage === 'diary'}>
+        {DIARY_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'onboarding'}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'welcome'}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { COLUMN, SPACE } from '@/constants/layout';
+import { themedStyles } from '@/hooks/theme';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+const TABS = [
+  { route: 'index', label: 'Today', icon: 'home' },
+  { route: 'diary', label: 'Diary', icon: 'book' },
+  { route: 'treatments', label: 'Treatments', icon: 'medkit' },
+  { route: 'trends', label: 'Trends', icon: 'bar-chart' },
+  { route: 'settings', label: 'Settings', icon: 'settings' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, label, icon }) => {
+          const selected = route === current;
+          const tone = selected ? 'gold' : 'quiet';
+          return (
+            <Touchable
+              key={route}
+              role="tab"
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+            >
+              <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
+              {/* Five labels cannot grow in one line. As in iOS's own bar, they keep their size. */}
+              <Text variant="tag" tone={tone} allowFontScaling={false} style={styles.label}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.page },
+  tabs: { ...COLUMN, flexDirection: 'row' },
+  tab: { flexGrow: 1, flexBasis: 64, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  label: { fontSize: 11, lineHeight: 15, letterSpacing: -0.1 },
+}));

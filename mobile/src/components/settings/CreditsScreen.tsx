@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Card } from '../common/Card';
+import { Row } from '../common/Row';
+import { Screen } from '../common/Screen';
+
+const CREDITS: Record<string, Record<string, string>> = {
+  'Type and icons': {
+    Inter: 'By Rasmus Andersson and the Inter Project Authors. SIL Open Font License 1.1.',
+    Ionicons: 'By Ionic. MIT License.',
+  },
+  'Medicine data': {
+    ChEMBL:
+      'From the European Bioinformatics Institute (EMBL-EBI), for the online look-up and the identifiers in the built-in list. Creative Commons Attribution-ShareAlike 3.0.',
+  },
+  Libraries: {
+    'MIT License':
+      'React, React Native, React Native for Web, Expo and its modules, React Navigation, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, React Native SVG, Async Storage, NetInfo, DateTimePicker, Slider, Google Sign-In, React Native Health, React Native Health Connect, React Hook Form, Zustand, Zod, Day.js, Axios, Papa Parse, html-escaper and Workbox.',
+    'Apache License 2.0': 'idb-keyval.',
+  },
+};
+
+export function CreditsScreen(): ReactElement {
+  return (
+    <Screen title="Licences and credits">
+      {Object.entries(CREDITS).map(([group, credits]) => (
+        <Card key={group} title={group}>
+          {Object.entries(credits).map(([title, detail]) => (
+            <Row bare key={title} title={title} detail={detail} />
+          ))}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

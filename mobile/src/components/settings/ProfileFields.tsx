@@ -1,0 +1,61 @@
+import { plateletCountProblem, typedWholeNumber } from '@symptom-diary/core/entries';
+import {
+  checkProfile,
+  presentOnDevice,
+  refusal,
+  type Checked,
+  type ProfileFields as Fields,
+} from '@symptom-diary/core/records';
+import type { ReactElement } from 'react';
+import { useProfile } from '@/hooks/profile';
+import { NumberField, TextField } from '../common/fields/TextField';
+import { useCheckedForm, type CheckedForm } from '../common/form/useCheckedForm';
+import { Stack } from '../common/Stack';
+import { Text } from '../common/Text';
+import { PlateletCountField } from '../entries/PlateletCountField';
+
+type Typed = Record<'displayName' | 'diagnosisYear' | 'plateletReference', string>;
+
+function check(typed: Typed): Checked<Fields> {
+  const checked = checkProfile(
+    {
+      displayName: typed.displayName,
+      diagnosisYear: typedWholeNumber(typed.diagnosisYear),
+      // Null, so that a blank is refused and not quietly given the default.
+      plateletReference: typedWholeNumber(typed.plateletReference) ?? null,
+    },
+    presentOnDevice(new Date()),
+  );
+  if (checked.ok)
+    return { ok: true, value: { displayName: undefined, diagnosisYear: undefined, ...checked.value } };
+  const problem = plateletCountProblem(typed.plateletReference, 'Reference value');
+  return problem ? refusal({ ...checked.fields, plateletReference: problem }) : checked;
+}
+
+export function useProfileForm(save: (fields: Fields) => Promise<void>): CheckedForm<Typed> {
+  const profile = useProfile();
+  return useCheckedForm({
+    defaultValues: {
+      displayName: profile.displayName ?? '',
+      diagnosisYear: String(profile.diagnosisYear ?? ''),
+      plateletReference: String(profile.plateletReference),
+    },
+    check,
+    save,
+  });
+}
+
+export function ProfileFields({ form }: { form: CheckedForm<Typed> }): ReactElement {
+  return (
+    <>
+      <TextField label="Name" placeholder="Optional" autoCapitalize="words" {...form.field('displayName')} />
+      <NumberField label="Year of diagnosis" placeholder="Optional" {...form.field('diagnosisYear')} />
+      <Stack gap="sm">
+        <PlateletCountField label="Low platelet reference value" {...form.field('plateletReference')} />
+        <Text variant="detail" tone="quiet">
+          It is drawn as a line on your platelet chart, and used for nothing else.
+        </Text>
+      </Stack>
+    </>
+  );
+}

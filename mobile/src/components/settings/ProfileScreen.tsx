@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { saveProfile } from '@/stores/diary';
+import { FormScreen } from '../common/form/FormScreen';
+import { showSaved } from '../common/toast';
+import { ProfileFields, useProfileForm } from './ProfileFields';
+
+export function ProfileScreen(): ReactElement {
+  const form = useProfileForm(async (fields) => {
+    await saveProfile(fields);
+    showSaved('Profile saved');
+  });
+  return (
+    <FormScreen title="Profile" form={form}>
+      <ProfileFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import { PLATELET_UNIT } from '@symptom-diary/core/records';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NO_ADVICE_NOTICE } from '@/constants/wording';
+import { useProfile } from '@/hooks/profile';
+import { setPreferences, usePreferences } from '@/stores/preferences';
+import { ActivitySettings } from '../activity/ActivitySettings';
+import { Notice } from '../common/Notice';
+import { Row } from '../common/Row';
+import { Screen } from '../common/Screen';
+import { Section } from '../common/Section';
+import { Segmented } from '../common/Segmented';
+import { showFailure } from '../common/toast';
+import { DataExport } from '../export/DataExport';
+import { askToSignOut } from './askToSignOut';
+
+const APPEARANCES = { dark: 'Dark', light: 'Light', system: 'System' } as const;
+
+const open = (path: string) => () => router.navigate(path);
+
+export function SettingsScreen(): ReactElement {
+  const { displayName, diagnosisYear, plateletReference, email } = useProfile();
+  const appearance = usePreferences((preferences) => preferences.appearance);
+  return (
+    <Screen variant="tab" title="Settings">
+      <Section label="Profile">
+        <Row
+          icon="person-outline"
+          title={displayName ?? 'Your profile'}
+          detail={diagnosisYear ? `Diagnosed in ${diagnosisYear}` : 'Name and year of diagnosis'}
+          onPress={open('/settings/profile')}
+        />
+        <Row
+          icon="analytics-outline"
+          title="Reference value"
+          detail={`${plateletReference} ${PLATELET_UNIT}`}
+          onPress={open('/settings/profile')}
+        />
+      </Section>
+      <Section label="Appearance">
+        <Segmented
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={(chosen) => void setPreferences({ appearance: chosen }).catch(showFailure)}
+        />
+      </Section>
+      <Section label="Activity">
+        <ActivitySettings />
+      </Section>
+      <Section label="Your data">
+        <Row
+          icon="share-outline"
+          title="Share summary"
+          detail="A PDF and CSV for a clinic visit"
+          onPress={open('/share')}
+        />
+        <DataExport />
+      </Section>
+      <Section label="About">
+        <Notice message={NO_ADVICE_NOTICE} />
+        <Row icon="lock-closed-outline" title="Privacy" onPress={open('/privacy')} />
+        <Row icon="ribbon-outline" title="Licences and credits" onPress={open('/settings/credits')} />
+      </Section>
+      <Section label="Account">
+        <Row icon="log-out-outline" title="Sign out" detail={email} onPress={() => void askToSignOut()} />
+      </Section>
+      <Section label="Deletion" tone="danger">
+        <Row
+          danger
+          icon="trash-outline"
+          title="Delete my data"
+          detail="Your account and every entry in it"
+          onPress={open('/settings/delete')}
+        />
+      </Section>
+    </Screen>
+  );
+}

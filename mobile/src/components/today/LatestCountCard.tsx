@@ -1,0 +1,60 @@
+import { PLATELET_SOURCES, PLATELET_UNIT } from '@symptom-diary/core/records';
+import { dayOf, formatNearDay, timeOf } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/hooks/clock';
+import { useLatest, type Entry } from '@/hooks/records';
+import { useIsArriving } from '@/hooks/timeline';
+import { SyncBadge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { EmptyPrompt } from '../common/EmptyPrompt';
+import { Icon } from '../common/Icon';
+import { Skeleton } from '../common/Skeleton';
+import { Inline } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { addEntry, ENTRY_KINDS, openEntry } from '../entries/kinds';
+
+function Count({ count }: { count: Entry<'platelets'> }): ReactElement {
+  const today = useToday();
+  const day = dayOf(count.takenAt);
+  return (
+    <Touchable onPress={() => openEntry('platelets', count.id, day)} style={styles.count}>
+      <View style={styles.words}>
+        <Inline style={styles.figure}>
+          <Text variant="figure">{count.value}</Text>
+          <Text tone="quiet">{PLATELET_UNIT}</Text>
+        </Inline>
+        <Text variant="detail" tone="quiet">
+          {`${formatNearDay(day, today)}, ${timeOf(count.takenAt)} · ${PLATELET_SOURCES[count.source]}`}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} tone="quiet" />
+    </Touchable>
+  );
+}
+
+export function LatestCountCard(): ReactElement {
+  const latest = useLatest('platelets');
+  const loading = useIsArriving() || latest === undefined;
+  return (
+    <Card title="Latest platelet count" aside={<SyncBadge sync={latest?.sync} />}>
+      {loading && !latest && <Skeleton height={66} />}
+      {latest && <Count count={latest} />}
+      {!loading && !latest && (
+        <EmptyPrompt
+          compact
+          icon={ENTRY_KINDS.platelets.icon}
+          title="No count yet"
+          action={{ label: 'Add your first count', onPress: () => addEntry('platelets') }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+  figure: { alignItems: 'baseline', rowGap: 0 },
+});

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { useToday } from '@/hooks/clock';
+import { useIsArriving, useUpcomingAppointments } from '@/hooks/timeline';
+import { appointmentTime } from '../appointments/when';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyPrompt } from '../common/EmptyPrompt';
+import { Skeleton } from '../common/Skeleton';
+import { EntryRow } from '../entries/EntryRow';
+import { addEntry, ENTRY_KINDS } from '../entries/kinds';
+
+export function NextAppointmentCard(): ReactElement {
+  const today = useToday();
+  const upcoming = useUpcomingAppointments();
+  const next = upcoming?.[0];
+  const loading = useIsArriving() || !upcoming;
+  return (
+    <Card
+      title="Next appointment"
+      aside={
+        <Button
+          compact
+          variant="plain"
+          label="See all"
+          aria-label="See all appointments"
+          onPress={() => router.navigate('/appointments')}
+          style={styles.inTitleLine}
+        />
+      }
+    >
+      {next && <EntryRow bare item={next} when={appointmentTime(next, today)} />}
+      {!next && loading && <Skeleton />}
+      {!next && !loading && (
+        <EmptyPrompt
+          compact
+          icon={ENTRY_KINDS.appointments.icon}
+          title="None coming up"
+          action={{ label: 'Add an appointment', onPress: () => addEntry('appointments') }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ inTitleLine: { marginVertical: -14, marginHorizontal: -SPACE.sm } });

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { usePullWhileOpen } from '@/hooks/sync';
+import { pullNow } from '@/stores/diary';
+import { Screen } from '../common/Screen';
+import { showToast } from '../common/toast';
+import { AddButton } from '../entries/AddButton';
+import { Greeting } from './Greeting';
+import { LastSynced } from './LastSynced';
+import { LatestCountCard } from './LatestCountCard';
+import { NextAppointmentCard } from './NextAppointmentCard';
+import { NotSyncedNotice } from './NotSyncedNotice';
+import { TodaysEntriesCard } from './TodaysEntriesCard';
+
+export function TodayScreen(): ReactElement {
+  usePullWhileOpen();
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    const reached = await pullNow();
+    setRefreshing(false);
+    if (!reached) showToast({ message: 'The server could not be reached.', failed: true });
+  }
+
+  return (
+    <Screen variant="tab" floating={<AddButton />} refresh={{ refreshing, onRefresh: () => void refresh() }}>
+      <Greeting />
+      <NotSyncedNotice />
+      <LatestCountCard />
+      <TodaysEntriesCard />
+      <NextAppointmentCard />
+      <LastSynced refreshing={refreshing} onRefresh={() => void refresh()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { ENTRY_COLLECTIONS } from '@symptom-diary/core/entries';
+import type { ReactElement } from 'react';
+import { useToday } from '@/hooks/clock';
+import { useIsArriving, useTimeline } from '@/hooks/timeline';
+import { Card } from '../common/Card';
+import { EmptyPrompt } from '../common/EmptyPrompt';
+import { Skeleton } from '../common/Skeleton';
+import { EntryRow } from '../entries/EntryRow';
+import { addEntry } from '../entries/kinds';
+
+export function TodaysEntriesCard(): ReactElement {
+  const today = useToday();
+  const items = useTimeline(ENTRY_COLLECTIONS, { from: today, to: today });
+  const loading = (useIsArriving() && !items?.length) || !items;
+  return (
+    <Card title="Today’s entries">
+      {loading && <Skeleton />}
+      {items?.map((item) => (
+        <EntryRow bare key={`${item.collection}/${item.record.id}`} item={item} />
+      ))}
+      {!loading && items.length === 0 && (
+        <EmptyPrompt
+          compact
+          icon="create-outline"
+          title="Nothing recorded today"
+          action={{ label: 'Note how you feel', onPress: () => addEntry('wellbeing') }}
+        />
+      )}
+    </Card>
+  );
+}

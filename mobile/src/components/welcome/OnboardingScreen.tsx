@@ -1,0 +1,37 @@
+import { toInstant } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { saveProfile } from '@/stores/diary';
+import { ActivityConnect } from '../activity/ActivityConnect';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { FormScreen } from '../common/form/FormScreen';
+import { Stack } from '../common/Stack';
+import { Text } from '../common/Text';
+import { ProfileFields, useProfileForm } from '../settings/ProfileFields';
+import { askToSignOut } from '../settings/askToSignOut';
+
+export function OnboardingScreen(): ReactElement {
+  const form = useProfileForm((fields) => saveProfile({ ...fields, onboardedAt: toInstant(new Date()) }));
+  return (
+    // Once `onboardedAt` is set, the navigator moves on to Today by itself.
+    <FormScreen variant="plain" form={form} saveLabel="Start my diary" onFinished={() => undefined}>
+      <Stack gap="sm" style={styles.intro}>
+        <Text role="heading" variant="display">
+          Set up your diary
+        </Text>
+        <Text tone="quiet">
+          If you keep it for someone else, enter their details. All of this can be edited later in Settings.
+        </Text>
+      </Stack>
+      <ProfileFields form={form} />
+      <Card title="Activity · optional">
+        <ActivityConnect />
+      </Card>
+      <Button compact variant="plain" label="Use another account" onPress={() => void askToSignOut()} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { paddingTop: SPACE.lg } });

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { APP_NAME, NO_ADVICE_NOTICE } from '@/constants/wording';
+import { FarewellNotice } from '../account/FarewellNotice';
+import { Button } from '../common/Button';
+import { Mark } from '../common/Mark';
+import { Notice } from '../common/Notice';
+import { Screen } from '../common/Screen';
+import { Stack } from '../common/Stack';
+import { Text } from '../common/Text';
+import { SignInForm } from './SignInForm';
+
+export function WelcomeScreen(): ReactElement {
+  return (
+    <Screen variant="plain">
+      <Stack gap="xl" style={styles.column}>
+        <Stack>
+          <Mark />
+          <Text role="heading" variant="display" centred>
+            {APP_NAME}
+          </Text>
+          <Text tone="quiet" centred>
+            For life with immune thrombocytopenia (ITP). Keep your counts, symptoms and treatment in one
+            place, ready for your next appointment.
+          </Text>
+        </Stack>
+        <FarewellNotice />
+        <SignInForm />
+        <Stack gap="xs">
+          <Notice message={NO_ADVICE_NOTICE} />
+          <Button compact variant="plain" label="Privacy" onPress={() => router.navigate('/privacy')} />
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center', marginVertical: 'auto', padding: SPACE.sm },
+});

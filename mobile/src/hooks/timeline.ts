@@ -1,0 +1,78 @@
+import { timeline, type EntryCollection, type TimelineItem } from '@symptom-diary/core/entries';
+import { addDays, FIRST_DAY, LAST_DAY, type DayRange } from '@symptom-diary/core/time';
+import { useMemo, useState } from 'react';
+import { useNow, useToday } from './clock';
+import { useMonths, useRecords, type Entry } from './records';
+import { useSyncStatus } from './sync';
+
+export type DiaryItem = TimelineItem<Pick<Entry<EntryCollection>, 'sync' | 'syncMessage'>>;
+
+const NO_DAYS: DayRange = { from: LAST_DAY, to: FIRST_DAY };
+const PAGE_ROWS = 20;
+
+/** The entries of those kinds within the range, newest first. Undefined while any are being read. */
+export function useTimeline(
+  collections: readonly EntryCollection[],
+  range: DayRange,
+): DiaryItem[] | undefined {
+  const rangeFor = (collection: EntryCollection): DayRange =>
+    collections.includes(collection) ? range : NO_DAYS;
+  const platelets = useRecords('platelets', rangeFor('platelets'));
+  const bruises = useRecords('bruises', rangeFor('bruises'));
+  const petechiae = useRecords('petechiae', rangeFor('petechiae'));
+  const bleeds = useRecords('bleeds', rangeFor('bleeds'));
+  const wellbeing = useRecords('wellbeing', rangeFor('wellbeing'));
+  const doses = useRecords('doses', rangeFor('doses'));
+  const appointments = useRecords('appointments', rangeFor('appointments'));
+
+  return useMemo(() => {
+    const records = { platelets, bruises, petechiae, bleeds, wellbeing, doses, appointments };
+    return Object.values(records).every(Boolean) ? timeline(records) : undefined;
+  }, [platelets, bruises, petechiae, bleeds, wellbeing, doses, appointments]);
+}
+
+interface PagedTimeline {
+  items: DiaryItem[] | undefined;
+  hasMore: boolean;
+  showMore: () => void;
+}
+
+/** The whole timeline, read back a month at a time and no further than has been asked for. */
+export function usePagedTimeline(collections: readonly EntryCollection[]): PagedTimeline {
+  const months = useMonths(collections);
+  const [monthCount, setMonthCount] = useState(1);
+  const [wanted, setWanted] = useState(PAGE_ROWS);
+  const hasMore = monthCount < months.length;
+  const read = useTimeline(collections, {
+    from: hasMore ? `${months[monthCount - 1]}-01` : FIRST_DAY,
+    to: LAST_DAY,
+  });
+
+  // The rows so far stay on screen while the next month is read.
+  const [kept, setKept] = useState(read);
+  if (read && read !== kept) setKept(read);
+  if (read && read.length < wanted && hasMore) setMonthCount(monthCount + 1);
+
+  const items = read ?? kept;
+  return {
+    items: items?.length === 0 && hasMore ? undefined : items,
+    hasMore,
+    showMore: () => setWanted((items?.length ?? 0) + PAGE_ROWS),
+  };
+}
+
+/** Soonest first. */
+export function useUpcomingAppointments(): DiaryItem[] | undefined {
+  // From yesterday, since an appointment entered further west may still be ahead.
+  const items = useTimeline(['appointments'], { from: addDays(useToday(), -1), to: LAST_DAY });
+  const now = useNow().getTime();
+  return useMemo(
+    () => items?.filter(({ order }) => order >= now).sort((a, b) => a.order - b.order),
+    [items, now],
+  );
+}
+
+/** True while a new device is still fetching the diary, which it must not yet call empty. */
+export function useIsArriving(): boolean {
+  return useSyncStatus(({ complete, online }) => !complete && online);
+}
