@@ -3,6 +3,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { DataExport } from '@/components/export/DataExport';
 import { ConfirmDeletion } from './ConfirmDeletion';
 import { WhatGoes } from './WhatGoes';
 
@@ -26,6 +27,7 @@ export function DeleteMyData(): ReactElement {
         </Text>
         <Text tone="quiet">Your other devices clear themselves the next time they connect.</Text>
       </Card>
+      <DataExport title="Export my data first" />
       {isConfirming && <ConfirmDeletion onClose={() => setIsConfirming(false)} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { DataExport } from '@/components/export/DataExport';
 import { deletionPageAddress, retryDeletion, useAccount } from '@/stores/account';
 
 /** Takes the diary's place from the moment of the request until the server has confirmed it. */
@@ -29,6 +30,7 @@ export function DeletionUnfinished(): ReactElement {
         </Text>
         <Text tone="quiet">The request cannot be cancelled, because it may already have arrived.</Text>
       </Card>
+      <DataExport title="Export what is on this device" />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { DeleteMyData as default } from '@/components/deletion/DeleteMyData';
