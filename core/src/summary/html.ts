@@ -3,7 +3,7 @@ import { escape } from 'html-escaper';
 import { drawChart, type Chart, type ChartLabel, type ChartPath, type Table } from '../trends';
 import type { Figure } from './figures';
 import type { Summary, SummaryBlock } from './model';
-import { PAPER_INKS, PAPER_STYLE } from './paper';
+import { PAPER_INKS, paperStyle } from './paper';
 
 const CHART_WIDTH = 740;
 const LONGEST_UNBROKEN_LINE = 24;
@@ -29,8 +29,9 @@ function chartSvg(chart: Chart): string {
   ].join('');
 }
 
-function tableHtml({ columns, rows }: Table): string {
-  if (rows.length === 0) return '';
+/** The heading is part of the table's head, which is repeated on each page that the table runs on to. */
+function tableHtml({ columns, rows }: Table, heading: string): string {
+  if (rows.length === 0) return heading;
   // Dates and amounts stay on one line, and whatever the user wrote at length wraps, even inside a word.
   const isLong = (cell = ''): boolean => cell.split('\n').some((line) => line.length > LONGEST_UNBROKEN_LINE);
   const starts = columns.map(
@@ -40,7 +41,7 @@ function tableHtml({ columns, rows }: Table): string {
   const body = rows.map(
     (row) => `<tr>${row.map((cell, index) => `${starts[index]}${escape(cell)}</td>`).join('')}</tr>`,
   );
-  return `<table><thead><tr>${head}</tr></thead><tbody>${body.join('')}</tbody></table>`;
+  return `<table><thead><tr><th class="heading" colspan="${columns.length}">${heading}</th></tr><tr>${head}</tr></thead><tbody>${body.join('')}</tbody></table>`;
 }
 
 function blockHtml(block: SummaryBlock): string {
@@ -48,7 +49,7 @@ function blockHtml(block: SummaryBlock): string {
   const heading = `<h2>${escape(block.title)}</h2>${caption}`;
   return 'chart' in block
     ? `<section class="chart">${heading}${chartSvg(block.chart)}</section>`
-    : `<section>${heading}${tableHtml(block.table)}</section>`;
+    : `<section>${tableHtml(block.table, heading)}</section>`;
 }
 
 function figureHtml({ label, value, unit, detail }: Figure): string {
@@ -62,7 +63,7 @@ export function summaryHtml({ fileName, title, name, range, provenance, figures,
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${escape(fileName)}</title>
-<style>${PAPER_STYLE}</style>
+<style>${paperStyle(name)}</style>
 </head>
 <body>
 <header>

@@ -15,11 +15,21 @@ export const PAPER_INKS: Record<Ink, string> = {
 
 const { grid, quiet, text, data } = PAPER_INKS;
 
-export const PAPER_STYLE = `
+const FOOTER = `font: 7.5pt Helvetica, Roboto, Arial, sans-serif; color: ${quiet};`;
+
+/** Every character as an escape, so that no name can end the string or the style element. */
+function cssString(words: string): string {
+  return `"${[...words].map((character) => `\\${character.codePointAt(0)?.toString(16)}`).join('')}"`;
+}
+
+/** The name goes at the foot of each page, since pages get separated. A renderer without margin boxes leaves the foot blank. */
+export function paperStyle(name: string): string {
+  return `
 @page {
   size: A4;
   margin: ${A4_PAGE.margin}pt;
-  @bottom-right { content: counter(page) " of " counter(pages); font: 7.5pt Helvetica, Roboto, Arial, sans-serif; color: ${quiet}; }
+  @bottom-left { content: ${cssString(name)}; ${FOOTER} }
+  @bottom-right { content: counter(page) " of " counter(pages); ${FOOTER} }
 }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { margin: 0; color: #1B1D29; background: #FFF; font: 8.5pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; }
@@ -42,8 +52,10 @@ dd b { font-size: 20pt; line-height: 1.25; color: ${text}; }
 svg { display: block; width: 100%; height: auto; font-size: ${CHART_TEXT_SIZE}px; }
 table { width: 100%; border-collapse: collapse; }
 th { padding: 2pt 9pt 2pt 0; border-bottom: 0.75pt solid ${quiet}; font-size: 7.5pt; text-align: left; white-space: nowrap; }
+th.heading { padding: 0; border: 0; font-weight: 400; white-space: normal; }
 td { padding: 1.5pt 9pt 1.5pt 0; border-bottom: 0.5pt solid ${grid}; vertical-align: top; white-space: pre-line; }
 td.short { white-space: pre; }
 td.long { min-width: 70pt; overflow-wrap: anywhere; }
 td:first-child::first-line { font-weight: 600; color: ${text}; }
 `;
+}

@@ -73,12 +73,15 @@ function linePaths({ style }: Panel, plotted: Plotted[], frame: Frame, bottom: n
 }
 
 /** Each count beside its dot, while there are few enough to be read. A dip's goes underneath. */
-function valueLabels(plotted: Plotted[], frame: Frame, bottom: number): ChartLabel[] {
+function valueLabels(plotted: Plotted[], frame: Frame, bottom: number, referenceY: number): ChartLabel[] {
   if (plotted.length > (frame.right - frame.left) / 20) return [];
   const labels: ChartLabel[] = [];
   plotted.forEach(({ value, x, y }, index) => {
     const [before, after] = [plotted[index - 1]?.y ?? y, plotted[index + 1]?.y ?? y];
-    const isDip = Math.max(before, after) <= y && Math.min(before, after) < y && y + 18 < bottom;
+    const isStruck = (baseline: number): boolean => referenceY > baseline - 11 && referenceY < baseline + 2;
+    const fitsBelow = y + 18 < bottom && !isStruck(y + 16);
+    const isDip = Math.max(before, after) <= y && Math.min(before, after) < y && fitsBelow;
+    const above = isStruck(y - 8) ? referenceY - 3 : y - 8;
     // On a slope, the label leans away from the line that climbs past it.
     const lean = isDip ? 0 : Number(before < y - 12) - Number(after < y - 12);
     const text = String(value);
@@ -86,7 +89,7 @@ function valueLabels(plotted: Plotted[], frame: Frame, bottom: number): ChartLab
     const label: ChartLabel = {
       text,
       x: tenths(Math.min(Math.max(x + lean * half, frame.left + half), frame.right - half)),
-      y: isDip ? y + 16 : y - 8,
+      y: isDip ? y + 16 : above,
       ink: 'text',
       anchor: 'middle',
       strong: true,
@@ -125,7 +128,8 @@ export function drawPanel(panel: Panel, frame: Frame, top: number): Shapes {
       anchor: 'end',
     })),
   ];
-  if (panel.style === 'readings') labels.push(...valueLabels(plotted, frame, bottom));
+  if (panel.style === 'readings')
+    labels.push(...valueLabels(plotted, frame, bottom, y(panel.reference ?? 0)));
   if (panel.reference !== undefined) {
     // Named in a key above the plot, where no count can run through the words.
     const text = `Reference ${panel.reference}`;

@@ -1,11 +1,12 @@
 import type { DayRange } from '@symptom-diary/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ActivityConnect } from '@/components/activity/ActivityConnect';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { choose } from '@/components/common/questions';
+import { useActivityConnected } from '@/hooks/activity';
 import { useActivityChart, usePlateletChart, useSymptomChart, useWellbeingChart } from '@/hooks/trends';
-import { usePreferences } from '@/stores/preferences';
 
 interface CardProps {
   range: DayRange;
@@ -77,7 +78,7 @@ export function WellbeingCard({ range }: CardProps): ReactElement {
 /** Days that another phone has read are charted even where this device is not connected. */
 export function ActivityCard({ range }: CardProps): ReactElement {
   const chart = useActivityChart(range);
-  const isConnected = usePreferences(({ activityConnected }) => activityConnected);
+  const isConnected = useActivityConnected();
   return (
     <ChartCard
       title="Activity"
@@ -93,7 +94,7 @@ export function ActivityCard({ range }: CardProps): ReactElement {
         )
       }
     >
-      {!isConnected && <EmptyPrompt compact icon="walk-outline" title="Activity not connected" />}
+      {!isConnected && <ActivityConnect />}
     </ChartCard>
   );
 }

@@ -1,0 +1,73 @@
+import { files } from '@/services/files';
+import { disk } from './doubles/fileSystem';
+import { mail, print, sharing } from './doubles/outgoing';
+
+const CSV = { name: 'summary', format: 'csv', text: '\uFEFFcafé ×10⁹/L 😀' } as const;
+const PDF = { name: 'summary', format: 'pdf', text: '<p>pages</p>' } as const;
+const CSV_URI = 'file:///cache/exports/summary.csv';
+const PDF_URI = 'file:///cache/exports/summary.pdf';
+
+const filesOnDisk = () => [...disk].filter(([, content]) => content).map(([uri]) => uri);
+
+beforeEach(() => {
+  disk.clear();
+  jest.clearAllMocks();
+});
+
+test('a CSV reaches the share sheet from the cache, as UTF-8 with its byte order mark', async () => {
+  void (await files.prepareShare(CSV))();
+  expect(sharing.shareAsync).toHaveBeenCalledWith(CSV_URI, expect.objectContaining({ mimeType: 'text/csv' }));
+  expect(disk.get(CSV_URI)).toEqual(Buffer.from(CSV.text));
+});
+
+test('a PDF is A4 with margins and gets its name, also when one of that name was made before', async () => {
+  await files.prepareShare(PDF);
+  await files.prepareShare({ ...PDF, text: 'newer' });
+  expect(print.printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      width: 595,
+      height: 842,
+      margins: { top: 36, right: 36, bottom: 36, left: 36 },
+    }),
+  );
+  expect(filesOnDisk()).toEqual([PDF_URI]);
+  expect(String(disk.get(PDF_URI))).toBe('newer');
+});
+
+test('an email has both attachments, which stay for the mail app to read', async () => {
+  await (
+    await files.prepareEmail('Diary summary', [PDF, CSV])
+  )();
+  expect(mail.composeAsync).toHaveBeenCalledWith({
+    subject: 'Diary summary',
+    attachments: [PDF_URI, CSV_URI],
+  });
+  expect(filesOnDisk().sort()).toEqual([CSV_URI, PDF_URI]);
+});
+
+test('email is not on offer without a mail app, or when asking for one fails', async () => {
+  mail.isAvailableAsync.mockResolvedValueOnce(false).mockRejectedValueOnce(new Error('No activity'));
+  expect([await files.canEmail(), await files.canEmail(), await files.canEmail()]).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
+
+test('erasing removes every export and any PDF that was never renamed, and can be repeated', async () => {
+  await files.prepareEmail('Diary summary', [PDF, CSV]);
+  await print.printToFileAsync({ html: 'left by a crash' });
+  await files.erase();
+  await files.erase();
+  expect([...disk.keys()]).toEqual([]);
+});
+
+test('a PDF that finishes after the erasing is removed too', async () => {
+  const render = print.printToFileAsync.getMockImplementation();
+  print.printToFileAsync.mockImplementationOnce(async (options) => {
+    await files.erase();
+    return render(options);
+  });
+  await expect(files.prepareShare(PDF)).rejects.toThrow('removed from this device');
+  expect(filesOnDisk()).toEqual([]);
+});
