@@ -45,7 +45,7 @@ const DESCRIBERS: { [C in DescribedCollection]: (fields: FieldsOf<C>) => EntryWo
   bruises: ({ count, size, areas, note }) => ({
     title: countOf(count, 'bruise'),
     detail: joined(
-      count === 1 ? BRUISE_SIZES[size] : `Largest ${BRUISE_SIZES[size].toLowerCase()}`,
+      count === 1 ? BRUISE_SIZES[size] : `Largest: ${BRUISE_SIZES[size].toLowerCase()}`,
       areaNames(areas),
     ),
     note,

@@ -14,6 +14,7 @@ const DIARY_ROUTES = [
   'log/platelets',
   'log/wellbeing',
   'settings/credits',
+  'settings/delete',
   'settings/profile',
   'share',
 ];

@@ -78,7 +78,7 @@ export function StatusFrame({ children }: { children: ReactNode }): ReactElement
           {zoneChanged && (
             <Strip
               icon="globe-outline"
-              message="Your time zone has changed. Times here follow the old one until the app restarts."
+              message="Your time zone has changed. The app restarts into it once you leave this screen."
             />
           )}
           {!!notice && (
