@@ -1,6 +1,7 @@
 import { activity } from './activity';
 import { files } from './files';
 import { google } from './google';
+import { reminders } from './reminders';
 
 export interface Erasable {
   /** Removes all that the service left on the device. Safe to repeat. */
@@ -9,5 +10,5 @@ export interface Erasable {
 
 /** By folder name, every service that can leave something of the user's outside the app's own storage. */
 export function erasableServices(): Record<string, Erasable> {
-  return { activity, files, google };
+  return { activity, files, google, reminders };
 }

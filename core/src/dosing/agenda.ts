@@ -1,0 +1,82 @@
+// The day's doses across every plan, and a due dose in words.
+import { planForm, planName } from '../medications';
+import { DOSE_STATUSES } from '../records/choices';
+import { dayOf, formatNearDay, formatShortDay, timeOf } from '../time';
+import { doseInstant, dueDoses } from './dueDoses';
+import { earlierUnlogged } from './nearby';
+import { planPhase, stepOn } from './steps';
+import type { DoseLog, DueDose, PlannedDose, TreatmentPlan } from './types';
+
+export interface PlanDose<Plan, Log extends DoseLog> {
+  plan: Plan;
+  dose: DueDose<Log>;
+}
+
+export interface DoseAgenda<Plan, Log extends DoseLog> {
+  due: PlanDose<Plan, Log>[];
+  earlier: PlanDose<Plan, Log>[];
+  asNeeded: Plan[];
+}
+
+/** Needs the logs of `recentDays`. The order is by time and name, so a row stays put when it is answered. */
+export function doseAgenda<Plan extends TreatmentPlan, Log extends DoseLog>(
+  plans: readonly Plan[],
+  logs: readonly Log[],
+  today: string,
+): DoseAgenda<Plan, Log> {
+  function gather(dosesOf: (plan: Plan) => DueDose<Log>[]): PlanDose<Plan, Log>[] {
+    const keyOf = ({ plan, dose }: PlanDose<Plan, Log>): string =>
+      `${occasionOf(dose)} ${planName(plan)} ${plan.id}`;
+    return plans
+      .flatMap((plan) => dosesOf(plan).map((dose) => ({ plan, dose })))
+      .sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  }
+  return {
+    due: gather((plan) => dueDoses(plan, logs, { from: today, to: today }, today)),
+    earlier: gather((plan) => earlierUnlogged(plan, logs, today)),
+    asNeeded: plans.filter(
+      (plan) =>
+        planPhase(plan, today) === 'active' && stepOn(plan, today).regimen.scheduleType === 'asNeeded',
+    ),
+  };
+}
+
+export function occasionOf({ date, time }: Pick<PlannedDose, 'date' | 'time'>): string {
+  return `${date} ${time}`;
+}
+
+/** `Yesterday, 23:00` */
+export function describeOccasionOf(
+  { date, time }: Pick<PlannedDose, 'date' | 'time'>,
+  today: string,
+): string {
+  return `${formatNearDay(date, today)}, ${time}`;
+}
+
+/** `today at 08:02`, `on Mon 1 Jun at 08:02` */
+export function describeWhen(at: string, today: string): string {
+  const day = formatNearDay(dayOf(at), today);
+  return `${/\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${timeOf(at)}`;
+}
+
+/** `Due 08:00 · not logged`, `Taken 08:02 · due 08:00` */
+export function describeDoseState(dose: DueDose, today: string): string {
+  const { log, state, date, time } = dose;
+  if (!log) {
+    if (state === 'upcoming') return `Upcoming · ${time}`;
+    return `${state === 'due' ? `Due ${time}` : describeOccasionOf(dose, today)} · not logged`;
+  }
+  if (log.status !== 'taken') return `${DOSE_STATUSES[log.status]} · due ${time}`;
+  const day = dayOf(log.at) === date ? '' : `${formatShortDay(dayOf(log.at))}, `;
+  return `Taken ${day}${timeOf(log.at)} · due ${time}`;
+}
+
+/** Whether a tick alone cannot make the log, because it needs an amount, a site or a location. */
+export function needsForm(plan: TreatmentPlan, dose: PlannedDose): boolean {
+  return dose.dose === undefined || planForm(plan) !== 'oral';
+}
+
+/** A dose that was not taken is dated when it was due, or now if that is still to come. */
+export function untakenMoment({ date, time }: PlannedDose, now: Date): Date {
+  return new Date(Math.min(doseInstant(date, time).getTime(), now.getTime()));
+}

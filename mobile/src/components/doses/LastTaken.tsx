@@ -1,0 +1,22 @@
+import { describeLoggedAmount, describeLoggedPlace, describeWhen } from '@symptom-diary/core/dosing';
+import type { ReactElement } from 'react';
+import { useToday } from '@/hooks/clock';
+import type { Entry } from '@/hooks/records';
+import { Text } from '../common/Text';
+import { useLastTaken } from './useLastTaken';
+
+export function LastTaken({ plan }: { plan: Entry<'plans'> }): ReactElement | null {
+  const log = useLastTaken(plan);
+  const today = useToday();
+  if (!log) return null;
+  const parts = [
+    `Last taken ${describeWhen(log.at, today)}`,
+    describeLoggedAmount(log),
+    describeLoggedPlace(log),
+  ];
+  return (
+    <Text variant="caption" tone="quiet">
+      {parts.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}

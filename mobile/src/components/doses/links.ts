@@ -1,0 +1,19 @@
+// `navigate` and not `push`, so that a double tap opens one form.
+import type { PlannedDose } from '@symptom-diary/core/dosing';
+import { dayOf } from '@symptom-diary/core/time';
+import { router } from 'expo-router';
+import type { Entry } from '@/hooks/records';
+
+export type DoseLink = { planId?: string; date?: string; time?: string };
+
+export function openDose(planId: string, { date, time }: Pick<PlannedDose, 'date' | 'time'>): void {
+  router.navigate({ pathname: '/log/dose', params: { planId, date, time } satisfies DoseLink });
+}
+
+export function openExtraDose(planId: string, date: string): void {
+  router.navigate({ pathname: '/log/dose', params: { planId, date } satisfies DoseLink });
+}
+
+export function openLog({ id, at }: Entry<'doses'>): void {
+  router.navigate({ pathname: '/log/dose', params: { id, day: dayOf(at) } });
+}

@@ -1,0 +1,23 @@
+import type { DateAction } from '@symptom-diary/core/dosing';
+import { router } from 'expo-router';
+
+/** With `again`, the form opens on that ended plan's medicine and schedule. */
+export function openNewPlan(again?: string): void {
+  router.navigate({ pathname: '/treatments/new', params: again ? { again } : {} });
+}
+
+export function openPlan(id: string): void {
+  router.navigate({ pathname: '/treatments/[id]', params: { id } });
+}
+
+export function openChange(id: string): void {
+  router.navigate({ pathname: '/treatments/edit', params: { id } });
+}
+
+export function openCorrection(id: string, step: number): void {
+  router.navigate({ pathname: '/treatments/edit', params: { id, step } });
+}
+
+export function openDates(id: string, action: DateAction): void {
+  router.navigate({ pathname: '/treatments/dates', params: { id, action } });
+}
