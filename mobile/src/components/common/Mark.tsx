@@ -5,4 +5,4 @@ export function Mark(): ReactElement {
   return <Image aria-hidden alt="" source={require('../../../assets/splash.png')} style={styles.mark} />;
 }
 
-const styles = StyleSheet.create({ mark: { width: 84, height: 84, alignSelf: 'center' } });
+const styles = StyleSheet.create({ mark: { width: 104, height: 104, alignSelf: 'center' } });

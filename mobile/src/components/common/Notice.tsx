@@ -7,6 +7,7 @@ import { Inline } from './Stack';
 import { Text } from './Text';
 
 const ICONS = {
+  quiet: 'information-circle-outline',
   gold: 'information-circle-outline',
   done: 'checkmark-circle-outline',
   danger: 'alert-circle-outline',
@@ -30,7 +31,9 @@ export function Notice({ message, title, tone = 'gold', icon, children }: Notice
       <View style={styles.words}>
         <View accessible {...(tone === 'danger' && { role: 'alert', 'aria-live': 'assertive' })}>
           {!!title && <Text variant="label">{title}</Text>}
-          <Text variant="detail">{message}</Text>
+          <Text variant="detail" tone={tone === 'quiet' ? tone : 'normal'}>
+            {message}
+          </Text>
         </View>
         {!!children && <Inline>{children}</Inline>}
       </View>
@@ -41,6 +44,7 @@ export function Notice({ message, title, tone = 'gold', icon, children }: Notice
 const useStyles = themedStyles((colors) => ({
   notice: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.row },
   words: { flex: 1, gap: SPACE.sm },
+  quiet: { borderWidth: 1, borderColor: colors.hairline },
   gold: { backgroundColor: colors.goldWash },
   done: { backgroundColor: colors.doneWash },
   danger: { backgroundColor: colors.dangerWash },

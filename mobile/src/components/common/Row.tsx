@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { textSize } from '@/constants/fonts';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 import { Icon, IconDisc, type IconName } from './Icon';
@@ -29,7 +30,11 @@ export function Row(props: RowProps): ReactElement {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame testID={testID} {...(onPress && { onPress })} style={[styles.row, !bare && styles.ground]}>
-      {icon && <IconDisc name={icon} tone={danger ? 'danger' : 'gold'} />}
+      {icon && (
+        <View style={styles.icon}>
+          <IconDisc name={icon} tone={danger ? 'danger' : 'gold'} />
+        </View>
+      )}
       <View style={styles.words}>
         <View style={styles.head}>
           <Text variant="strong" tone={danger ? 'danger' : 'normal'} style={styles.title}>
@@ -57,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   ground: {
     minHeight: 60,
-    padding: SPACE.md,
+    paddingVertical: 10,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.row,
     borderWidth: 1,
@@ -65,6 +70,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  icon: { alignSelf: 'flex-start', marginVertical: 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(110) },
   words: { flex: 1, gap: 2 },
 }));

@@ -5,7 +5,6 @@ import { useStage } from '@/hooks/stage';
 /** Any route left out of this list and the ones below is open to all: Privacy and the deletion page. */
 const DIARY_ROUTES = [
   '(tabs)',
-  'appointments',
   'not-synced',
   'log/appointment',
   'log/bleed',
@@ -17,6 +16,7 @@ const DIARY_ROUTES = [
   'settings/delete',
   'settings/profile',
   'share',
+  'visits',
 ];
 
 export function Navigator(): ReactElement {

@@ -58,7 +58,7 @@ export function SettingsScreen(): ReactElement {
         <DataExport />
       </Section>
       <Section label="About">
-        <Notice message={NO_ADVICE_NOTICE} />
+        <Notice tone="quiet" message={NO_ADVICE_NOTICE} />
         <Row icon="lock-closed-outline" title="Privacy" onPress={open('/privacy')} />
         <Row icon="ribbon-outline" title="Licences and credits" onPress={open('/settings/credits')} />
       </Section>

@@ -26,7 +26,7 @@ export function NextAppointmentCard(): ReactElement {
           variant="plain"
           label="See all"
           aria-label="See all appointments"
-          onPress={() => router.navigate('/appointments')}
+          onPress={() => router.navigate('/visits')}
           style={styles.inTitleLine}
         />
       }

@@ -5,7 +5,6 @@ import { GoogleButton } from '../account/GoogleButton';
 import { Button } from '../common/Button';
 import { TextField } from '../common/fields/TextField';
 import { Inline, Stack } from '../common/Stack';
-import { Text } from '../common/Text';
 import { messageOf, showToast } from '../common/toast';
 
 /** Signing in with an emailed code: the address, then the code. The server's refusals show under the field. */
@@ -58,7 +57,7 @@ export function SignInForm({ options }: { options?: SignInOptions }): ReactEleme
           value={email}
           onChange={setEmail}
           error={error}
-          hint="There is no password. We send you a 6-digit code."
+          hint="No password: we email you a 6-digit code."
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -74,13 +73,11 @@ export function SignInForm({ options }: { options?: SignInOptions }): ReactEleme
 
   return (
     <Stack key="code">
-      <Text centred>
-        We sent a code to <Text variant="strong">{email.trim()}</Text>. It lasts 10 minutes.
-      </Text>
       <TextField
         large
         autoFocus
         label="Code"
+        hint={`Sent to ${email.trim()}. It lasts 10 minutes.`}
         value={code}
         onChange={setCode}
         error={error}

@@ -22,14 +22,13 @@ export function WelcomeScreen(): ReactElement {
             {APP_NAME}
           </Text>
           <Text tone="quiet" centred>
-            For life with immune thrombocytopenia (ITP). Keep your counts, symptoms and treatment in one
-            place, ready for your next appointment.
+            Your counts, symptoms and treatment for immune thrombocytopenia (ITP), kept in one place.
           </Text>
         </Stack>
         <FarewellNotice />
         <SignInForm />
         <Stack gap="xs">
-          <Notice message={NO_ADVICE_NOTICE} />
+          <Notice tone="quiet" message={NO_ADVICE_NOTICE} />
           <Button compact variant="plain" label="Privacy" onPress={() => router.navigate('/privacy')} />
         </Stack>
       </Stack>

@@ -1,1 +1,0 @@
-export { AppointmentsScreen as default } from '@/components/appointments/AppointmentsScreen';
