@@ -11,10 +11,13 @@ const appOrigin = `http://localhost:${appPort}`;
 
 announce(`Open ${appOrigin} once it is ready. Sign-in codes appear here.`);
 const children = [
-  launch([...tool('tsx'), 'watch', '--clear-screen=false', 'server/src/cli.ts'], {
-    env: { DEV_ORIGIN: appOrigin, DATA_DIR: process.env.DATA_DIR ?? fromRoot('.cache/dev-data') },
-    stdio: ['ignore', 'inherit', 'inherit'],
-  }),
+  launch(
+    [...tool('tsx'), 'watch', '--clear-screen=false', 'server/src/cli.ts', `--dev-origin=${appOrigin}`],
+    {
+      env: { DATA_DIR: process.env.DATA_DIR ?? fromRoot('.cache/dev-data') },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  ),
   launch([...tool('expo'), 'start', '--port', appPort], {
     cwd: fromRoot('mobile'),
     env: {

@@ -1,0 +1,47 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { startTestServer, type TestServerOptions } from '../../server/test/support/testServer';
+import { startSwitchboard } from './switchboard';
+
+const webDir = path.resolve(__dirname, '../../dist/app');
+
+/** The real server on a data folder of its own, behind a switchboard whose address outlasts a restart. */
+export async function startDiaryServer(options: TestServerOptions = {}) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'symptom-diary-'));
+  const launch = (changes = {}) => startTestServer({ dataDir, webDir, ...options, ...changes });
+  let running = await launch();
+  let isUp = true;
+  const switchboard = await startSwitchboard(() => (isUp ? running.url : undefined));
+
+  async function stop() {
+    if (!isUp) return;
+    isUp = false;
+    await running.close();
+  }
+
+  async function start(changes?: TestServerOptions) {
+    await stop();
+    running = await launch(changes);
+    isUp = true;
+  }
+
+  return {
+    url: switchboard.url,
+    faults: switchboard.faults,
+    requests: switchboard.requests,
+    dataDir,
+    /** The server now running, with no switches in front of it. */
+    direct: () => running,
+    stop,
+    start,
+    restart: start,
+    async close() {
+      await switchboard.close();
+      await stop();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+}
+
+export type DiaryServer = Awaited<ReturnType<typeof startDiaryServer>>;

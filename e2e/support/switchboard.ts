@@ -1,0 +1,87 @@
+// A relay between the browser and the real server, with switches for what a network and a server can do wrong.
+import { once } from 'node:events';
+import { createServer, request as send, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { pipeline } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SERVER_TIME_HEADER } from '@symptom-diary/core/api';
+
+/** Tested against a line such as `PUT /doses/1f…`. A string matches its beginning. */
+type Match = string | RegExp;
+
+interface Switch {
+  match: Match;
+  times: number;
+  act(relay: (deliver?: boolean) => void, response: ServerResponse): unknown;
+}
+
+/** Chromium silently resends a request that got no bytes back, so the answer breaks off after it has begun. */
+function breakOff(response: ServerResponse) {
+  response.writeHead(200, { 'content-length': 2 }).write('{', () => response.destroy());
+}
+
+export async function startSwitchboard(serverUrl: () => string | undefined) {
+  const switches = new Set<Switch>();
+  /** Every API request that a page has made, as `METHOD /path?query`. */
+  const requests: string[] = [];
+
+  function relay(request: IncomingMessage, response: ServerResponse, deliver = true) {
+    if (!serverUrl()) return void response.destroy();
+    const { method, headers } = request;
+    const onward = send(serverUrl() + request.url, { method, headers, agent: false }, (answer) => {
+      if (!deliver) return answer.resume().on('end', () => breakOff(response));
+      pipeline(answer, response.writeHead(answer.statusCode, answer.headers), () => {});
+    });
+    request.pipe(onward).on('error', () => response.destroy());
+  }
+
+  const listener = createServer((request, response) => {
+    if (/^\/($|app\b)/.test(request.url)) return relay(request, response);
+    const line = `${request.method} ${request.url}`;
+    requests.push(line);
+    const thrown = [...switches].find(({ match }) =>
+      typeof match === 'string' ? line.startsWith(match) : match.test(line),
+    );
+    if (!thrown) return relay(request, response);
+    if (--thrown.times === 0) switches.delete(thrown);
+    thrown.act((deliver) => relay(request, response, deliver), response);
+  });
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+
+  function add(match: Match, times: number, act: Switch['act']) {
+    const added = { match, times, act };
+    switches.add(added);
+    return () => void switches.delete(added);
+  }
+
+  // Each switch touches API requests only, and returns the function that turns it off.
+  const faults = {
+    /** Answers in the server's place, which never sees the request. */
+    fail: (
+      match: Match = '',
+      { times = Infinity, status = 503, code = 'unavailable', message = 'The server is unavailable.' } = {},
+    ) =>
+      add(match, times, (_relay, response) =>
+        response
+          .writeHead(status, { 'content-type': 'application/json', [SERVER_TIME_HEADER]: Date.now() })
+          .end(JSON.stringify({ code, message })),
+      ),
+    delay: (match: Match, ms: number, { times = Infinity } = {}) =>
+      add(match, times, (relay) => sleep(ms).then(() => relay())),
+    /** The request never arrives, and nothing comes back. */
+    silence: (match: Match = '', { times = Infinity } = {}) => add(match, times, () => {}),
+    /** The server does the work, and the connection drops before its answer arrives. */
+    loseAnswer: (match: Match = '', { times = Infinity } = {}) => add(match, times, (relay) => relay(false)),
+    clear: () => switches.clear(),
+  };
+
+  return {
+    url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    faults,
+    requests,
+    async close() {
+      listener.close().closeAllConnections();
+      await once(listener, 'close');
+    },
+  };
+}
