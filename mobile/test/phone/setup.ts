@@ -20,11 +20,12 @@ jest.mock('expo-sharing', () => require('./doubles/outgoing').sharing);
 jest.mock('expo-mail-composer', () => require('./doubles/outgoing').mail);
 jest.mock('expo-notifications', () => require('./doubles/notifications'));
 
-// These three stand below their library's JavaScript, which runs for real.
+// These stand below their library's JavaScript, which runs for real.
 const { NativeModules } = require('react-native');
 if (process.env.EXPO_OS === 'ios') {
   NativeModules.AppleHealthKit = require('./doubles/healthKit').healthKit;
 } else {
   NativeModules.HealthConnect = require('./doubles/healthConnect').healthConnect;
   NativeModules.RNGoogleSignin = require('./doubles/googleSignIn').googleSignIn;
+  Object.assign(NativeModules, require('./doubles/pickerDialog').pickerModules);
 }

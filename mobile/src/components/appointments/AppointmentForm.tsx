@@ -1,4 +1,4 @@
-import { APPOINTMENT_REMINDERS, APPOINTMENT_TYPES } from '@symptom-diary/core/records';
+import { APPOINTMENT_TYPES } from '@symptom-diary/core/records';
 import { addDays, localDay, localMoment, toInstant } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
@@ -9,6 +9,7 @@ import { TextField } from '../common/fields/TextField';
 import { RecordFormScreen } from '../common/form/RecordFormScreen';
 import { useRecordForm } from '../common/form/useRecordForm';
 import { ENTRY_KINDS } from '../entries/kinds';
+import { ReminderField } from './ReminderField';
 
 function tomorrowMorning(): string {
   return toInstant(localMoment(addDays(localDay(new Date()), 1), '09:00'));
@@ -33,7 +34,7 @@ export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): R
       <ChoiceField label="Type" options={APPOINTMENT_TYPES} {...form.field('type')} />
       <DateTimeField {...form.field('at')} />
       <TextField label="Place" placeholder="Optional" {...form.field('place')} />
-      <ChoiceField label="Reminder" options={APPOINTMENT_REMINDERS} {...form.field('reminder')} />
+      <ReminderField label="Reminder" {...form.field('reminder')} />
       <NoteField label="Notes" {...form.field('notes')} />
     </RecordFormScreen>
   );

@@ -1,5 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { startApp, useAccount } from '@/stores/account';
 import { AccountGate } from '../account/AccountGate';
@@ -13,7 +14,7 @@ import { Theme } from './Theme';
 
 void preventAutoHideAsync();
 // Off by default in a browser, where tabs out of sight would stay in reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export function AppFrame(): ReactElement {
   const phase = useAccount((account) => account.phase);

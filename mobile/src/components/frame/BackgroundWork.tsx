@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivitySync } from '../activity/ActivitySync';
+import { ReminderScheduler } from '../reminders/ReminderScheduler';
 
 const AFTER_FIRST_SCREEN_MS = 300;
 
@@ -14,6 +15,7 @@ export function BackgroundWork(): ReactElement | null {
   if (!started) return null;
   return (
     <>
+      <ReminderScheduler />
       <ActivitySync />
     </>
   );

@@ -12,6 +12,7 @@ import { Section } from '../common/Section';
 import { Segmented } from '../common/Segmented';
 import { showFailure } from '../common/toast';
 import { DataExport } from '../export/DataExport';
+import { ReminderSettings } from '../reminders/ReminderSettings';
 import { askToSignOut } from './askToSignOut';
 
 const APPEARANCES = { dark: 'Dark', light: 'Light', system: 'System' } as const;
@@ -44,6 +45,9 @@ export function SettingsScreen(): ReactElement {
           value={appearance}
           onChange={(chosen) => void setPreferences({ appearance: chosen }).catch(showFailure)}
         />
+      </Section>
+      <Section label="Reminders">
+        <ReminderSettings />
       </Section>
       <Section label="Activity">
         <ActivitySettings />

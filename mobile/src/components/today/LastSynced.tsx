@@ -1,22 +1,21 @@
-import { countOf, dayOf, formatDay, timeOf } from '@symptom-diary/core/time';
+import { describeWhen } from '@symptom-diary/core/dosing';
+import { countOf } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '@/hooks/clock';
+import { usePlans } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
 import type { SyncStatus } from '@/stores/diary';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-function describeSync(
-  { lastSyncAt, complete, online, progress, unsent, failed }: SyncStatus,
-  today: string,
-): string {
+function describeSync(status: SyncStatus, today: string, saidElsewhere: boolean): string {
+  const { lastSyncAt, complete, online, progress, unsent, failed } = status;
   if (!complete && online) return `Fetching your diary: ${Math.round(progress * 100)}%`;
   if (!lastSyncAt) return 'Not synced yet';
-  const day = dayOf(lastSyncAt) === today ? '' : ` on ${formatDay(dayOf(lastSyncAt))}`;
   const waiting = unsent > failed ? ` · ${countOf(unsent - failed, 'change')} to send` : '';
-  return `Last synced${day} at ${timeOf(lastSyncAt)}${waiting}`;
+  return (saidElsewhere ? 'Sync now' : `Last synced ${describeWhen(lastSyncAt, today)}`) + waiting;
 }
 
 /** Also the way to sync for anyone who cannot pull the page down: a browser, or a screen reader. */
@@ -28,14 +27,11 @@ export function LastSynced({
   onRefresh: () => void;
 }): ReactElement {
   const today = useToday();
-  const words = useSyncStatus((status) => describeSync(status, today));
+  // Once there is a treatment, the time stands beside the doses, where it matters most.
+  const hasPlans = usePlans().length > 0;
+  const words = useSyncStatus((status) => describeSync(status, today, hasPlans));
   return (
-    <Touchable
-      aria-label={`${words}. Sync now`}
-      aria-busy={refreshing}
-      onPress={onRefresh}
-      style={styles.line}
-    >
+    <Touchable accessibilityHint="Syncs now" aria-busy={refreshing} onPress={onRefresh} style={styles.line}>
       <Icon name="sync-outline" size={14} tone="quiet" />
       <Text variant="caption" tone="quiet" style={styles.words}>
         {refreshing ? 'Syncing…' : words}

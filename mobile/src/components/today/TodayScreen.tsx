@@ -3,6 +3,7 @@ import { usePullWhileOpen } from '@/hooks/sync';
 import { pullNow } from '@/stores/diary';
 import { Screen } from '../common/Screen';
 import { showToast } from '../common/toast';
+import { DueDosesCard } from '../doses/DueDosesCard';
 import { AddButton } from '../entries/AddButton';
 import { Greeting } from './Greeting';
 import { LastSynced } from './LastSynced';
@@ -27,6 +28,7 @@ export function TodayScreen(): ReactElement {
       <Greeting />
       <NotSyncedNotice />
       <LatestCountCard />
+      <DueDosesCard />
       <TodaysEntriesCard />
       <NextAppointmentCard />
       <LastSynced refreshing={refreshing} onRefresh={() => void refresh()} />
