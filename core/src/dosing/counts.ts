@@ -48,3 +48,10 @@ export function countDoses(
   }
   return counts;
 }
+
+/** The counts of two ranges that share no day. */
+export function addCounts(a: DoseCounts, b: DoseCounts): DoseCounts {
+  const sum = { ...a };
+  for (const key of Object.keys(sum) as (keyof DoseCounts)[]) sum[key] += b[key];
+  return sum;
+}

@@ -9,12 +9,12 @@ import {
   type FieldMessages,
 } from '../records';
 import { localDay, localMoment, toInstant } from '../time';
-import { describeOccasionOf, occasionOf } from './agenda';
+import { describeOccasionOf, describeWhen, occasionOf } from './agenda';
 import { amountAsTyped, parseOptionalAmount } from './amounts';
 import { doseLogDay, dueDoses, logsOfDose } from './dueDoses';
 import { checkLogAgainstPlan } from './logs';
-import { answerableDoses, nearestDose } from './nearby';
-import { stepOn } from './steps';
+import { answerableDoses, nearestDose, recentDays } from './nearby';
+import { lastDayOf, stepOn } from './steps';
 import type { DoseLog, PlannedDose, TreatmentPlan } from './types';
 
 /** The occasion of a log that answers no due dose. Any other occasion is a dose's date and time. */
@@ -79,7 +79,7 @@ export function newDoseDraft(
   };
 }
 
-export function draftOfLog(log: DoseLog, plan: TreatmentPlan): DoseDraft {
+export function draftOfLog(log: DoseLog, plan: TreatmentPlan | undefined): DoseDraft {
   const { planId, status, at, infusionLocation, scheduledDate: date, scheduledTime: time } = log;
   return {
     planId,
@@ -87,7 +87,7 @@ export function draftOfLog(log: DoseLog, plan: TreatmentPlan): DoseDraft {
     status,
     at,
     amount: amountAsTyped(log.amount),
-    unit: log.unit ?? stepOn(plan, doseLogDay(log)).regimen.unit,
+    unit: log.unit ?? (plan ? stepOn(plan, doseLogDay(log)).regimen.unit : ''),
     injectionSite: log.injectionSite ?? '',
     infusionLocation,
     note: log.note ?? '',
@@ -100,31 +100,61 @@ export interface Occasion {
   dose?: PlannedDose;
 }
 
-/** The doses near `day` that a log could answer, with the one that an edited log answers now. */
+/** The unanswered doses near `day`, with the one that is `chosen` and the one that an edited log answers. */
 export function occasionsFor(
   plan: TreatmentPlan,
   logs: readonly DoseLog[],
   day: string,
   today: string,
+  chosen: string,
   edited?: DoseLog,
 ): Occasion[] {
-  const occasions: Occasion[] = answerableDoses(plan, logs, day).map((dose) => ({
-    value: occasionOf(dose),
-    label: describeOccasionOf(dose, today),
-    dose,
-  }));
+  const ofDay = dueDoses(plan, logs, { from: day, to: day }, today);
+  const occasions = new Map<string, Occasion>();
+  function offer(value: string, named: Pick<PlannedDose, 'date' | 'time'>, dose?: PlannedDose): void {
+    occasions.set(value, { value, label: describeOccasionOf(named, today), dose });
+  }
+  for (const dose of [
+    ...answerableDoses(plan, logs, day),
+    ...ofDay.filter((due) => occasionOf(due) === chosen),
+  ]) {
+    offer(occasionOf(dose), dose, dose);
+  }
   if (edited?.scheduledDate && edited.scheduledTime) {
+    // It keeps the time that it was made for, although an edit of the plan may have moved that dose.
     const own = { date: edited.scheduledDate, time: edited.scheduledTime };
-    const dose = dueDoses(plan, logs, { from: own.date, to: own.date }, today).find((due) =>
-      logsOfDose(due).some(({ id }) => id === edited.id),
-    );
-    occasions.push({ value: occasionOf(own), label: describeOccasionOf(dose ?? own, today), dose });
+    const dose = ofDay.find((due) => logsOfDose(due).some(({ id }) => id === edited.id));
+    offer(occasionOf(own), dose ?? own, dose);
   }
   const isAsNeeded = stepOn(plan, day).regimen.scheduleType === 'asNeeded';
   return [
-    ...occasions.sort((a, b) => (a.value < b.value ? -1 : 1)),
+    ...[...occasions.values()].sort((a, b) => (a.value < b.value ? -1 : 1)),
     { value: EXTRA, label: isAsNeeded ? 'As needed' : 'Extra dose' },
   ];
+}
+
+/** Says which of the day's doses are already taken, and whether the chosen one has any log. */
+export function alreadyLogged(
+  plan: TreatmentPlan,
+  logs: readonly DoseLog[],
+  day: string,
+  today: string,
+  chosen: string,
+): string {
+  return dueDoses(plan, logs, { from: day, to: day }, today)
+    .flatMap(({ log, ...dose }) => {
+      if (log?.status === 'taken')
+        return `The ${dose.time} dose is already logged as taken ${describeWhen(log.at, today)}.`;
+      return log && occasionOf(dose) === chosen
+        ? `The ${dose.time} dose is already logged as ${log.status}.`
+        : [];
+    })
+    .join(' ');
+}
+
+/** Plans that have not ended, or did so within the last week. */
+export function loggablePlans<Plan extends TreatmentPlan>(plans: readonly Plan[], today: string): Plan[] {
+  return plans.filter((plan) => (lastDayOf(plan) ?? today) >= recentDays(today).from);
 }
 
 /** Which of the fields that only some medicines have are on the form. One that a log has filled always is. */

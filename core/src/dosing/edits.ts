@@ -59,12 +59,12 @@ function assemble(plan: PlanFields, parts: Part[]): PlanFields {
   };
 }
 
-/** The first change on or after a day, or else the end date if it is. */
+/** The first change on or after a day that comes into force, or else the end date if that is so late. */
 export function firstLaterStep(
   plan: PlanFields,
   since: string,
 ): { kind: 'step' | 'end'; date: string } | undefined {
-  const change = plan.changes?.find(({ from }) => from >= since);
+  const change = plan.changes?.find(({ from }) => from >= since && from <= (plan.endDate ?? from));
   if (change) return { kind: 'step', date: change.from };
   return plan.endDate && plan.endDate >= since ? { kind: 'end', date: plan.endDate } : undefined;
 }

@@ -1,5 +1,6 @@
 export * from './agenda';
 export * from './amounts';
+export * from './calendar';
 export * from './counts';
 export * from './datesDraft';
 export * from './doseDraft';

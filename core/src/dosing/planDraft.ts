@@ -128,10 +128,11 @@ export function planQuestions(draft: PlanDraft, edit: PlanEdit): PlanQuestions {
   const isFirst = isChange ? draft.from <= plan.startDate : edit.index === 0;
   const previous = isChange ? edited : stepAt(plan, edit.index - 1);
   const carriesOn = !isFirst && sharesRhythm(previous.regimen, regimen);
-  const hasRhythm = regimen.scheduleType !== 'asNeeded' && (!isEveryDay(regimen) || !!regimen.alternateDose);
-  const laterChange = isChange ? firstLaterStep(withoutChangeOn(plan, draft.from), draft.from) : undefined;
+  const isPlain = carriesOn && isEveryDay(regimen) && !regimen.alternateDose && !draft.anchor;
+  const hasRhythm = regimen.scheduleType !== 'asNeeded' && !isPlain;
   const movesNext = !isChange && draft.from !== edited.from && edited.nextFrom;
-  const later = movesNext ? ({ kind: 'step', date: movesNext } as const) : laterChange;
+  const since = isChange ? draft.from : movesNext;
+  const later = since ? firstLaterStep(isChange ? withoutChangeOn(plan, since) : plan, since) : undefined;
   const hasOthers = isChange
     ? later?.kind === 'step' && draft.laterChoice !== 'drop'
     : !!plan.changes?.length;

@@ -1,13 +1,10 @@
-import type { DoseState } from '@symptom-diary/core/dosing';
+import type { CalendarMark } from '@symptom-diary/core/dosing';
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '../common/Icon';
 import type { Tone } from '../common/Text';
 
-/** `unsynced` stands in for "not logged" until that part of the history has reached this device. */
-export type Mark = DoseState | 'extra' | 'beforeDiary' | 'unsynced';
-
 // Each has a shape of its own, so colour is never the only sign.
-const LOOKS: Record<Mark, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<CalendarMark, { icon: IconName; tone: Tone }> = {
   taken: { icon: 'checkmark-circle', tone: 'done' },
   missed: { icon: 'close', tone: 'danger' },
   skipped: { icon: 'play-skip-forward', tone: 'gold' },
@@ -19,10 +16,10 @@ const LOOKS: Record<Mark, { icon: IconName; tone: Tone }> = {
   unsynced: { icon: 'cloud-outline', tone: 'quiet' },
 };
 
-export function markTone(mark: Mark): Tone {
+export function markTone(mark: CalendarMark): Tone {
   return LOOKS[mark].tone;
 }
 
-export function DoseMark({ mark, size }: { mark: Mark; size: number }): ReactElement {
+export function DoseMark({ mark, size }: { mark: CalendarMark; size: number }): ReactElement {
   return <Icon name={LOOKS[mark].icon} tone={LOOKS[mark].tone} size={size} />;
 }

@@ -9,6 +9,7 @@ const DIARY_ROUTES = [
   'log/appointment',
   'log/bleed',
   'log/bruise',
+  'log/dose',
   'log/petechiae',
   'log/platelets',
   'log/wellbeing',
@@ -16,6 +17,10 @@ const DIARY_ROUTES = [
   'settings/delete',
   'settings/profile',
   'share',
+  'treatments/[id]',
+  'treatments/dates',
+  'treatments/edit',
+  'treatments/new',
   'visits',
 ];
 

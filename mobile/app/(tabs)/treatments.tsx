@@ -1,0 +1,1 @@
+export { TreatmentsScreen as default } from '@/components/treatments/TreatmentsScreen';

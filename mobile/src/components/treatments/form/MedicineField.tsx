@@ -1,0 +1,50 @@
+import {
+  findMedication,
+  planForm,
+  planName,
+  USUAL_ROUTES,
+  type Medicine,
+} from '@symptom-diary/core/medications';
+import { MEDICINE_FORMS } from '@symptom-diary/core/records';
+import type { ReactElement } from 'react';
+import { Button } from '../../common/Button';
+import { ChoiceField } from '../../common/fields/ChoiceField';
+import { Row } from '../../common/Row';
+import { medicineIcon } from '../medicineIcon';
+import type { PlanFormProps } from './types';
+
+interface MedicineFieldProps extends PlanFormProps {
+  medicine: Medicine;
+  /** Absent where the medicine cannot be changed. */
+  onSearch?: () => void;
+}
+
+export function MedicineField({ form, medicine, onSearch }: MedicineFieldProps): ReactElement {
+  const listed = findMedication(medicine.medicationCode);
+  return (
+    <>
+      <Row
+        icon={medicineIcon(medicine)}
+        title={planName(medicine)}
+        detail={MEDICINE_FORMS[planForm(medicine)]}
+        trailing={
+          onSearch && (
+            <Button compact variant="plain" label="Change" aria-label="Change medicine" onPress={onSearch} />
+          )
+        }
+      />
+      {!listed && onSearch && (
+        <ChoiceField
+          label="Form"
+          options={MEDICINE_FORMS}
+          value={planForm(medicine)}
+          error={form.messages.medicine}
+          onChange={(chosen) => {
+            form.set('medicine', { ...medicine, form: chosen });
+            form.set('route', USUAL_ROUTES[chosen]);
+          }}
+        />
+      )}
+    </>
+  );
+}

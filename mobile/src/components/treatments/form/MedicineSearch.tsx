@@ -1,0 +1,52 @@
+import { searchMedications, type Medicine } from '@symptom-diary/core/medications';
+import { MEDICINE_FORMS } from '@symptom-diary/core/records';
+import { useState, type ReactElement } from 'react';
+import { TextField } from '../../common/fields/TextField';
+import { Row } from '../../common/Row';
+import { Stack } from '../../common/Stack';
+import { medicineIcon } from '../medicineIcon';
+import { OnlineLookup } from './OnlineLookup';
+
+interface MedicineSearchProps {
+  initialQuery: string;
+  error?: string;
+  onChoose: (medicine: Medicine) => void;
+}
+
+export function MedicineSearch({ initialQuery, error, onChoose }: MedicineSearchProps): ReactElement {
+  const [typed, setTyped] = useState(initialQuery);
+  const query = typed.trim();
+  return (
+    <Stack gap="sm">
+      <TextField
+        autoFocus
+        label="Medicine"
+        icon="search"
+        placeholder="Name or brand"
+        autoCorrect={false}
+        autoComplete="off"
+        value={typed}
+        onChange={setTyped}
+        error={error}
+      />
+      {searchMedications(query).map(({ medication: { code, name, form, drugClass }, matchedName }) => (
+        <Row
+          key={code}
+          icon={medicineIcon({ form })}
+          title={matchedName ? `${name} (${matchedName})` : name}
+          detail={`${MEDICINE_FORMS[form]} · ${drugClass}`}
+          onPress={() => onChoose({ medicationCode: code })}
+        />
+      ))}
+      {!!query && (
+        <Row
+          icon="create-outline"
+          title={`Use “${query}”`}
+          detail="As you typed it"
+          onPress={() => onChoose({ customName: query, form: 'oral' })}
+        />
+      )}
+      <OnlineLookup key={query} query={query} onChoose={onChoose} />
+    </Stack>
+  );
+}

@@ -1,0 +1,69 @@
+import { MOST_TIMES, SCHEDULE_TYPES } from '@symptom-diary/core/records';
+import { isDay, weekdayOf } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { ChoiceField } from '../../common/fields/ChoiceField';
+import { TimeField } from '../../common/fields/DateFields';
+import { NumberField } from '../../common/fields/TextField';
+import { Stack } from '../../common/Stack';
+import { AddRow, FieldRow, SHARE_OF_ROW, without } from './FieldRow';
+import type { PlanFormProps } from './types';
+import { WeekdayField } from './WeekdayField';
+
+function TimesField({ form }: PlanFormProps): ReactElement {
+  const { times, exceptions } = form.values;
+  // A removed time's key is not used again while a different amount still names it.
+  const freeKey =
+    1 + Math.max(...times.map(({ key }) => key), ...exceptions.map(({ timeKey = 0 }) => timeKey));
+  const blankAt = times.findIndex(({ time }) => !time);
+  const refusedAt = blankAt >= 0 ? blankAt : times.length - 1;
+  return (
+    <Stack gap="sm">
+      {times.map(({ key, time }, index) => (
+        <FieldRow
+          key={key}
+          remove={
+            times.length > 1
+              ? { label: `Remove time ${index + 1}`, onPress: () => form.set('times', without(times, index)) }
+              : undefined
+          }
+        >
+          <TimeField
+            label={times.length > 1 ? `Time ${index + 1}` : 'Time'}
+            value={time}
+            onChange={(changed) => form.set(`times.${index}.time`, changed)}
+            error={index === refusedAt ? form.messages.times : undefined}
+            style={SHARE_OF_ROW}
+          />
+        </FieldRow>
+      ))}
+      {times.length < MOST_TIMES && (
+        <AddRow
+          label="Add a time"
+          onPress={() => form.set('times', [...times, { key: freeKey, time: '' }])}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function ScheduleFields({ form, firstDay }: PlanFormProps & { firstDay: string }): ReactElement {
+  const { scheduleType, weekdays } = form.values;
+  const shownWeekdays = weekdays.length === 0 && isDay(firstDay) ? [weekdayOf(firstDay)] : weekdays;
+  return (
+    <>
+      <ChoiceField label="Schedule" options={SCHEDULE_TYPES} {...form.field('scheduleType')} />
+      {scheduleType === 'weekly' && (
+        <WeekdayField label="Weekdays" {...form.field('weekdays')} value={shownWeekdays} />
+      )}
+      {scheduleType === 'everyNDays' && (
+        <NumberField
+          label="Days between doses"
+          unit="days"
+          hint="2 is every other day, and 14 every fortnight."
+          {...form.field('intervalDays')}
+        />
+      )}
+      {scheduleType !== 'asNeeded' && <TimesField form={form} />}
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import type { PlanDraft } from '@symptom-diary/core/dosing';
+import type { CheckedForm } from '../../common/form/useCheckedForm';
+
+export interface PlanFormProps {
+  form: CheckedForm<PlanDraft>;
+}

@@ -1,0 +1,64 @@
+import { DOSE_STATES, type DoseCounts } from '@symptom-diary/core/dosing';
+import { countOf } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { textSize } from '@/constants/fonts';
+import { useSyncCaveat, useSyncStatus } from '@/hooks/sync';
+import { Card } from '../../common/Card';
+import { Skeleton } from '../../common/Skeleton';
+import { Inline } from '../../common/Stack';
+import { Text } from '../../common/Text';
+
+const COUNTED = ['taken', 'missed', 'skipped', 'notLogged'] as const;
+
+function remarks({ extra, loggedTwice, beforeDiary }: DoseCounts, isComplete: boolean): string {
+  return [
+    extra > 0 && `Taken includes ${countOf(extra, 'extra or as-needed dose')}.`,
+    loggedTwice > 0 && `${countOf(loggedTwice, 'dose')} logged more than once, and counted once.`,
+    isComplete && beforeDiary > 0 && `${countOf(beforeDiary, 'dose')} from before this diary, counted apart.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Plain counts: no score, no streak and no colour. */
+export function CountsCard({ title, counts }: { title: string; counts?: DoseCounts }): ReactElement {
+  const isComplete = useSyncStatus(({ complete }) => complete);
+  const caveat = useSyncCaveat();
+  const note = counts && [remarks(counts, isComplete), caveat].filter(Boolean).join(' ');
+  return (
+    <Card title={title}>
+      {counts ? (
+        <Inline>
+          {COUNTED.map((state) => {
+            // A log that has yet to arrive must not count as a dose not logged.
+            const count = state === 'notLogged' && !isComplete ? undefined : counts[state];
+            return (
+              <View
+                key={state}
+                accessible
+                role="group"
+                aria-label={`${DOSE_STATES[state]}: ${count ?? 'not known yet'}`}
+                style={styles.count}
+              >
+                <Text variant="title">{count ?? '–'}</Text>
+                <Text variant="caption" tone="quiet">
+                  {DOSE_STATES[state]}
+                </Text>
+              </View>
+            );
+          })}
+        </Inline>
+      ) : (
+        <Skeleton height={47} />
+      )}
+      {!!note && (
+        <Text variant="caption" tone="quiet">
+          {note}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ count: { flexGrow: 1, flexBasis: textSize(66) } });

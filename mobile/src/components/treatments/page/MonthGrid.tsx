@@ -1,0 +1,120 @@
+import { CALENDAR_MARKS, type CalendarDay, type CalendarMark } from '@symptom-diary/core/dosing';
+import { formatLongDay, weekdayName, weekdayOf } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { themedStyles } from '@/hooks/theme';
+import { Inline } from '../../common/Stack';
+import { Text } from '../../common/Text';
+import { Touchable } from '../../common/Touchable';
+import { DoseMark } from '../../doses/DoseMark';
+
+const WEEK = [1, 2, 3, 4, 5, 6, 7];
+const MOST_MARKS = 3;
+// Seven columns cannot widen, so their text stops growing. The chosen day's doses are written out below.
+const MOST_TEXT_GROWTH = 1.3;
+
+interface MonthGridProps {
+  days: CalendarDay[];
+  today: string;
+  selected?: string;
+  onSelect: (date: string) => void;
+}
+
+function DayCell({
+  day,
+  today,
+  selected,
+  onSelect,
+}: Omit<MonthGridProps, 'days'> & { day: CalendarDay }): ReactElement {
+  const styles = useStyles();
+  const { date, marks, amounts, description } = day;
+  const shown = marks.length > MOST_MARKS ? [...new Set(marks)].slice(0, MOST_MARKS) : marks;
+  return (
+    <Touchable
+      aria-label={`${formatLongDay(date)}: ${description}`}
+      aria-pressed={date === selected}
+      style={[styles.cell, date === selected && styles.selected]}
+      onPress={() => onSelect(date)}
+    >
+      <Text
+        variant={date === today ? 'label' : 'detail'}
+        tone={date === today ? 'gold' : marks.length > 0 ? 'normal' : 'quiet'}
+        maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+      >
+        {+date.slice(8)}
+      </Text>
+      <View style={styles.marks}>
+        {shown.map((mark, index) => (
+          <DoseMark key={index} mark={mark} size={shown.length === MOST_MARKS ? 12 : 16} />
+        ))}
+      </View>
+      <Text variant="tag" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
+        {amounts || ' '}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MonthGrid({ days, ...cell }: MonthGridProps): ReactElement {
+  const styles = useStyles();
+  const used = new Set(days.flatMap(({ marks }) => marks));
+  const lead = days[0] ? weekdayOf(days[0].date) - 1 : 0;
+  return (
+    <>
+      <View style={styles.grid}>
+        {WEEK.map((weekday) => (
+          <Text
+            key={weekday}
+            aria-hidden
+            variant="tag"
+            tone="quiet"
+            centred
+            style={styles.weekday}
+            maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+          >
+            {weekdayName(weekday).slice(0, 2)}
+          </Text>
+        ))}
+        {WEEK.slice(0, lead).map((weekday) => (
+          <View key={`lead ${weekday}`} style={styles.cell} />
+        ))}
+        {/* Keyed by place, so that turning the month reuses the cells. */}
+        {days.map((day, index) => (
+          <DayCell key={`day ${index}`} day={day} {...cell} />
+        ))}
+      </View>
+      <Inline gap="md" style={styles.legend}>
+        {(Object.keys(CALENDAR_MARKS) as CalendarMark[])
+          .filter((mark) => used.has(mark))
+          .map((mark) => (
+            <Inline key={mark} gap="xs">
+              <DoseMark mark={mark} size={14} />
+              <Text variant="caption" tone="quiet">
+                {CALENDAR_MARKS[mark]}
+              </Text>
+            </Inline>
+          ))}
+      </Inline>
+    </>
+  );
+}
+
+const COLUMN_WIDTH = '14.28%';
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.md },
+  weekday: { width: COLUMN_WIDTH, paddingBottom: SPACE.xs },
+  cell: {
+    width: COLUMN_WIDTH,
+    minWidth: 0,
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: colors.gold, backgroundColor: colors.goldWash },
+  marks: { flexDirection: 'row', alignItems: 'center', height: 16 },
+  legend: { justifyContent: 'center', rowGap: SPACE.xs },
+}));

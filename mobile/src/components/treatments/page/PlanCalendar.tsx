@@ -1,0 +1,105 @@
+import {
+  calendarDays,
+  countDoses,
+  earliestDay,
+  lastDayOf,
+  latestDay,
+  recentDays,
+} from '@symptom-diary/core/dosing';
+import { addMonths, daysOfMonth, FIRST_DAY, formatMonth, LAST_DAY, monthOf } from '@symptom-diary/core/time';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { useDoseLogs, type Entry } from '@/hooks/records';
+import { useSyncStatus } from '@/hooks/sync';
+import { IconButton } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Text } from '../../common/Text';
+import { CountsCard } from './CountsCard';
+import { DayDoses } from './DayDoses';
+import { MonthGrid } from './MonthGrid';
+import { useTotalCounts } from './useTotalCounts';
+
+function MonthTurner({ month, onTurn }: { month: string; onTurn: (month: string) => void }): ReactElement {
+  return (
+    <View style={styles.turner}>
+      <IconButton
+        icon="play-back-outline"
+        tone="quiet"
+        label="Previous year"
+        onPress={() => onTurn(addMonths(month, -12))}
+      />
+      <IconButton
+        icon="chevron-back"
+        tone="gold"
+        label="Previous month"
+        onPress={() => onTurn(addMonths(month, -1))}
+      />
+      <Text role="heading" aria-level={2} aria-live="polite" variant="strong" centred style={styles.month}>
+        {formatMonth(month)}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        tone="gold"
+        label="Next month"
+        onPress={() => onTurn(addMonths(month, 1))}
+      />
+      <IconButton
+        icon="play-forward-outline"
+        tone="quiet"
+        label="Next year"
+        onPress={() => onTurn(addMonths(month, 12))}
+      />
+    </View>
+  );
+}
+
+/** A month of dose states, the chosen day's doses, and the counts. Only the month on show is read. */
+export function PlanCalendar({ plan, today }: { plan: Entry<'plans'>; today: string }): ReactElement {
+  const [selected, setSelected] = useState(() =>
+    latestDay(plan.startDate, earliestDay(today, lastDayOf(plan))),
+  );
+  const [month, setMonth] = useState(monthOf(selected));
+  const logs = useDoseLogs(daysOfMonth(month));
+  const syncedFrom = useSyncStatus(({ complete, dosesReady }) => {
+    if (complete) return FIRST_DAY;
+    return dosesReady ? recentDays(today).from : LAST_DAY;
+  });
+  const days = useMemo(
+    () => calendarDays(plan, logs, daysOfMonth(month), today, syncedFrom),
+    [plan, logs, month, today, syncedFrom],
+  );
+  const counts = useMemo(
+    () => logs && countDoses(plan, logs, daysOfMonth(month), today),
+    [plan, logs, month, today],
+  );
+  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
+  const totals = useTotalCounts(
+    plan,
+    today,
+    useMemo(() => [logs, lastSyncAt, syncedFrom], [logs, lastSyncAt, syncedFrom]),
+  );
+  const day = logs && days.find(({ date }) => date === selected);
+
+  return (
+    <>
+      <Card aria-label="Calendar" aria-busy={!logs}>
+        <MonthTurner month={month} onTurn={(turned) => turned >= monthOf(FIRST_DAY) && setMonth(turned)} />
+        <MonthGrid days={days} today={today} selected={selected} onSelect={setSelected} />
+      </Card>
+      {day && <DayDoses plan={plan} day={day} today={today} />}
+      <CountsCard title={`In ${formatMonth(month)}`} counts={counts} />
+      <CountsCard title="Since the start" counts={totals} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  turner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -SPACE.md,
+    marginVertical: -SPACE.sm,
+  },
+  month: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { planName } from '@symptom-diary/core/medications';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useToday } from '@/hooks/clock';
+import { useRecord, type Entry } from '@/hooks/records';
+import { Button } from '../../common/Button';
+import { EmptyPrompt } from '../../common/EmptyPrompt';
+import { FailedNotice } from '../../common/form/FailedNotice';
+import { Screen } from '../../common/Screen';
+import { showFailure } from '../../common/toast';
+import { askToDelete } from './planActions';
+import { PlanCalendar } from './PlanCalendar';
+import { PlanSummary } from './PlanSummary';
+import { PlanTimeline } from './PlanTimeline';
+
+function leave(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/treatments');
+}
+
+function DeleteButton({ plan }: { plan: Entry<'plans'> }): ReactElement {
+  const [isBusy, setBusy] = useState(false);
+  function ask(): void {
+    setBusy(true);
+    askToDelete(plan)
+      .then((isDeleted) => isDeleted && leave(), showFailure)
+      .finally(() => setBusy(false));
+  }
+  return (
+    <Button variant="danger" icon="trash-outline" label="Delete treatment" busy={isBusy} onPress={ask} />
+  );
+}
+
+export function PlanScreen(): ReactElement {
+  const plan = useRecord('plans', useLocalSearchParams<{ id: string }>().id);
+  const today = useToday();
+  if (!plan) {
+    return (
+      <Screen title="Treatment" onBack={leave}>
+        <EmptyPrompt
+          icon="search-outline"
+          title="This treatment is not in your diary"
+          message="It may have been deleted, or may not have synced to this device yet."
+          action={{ label: 'Go back', onPress: leave }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={planName(plan)} onBack={leave}>
+      <FailedNotice collection="plans" entry={plan} />
+      <PlanSummary plan={plan} today={today} />
+      <PlanCalendar key={plan.id} plan={plan} today={today} />
+      <PlanTimeline plan={plan} today={today} />
+      <DeleteButton plan={plan} />
+    </Screen>
+  );
+}

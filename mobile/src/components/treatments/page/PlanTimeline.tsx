@@ -1,0 +1,73 @@
+import { planHistory, stepOn, type PlanEvent } from '@symptom-diary/core/dosing';
+import { countOf, formatDay } from '@symptom-diary/core/time';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import type { Entry } from '@/hooks/records';
+import { themedStyles } from '@/hooks/theme';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Icon } from '../../common/Icon';
+import { Text } from '../../common/Text';
+import { showFailure } from '../../common/toast';
+import { Touchable } from '../../common/Touchable';
+import { openCorrection } from '../links';
+import { askToRemovePause } from './planActions';
+
+// Years of weekly adjustments would otherwise slow the page and bury its end.
+const SHOWN_AT_FIRST = 10;
+
+/** The plan's start, changes, pauses and end. A tap corrects a step, or removes a pause. */
+export function PlanTimeline({ plan, today }: { plan: Entry<'plans'>; today: string }): ReactElement {
+  const styles = useStyles();
+  const [showsAll, setShowsAll] = useState(false);
+  const events = planHistory(plan);
+  const shown = showsAll ? events : events.slice(-SHOWN_AT_FIRST);
+  const current = stepOn(plan, today).index;
+
+  function open({ kind, index }: PlanEvent): void {
+    const pause = kind === 'pause' ? plan.pauses?.[index] : undefined;
+    if (pause) askToRemovePause(plan, pause).catch(showFailure);
+    else openCorrection(plan.id, kind === 'step' ? index : current);
+  }
+
+  return (
+    <Card title="Changes">
+      {shown.length < events.length && (
+        <Button
+          compact
+          variant="plain"
+          label={`Show ${countOf(events.length - shown.length, 'earlier change')}`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      <View>
+        {shown.map((event, place) => (
+          <Touchable key={`${event.kind} ${event.index}`} style={styles.event} onPress={() => open(event)}>
+            <View style={styles.rail}>
+              <View style={[styles.dot, event.date <= today && styles.reached]} />
+              {place < shown.length - 1 && <View style={styles.line} />}
+            </View>
+            <View style={[styles.words, place < shown.length - 1 && styles.spaced]}>
+              <Text variant="label">{formatDay(event.date)}</Text>
+              <Text variant="detail" tone="quiet">
+                {event.text}
+              </Text>
+            </View>
+            <Icon name={event.kind === 'pause' ? 'trash-outline' : 'create-outline'} size={18} tone="quiet" />
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  event: { flexDirection: 'row', gap: SPACE.md },
+  rail: { alignItems: 'center', gap: SPACE.xs, paddingTop: 5 },
+  dot: { width: 10, height: 10, borderRadius: RADIUS.round, borderWidth: 1.5, borderColor: colors.gold },
+  reached: { backgroundColor: colors.gold },
+  line: { flex: 1, width: 1, backgroundColor: colors.outline },
+  words: { flex: 1 },
+  spaced: { paddingBottom: SPACE.md },
+}));

@@ -1,0 +1,82 @@
+// The questions behind a plan's buttons.
+import { endPlanNow, removePause, stepOn } from '@symptom-diary/core/dosing';
+import { planName } from '@symptom-diary/core/medications';
+import type { PlanPause } from '@symptom-diary/core/records';
+import { countOf, formatDay } from '@symptom-diary/core/time';
+import type { Entry } from '@/hooks/records';
+import { deleteRecord, pullNow, readRecords, saveRecord } from '@/stores/diary';
+import { choose, confirm } from '../../common/questions';
+import { showFailure, showSaved } from '../../common/toast';
+import { openChange, openCorrection, openDates } from '../links';
+
+type Plan = Entry<'plans'>;
+
+// Long enough for a pull on a poor connection, and short of the 15 s that a dead one takes to fail.
+const PULL_PATIENCE_MS = 5_000;
+
+export async function askHowToEdit(plan: Plan, today: string): Promise<void> {
+  const kind = await choose({
+    title: 'What kind of edit is it?',
+    message:
+      'A change leaves earlier days as they were. A correction mends something that was entered wrongly.',
+    choices: [
+      { label: 'A change from a date', value: 'change' },
+      { label: 'A correction', value: 'correction' },
+    ],
+  });
+  if (kind === 'change') openChange(plan.id);
+  if (kind === 'correction') openCorrection(plan.id, stepOn(plan, today).index);
+}
+
+export async function askToEnd(plan: Plan): Promise<void> {
+  const when = await choose({
+    title: `End ${planName(plan)}?`,
+    message: 'It moves to your past treatments, with all of its logs.',
+    choices: [
+      { label: 'End now', value: 'now' },
+      { label: 'Choose the last day', value: 'day' },
+    ],
+  });
+  if (when === 'day') openDates(plan.id, 'end');
+  if (when !== 'now') return;
+  await saveRecord('plans', endPlanNow(plan, new Date()), plan.id);
+  showSaved('Treatment ended', {
+    label: 'Undo',
+    onPress: () => void saveRecord('plans', plan, plan.id).catch(showFailure),
+  });
+}
+
+export async function askToRemovePause(plan: Plan, pause: PlanPause): Promise<void> {
+  const sure = await confirm({
+    title: `Remove the pause from ${formatDay(pause.from)}?`,
+    message: 'Its days will have their doses again, as if it had not been entered.',
+    confirmLabel: 'Remove',
+    destructive: true,
+  });
+  if (!sure) return;
+  await saveRecord('plans', removePause(plan, pause), plan.id);
+  showSaved('Pause removed');
+}
+
+/** Counts over the whole history, after fetching what other devices have logged. Resolves whether it was deleted. */
+export async function askToDelete(plan: Plan): Promise<boolean> {
+  const isUpToDate = await Promise.race([
+    pullNow(),
+    new Promise((resolve) => setTimeout(resolve, PULL_PATIENCE_MS)),
+  ]);
+  const count = (await readRecords('doses')).filter(({ planId }) => planId === plan.id).length;
+  const logs = count === 0 ? 'It has no logs.' : `Its ${countOf(count, 'log')} will be deleted too.`;
+  const caveat = isUpToDate
+    ? ''
+    : ' This device could not sync just now, so any logs that it lacks are not counted, and will also go.';
+  const sure = await confirm({
+    title: `Delete ${planName(plan)}?`,
+    message: `${logs}${caveat} This cannot be undone.`,
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
+  if (!sure) return false;
+  await deleteRecord('plans', plan.id);
+  showSaved('Treatment deleted');
+  return true;
+}
