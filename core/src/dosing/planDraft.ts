@@ -118,7 +118,8 @@ export interface PlanQuestions {
 export function planQuestions(draft: PlanDraft, edit: PlanEdit): PlanQuestions {
   const { regimen } = readRegimen(draft);
   const isTaper = patternOf(draft) === 'taper';
-  const endDate = edit.kind !== 'change' && !isTaper && draft.scheduleType !== 'oneOffInfusion';
+  const endDate =
+    edit.kind !== 'change' && !isTaper && (draft.scheduleType !== 'oneOffInfusion' || !!draft.endDate);
   if (edit.kind === 'new' || !isDay(draft.from)) {
     return { firstDay: draft.from, endDate, replacesLater: false, carry: false };
   }
