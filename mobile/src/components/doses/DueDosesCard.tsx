@@ -1,5 +1,6 @@
 import {
   describeOccasionOf,
+  describeWhen,
   doseAgenda,
   nextDoses,
   occasionOf,
@@ -61,6 +62,16 @@ function NothingDue({ plans, today }: { plans: Plan[]; today: string }): ReactEl
   }, [plans, logs, today]);
   const detail = next && `Next: ${planName(next.plan)} · ${describeOccasionOf(next.dose, today)}`;
   return <Row bare icon="medkit-outline" title="No doses due today" detail={detail} />;
+}
+
+function LastSynced({ today }: { today: string }): ReactElement | null {
+  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
+  if (!lastSyncAt) return null;
+  return (
+    <Text variant="caption" tone="quiet">
+      Last synced {describeWhen(lastSyncAt, today)}
+    </Text>
+  );
 }
 
 export function DueDosesCard(): ReactElement {
@@ -132,6 +143,7 @@ export function DueDosesCard(): ReactElement {
           {rowsOf(earlier, today)}
         </View>
       )}
+      <LastSynced today={today} />
     </Card>
   );
 }
