@@ -9,12 +9,13 @@ import {
   symptomChart,
   treatmentLanes,
   wellbeingChart,
+  withoutEmptyColumns,
   type Chart,
   type Table,
 } from '../trends';
 import { keyFigures, type Figure } from './figures';
 import { SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
-import { entryTable, withoutEmptyColumns, withWellbeingNotes } from './tables';
+import { entryTable, withWellbeingNotes } from './tables';
 import { doseTable, treatmentTable } from './treatments';
 
 export type SummaryBlock = { title: string; caption?: string } & ({ chart: Chart } | { table: Table });

@@ -16,7 +16,7 @@ import { addDays, isWithin, type DayRange } from '../time';
 
 export const SUMMARY_SECTIONS = {
   platelets: 'Platelet counts',
-  treatments: 'Treatments and doses',
+  treatments: 'Treatments',
   bleeds: 'Bleeds',
   bruises: 'Bruises',
   petechiae: 'Petechiae',

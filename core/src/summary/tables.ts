@@ -62,9 +62,3 @@ export function withWellbeingNotes(request: SummaryRequest, { columns, rows }: T
   const days = entriesOf(request, 'wellbeing');
   return { columns: [...columns, 'Note'], rows: rows.map((row, index) => [...row, days[index]?.note ?? '']) };
 }
-
-export function withoutEmptyColumns({ columns, rows }: Table): Table {
-  const isUsed = columns.map((_, index) => rows.some((row) => row[index]));
-  const used = (cells: string[]): string[] => cells.filter((_, index) => isUsed[index]);
-  return { columns: used(columns), rows: rows.map(used) };
-}

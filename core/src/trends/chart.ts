@@ -52,3 +52,9 @@ export function formatCount(count: number): string {
 export function formatRange({ from, to }: DayRange): string {
   return from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
 }
+
+export function withoutEmptyColumns({ columns, rows }: Table): Table {
+  const isUsed = columns.map((_, index) => rows.some((row) => row[index]));
+  const used = (cells: string[]): string[] => cells.filter((_, index) => isUsed[index]);
+  return { columns: used(columns), rows: rows.map(used) };
+}

@@ -30,6 +30,12 @@ function frameOf({ range }: Chart, width: number): Frame {
   return { left, right, x: (at) => left + Math.min(Math.max((at - first) / days, 0), 1) * (right - left) };
 }
 
+/** A bar too short for its unit can leave it to the lane's heading, if all the bars have the same one. */
+function sharedUnit({ bars }: Lane): string | undefined {
+  const [unit, ...others] = new Set(bars.map(({ label }) => /^[\d.–]+ (.+)$/.exec(label)?.[1]));
+  return others.length === 0 ? unit : undefined;
+}
+
 function drawLanes(lanes: Lane[], frame: Frame, top: number): Shapes {
   const labels: ChartLabel[] = [];
   let tracks = '';
@@ -37,20 +43,22 @@ function drawLanes(lanes: Lane[], frame: Frame, top: number): Shapes {
   const marks = { taken: '', notLogged: '' };
   lanes.forEach((lane, index) => {
     const y = top + (index + 1) * LANE_HEIGHT - BAR_HEIGHT - 2;
-    const text = fitText(lane.label, frame.right - frame.left);
-    labels.push({ text, x: frame.left, y: y - 5, ink: 'text', anchor: 'start', strong: true });
+    const unit = sharedUnit(lane);
+    let heading = lane.label;
     tracks += `M${frame.left} ${y + BAR_HEIGHT / 2}H${frame.right}`;
     for (const bar of lane.bars) {
       const x = frame.x(dayNumber(bar.from));
       // A hairline short, so that a change of amount shows as a joint.
       const width = Math.max(frame.x(dayNumber(bar.to) + 1) - x - 1, 1);
       bars += box(x, y, width, BAR_HEIGHT, width < 6 ? 0 : 3);
-      const fitting = [bar.label, bar.label.split(' ')[0] ?? ''].find(
-        (words) => textWidth(words) + 2 <= width,
-      );
+      const amount = unit ? bar.label.slice(0, -unit.length - 1) : bar.label;
+      const fitting = [bar.label, amount].find((words) => textWidth(words) + 2 <= width);
+      if (fitting && fitting !== bar.label) heading = `${lane.label}, ${unit}`;
       if (fitting)
         labels.push({ text: fitting, x: tenths(x + width / 2), y: y + 12, ink: 'text', anchor: 'middle' });
     }
+    const text = fitText(heading, frame.right - frame.left);
+    labels.push({ text, x: frame.left, y: y - 5, ink: 'text', anchor: 'start', strong: true });
     for (const { day, taken } of lane.marks) {
       marks[taken ? 'taken' : 'notLogged'] +=
         `M${tenths(frame.x(dayNumber(day) + 0.5))} ${y + 2}l4 6l-4 6l-4 -6z`;

@@ -24,7 +24,7 @@ function laneOf(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRange, 
     .filter(({ status, at }) => status === 'taken' && isWithin(dayOf(at), range))
     // With no period in the range, a mark is all that can show a dose taken outside the plan's dates.
     .filter(({ at }) => periods.length === 0 || isMarked(dayOf(at)))
-    .map((log) => ({ day: dayOf(log.at), taken: true, label: describeLoggedAmount(log, plan) ?? '' }));
+    .map((log) => ({ day: dayOf(log.at), taken: true, label: describeLoggedAmount(log, plan) ?? 'Dose' }));
   const notLogged = periods
     .filter(({ from }) => isInfusion(from))
     .flatMap((period) =>
@@ -78,13 +78,13 @@ export function laneTable(lanes: Lane[]): Table {
   const rows = lanes.flatMap(({ label: medicine, bars, marks }) => [
     ...bars.map(({ from, to, label }) => ({
       day: from,
-      cells: [formatRange({ from, to }), medicine, label],
+      cells: [`${medicine}\n${label}`, formatRange({ from, to })],
     })),
     ...marks.map(({ day, taken, label }) => ({
       day,
-      cells: [formatDay(day), medicine, [label, taken ? 'taken' : 'not logged'].filter(Boolean).join(', ')],
+      cells: [`${medicine}\n${label} ${taken ? 'taken' : 'not logged'}`, formatDay(day)],
     })),
   ]);
   rows.sort((a, b) => daysBetween(b.day, a.day));
-  return { columns: ['Dates', 'Treatment', 'Amount'], rows: rows.map(({ cells }) => cells) };
+  return { columns: ['Treatment', 'Dates'], rows: rows.map(({ cells }) => cells) };
 }

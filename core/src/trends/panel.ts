@@ -33,6 +33,13 @@ function formatTick(value: number): string {
   return value >= 10_000 || (value >= 1000 && value % 500 === 0) ? `${value / 1000}k` : String(value);
 }
 
+/** The mean distance from one point to the next. */
+function spacingOf(plotted: Plotted[]): number {
+  return plotted.length < 2
+    ? Infinity
+    : ((plotted.at(-1)?.x ?? 0) - (plotted[0]?.x ?? 0)) / (plotted.length - 1);
+}
+
 function barPaths({ barDays = 1 }: Panel, plotted: Plotted[], frame: Frame, bottom: number): ChartPath[] {
   const bars = plotted.map(({ at, value, y }) => {
     if (value === 0) return '';
@@ -50,10 +57,7 @@ function linePaths({ style }: Panel, plotted: Plotted[], frame: Frame, bottom: n
   if (!first || !last) return [];
   const joined = (a?: Plotted, b?: Plotted): boolean =>
     !!a && !!b && (style === 'readings' || b.at - a.at <= 1);
-  const room =
-    style === 'days'
-      ? frame.x(first.at + 0.5) - frame.x(first.at - 0.5)
-      : (frame.right - frame.left) / plotted.length;
+  const room = style === 'days' ? frame.x(first.at + 0.5) - frame.x(first.at - 0.5) : spacingOf(plotted);
   const radius = room >= 12 ? 3.5 : room >= 5 ? 2.2 : 1.2;
   const dotEach = room >= (style === 'days' ? 5 : 2);
 
@@ -72,11 +76,14 @@ function linePaths({ style }: Panel, plotted: Plotted[], frame: Frame, bottom: n
   ];
 }
 
-/** Each count beside its dot, while there are few enough to be read. A dip's goes underneath. */
+/** Each count beside its dot, or only the lowest and highest where they crowd. A dip's goes underneath. */
 function valueLabels(plotted: Plotted[], frame: Frame, bottom: number, referenceY: number): ChartLabel[] {
-  if (plotted.length > (frame.right - frame.left) / 20) return [];
+  const byValue = [...plotted].sort((a, b) => a.value - b.value);
+  const named = new Set(spacingOf(plotted) >= 20 ? plotted : [byValue[0], byValue.at(-1)]);
   const labels: ChartLabel[] = [];
-  plotted.forEach(({ value, x, y }, index) => {
+  plotted.forEach((point, index) => {
+    if (!named.has(point)) return;
+    const { value, x, y } = point;
     const [before, after] = [plotted[index - 1]?.y ?? y, plotted[index + 1]?.y ?? y];
     const isStruck = (baseline: number): boolean => referenceY > baseline - 11 && referenceY < baseline + 2;
     const fitsBelow = y + 18 < bottom && !isStruck(y + 16);

@@ -107,9 +107,9 @@ describe('treatment lanes', () => {
     const changes = [{ ...daily(25), from: '2027-03-20' }];
     const pauses = [{ from: '2027-03-10', until: '2027-03-12' }];
     expect(laneTable(lanesOf({ plans: [plan({ startDate: '2026-05-01', changes, pauses })] })).rows).toEqual([
-      ['1 Mar 2027 to 9 Mar 2027', 'Eltrombopag', '50 mg'],
-      ['13 Mar 2027 to 19 Mar 2027', 'Eltrombopag', '50 mg'],
-      ['20 Mar 2027 to 31 Mar 2027', 'Eltrombopag', '25 mg'],
+      ['Eltrombopag\n50 mg', '1 Mar 2027 to 9 Mar 2027'],
+      ['Eltrombopag\n50 mg', '13 Mar 2027 to 19 Mar 2027'],
+      ['Eltrombopag\n25 mg', '20 Mar 2027 to 31 Mar 2027'],
     ]);
   });
 

@@ -3,15 +3,32 @@ import type { DayRange } from '@symptom-diary/core/time';
 import {
   activityChart,
   plateletChart,
+  rangeOfSpan,
   symptomChart,
   treatmentLanes,
   wellbeingChart,
   wholeWeeks,
   type Chart,
 } from '@symptom-diary/core/trends';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useProfile } from '@/hooks/profile';
 import { useDoseLogs, usePlans, useRecords } from '@/hooks/records';
+import { readRecords } from '@/stores/diary';
+
+const CHARTED = ['platelets', 'doses', 'bruises', 'petechiae', 'bleeds', 'wellbeing', 'activity'] as const;
+const READ_AHEAD_DELAY_MS = 100;
+
+/** Brings the longest range into memory once the first is drawn, so that a switch never waits for the disk. */
+export function useReadAhead(today: string): void {
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const range = wholeWeeks(rangeOfSpan('twelveMonths', today));
+      // A month that fails here is asked for again by the chart that needs it.
+      void Promise.allSettled(CHARTED.map((collection) => readRecords(collection, range)));
+    }, READ_AHEAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [today]);
+}
 
 export function usePlateletChart(range: DayRange): Chart | undefined {
   const { plateletReference } = useProfile();

@@ -86,9 +86,6 @@ export function ChartCanvas({ chart, selectedRow, onSelectRow }: ChartCanvasProp
       onStartShouldSetResponder={() => !!onSelectRow}
       onResponderRelease={({ nativeEvent }) => onSelectRow?.(nearestRow(drawing, nativeEvent.locationX))}
     >
-      <View style={styles.picture}>
-        <Picture drawing={drawing} />
-      </View>
       {cursorX !== undefined && (
         <View
           style={[
@@ -97,6 +94,9 @@ export function ChartCanvas({ chart, selectedRow, onSelectRow }: ChartCanvasProp
           ]}
         />
       )}
+      <View aria-hidden style={styles.picture}>
+        <Picture drawing={drawing} />
+      </View>
     </View>
   );
 }
@@ -104,5 +104,11 @@ export function ChartCanvas({ chart, selectedRow, onSelectRow }: ChartCanvasProp
 const useStyles = themedStyles((colors) => ({
   // Untouchable, so that a tap's position is always measured from the chart's own corner.
   picture: { position: 'absolute', pointerEvents: 'none' },
-  cursor: { position: 'absolute', width: 1, backgroundColor: colors.text, pointerEvents: 'none' },
+  cursor: {
+    position: 'absolute',
+    width: 1,
+    backgroundColor: colors.quiet,
+    opacity: 0.7,
+    pointerEvents: 'none',
+  },
 }));

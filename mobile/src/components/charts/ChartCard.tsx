@@ -1,4 +1,4 @@
-import { hasEntries, laneKey, laneTable, type Chart } from '@symptom-diary/core/trends';
+import { hasEntries, laneKey, laneTable, withoutEmptyColumns, type Chart } from '@symptom-diary/core/trends';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -52,7 +52,7 @@ function TappableChart({ chart }: { chart: Chart }): ReactElement {
 function ChartTables({ chart }: { chart: Chart }): ReactElement {
   return (
     <>
-      {hasEntries(chart) && <ChartTable label={chart.title} table={chart.table} />}
+      {hasEntries(chart) && <ChartTable label={chart.title} table={withoutEmptyColumns(chart.table)} />}
       {chart.lanes.length > 0 && <ChartTable label="Treatment periods" table={laneTable(chart.lanes)} />}
     </>
   );

@@ -7,6 +7,8 @@ import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 
+const LONGEST_BESIDE_ITS_HEADING = 24;
+
 /** A table of the summary with each row's cells stacked, since a page's columns do not fit on a phone. */
 export function PreviewTable({ table: { columns, rows } }: { table: Table }): ReactElement {
   const styles = useStyles();
@@ -14,9 +16,14 @@ export function PreviewTable({ table: { columns, rows } }: { table: Table }): Re
     <PagedRows rows={rows} firstPage={5}>
       {(shown) => (
         <View role="list">
-          {shown.map(([first, ...cells], row) => (
+          {shown.map(([first = '', ...cells], row) => (
             <View key={row} accessible role="listitem" style={styles.row}>
-              <Text variant="label">{first}</Text>
+              <Text variant="label">
+                {first.split('\n', 1)}
+                <Text variant="detail" tone="quiet">
+                  {first.replace(/^.*/, '')}
+                </Text>
+              </Text>
               <Inline style={styles.cells}>
                 {cells.map(
                   (cell, index) =>
@@ -24,7 +31,7 @@ export function PreviewTable({ table: { columns, rows } }: { table: Table }): Re
                       <Text key={index} variant="detail" style={styles.cell}>
                         <Text variant="detail" tone="quiet">
                           {columns[index + 1]}
-                          {cell.includes('\n') ? '\n' : ' '}
+                          {cell.includes('\n') || cell.length > LONGEST_BESIDE_ITS_HEADING ? '\n' : ' '}
                         </Text>
                         {cell}
                       </Text>

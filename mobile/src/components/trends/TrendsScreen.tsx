@@ -5,12 +5,14 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { Segmented } from '@/components/common/Segmented';
 import { useToday } from '@/hooks/clock';
+import { useReadAhead } from '@/hooks/trends';
 import { ActivityCard, PlateletCard, SymptomCard, WellbeingCard } from './cards';
 
 export function TrendsScreen(): ReactElement {
   const today = useToday();
   const [span, setSpan] = useState<Span>('threeMonths');
   const range = useMemo(() => rangeOfSpan(span, today), [span, today]);
+  useReadAhead(today);
   return (
     <Screen
       variant="tab"
