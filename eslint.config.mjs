@@ -44,7 +44,14 @@ const forbidInApp = (folder, ...patterns) =>
 const BROWSER_STORAGE = ['localStorage', 'sessionStorage', 'indexedDB'];
 
 export default defineConfig(
-  globalIgnores(['dist', '.cache', 'test-results', '**/.expo', 'mobile/{android,ios}', '**/expo-env.d.ts']),
+  globalIgnores([
+    'dist',
+    '**/.cache',
+    'test-results',
+    '**/.expo',
+    'mobile/{android,ios}',
+    '**/expo-env.d.ts',
+  ]),
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -18,6 +18,7 @@ const APP_INPUTS = [
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
+  'metro',
 ];
 
 async function precompress(file) {
@@ -41,7 +42,7 @@ async function writeServiceWorker() {
     swDest: fromRoot('dist/app/sw.js'),
     inlineWorkboxRuntime: true,
     sourcemap: false,
-    // An open page has all its code already, so a new version can take over at once.
+    // A page loads all its code as it starts, so a new version can take over at once.
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

@@ -59,7 +59,7 @@ describe('expo export', () => {
     expect(sourcesOf('ios')).not.toMatch(/react-native-health-connect|google-signin/);
   });
 
-  test('keeps the Android bundle within 4.5 MB', () => {
+  test('keeps Android’s release bytecode, which has no line tables, within 4.5 MB', () => {
     expect(statSync(bundleFile('android', /\.(hbc|js)$/)).size).toBeLessThanOrEqual(4_500_000);
   });
 });
