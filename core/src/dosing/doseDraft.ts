@@ -1,5 +1,5 @@
 // The dose form's values, and the log that they make.
-import { planForm } from '../medications';
+import { planForm, planName } from '../medications';
 import {
   checkRecord,
   presentOnDevice,
@@ -154,7 +154,9 @@ export function alreadyLogged(
 
 /** Plans that have not ended, or did so within the last week. */
 export function loggablePlans<Plan extends TreatmentPlan>(plans: readonly Plan[], today: string): Plan[] {
-  return plans.filter((plan) => (lastDayOf(plan) ?? today) >= recentDays(today).from);
+  return plans
+    .filter((plan) => (lastDayOf(plan) ?? today) >= recentDays(today).from)
+    .sort((a, b) => planName(a).localeCompare(planName(b)));
 }
 
 /** Which of the fields that only some medicines have are on the form. One that a log has filled always is. */

@@ -110,6 +110,23 @@ export function DoseForm({ draft, day, plans, logs: allLogs, entry }: DoseFormPr
   }
 
   const scheduled = chosen?.dose && doseInstant(chosen.dose.date, chosen.dose.time);
+  // For an earlier dose the time is the main question; for today's it is usually now.
+  const isAboutEarlierDay = day < today;
+  const when = (
+    <Stack>
+      <DateTimeField {...form.field('at')} />
+      <Inline>
+        {scheduled && scheduled <= new Date() && (
+          <Pill
+            icon="calendar-outline"
+            label="At the scheduled time"
+            onPress={() => form.set('at', toInstant(scheduled))}
+          />
+        )}
+        <Pill icon="time-outline" label="Just now" onPress={() => form.set('at', toInstant(new Date()))} />
+      </Inline>
+    </Stack>
+  );
   return (
     <RecordFormScreen form={{ ...form, collection: 'doses', entry }} title={DOSE_FORM_TITLE}>
       {plans.length > 1 && (
@@ -139,25 +156,14 @@ export function DoseForm({ draft, day, plans, logs: allLogs, entry }: DoseFormPr
         />
       )}
       <ChoiceField label="Status" options={DOSE_STATUSES} {...form.field('status')} />
-      <Stack>
-        <DateTimeField {...form.field('at')} />
-        <Inline>
-          {scheduled && scheduled <= new Date() && (
-            <Pill
-              icon="calendar-outline"
-              label="At the scheduled time"
-              onPress={() => form.set('at', toInstant(scheduled))}
-            />
-          )}
-          <Pill icon="time-outline" label="Just now" onPress={() => form.set('at', toInstant(new Date()))} />
-        </Inline>
-      </Stack>
+      {isAboutEarlierDay && when}
       {plan && values.status === 'taken' && (
         <>
           <AmountFields amount={form.field('amount')} unit={form.field('unit')} />
           <PlaceFields form={form} plan={plan} entry={entry} />
         </>
       )}
+      {!isAboutEarlierDay && when}
       <NoteField {...form.field('note')} />
     </RecordFormScreen>
   );

@@ -55,7 +55,6 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
         <Text variant="detail" tone={markTone(state)}>
           {describeDoseState(dose, today)}
         </Text>
-        {state === 'due' && <LastTaken plan={plan} />}
         {(otherLogs || log?.sync) && (
           <Inline gap="xs">
             {otherLogs && (
@@ -106,6 +105,7 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
           </View>
         )
       )}
+      {state === 'due' && <LastTaken plan={plan} style={styles.ownLine} />}
     </Inline>
   );
 }
@@ -127,11 +127,13 @@ export const DoseRow = memo(Row, isAlike);
 const useStyles = themedStyles((colors) => ({
   row: {
     justifyContent: 'flex-end',
+    rowGap: SPACE.xs,
     paddingTop: SPACE.md,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140), gap: 2, justifyContent: 'center' },
+  ownLine: { width: '100%' },
   actions: { flexDirection: 'row', gap: SPACE.sm },
   disc: {
     width: TOUCH_TARGET,

@@ -1,11 +1,12 @@
 import { describeLoggedAmount, describeLoggedPlace, describeWhen } from '@symptom-diary/core/dosing';
 import type { ReactElement } from 'react';
+import type { TextStyle } from 'react-native';
 import { useToday } from '@/hooks/clock';
 import type { Entry } from '@/hooks/records';
 import { Text } from '../common/Text';
 import { useLastTaken } from './useLastTaken';
 
-export function LastTaken({ plan }: { plan: Entry<'plans'> }): ReactElement | null {
+export function LastTaken({ plan, style }: { plan: Entry<'plans'>; style?: TextStyle }): ReactElement | null {
   const log = useLastTaken(plan);
   const today = useToday();
   if (!log) return null;
@@ -15,7 +16,7 @@ export function LastTaken({ plan }: { plan: Entry<'plans'> }): ReactElement | nu
     describeLoggedPlace(log),
   ];
   return (
-    <Text variant="caption" tone="quiet">
+    <Text variant="caption" tone="quiet" style={style}>
       {parts.filter(Boolean).join(' · ')}
     </Text>
   );

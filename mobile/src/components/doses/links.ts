@@ -1,13 +1,17 @@
 // `navigate` and not `push`, so that a double tap opens one form.
 import type { PlannedDose } from '@symptom-diary/core/dosing';
 import { dayOf } from '@symptom-diary/core/time';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { Entry } from '@/hooks/records';
 
 export type DoseLink = { planId?: string; date?: string; time?: string };
 
-export function openDose(planId: string, { date, time }: Pick<PlannedDose, 'date' | 'time'>): void {
-  router.navigate({ pathname: '/log/dose', params: { planId, date, time } satisfies DoseLink });
+export function doseHref(planId: string, { date, time }: Pick<PlannedDose, 'date' | 'time'>): Href {
+  return { pathname: '/log/dose', params: { planId, date, time } satisfies DoseLink };
+}
+
+export function openDose(planId: string, dose: PlannedDose): void {
+  router.navigate(doseHref(planId, dose));
 }
 
 export function openExtraDose(planId: string, date: string): void {

@@ -12,13 +12,14 @@ import { pullNow } from '@/stores/diary';
 import { usePreferences } from '@/stores/preferences';
 import { checkReminderAccess, noteRebuild } from '@/stores/reminders';
 import { showFailure } from '../common/toast';
-import { openDose } from '../doses/links';
+import { doseHref } from '../doses/links';
 import { useReminderAccess } from './useReminderAccess';
 
 function openTarget(target: ReminderTarget): void {
   // Another phone may have logged the dose since this one last synced.
   void pullNow();
-  if (target.kind === 'dose') openDose(target.planId, target);
+  // Pushed, so that a form which is open for another dose keeps what was typed in it.
+  if (target.kind === 'dose') router.push(doseHref(target.planId, target));
   else router.push({ pathname: '/log/appointment', params: { id: target.id, day: target.day } });
 }
 

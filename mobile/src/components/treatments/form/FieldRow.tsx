@@ -27,16 +27,19 @@ export function FieldRow({ children, remove }: FieldRowProps): ReactElement {
   );
 }
 
-export function AddRow({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+interface AddRowProps {
+  label: string;
+  onPress: () => void;
+  /** Inside a `FieldRow`, level with the field's box. */
+  beside?: boolean;
+}
+
+export function AddRow({ beside, ...button }: AddRowProps): ReactElement {
   return (
-    <Button
-      compact
-      variant="plain"
-      icon="add-circle-outline"
-      label={label}
-      onPress={onPress}
-      style={styles.add}
-    />
+    <View>
+      {beside && <View style={styles.labelSpace} />}
+      <Button compact variant="plain" icon="add-circle-outline" {...button} style={!beside && styles.add} />
+    </View>
   );
 }
 

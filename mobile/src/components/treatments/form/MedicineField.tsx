@@ -7,7 +7,7 @@ import {
 } from '@symptom-diary/core/medications';
 import { MEDICINE_FORMS } from '@symptom-diary/core/records';
 import type { ReactElement } from 'react';
-import { Button } from '../../common/Button';
+import { IconButton } from '../../common/Button';
 import { ChoiceField } from '../../common/fields/ChoiceField';
 import { Row } from '../../common/Row';
 import { medicineIcon } from '../medicineIcon';
@@ -29,7 +29,7 @@ export function MedicineField({ form, medicine, onSearch }: MedicineFieldProps):
         detail={MEDICINE_FORMS[planForm(medicine)]}
         trailing={
           onSearch && (
-            <Button compact variant="plain" label="Change" aria-label="Change medicine" onPress={onSearch} />
+            <IconButton icon="swap-horizontal" tone="gold" label="Change medicine" onPress={onSearch} />
           )
         }
       />

@@ -7,10 +7,11 @@ import {
   type DatesDraft,
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
+import { addDays } from '@symptom-diary/core/time';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
-import type { Entry } from '@/hooks/records';
+import { useDoseLogs, type Entry } from '@/hooks/records';
 import { DateField } from '../../common/fields/DateFields';
 import { FormScreen } from '../../common/form/FormScreen';
 import { useCheckedForm } from '../../common/form/useCheckedForm';
@@ -37,12 +38,18 @@ const WORDS: Record<DateAction, { title: string; done: string; firstHint: string
   },
 };
 
-function DatesForm({ plan, action }: { plan: Entry<'plans'>; action: DateAction }): ReactElement {
+interface DatesFormProps {
+  plan: Entry<'plans'>;
+  action: DateAction;
+  offeredDay: string;
+}
+
+function DatesForm({ plan, action, offeredDay }: DatesFormProps): ReactElement {
   const today = useToday();
   const { title, done, firstHint, secondHint } = WORDS[action];
   const labels = DATE_ACTIONS[action];
   const form = useCheckedForm({
-    defaultValues: { first: today, second: '', laterChoice: undefined, laterDate: '' } as DatesDraft,
+    defaultValues: { first: offeredDay, second: '', laterChoice: undefined, laterDate: '' } as DatesDraft,
     check: (values) => planFromDates(action, values, plan, today),
     save: (edited) => savePlan(edited, plan.id, done),
   });
@@ -68,8 +75,13 @@ function DatesForm({ plan, action }: { plan: Entry<'plans'>; action: DateAction 
 }
 
 /** Pauses, resumes, ends or reopens the plan, as the link's `action` says. */
-export function PlanDatesScreen({ entry }: { entry?: Entry<'plans'> }): ReactElement {
+export function PlanDatesScreen({ entry }: { entry?: Entry<'plans'> }): ReactElement | null {
   const { action } = useLocalSearchParams<{ action: DateAction }>();
+  const [today] = useState(useToday());
+  const logs = useDoseLogs({ from: today, to: today });
   if (!entry || !Object.keys(DATE_ACTIONS).includes(action)) return <Redirect href="/treatments" />;
-  return <DatesForm plan={entry} action={action} />;
+  if (!logs) return null;
+  // A pause from today would turn today's logs into extra doses.
+  const startsTomorrow = action === 'pause' && logs.some(({ planId }) => planId === entry.id);
+  return <DatesForm plan={entry} action={action} offeredDay={addDays(today, startsTomorrow ? 1 : 0)} />;
 }

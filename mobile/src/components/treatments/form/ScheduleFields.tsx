@@ -14,6 +14,10 @@ function TimesField({ form }: PlanFormProps): ReactElement {
   // A removed time's key is not used again while a different amount still names it.
   const freeKey =
     1 + Math.max(...times.map(({ key }) => key), ...exceptions.map(({ timeKey = 0 }) => timeKey));
+  const add = {
+    label: 'Add a time',
+    onPress: () => form.set('times', [...times, { key: freeKey, time: '' }]),
+  };
   const blankAt = times.findIndex(({ time }) => !time);
   const refusedAt = blankAt >= 0 ? blankAt : times.length - 1;
   return (
@@ -34,14 +38,10 @@ function TimesField({ form }: PlanFormProps): ReactElement {
             error={index === refusedAt ? form.messages.times : undefined}
             style={SHARE_OF_ROW}
           />
+          {times.length === 1 && <AddRow beside {...add} />}
         </FieldRow>
       ))}
-      {times.length < MOST_TIMES && (
-        <AddRow
-          label="Add a time"
-          onPress={() => form.set('times', [...times, { key: freeKey, time: '' }])}
-        />
-      )}
+      {times.length > 1 && times.length < MOST_TIMES && <AddRow {...add} />}
     </Stack>
   );
 }

@@ -49,7 +49,7 @@ function DayCell({
           <DoseMark key={index} mark={mark} size={shown.length === MOST_MARKS ? 12 : 16} />
         ))}
       </View>
-      <Text variant="tag" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
+      <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
         {amounts || ' '}
       </Text>
     </Touchable>
@@ -109,12 +109,12 @@ const useStyles = themedStyles((colors) => ({
     width: COLUMN_WIDTH,
     minWidth: 0,
     alignItems: 'center',
-    paddingVertical: 2,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.field,
     borderWidth: 1,
     borderColor: 'transparent',
   },
   selected: { borderColor: colors.gold, backgroundColor: colors.goldWash },
-  marks: { flexDirection: 'row', alignItems: 'center', height: 16 },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: 1, height: 16 },
   legend: { justifyContent: 'center', rowGap: SPACE.xs },
 }));
