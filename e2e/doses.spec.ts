@@ -79,6 +79,7 @@ test('case 3: a past dose is filled in from the calendar, and reads not logged a
   await button(page, 'Save').click();
   await expect(button(page, 'Sunday 7 June 2026: Taken 50 mg')).toBeVisible();
   await expect(button(page, 'Monday 8 June 2026: Not logged 50 mg')).toBeVisible();
+  await expect(group(page, 'Since the start').getByRole('group', { name: 'Taken: 1' })).toBeVisible();
 
   await button(page, /Taken 10:15/).click();
   await button(page, 'Delete').click();

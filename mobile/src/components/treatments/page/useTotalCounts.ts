@@ -13,11 +13,7 @@ const HEAD_START_MS = 250;
  * Counts over the whole history, a month at a time with a breath between, so that years of logs never hold up
  * a touch. It counts again when `trigger` changes, and on return to the page.
  */
-export function useTotalCounts(
-  plan: Entry<'plans'>,
-  today: string,
-  trigger: unknown,
-): DoseCounts | undefined {
+export function useTotalCounts(plan: Entry<'plans'>, today: string, trigger: string): DoseCounts | undefined {
   const months = useMonths(DOSES);
   const isFocused = useIsFocused();
   const [counts, setCounts] = useState<DoseCounts>();
@@ -29,7 +25,8 @@ export function useTotalCounts(
     async function count(): Promise<void> {
       await wait(HEAD_START_MS);
       const parts: DoseCounts[] = [];
-      for (const range of rangesAround(months)) {
+      // Newest first, so that the months which the calendar turns to next are soon in memory.
+      for (const range of rangesAround(months).reverse()) {
         if (!isWanted) return;
         parts.push(countDoses(plan, await readDoseLogs(range), range, today));
         await wait(0);
