@@ -27,7 +27,7 @@ export type Cell = string | number | undefined;
 /** `plan` is the plan that the row belongs to, if any. */
 export type Columns<Subject> = Record<string, (subject: Subject, plan?: TreatmentPlan) => Cell>;
 
-export function describeAreas({ areas }: Pick<FieldsOf<'bruises'>, 'areas'>): string {
+function describeAreas({ areas }: Pick<FieldsOf<'bruises'>, 'areas'>): string {
   return areas.map((area) => BODY_AREAS[area]).join(', ');
 }
 

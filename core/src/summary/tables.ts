@@ -1,58 +1,24 @@
-import { describeAreas } from '../export/columns';
-import {
-  APPOINTMENT_TYPES,
-  BLEED_SEVERITIES,
-  BLEED_TYPES,
-  BRUISE_SIZES,
-  PETECHIAE_EXTENTS,
-  PLATELET_SOURCES,
-  PLATELET_UNIT,
-  whenOf,
-  type RecordOf,
-} from '../records';
+import { RECORD_COLUMNS } from '../export/columns';
+import { PLATELET_UNIT, whenOf } from '../records';
 import { formatInstant } from '../time';
 import type { Table } from '../trends';
 import { entriesOf, type SummaryRequest } from './request';
 
 type Timed = 'platelets' | 'bleeds' | 'bruises' | 'petechiae' | 'appointments';
 
-const CELLS: { [C in Timed]: Record<string, (entry: RecordOf<C>) => string | number | undefined> } = {
-  platelets: {
-    [`Count, ${PLATELET_UNIT}`]: ({ value }) => value,
-    Source: ({ source }) => PLATELET_SOURCES[source],
-    Note: ({ note }) => note,
-  },
-  bleeds: {
-    Type: ({ type }) => BLEED_TYPES[type],
-    Severity: ({ severity }) => BLEED_SEVERITIES[severity],
-    Duration: ({ durationMin }) => `${durationMin} min`,
-    Note: ({ note }) => note,
-  },
-  bruises: {
-    Bruises: ({ count }) => count,
-    'Largest size': ({ size }) => BRUISE_SIZES[size],
-    'Body areas': describeAreas,
-    Note: ({ note }) => note,
-  },
-  petechiae: {
-    Extent: ({ extent }) => PETECHIAE_EXTENTS[extent],
-    'Body areas': describeAreas,
-    Note: ({ note }) => note,
-  },
-  appointments: {
-    Type: ({ type }) => APPOINTMENT_TYPES[type],
-    Place: ({ place }) => place,
-    Note: ({ notes }) => notes,
-  },
-};
+const NOT_ON_PAPER = ['Platelet unit', 'Reminder'];
+const PAPER_HEADINGS: Record<string, string> = { 'Platelet count': `Count, ${PLATELET_UNIT}` };
 
+/** The CSV's columns, less those that would only fill the page. */
 export function entryTable<C extends Timed>(request: SummaryRequest, collection: C): Table {
-  const cells = Object.values<(entry: RecordOf<C>) => string | number | undefined>(CELLS[collection]);
+  const columns = Object.entries(RECORD_COLUMNS[collection]).filter(
+    ([heading]) => !NOT_ON_PAPER.includes(heading),
+  );
   return {
-    columns: ['Date and time', ...Object.keys(CELLS[collection])],
+    columns: ['Date and time', ...columns.map(([heading]) => PAPER_HEADINGS[heading] ?? heading)],
     rows: entriesOf(request, collection).map((entry) => [
       formatInstant(whenOf(collection, entry)),
-      ...cells.map((cell) => String(cell(entry) ?? '')),
+      ...columns.map(([, cell]) => String(cell(entry) ?? '')),
     ]),
   };
 }

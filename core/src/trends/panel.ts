@@ -76,14 +76,13 @@ function linePaths({ style }: Panel, plotted: Plotted[], frame: Frame, bottom: n
   ];
 }
 
-/** Each count beside its dot, or only the lowest and highest where they crowd. A dip's goes underneath. */
+/** Each count beside its dot, or only the highest where they crowd. A dip's goes underneath. */
 function valueLabels(plotted: Plotted[], frame: Frame, bottom: number, referenceY: number): ChartLabel[] {
-  const byValue = [...plotted].sort((a, b) => a.value - b.value);
-  const named = new Set(spacingOf(plotted) >= 20 ? plotted : [byValue[0], byValue.at(-1)]);
+  const isCrowded = spacingOf(plotted) < 20;
+  const highest = plotted.reduce((most, { value }) => Math.max(most, value), 0);
   const labels: ChartLabel[] = [];
-  plotted.forEach((point, index) => {
-    if (!named.has(point)) return;
-    const { value, x, y } = point;
+  plotted.forEach(({ value, x, y }, index) => {
+    if (isCrowded && value < highest) return;
     const [before, after] = [plotted[index - 1]?.y ?? y, plotted[index + 1]?.y ?? y];
     const isStruck = (baseline: number): boolean => referenceY > baseline - 11 && referenceY < baseline + 2;
     const fitsBelow = y + 18 < bottom && !isStruck(y + 16);

@@ -1,6 +1,7 @@
+import type { DayRange } from '@symptom-diary/core/time';
 import { rangeOfSpan, SPANS, type Span } from '@symptom-diary/core/trends';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { Segmented } from '@/components/common/Segmented';
@@ -8,10 +9,22 @@ import { useToday } from '@/hooks/clock';
 import { useReadAhead } from '@/hooks/trends';
 import { ActivityCard, PlateletCard, SymptomCard, WellbeingCard } from './cards';
 
+const LowerCards = memo(function LowerCards({ range }: { range: DayRange }): ReactElement {
+  return (
+    <>
+      <SymptomCard range={range} />
+      <WellbeingCard range={range} />
+      <ActivityCard range={range} />
+    </>
+  );
+});
+
 export function TrendsScreen(): ReactElement {
   const today = useToday();
   const [span, setSpan] = useState<Span>('threeMonths');
   const range = useMemo(() => rangeOfSpan(span, today), [span, today]);
+  // The platelet chart fills most of a phone's screen, so it does not wait for the others.
+  const lowerRange = useDeferredValue<DayRange | null>(range, null);
   useReadAhead(today);
   return (
     <Screen
@@ -29,9 +42,7 @@ export function TrendsScreen(): ReactElement {
     >
       <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />
       <PlateletCard range={range} />
-      <SymptomCard range={range} />
-      <WellbeingCard range={range} />
-      <ActivityCard range={range} />
+      {lowerRange && <LowerCards range={lowerRange} />}
     </Screen>
   );
 }
