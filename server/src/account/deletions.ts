@@ -1,0 +1,80 @@
+import type { Context } from '../context';
+import { selectState } from '../db/epoch';
+import { ApiError } from '../http/errors';
+import { logFailure } from '../log';
+import { eraseAccount, eraseBatch, markForDeletion, noteScrub, selectMarked } from './erase';
+
+/** Writes wait during a scrub, so deletions that come close together share one. */
+const SCRUB_GAP_MS = 10 * 60_000;
+
+/** Sees each recorded deletion through to its end: records, account, email and scrub. */
+export class Deletions {
+  private readonly erasing = new Map<string, Promise<void>>();
+  private readonly followUps = new Set<Promise<void>>();
+  private scrubbing: Promise<void> = Promise.resolve();
+  private isStopping = false;
+
+  constructor(private readonly context: Context) {}
+
+  /** Resolves once no row of the account is left. */
+  async request(accountId: string): Promise<void> {
+    const at = this.context.now().toISOString();
+    await this.context.database.write((db) => markForDeletion(db, { accountId, at }));
+    await this.erase(accountId);
+    this.followUp('Scrubbing the database', this.scrubIfDue(SCRUB_GAP_MS));
+  }
+
+  /** Finishes what a failure or a restart interrupted. After a restart an owed scrub does not wait. */
+  async resume(isStartUp: boolean): Promise<void> {
+    for (const { id } of await selectMarked(this.context.database.reader)) await this.erase(id);
+    await this.scrubIfDue(isStartUp ? -Infinity : SCRUB_GAP_MS);
+  }
+
+  /** Leaves the batches that remain to the next start. */
+  interrupt(): void {
+    this.isStopping = true;
+  }
+
+  async idle(): Promise<void> {
+    await Promise.allSettled(this.erasing.values());
+    await Promise.all(this.followUps);
+  }
+
+  private erase(accountId: string): Promise<void> {
+    const erasing =
+      this.erasing.get(accountId) ??
+      this.eraseInSteps(accountId).finally(() => this.erasing.delete(accountId));
+    this.erasing.set(accountId, erasing);
+    return erasing;
+  }
+
+  private async eraseInSteps(accountId: string): Promise<void> {
+    const { database, mailer } = this.context;
+    while (await database.write((db) => eraseBatch(db, accountId))) {
+      if (this.isStopping) {
+        throw new ApiError('unavailable', 'The server is restarting, and will then finish the deletion.');
+      }
+    }
+    const email = await database.write((db) => eraseAccount(this.context, db, accountId));
+    // Tried once: a queue for retries would have to keep the address.
+    if (email) this.followUp('Sending a deletion notice', mailer.sendDeletionNotice(email));
+  }
+
+  private scrubIfDue(gapMs: number): Promise<void> {
+    const { database, now } = this.context;
+    const scrub = this.scrubbing.then(async () => {
+      const [state] = await selectState(database.reader);
+      if (!state?.scrub_owed || now().getTime() - state.scrubbed_ms < gapMs) return;
+      await database.scrub((db) => noteScrub(db, { nowMs: now().getTime() }));
+    });
+    this.scrubbing = scrub.catch(() => undefined);
+    return scrub;
+  }
+
+  private followUp(name: string, task: Promise<void>): void {
+    const watched = task
+      .catch((error: unknown) => logFailure(this.context.log, name, error))
+      .finally(() => this.followUps.delete(watched));
+    this.followUps.add(watched);
+  }
+}

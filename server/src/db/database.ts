@@ -1,0 +1,16 @@
+import type { Db } from './query';
+
+/** What the rest of the server needs from SQLite or PostgreSQL. */
+export interface Database {
+  reader: Db;
+  /**
+   * Runs `work` atomically and resolves once it is on disk. If `work` throws, nothing is written.
+   * It must wait for nothing but queries on the `Db` that it is given.
+   */
+  write<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Rejects unless the database answers. */
+  check(): Promise<void>;
+  /** Clears deleted bytes from the database's files, then runs `done` before any other write. */
+  scrub(done: (db: Db) => Promise<unknown>): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,112 @@
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+import { newEpoch } from './epoch';
+import { isPostgres, type Db } from './query';
+
+async function createTables(db: Kysely<Record<string, Record<string, unknown>>>): Promise<void> {
+  await db.schema
+    .createTable('accounts')
+    .addColumn('id', 'text', (column) => column.primaryKey().notNull())
+    .addColumn('email', 'text', (column) => column.notNull().unique())
+    .addColumn('google_sub', 'text', (column) => column.unique())
+    .addColumn('profile', 'text', (column) => column.notNull())
+    .addColumn('profile_version', 'bigint', (column) => column.notNull())
+    .addColumn('created_at', 'text', (column) => column.notNull())
+    .addColumn('updated_at', 'text')
+    .addColumn('counter', 'bigint', (column) => column.notNull())
+    .addColumn('row_count', 'integer', (column) => column.notNull())
+    .addColumn('deletion_requested_at', 'text')
+    .execute();
+  await db.schema
+    .createIndex('accounts_to_delete')
+    .on('accounts')
+    .column('deletion_requested_at')
+    .where('deletion_requested_at', 'is not', null)
+    .execute();
+
+  await db.schema
+    .createTable('records')
+    .addColumn('account_id', 'text', (column) => column.notNull().references('accounts.id'))
+    .addColumn('collection', 'text', (column) => column.notNull())
+    .addColumn('id', 'text', (column) => column.notNull())
+    .addColumn('version', 'bigint', (column) => column.notNull())
+    .addColumn('created_at', 'text', (column) => column.notNull())
+    .addColumn('updated_at', 'text', (column) => column.notNull())
+    .addColumn('day', 'text')
+    .addColumn('at_ms', 'bigint')
+    .addColumn('plan_id', 'text')
+    .addColumn('fields', 'text')
+    .addPrimaryKeyConstraint('records_key', ['account_id', 'collection', 'id'])
+    .execute();
+  await db.schema
+    .createIndex('records_by_version')
+    .on('records')
+    .columns(['account_id', 'version'])
+    .execute();
+  await db.schema
+    .createIndex('records_by_day')
+    .on('records')
+    .columns(['account_id', 'collection', 'day', 'at_ms', 'id'])
+    .where('day', 'is not', null)
+    .execute();
+  await db.schema
+    .createIndex('records_by_plan')
+    .on('records')
+    .columns(['account_id', 'plan_id'])
+    .where('plan_id', 'is not', null)
+    .execute();
+
+  await db.schema
+    .createTable('sessions')
+    .addColumn('token_hash', 'text', (column) => column.primaryKey().notNull())
+    .addColumn('account_id', 'text', (column) => column.notNull().references('accounts.id'))
+    .addColumn('used_ms', 'bigint', (column) => column.notNull())
+    .execute();
+  await db.schema.createIndex('sessions_by_account').on('sessions').column('account_id').execute();
+
+  await db.schema
+    .createTable('deleted_tokens')
+    .addColumn('token_hash', 'text', (column) => column.primaryKey().notNull())
+    .execute();
+
+  await db.schema
+    .createTable('sign_in_codes')
+    .addColumn('address_hash', 'text', (column) => column.primaryKey().notNull())
+    .addColumn('code_hash', 'text', (column) => column.notNull())
+    .addColumn('expires_ms', 'bigint', (column) => column.notNull())
+    .addColumn('tries', 'integer', (column) => column.notNull())
+    .execute();
+
+  await db.schema
+    .createTable('rate_counts')
+    .addColumn('subject_hash', 'text', (column) => column.primaryKey().notNull())
+    .addColumn('expires_ms', 'bigint', (column) => column.notNull())
+    .addColumn('count', 'integer', (column) => column.notNull())
+    .execute();
+
+  await db.schema
+    .createTable('server_state')
+    .addColumn('epoch', 'text', (column) => column.notNull())
+    .addColumn('scrub_owed', 'integer', (column) => column.notNull())
+    .addColumn('scrubbed_ms', 'bigint', (column) => column.notNull())
+    .execute();
+  await db.insertInto('server_state').values({ epoch: newEpoch(), scrub_owed: 0, scrubbed_ms: 0 }).execute();
+}
+
+/** Add to the end. A migration that has been released never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-tables': { up: createTables },
+};
+
+async function applyMigrations(db: Db): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}
+
+export async function migrate(db: Db): Promise<void> {
+  if (isPostgres(db)) return applyMigrations(db);
+  // Kysely opens a transaction only on PostgreSQL. Without one, a crash would leave half a schema.
+  await sql`begin immediate`.execute(db);
+  await applyMigrations(db);
+  await sql`commit`.execute(db);
+}

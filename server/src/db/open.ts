@@ -1,0 +1,30 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Settings } from '../settings';
+import type { Database } from './database';
+import { migrate } from './migrations';
+import { IN_MEMORY, openSqlite } from './sqlite';
+
+export const DATABASE_FILE = 'diary.sqlite';
+
+/** The path of a file in the data folder, which is made if it is missing. */
+export function dataFile(dataDir: string, name: string): string {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return join(dataDir, name);
+}
+
+export async function openDatabase(
+  { databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>,
+  sqliteDriverPath: string,
+): Promise<Database> {
+  const database = databaseUrl
+    ? (await import('./postgres')).openPostgres(databaseUrl)
+    : openSqlite(dataDir ? dataFile(dataDir, DATABASE_FILE) : IN_MEMORY, sqliteDriverPath);
+  try {
+    await migrate(database.reader);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,70 @@
+// The browser build, under /app/ so that screens and API paths never collide.
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+import { ApiError } from './errors';
+
+const GOOGLE = 'https://accounts.google.com/gsi/';
+const HASHED_NAME = /[.-][0-9a-f]{16,}(@\dx)?\.[a-z0-9]+(\.br|\.gz)?$/;
+const SHORT_LINKS = {
+  '/': '/app/',
+  '/app': '/app/',
+  '/privacy': '/app/privacy',
+  '/delete-account': '/app/delete-account',
+};
+
+function contentPolicy(hasGoogle: boolean): Record<string, string[]> {
+  const google = (path: string): string[] => (hasGoogle ? [GOOGLE + path] : []);
+  return {
+    'default-src': ["'none'"],
+    'script-src': ["'self'", ...google('client')],
+    // react-native-web adds its styles as it runs.
+    'style-src': ["'self'", "'unsafe-inline'", ...google('style')],
+    'connect-src': ["'self'", ...google('')],
+    'frame-src': ["'self'", ...google('')],
+    'img-src': ["'self'", 'data:', 'blob:'],
+    'font-src': ["'self'"],
+    'worker-src': ["'self'"],
+    'manifest-src': ["'self'"],
+    'base-uri': ["'none'"],
+    'form-action': ["'none'"],
+    'frame-ancestors': ["'none'"],
+  };
+}
+
+export async function serveWebApp(app: FastifyInstance, root: string, settings: Settings): Promise<void> {
+  const hasGoogle = settings.googleClientIds.length > 0;
+  for (const [path, target] of Object.entries(SHORT_LINKS)) {
+    app.get(path, (_, reply) => reply.redirect(target));
+  }
+
+  async function pages(scope: FastifyInstance): Promise<void> {
+    await scope.register(helmet, {
+      contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(hasGoogle) },
+      strictTransportSecurity: false,
+      // Google's button answers from a pop-up, and checks which site it is on.
+      crossOriginOpenerPolicy: { policy: hasGoogle ? 'same-origin-allow-popups' : 'same-origin' },
+      referrerPolicy: { policy: hasGoogle ? 'strict-origin' : 'no-referrer' },
+    });
+    await scope.register(fastifyStatic, {
+      root,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, path) {
+        const isHashed = HASHED_NAME.test(path);
+        response.setHeader('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+        response.setHeader('vary', 'accept-encoding');
+      },
+    });
+    // A screen's address has no file of its own. A missing script or picture must not come back as the page.
+    scope.setNotFoundHandler((request, reply) => {
+      const isScreen =
+        ['GET', 'HEAD'].includes(request.method) && !/^[^?]*(\.\w+|\/app\/)(\?|$)/.test(request.url);
+      if (!isScreen) throw new ApiError('not_found', 'There is no such file.');
+      request.raw.url = '/app/';
+      return reply.sendFile('index.html');
+    });
+  }
+  await app.register(pages, { prefix: '/app' });
+}

@@ -1,0 +1,42 @@
+// The one tie between records: a dose log belongs to a plan, and goes with it.
+import { sql } from 'kysely';
+import type { RecordOf } from '@symptom-diary/core/records';
+import { query, type Db } from '../db/query';
+import { ApiError, invalidField } from '../http/errors';
+import { NO_CONTENT, rowJson, selectRow } from './rows';
+
+export function planDeleted(): ApiError {
+  return new ApiError('plan_deleted', 'This treatment has been deleted, with its dose logs.');
+}
+
+/** Another account's plan is as unknown as one that never was. */
+export async function readPlan(db: Db, accountId: string, planId: string): Promise<RecordOf<'plans'>> {
+  const [plan] = await selectRow(db, { account_id: accountId, collection: 'plans', id: planId });
+  if (!plan) throw invalidField('planId', 'Treatment is not one of the plans in this diary.');
+  if (plan.fields === null) throw planDeleted();
+  return JSON.parse(rowJson(plan)) as RecordOf<'plans'>;
+}
+
+/** Turns the plan's logs into markers, with one version each after `lastVersion`. Gives a row for each. */
+export const deleteLogs = query(
+  (db, values: { accountId: string; planId: string; updatedAt: string; lastVersion: number }) => {
+    const logs = db
+      .selectFrom('records')
+      .select(['id as log_id', sql<number>`row_number() over (order by version)`.as('position')])
+      .where('account_id', '=', values.accountId)
+      .where('plan_id', '=', values.planId);
+    return db
+      .updateTable('records')
+      .from(logs.as('logs'))
+      .set((eb) => ({
+        ...NO_CONTENT,
+        plan_id: values.planId,
+        updated_at: values.updatedAt,
+        version: eb('logs.position', '+', values.lastVersion),
+      }))
+      .where('account_id', '=', values.accountId)
+      .where('collection', '=', 'doses')
+      .whereRef('id', '=', 'logs.log_id')
+      .returning('version');
+  },
+);

@@ -1,0 +1,47 @@
+import type { Deletions } from './account/deletions';
+import { deleteLapsedCodes } from './auth/codes';
+import { deleteLapsedCounts } from './auth/hourlyLimits';
+import type { Context } from './context';
+import { logFailure } from './log';
+
+const UPKEEP_MS = 30_000;
+
+export interface Upkeep {
+  /** Runs a round now, after any that is under way. Never rejects: what fails is tried again next time. */
+  run(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** The work that no request asks for: at start-up, and then on a timer. */
+export function startUpkeep(context: Context, deletions: Deletions): Upkeep {
+  let round = runRound(true);
+  let timer: NodeJS.Timeout | undefined;
+
+  async function runRound(isStartUp: boolean): Promise<void> {
+    const report = (task: string) => (error: unknown) => logFailure(context.log, task, error);
+    await deletions.resume(isStartUp).catch(report('Finishing a deletion'));
+    await context.database
+      .write(async (db) => {
+        const nowMs = context.now().getTime();
+        await deleteLapsedCounts(db, { nowMs });
+        await deleteLapsedCodes(db, { nowMs });
+      })
+      .catch(report('Removing lapsed codes'));
+    clearTimeout(timer);
+    timer = setTimeout(() => void run(), UPKEEP_MS).unref();
+  }
+
+  function run(): Promise<void> {
+    round = round.then(() => runRound(false));
+    return round;
+  }
+
+  return {
+    run,
+    async stop() {
+      clearTimeout(timer);
+      await round;
+      clearTimeout(timer);
+    },
+  };
+}
