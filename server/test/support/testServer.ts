@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { SignInAnswer } from '@symptom-diary/core/api';
 import { startServer, type RunningServer } from '../../src/server';
 import { readSettings, type Limits } from '../../src/settings';
+import { freshDatabaseUrl } from './postgres';
 
 export interface TestServerOptions {
   /** Keep the database in this folder, to restart on it or to read its bytes. Default: in memory. */
@@ -43,6 +44,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     { PORT: String(options.port ?? 0), DATA_DIR: options.dataDir, ...options.env },
     options.devOrigins,
   );
+  // A test that names a folder means to restart on it or read its files, so it stays on SQLite.
+  if (!options.dataDir) settings.databaseUrl ??= await freshDatabaseUrl();
   Object.assign(settings.limits, options.relaxedLimits === false ? {} : NO_LIMITS, options.limits);
   // No test may reach the real services; fetch refuses this scheme without opening a connection.
   settings.chemblUrl = options.chemblUrl ?? 'unset://chembl';
