@@ -71,6 +71,6 @@ const useStyles = themedStyles((colors) => ({
   },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   icon: { alignSelf: 'flex-start', marginVertical: 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(110) },
+  title: { minWidth: 0, maxWidth: '100%', flexGrow: 1, flexShrink: 1, flexBasis: textSize(110) },
   words: { flex: 1, gap: 2 },
 }));

@@ -36,7 +36,7 @@ export function InnerHeader({ title, action, onBack }: HeaderProps & { onBack?: 
 
 const styles = StyleSheet.create({
   tab: { justifyContent: 'space-between', minHeight: TOUCH_TARGET },
-  tabTitle: { flexShrink: 1 },
+  tabTitle: { maxWidth: '100%', flexShrink: 1 },
   inner: { ...COLUMN, flexDirection: 'row', alignItems: 'center', padding: 6, gap: SPACE.xs },
   innerTitle: { flex: 1 },
   action: { minWidth: TOUCH_TARGET },

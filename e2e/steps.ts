@@ -1,0 +1,21 @@
+// What a person does on the app's screens, by the names that they see.
+import type { Page } from '@playwright/test';
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+/** The last of that name, since a dialog’s button comes after the one that opened it. */
+export async function press(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export async function add(page: Page, kind: string) {
+  await press(page, 'Add');
+  await page.getByRole('dialog').getByRole('button', { name: kind, exact: true }).click();
+}
+
+/** The rows on the screen in front. */
+export const entries = (page: Page) => page.getByTestId('entry').filter({ visible: true });

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import { choose, press } from '../steps';
+import { expect, test as base } from '../support';
+import { fillDiary, NOW } from './exampleDiary';
+import { EMPTY_DIARY, fullDiaryStops, ONBOARDING, SIGNED_OUT, TROUBLE, type Stop } from './stops';
+
+type Inspect = (name: string) => Promise<void>;
+
+async function settle(page: Page) {
+  await page.getByRole('heading').first().waitFor();
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
+  await page.evaluate(() => document.fonts.ready);
+}
+
+/** `tour` calls `inspect` on every screen and dialog. Those before Settings can be reached are always dark. */
+export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | 'Light'): Promise<void> }>({
+  timezoneId: 'UTC',
+  contextOptions: { reducedMotion: 'reduce' },
+
+  tour: ({ page, api, server, signIn }, use) =>
+    use(async (inspect, appearance = 'Dark') => {
+      base.setTimeout(600_000);
+
+      async function visit(stops: Stop[]) {
+        for (const [name, path, ...steps] of stops) {
+          await base.step(name, async () => {
+            await page.context().setOffline(false);
+            await page.goto(`/app${path}`);
+            await settle(page);
+            for (const step of steps) await step(page);
+            await settle(page);
+            await inspect(name);
+          });
+        }
+      }
+
+      async function openSettings() {
+        await page.goto('/app/settings');
+        await choose(page, appearance);
+        await expect(page.getByRole('radio', { name: appearance })).toBeChecked();
+      }
+
+      const diary = await fillDiary(api);
+      await page.clock.setFixedTime(NOW);
+      await visit(SIGNED_OUT);
+
+      await page.goto('/app/');
+      await signIn(page, 'new@example.org');
+      await visit(ONBOARDING);
+      await openSettings();
+      await visit(EMPTY_DIARY);
+
+      await openSettings();
+      await press(page, /^Sign out/);
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: /^Sign out/ })
+        .click();
+      await signIn(page);
+      await expect(page.getByText(/^Last synced/)).toBeVisible();
+      await openSettings();
+      await visit(fullDiaryStops(diary));
+
+      server.faults.fail('PUT /platelets', {
+        status: 400,
+        code: 'account_full',
+        message: 'This account is full.',
+      });
+      server.faults.fail('DELETE /account');
+      await visit(TROUBLE);
+    }),
+});

@@ -1,0 +1,105 @@
+// Every screen and dialog, with how to reach it.
+import type { Page } from '@playwright/test';
+import { choose, field, press } from '../steps';
+import type { ExampleDiary } from './exampleDiary';
+
+type Step = (page: Page) => Promise<unknown>;
+export type Stop = [name: string, path: string, ...steps: Step[]];
+
+const tap =
+  (name: string | RegExp): Step =>
+  (page) =>
+    press(page, name);
+const pick =
+  (name: string): Step =>
+  (page) =>
+    choose(page, name);
+const type =
+  (name: string, text: string): Step =>
+  (page) =>
+    field(page, name).fill(text);
+const dialog: Step = (page) => page.getByRole('dialog').waitFor();
+const alert: Step = (page) => page.getByRole('alert').first().waitFor();
+const text =
+  (words: string | RegExp): Step =>
+  (page) =>
+    page.getByText(words).first().waitFor();
+
+export const SIGNED_OUT: Stop[] = [
+  ['Welcome', '/welcome', tap('Send code'), alert],
+  [
+    'Code',
+    '/welcome',
+    type('Email', 'a.rather.long.address.for.a.narrow.phone@example.org'),
+    tap('Send code'),
+    text(/^Sent to/),
+  ],
+  ['Privacy', '/privacy'],
+  ['Deletion page', '/delete-account'],
+];
+
+export const ONBOARDING: Stop[] = [
+  ['Onboarding', '/onboarding'],
+  ['First Today', '/onboarding', tap('Start my diary'), text('No count yet')],
+];
+
+export const EMPTY_DIARY: Stop[] = [
+  ['Empty Today', '/'],
+  ['Empty Diary', '/diary'],
+  ['Empty Treatments', '/treatments'],
+  ['Empty Trends', '/trends'],
+  ['Empty Appointments', '/visits'],
+  ['Nothing unsynced', '/not-synced'],
+];
+
+export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): Stop[] {
+  const plan = `/treatments/${planId}`;
+  const medicine = [type('Medicine', 'romi'), tap(/^Romiplostim/)];
+  // prettier-ignore
+  return [
+    ['Today', '/'],
+    ['Add menu', '/', tap('Add'), dialog],
+    ['Dose not taken', '/', tap(/^Missed or skipped/), dialog],
+    ['Diary', '/diary'],
+    ['Appointments', '/visits'],
+    ['Platelet count', '/log/platelets', type('Platelet count', '25,000'), tap('Save'), alert],
+    ['High count', '/log/platelets', type('Platelet count', '1500'), tap('Save'), dialog],
+    ['Delete an entry', countLink, tap('Delete'), dialog],
+    ['Bruise', '/log/bruise', pick('Medium')],
+    ['Petechiae', '/log/petechiae'],
+    ['Discard changes', '/log/petechiae', pick('Few'), tap('Back'), dialog],
+    ['Bleed', '/log/bleed', pick('Severe'), pick('Nose')],
+    ['Fatigue and mood', '/log/wellbeing', tap('More fatigue'), pick('Good')],
+    ['Appointment', '/log/appointment'],
+    ['New dose', '/log/dose'],
+    ['Logged dose', doseLink],
+    ['Treatments', '/treatments'],
+    ['Medicine search', '/treatments/new'],
+    ['New treatment', '/treatments/new', ...medicine, tap('More schedule options')],
+    ['Treatment', plan],
+    ['Kind of edit', plan, tap('Edit'), dialog],
+    ['End a treatment', plan, tap('End'), dialog],
+    ['Delete a treatment', plan, tap('Delete treatment'), dialog],
+    ['Change a treatment', `/treatments/edit?id=${planId}`],
+    ['Pause a treatment', `/treatments/dates?id=${planId}&action=pause`],
+    ['Trends', '/trends'],
+    ['Chart as a table', '/trends', tap('View as table: Platelets')],
+    ['Share summary', '/share'],
+    ['Settings', '/settings'],
+    ['Sign out', '/settings', tap(/^Sign out/), dialog],
+    ['Profile', '/settings/profile'],
+    ['Credits', '/settings/credits'],
+    ['Delete my data', '/settings/delete'],
+    ['Confirm deletion', '/settings/delete', tap('Delete my data'), dialog],
+    ['Not found', '/nowhere'],
+  ];
+}
+
+/** For a server that refuses counts, and then fails to delete the account. */
+// prettier-ignore
+export const TROUBLE: Stop[] = [
+  ['Refused entry', '/log/platelets', type('Platelet count', '9'), tap('Save'), text(/did not sync/)],
+  ['Not synced', '/not-synced', alert],
+  ['Offline', '/', (page) => page.context().setOffline(true), tap(/^Sync now/), text(/^Offline/)],
+  ['Deletion not finished', '/settings/delete', tap('Delete my data'), type('Type DELETE to confirm', 'DELETE'), tap('Delete everything'), text('Deletion not finished')],
+];
