@@ -1,6 +1,7 @@
 import type { ServerInfo, SignInAnswer } from '@symptom-diary/core/api';
 import { AppState } from 'react-native';
 import { serverAddress, thisPlatform } from '../data/thisPlatform';
+import { files } from '../services/files';
 import { network } from '../services/network';
 import { tabLock } from '../services/tabLock';
 import { device, useAccount } from './device';
@@ -52,7 +53,11 @@ export async function startApp({ takeOver = false } = {}): Promise<void> {
   const hasDiary = await tabLock.claim({ takeOver, onLost: () => void device.standDown() });
   if (!hasDiary) return device.standDown();
   await device.start();
-  setTimeout(() => void device.contactServer(), FIRST_CONTACT_DELAY_MS);
+  setTimeout(() => {
+    void device.contactServer();
+    // Files exported in the last run. If they cannot go now, the next launch or a wipe tries again.
+    files.erase().catch(() => {});
+  }, FIRST_CONTACT_DELAY_MS);
 }
 
 export async function requestEmailCode(email: string): Promise<void> {

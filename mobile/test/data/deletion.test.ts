@@ -1,0 +1,183 @@
+import { answer, until } from './support/phone';
+import { count, DAY_MS, setUpWorld } from './support/world';
+
+const world = setUpWorld();
+
+async function phoneInUse() {
+  const phone = await world.phone();
+  await phone.save('platelets', count(25));
+  await phone.device.setPreferences({ appearance: 'light' });
+  await phone.sync();
+  phone.traces = new Set(['reminder', 'exported file']);
+  phone.disk.values.set('kept-by-a-later-feature', 'private');
+  return phone;
+}
+
+const claimedDeletion = (phone) => phone.states.some(({ farewell }) => farewell === 'deleted');
+const deleteRequests = (phone) => phone.requests.filter((request) => request === 'DELETE /account');
+
+async function expectForgotten(phone) {
+  await until(() => phone.state.phase === 'signedOut');
+  expect(phone.state.farewell).toBe('deleted');
+  expect(phone.leftovers).toEqual([]);
+  expect(await world.onServer('platelets')).toEqual([]);
+}
+
+test('a double tap sends one request, after the request is on disk and the reminders are cancelled', async () => {
+  const phone = await phoneInUse();
+  const seen = [];
+  phone.intercept = (_request, send) => {
+    seen.push({ stored: phone.disk.values.get('accounts'), traces: [...phone.traces] });
+    return send();
+  };
+  await Promise.all([phone.device.requestDeletion(), phone.device.requestDeletion()]);
+  expect(seen).toEqual([
+    { stored: expect.stringContaining('deletionRequestedAt'), traces: ['exported file'] },
+  ]);
+  await expectForgotten(phone);
+});
+
+test.each([
+  ['a 500', answer(500, { code: 'internal', message: 'The server failed.' })],
+  ['a 204 from something that is not the server', answer(204, '')],
+])(
+  'deletion case 3: after %s the request stands through a restart, and nothing says deleted',
+  async (_name, response) => {
+    const phone = await phoneInUse();
+    phone.intercept = () => ({ ...response });
+    await phone.device.requestDeletion();
+    expect(phone.state).toEqual({ phase: 'deleting', problem: expect.any(String) });
+    await phone.launch();
+    expect(phone.state.phase).toBe('deleting');
+    expect(phone.device.account.deletionRequestedAt).toEqual(expect.any(String));
+    expect(await phone.list('platelets')).toHaveLength(1);
+    expect(claimedDeletion(phone)).toBe(false);
+
+    phone.intercept = undefined;
+    await phone.device.retryDeletion();
+    await expectForgotten(phone);
+  },
+);
+
+test('deletion case 4: a request made offline finishes by itself, and unsent entries are never sent', async () => {
+  const phone = await phoneInUse();
+  phone.isOffline = true;
+  await phone.save('platelets', count(30));
+  await phone.device.requestDeletion();
+  phone.requests = [];
+  phone.isOffline = false;
+  await expectForgotten(phone);
+  expect(phone.requests).toEqual(['DELETE /account']);
+});
+
+test('deletion case 5: the answer is lost, and the retry is told the truth', async () => {
+  const phone = await phoneInUse();
+  phone.losesAnswers = true;
+  await phone.device.requestDeletion();
+  expect(claimedDeletion(phone)).toBe(false);
+  phone.losesAnswers = false;
+  await expectForgotten(phone);
+  expect(deleteRequests(phone).length).toBeGreaterThan(1);
+});
+
+describe.each([
+  ['deletion case 7: a deletion', (device) => device.requestDeletion(), 0],
+  ['a sign-out', (device) => device.signOut(), 1],
+])('%s', (_name, begin, leftOnServer) => {
+  test('killed after any change to the disk is finished by the next launch', async () => {
+    let changes = 0;
+    for (let wasKilled = true; wasKilled;) {
+      await world.reset();
+      const phone = await phoneInUse();
+      phone.disk.changesLeft = ++changes;
+      await begin(phone.device);
+      wasKilled = phone.disk.isKilled;
+      await phone.launch();
+      await phone.sync();
+      expect({ changes, phase: phone.state.phase, left: phone.leftovers }).toEqual({
+        changes,
+        phase: 'signedOut',
+        left: [],
+      });
+      expect(await world.onServer('platelets')).toHaveLength(leftOnServer);
+    }
+    expect(changes).toBeGreaterThan(5);
+  });
+});
+
+test.each(['live', 'lapsed'])(
+  'deletion case 8: a second phone with a %s token and unsent writes wipes itself, and the new account stays empty',
+  async (token) => {
+    const second = await phoneInUse();
+    if (token === 'lapsed') world.serverAheadMs = 91 * DAY_MS;
+    else second.isOffline = true;
+    await second.save('platelets', count(30));
+    await until(() => token === 'live' || second.state.phase === 'signedOut');
+
+    const first = await world.phone();
+    await first.device.requestDeletion();
+    await first.signIn(world.email);
+    second.isOffline = false;
+    await second.launch();
+    await second.sync();
+    await expectForgotten(second);
+  },
+);
+
+test('deletion case 9: an answer that comes after the wipe refills nothing', async () => {
+  const phone = await phoneInUse();
+  let deliver;
+  phone.intercept = async (request, send) => {
+    const response = await send();
+    if (request.method === 'put') await new Promise((resolve) => (deliver = resolve));
+    return response;
+  };
+  await phone.save('platelets', count(30));
+  const syncing = phone.sync();
+  await until(() => deliver);
+  await phone.device.requestDeletion();
+  deliver();
+  await syncing;
+  await expectForgotten(phone);
+});
+
+test('deletion case 10: a lapsed token proves nothing, and the request resumes for that account alone', async () => {
+  const phone = await phoneInUse();
+  world.serverAheadMs = 91 * DAY_MS;
+  await phone.device.requestDeletion();
+  expect(phone.state).toEqual({ phase: 'signedOut', farewell: 'deletionUnconfirmed' });
+
+  await phone.signIn(`other-${world.email}`);
+  await phone.save('platelets', count(40));
+  await phone.sync();
+  expect(phone.state.phase).toBe('signedIn');
+  await phone.device.signOut();
+  expect(claimedDeletion(phone)).toBe(false);
+  expect(await world.onServer('platelets')).toHaveLength(1);
+
+  await phone.signIn(world.email);
+  await expectForgotten(phone);
+  expect(await world.onServer('platelets', `other-${world.email}`)).toHaveLength(1);
+});
+
+test('a token that the server does not know deletes nothing and claims nothing', async () => {
+  const phone = await phoneInUse();
+  phone.disk.secret = JSON.stringify({ [phone.device.account.id]: 'not-a-token' });
+  await phone.launch();
+  await phone.device.requestDeletion();
+  expect(phone.state.farewell).toBe('deletionUnconfirmed');
+  expect(await world.onServer('platelets')).toHaveLength(1);
+});
+
+test('a device that meets a deletion under way shows it, and knows that the server has it', async () => {
+  const phone = await phoneInUse();
+  phone.intercept = () =>
+    answer(409, { code: 'deletion_pending', message: 'This account is being deleted.' });
+  await phone.sync();
+  await until(() => phone.state.problem);
+  expect(phone.state.phase).toBe('deleting');
+  expect(phone.device.account).toMatchObject({
+    deletionReceived: true,
+    deletionRequestedAt: expect.any(String),
+  });
+});
