@@ -39,6 +39,7 @@ function answer({ method, path, query, body }) {
     throw new ApiError(400, { code: 'invalid', message: 'That code is not right.' });
   }
   if (collection === 'auth') return { token: 'token', profile: server.profile };
+  if (collection === 'account') return undefined;
   if (collection === 'changes') {
     const items = server.changes.slice(Number(query.cursor ?? 0));
     return { items, cursor: String(server.changes.length), more: false, progress: 1 };
@@ -51,7 +52,7 @@ function answer({ method, path, query, body }) {
 }
 
 export const createApi = () => async (request) => ({
-  status: 200,
+  status: request.path === '/account' ? 204 : 200,
   serverTime: Date.now(),
   data: answer(request),
 });
