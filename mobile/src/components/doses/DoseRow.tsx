@@ -50,7 +50,7 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
     <Inline role="group" aria-label={name} style={styles.row}>
       <Touchable style={styles.words} onPress={() => (log ? openLog(log) : openDose(plan.id, dose))}>
         <Text variant="strong">
-          {planName(plan)} <Text tone="quiet">{amount}</Text>
+          {planName(plan)} <Text tone="quiet">{amount.replace(/(\d) /, '$1\u00a0')}</Text>
         </Text>
         <Text variant="detail" tone={markTone(state)}>
           {describeDoseState(dose, today)}
