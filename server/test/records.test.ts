@@ -101,6 +101,12 @@ describe('rules', () => {
     },
   );
 
+  test('a taken dose needs an amount when its plan sets none', async () => {
+    await post('plans', { id: PLAN_ID, dose: null });
+    await expectRefusal('doses', { amount: null }, 'amount');
+    expect((await post('doses', { amount: null, status: 'skipped' })).status).toBe(201);
+  });
+
   test('plans and appointments can lie ahead', async () => {
     expect((await post('plans', { startDate: '2030-01-01' })).status).toBe(201);
     expect((await post('appointments', { at: '2030-01-01T09:00:00Z' })).status).toBe(201);
