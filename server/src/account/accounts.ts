@@ -68,16 +68,24 @@ export async function findOrCreateAccount(db: Db, email: string, now: Date): Pro
   return findAccount(db, 'email', email);
 }
 
-export async function readAccount(db: Db, accountId: string): Promise<AccountRow> {
+export async function readAccountEvenIfMarked(db: Db, accountId: string): Promise<AccountRow> {
   const [account] = await selectAccount(db, { accountId });
   if (!account) throw accountDeleted();
   return account;
 }
 
-/** Every write starts here, since a deletion may have begun after its token was checked. */
-export async function lockOpenAccount(db: Db, accountId: string): Promise<AccountRow> {
-  const account = await findAccount(db, 'id', accountId);
+/** A deletion may have begun after the caller's token was checked. */
+function requireOpen(account: AccountRow | undefined): AccountRow {
   if (!account) throw accountDeleted();
   if (account.deletion_requested_at) throw deletionPending();
   return account;
+}
+
+export async function readAccount(db: Db, accountId: string): Promise<AccountRow> {
+  return requireOpen(await readAccountEvenIfMarked(db, accountId));
+}
+
+/** Every write starts here. */
+export async function lockOpenAccount(db: Db, accountId: string): Promise<AccountRow> {
+  return requireOpen(await findAccount(db, 'id', accountId));
 }

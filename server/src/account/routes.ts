@@ -6,7 +6,7 @@ import { accept, ApiError } from '../http/errors';
 import { asObject } from '../http/json';
 import { documented, profileAnswerSchema, stamped } from '../http/openapi';
 import { readStamp } from '../records/stamps';
-import { readAccount } from './accounts';
+import { readAccountEvenIfMarked } from './accounts';
 import type { Deletions } from './deletions';
 import { toProfile, writeProfile } from './profile';
 
@@ -14,7 +14,7 @@ export function profileRoutes(app: FastifyInstance, { database, now }: Context):
   app.get(
     '/profile',
     documented({ summary: 'Read the profile', answer: profileAnswerSchema }, { duringDeletion: true }),
-    async (request) => toProfile(await readAccount(database.reader, request.accountId)),
+    async (request) => toProfile(await readAccountEvenIfMarked(database.reader, request.accountId)),
   );
 
   app.put(
