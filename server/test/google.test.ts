@@ -98,3 +98,16 @@ test.each([
   const answer = await present(tokenWith(), { to }).finally(() => to.close());
   expect(answer).toMatchObject({ code, message: expect.stringContaining('emailed code') });
 });
+
+test('deletion case 2: the same Google account signs in again to a new id, not onboarded', async () => {
+  const claims = { sub: 'leaver', email: 'leaver@gmail.com' };
+  const { token, profile } = await present(tokenWith(claims));
+  const headers = { authorization: `Bearer ${token}` };
+  const body = { onboardedAt: NOW.toISOString() };
+  expect((await server.app.inject({ method: 'PUT', url: '/profile', headers, body })).statusCode).toBe(200);
+  expect((await server.app.inject({ method: 'DELETE', url: '/account', headers })).statusCode).toBe(204);
+
+  const again = await present(tokenWith(claims));
+  expect(again.profile.id).not.toBe(profile.id);
+  expect(again.profile.onboardedAt).toBeUndefined();
+});
