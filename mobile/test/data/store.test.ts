@@ -1,10 +1,9 @@
 import { daysOfMonth } from '@symptom-diary/core/time';
 import { Registry } from '@/data/account/registry';
 import { dismissNotices } from '@/data/sync/status';
-import { count, log, plan, setUpWorld } from './support/world';
+import { count, log, plan, setUpWorld, values } from './support/world';
 
 const world = setUpWorld();
-const values = (records) => records.map(({ value }) => value);
 
 async function phoneWithThreeMonths() {
   const phone = await world.phone();

@@ -64,3 +64,5 @@ export const log = (planId, day = '2024-03-10', more = {}) => ({
   scheduledTime: '08:00',
   ...more,
 });
+
+export const values = (records) => records.map(({ value }) => value);
