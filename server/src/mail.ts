@@ -1,6 +1,7 @@
 // No email names the condition or a medicine: other people may see the inbox.
 import nodemailer from 'nodemailer';
-import type { Log } from './log';
+import type { SMTPError } from 'nodemailer/lib/smtp-connection';
+import { ExplainedFailure, type Log } from './log';
 import { isLoopback, type Settings } from './settings';
 
 export interface Mailer {
@@ -10,6 +11,26 @@ export interface Mailer {
 
 /** Well inside the 15 seconds after which the app gives up. */
 const SMTP_TIMEOUT_MS = 10_000;
+
+const NO_CONNECTION = 'The connection to the mail server in SMTP_URL failed.';
+
+/** By nodemailer's error code. */
+const REASONS: Record<string, string> = {
+  EAUTH: 'The mail server did not accept the user name or password in SMTP_URL.',
+  ETLS: 'The mail server did not start TLS. Check the scheme and port in SMTP_URL.',
+  EENVELOPE: 'The mail server refused the recipient, or the sender in MAIL_FROM.',
+  EDNS: NO_CONNECTION,
+  ESOCKET: NO_CONNECTION,
+  ECONNECTION: NO_CONNECTION,
+  ETIMEDOUT: NO_CONNECTION,
+};
+
+/** The mail server's own words are left out, since they may quote an address. */
+function explain({ code, message, response, responseCode }: SMTPError): ExplainedFailure {
+  const reason = REASONS[code ?? ''] ?? 'The mail server did not take the email.';
+  const networkError = reason === NO_CONNECTION && !response && message.trim();
+  return new ExplainedFailure(`${reason} (${[code, responseCode, networkError].filter(Boolean).join(' ')})`);
+}
 
 function terminalMailer(log: Log): Mailer {
   return {
@@ -35,7 +56,11 @@ function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
   });
 
   async function send(address: string, subject: string, ...paragraphs: string[]): Promise<void> {
-    await transport.sendMail({ from, to: { name: '', address }, subject, text: paragraphs.join('\n\n') });
+    try {
+      await transport.sendMail({ from, to: { name: '', address }, subject, text: paragraphs.join('\n\n') });
+    } catch (error) {
+      throw explain(error as SMTPError);
+    }
   }
 
   return {

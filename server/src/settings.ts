@@ -44,7 +44,11 @@ export function isLoopback(host: string): boolean {
   return bare === 'localhost' || (isIP(bare) > 0 && LOOPBACK.check(bare, isIP(bare) === 6 ? 'ipv6' : 'ipv4'));
 }
 
-function matching(name: string, expected: string, isValid: (text: string) => boolean): z.ZodMiniString {
+function matching(
+  name: string,
+  expected: string,
+  isValid: (text: string) => boolean,
+): z.ZodMiniString<string> {
   return z.string().check(z.refine(isValid, `${name} must be ${expected}.`));
 }
 
@@ -53,11 +57,22 @@ function whole(name: string, least: number, most: number): z.ZodMiniType<number>
   return z.pipe(matching(name, `a whole number from ${least} to ${most}`, isValid), z.transform(Number));
 }
 
-function address(name: string, ...schemes: string[]): z.ZodMiniString {
+function address(name: string, ...schemes: string[]): z.ZodMiniString<string> {
   const starts = schemes.map((scheme) => `${scheme}://`);
   const isValid = (text: string): boolean =>
     starts.some((start) => text.startsWith(start)) && URL.canParse(text);
   return matching(name, `an address that starts with ${starts.join(' or ')}`, isValid);
+}
+
+/** A bare `/`, `?` or `#` in a password ends the host early, and a bare `%` cannot be decoded. */
+function hasEncodedLogin(url: string): boolean {
+  if (/\/\/.*[/?#].*@/.test(url)) return false;
+  try {
+    decodeURIComponent(url);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 function splitList(text = ''): string[] {
@@ -79,7 +94,10 @@ const environmentSchema = z.partial(
     DATA_DIR: z.string(),
     DATABASE_URL: address('DATABASE_URL', 'postgres', 'postgresql'),
     SECRET: matching('SECRET', 'at least 32 characters', (text) => text.length >= 32),
-    SMTP_URL: address('SMTP_URL', 'smtp', 'smtps'),
+    SMTP_URL: z.pipe(
+      matching('SMTP_URL', 'percent-encoded in its user name and password, as in %23 for #', hasEncodedLogin),
+      address('SMTP_URL', 'smtp', 'smtps'),
+    ),
     MAIL_FROM: matching('MAIL_FROM', 'an email address', (text) => /^.*\S@\S+$/.test(text)),
     TLS_CERT: z.string(),
     TLS_KEY: z.string(),

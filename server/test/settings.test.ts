@@ -36,6 +36,12 @@ test.each([
   expect(() => readSettings({ [name]: value })).toThrow(`${name} must be`);
 });
 
+test.each(['pass#word', '12/34', 'what?', '100%'])('the bare SMTP password %s is refused', (password) => {
+  const read = (text) => readSettings({ ...mail, SMTP_URL: `smtps://diary:${text}@mail.example.com` });
+  expect(() => read(password)).toThrow('SMTP_URL must be percent-encoded');
+  expect(read(encodeURIComponent(password)).smtp).toBeDefined();
+});
+
 test('every wrong setting is named at once, without its value', () => {
   const read = () => readSettings({ PORT: 'x', DATABASE_URL: 'mysql://user:password@localhost' });
   expect(read).toThrow(/PORT must.*\nDATABASE_URL must/);

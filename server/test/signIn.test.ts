@@ -1,40 +1,27 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { MAIL_FROM, startMailServer } from './support/mailServer';
 import { startTestServer } from './support/testServer';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
-let server, smtp, inbox, isMailRefused;
+let server, mail;
 let nowMs = Date.parse('2026-06-01T12:00:00Z');
 
 beforeAll(async () => {
-  smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    onRcptTo: ({ address }, _, done) => done(isMailRefused ? new Error(`No mailbox ${address}`) : undefined),
-    onData: (stream, _, done) =>
-      void simpleParser(stream).then((mail) => {
-        inbox.push(mail);
-        done();
-      }, done),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  mail = await startMailServer();
   server = await startTestServer({
     now: () => new Date(nowMs),
     relaxedLimits: false,
-    env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`, MAIL_FROM: 'diary@example.com' },
+    env: mail.env,
   });
 });
 afterAll(async () => {
   await server.close();
-  await new Promise((resolve) => smtp.close(resolve));
+  await mail.close();
 });
 beforeEach(() => {
-  inbox = [];
-  isMailRefused = false;
+  mail.inbox = [];
+  mail.isRefusing = false;
   // Every hourly count lapses.
   nowMs += DAY;
 });
@@ -56,15 +43,15 @@ const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 
 async function mailedCode(email) {
   expect((await ask(email)).status).toBe(204);
-  return /\b\d{6}\b/.exec(inbox.at(-1).text)[0];
+  return mail.lastCode();
 }
 const signIn = async (email, more?) => verify(email, await mailedCode(email), more);
 
 test('the emailed code signs in, and neither the email nor the log gives anything away', async () => {
   const { token } = await signIn('first@example.com');
   expect(await withToken(token)).toMatchObject({ status: 200, email: 'first@example.com' });
-  expect(inbox).toMatchObject([{ to: { text: 'first@example.com' }, from: { text: 'diary@example.com' } }]);
-  expect(inbox[0].subject + inbox[0].text).not.toMatch(/\bITP\b|platelet|thrombo/i);
+  expect(mail.inbox).toMatchObject([{ to: ['first@example.com'], from: MAIL_FROM }]);
+  expect(mail.inbox[0].subject + mail.inbox[0].text).not.toMatch(/\bITP\b|platelet|thrombo/i);
   expect(server.output.join()).not.toContain('first@');
   expect(await ask('first@example.com')).toEqual(await ask('unknown@example.com'));
 });
@@ -80,7 +67,7 @@ test.each(['', 'name', 'name@host', 'a@example.com, b@example.com', 'a@example.c
   '%j is not an address',
   async (email) => {
     expect(await ask(email)).toMatchObject({ status: 400, fields: { email: expect.any(String) } });
-    expect(inbox).toEqual([]);
+    expect(mail.inbox).toEqual([]);
   },
 );
 
@@ -133,7 +120,7 @@ test('an address gets 5 codes an hour', async () => {
     retryAfter: '2400',
     message: expect.stringMatching(/5 codes an hour.*40 minutes/),
   });
-  expect(inbox).toHaveLength(5);
+  expect(mail.inbox).toHaveLength(5);
   nowMs += 40 * MINUTE;
   expect((await ask('often@example.com')).status).toBe(204);
 });
@@ -153,12 +140,12 @@ test('a network gets 30 codes and 100 tries an hour', async () => {
 });
 
 test("mail that cannot be sent is reported, and uses none of the address's codes", async () => {
-  isMailRefused = true;
+  mail.isRefusing = true;
   for (let asked = 0; asked < 6; asked++) {
     expect(await ask('bounce@example.com')).toMatchObject({ status: 502, code: 'mail_failed' });
   }
   expect(server.output.join()).not.toContain('bounce@');
-  isMailRefused = false;
+  mail.isRefusing = false;
   expect((await signIn('bounce@example.com')).status).toBe(200);
 });
 

@@ -4,26 +4,19 @@ import { get } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { generate } from 'selfsigned';
+import { makeCertificate } from '../support/certificate';
 import { startTestServer } from '../support/testServer';
 
 const PAGE = '<!doctype html><title>Diary</title>';
 const folder = mkdtempSync(join(tmpdir(), 'diary-https-'));
-const pems = generate([{ name: 'commonName', value: 'localhost' }], {
-  keySize: 2048,
-  algorithm: 'sha256',
-  extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-});
+const { cert, certFile, keyFile } = makeCertificate(folder, '127.0.0.1');
 let server;
 
 beforeAll(async () => {
-  const env = { TLS_CERT: join(folder, 'cert.pem'), TLS_KEY: join(folder, 'key.pem') };
   const webDir = join(folder, 'app');
   mkdirSync(webDir);
   writeFileSync(join(webDir, 'index.html'), PAGE);
-  writeFileSync(env.TLS_CERT, pems.cert);
-  writeFileSync(env.TLS_KEY, pems.private);
-  server = await startTestServer({ env, webDir });
+  server = await startTestServer({ env: { TLS_CERT: certFile, TLS_KEY: keyFile }, webDir });
 });
 afterAll(async () => {
   await server.close();
@@ -31,7 +24,7 @@ afterAll(async () => {
 });
 
 async function visit(path) {
-  const [answer] = await once(get(server.url + path, { ca: pems.cert, agent: false }), 'response');
+  const [answer] = await once(get(server.url + path, { ca: cert, agent: false }), 'response');
   return { status: answer.statusCode, headers: answer.headers, body: await text(answer) };
 }
 
