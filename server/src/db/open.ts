@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Settings } from '../settings';
+import { StartError, type Settings } from '../settings';
 import type { Database } from './database';
 import { migrate } from './migrations';
 import { IN_MEMORY, openSqlite } from './sqlite';
@@ -11,6 +11,11 @@ export const DATABASE_FILE = 'diary.sqlite';
 export function dataFile(dataDir: string, name: string): string {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return join(dataDir, name);
+}
+
+function notOpened(setting: string, { message, code }: NodeJS.ErrnoException): StartError {
+  // When a host has several addresses and each refuses, Node's error has a code and no message.
+  return new StartError(`The database at ${setting} cannot be opened: ${message || code}`);
 }
 
 export async function openDatabase(
@@ -24,7 +29,7 @@ export async function openDatabase(
     await migrate(database.reader);
   } catch (error) {
     await database.close();
-    throw error;
+    throw notOpened(databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', error as NodeJS.ErrnoException);
   }
   return database;
 }
