@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
+import { CoverWhileAway } from '../frame/SwitcherCover';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -31,6 +32,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
         onResponderRelease={onClose}
       />
       {children}
+      <CoverWhileAway />
     </Modal>
   );
 }
