@@ -1,12 +1,15 @@
 /** Android's date and time dialogs. Set `picked` before one opens; without it, the dialog is dismissed. */
-export const pickerDialog = { picked: undefined };
+export const pickerDialog = { picked: undefined, failure: undefined, openedWith: undefined };
 
 const dialog = (action) => ({
   dismiss: async () => true,
-  open: async () =>
-    pickerDialog.picked
+  async open(options) {
+    if (pickerDialog.failure) throw pickerDialog.failure;
+    pickerDialog.openedWith = options;
+    return pickerDialog.picked
       ? { action, timestamp: +pickerDialog.picked, utcOffset: 0 }
-      : { action: 'dismissedAction' },
+      : { action: 'dismissedAction' };
+  },
 });
 
 export const pickerModules = {

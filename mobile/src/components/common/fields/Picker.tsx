@@ -6,7 +6,7 @@ import { useScheme } from '@/hooks/theme';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { PickerButton } from './PickerButton';
-import { pickedValue, pickerMoment, type PickerProps } from './pickerValue';
+import { pickedValue, PICKER_ZONE, pickerMoment, type PickerProps } from './pickerValue';
 
 export function Picker(props: PickerProps): ReactElement {
   const scheme = useScheme();
@@ -22,6 +22,7 @@ export function Picker(props: PickerProps): ReactElement {
             mode={props.mode}
             display="spinner"
             locale="en-GB"
+            timeZoneName={PICKER_ZONE}
             themeVariant={scheme}
             value={draft}
             onChange={(_event, moment) => moment && setDraft(moment)}

@@ -1,4 +1,4 @@
-import { localDay, localMoment, timeOf, toInstant } from '@symptom-diary/core/time';
+import { dayOf, timeOf, toInstant } from '@symptom-diary/core/time';
 
 export interface PickerProps {
   mode: 'date' | 'time';
@@ -9,15 +9,19 @@ export interface PickerProps {
   refused: boolean;
 }
 
-// A time alone is shown on a day with no clock change, where every time exists.
-const PLAIN_DAY = '2001-01-15';
+/**
+ * The native pickers are set to this zone, in which they only carry a day and a clock time. Hermes and the phone
+ * disagree about local time after a flight, and for past dates wherever the standard offset has since changed.
+ */
+export const PICKER_ZONE = 'UTC';
 
-/** Where a phone's picker starts. */
 export function pickerMoment({ mode, value }: PickerProps): Date {
-  if (!value) return new Date();
-  return mode === 'date' ? localMoment(value, '12:00') : localMoment(PLAIN_DAY, value);
+  const now = toInstant(new Date());
+  const day = mode === 'date' && value ? value : dayOf(now);
+  const time = mode === 'time' ? value || timeOf(now) : '12:00';
+  return new Date(`${day}T${time}:00Z`);
 }
 
 export function pickedValue({ mode }: PickerProps, moment: Date): string {
-  return mode === 'date' ? localDay(moment) : timeOf(toInstant(moment));
+  return (mode === 'date' ? dayOf : timeOf)(moment.toISOString());
 }
