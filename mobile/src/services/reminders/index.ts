@@ -2,9 +2,11 @@ import type { Reminder, ReminderTarget } from '@symptom-diary/core/reminders';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { createTurns } from '../../data/inTurn';
+import { storage } from '../storage';
 import type { ReminderAccess, ReminderService } from './types';
 
 const CHANNEL = 'reminders';
+const LAUNCH_TAP_KEY = 'reminder-launch-tap';
 const FIRST_ANDROID_WITH_ALARM_SETTING = 31;
 
 const inTurn = createTurns();
@@ -12,10 +14,27 @@ let erasures = 0;
 /** What this run of the app has set. Android's own list is no proof: it outlives alarms lost to a force stop. */
 const armed = new Map<string, string>();
 
-// Android 13 says "denied" before it has ever asked, and `granted` can be true with notifications turned off.
-function accessOf({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): ReminderAccess {
-  if (status === 'granted') return 'granted';
-  return canAskAgain ? 'notAsked' : 'denied';
+/** Android lets the user turn off the channel alone, and then still reports the permission as granted. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function accessOf(permission: Notifications.NotificationPermissionsStatus): Promise<ReminderAccess> {
+  if (permission.status === 'granted') return (await isChannelOff()) ? 'denied' : 'granted';
+  // Android 13 says "denied" before it has ever asked. With notifications turned off it can also say `granted`,
+  // and asking then shows no prompt.
+  return permission.canAskAgain && !permission.granted ? 'notAsked' : 'denied';
+}
+
+/** Android reports the tap that started the process again after each reload, as for a new time zone. */
+async function isNewLaunchTap({ notification }: Notifications.NotificationResponse): Promise<boolean> {
+  const tap = `${notification.request.identifier} ${notification.date}`;
+  const [handled] = await storage.read([LAUNCH_TAP_KEY]);
+  if (handled === tap) return false;
+  await storage.write([[LAUNCH_TAP_KEY, tap]]);
+  return true;
 }
 
 async function createChannel(): Promise<void> {
@@ -23,6 +42,7 @@ async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
   });
 }
@@ -89,14 +109,23 @@ export const reminders: ReminderService = {
   },
 
   onTap(listener) {
-    function report(response: Notifications.NotificationResponse | null): void {
-      if (!response) return;
+    let isListening = true;
+    function report(response: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data as ReminderTarget);
+      if (isListening) listener(response.notification.request.content.data as ReminderTarget);
     }
-    report(Notifications.getLastNotificationResponse());
+    const launchTap = Notifications.getLastNotificationResponse();
+    if (launchTap) {
+      void inTurn(() => isNewLaunchTap(launchTap))
+        // A full disk must not keep a reminder from opening.
+        .catch(() => true)
+        .then((isNew) => isNew && report(launchTap));
+    }
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
-    return () => subscription.remove();
+    return () => {
+      isListening = false;
+      subscription.remove();
+    };
   },
 
   openAlarmSettings: hasAlarmSetting
@@ -110,6 +139,7 @@ export const reminders: ReminderService = {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
       Notifications.clearLastNotificationResponse();
+      await storage.remove([LAUNCH_TAP_KEY]);
     });
   },
 };

@@ -11,6 +11,7 @@ export { IosAuthorizationStatus } from 'expo-notifications/build/NotificationPer
 export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
 
 export const centre = {
+  /** Or `turnedOff`: Android's permission is held, but the app's notifications are off. */
   permission: 'undetermined',
   /** What the user will choose when asked. */
   answer: 'granted',
@@ -19,17 +20,35 @@ export const centre = {
   /** On show in the tray, by identifier. */
   presented: new Map(),
   lastResponse: null,
+  /** The tap that started the process, before any listener existed. */
+  launchTap: null,
   listeners: new Set<(response) => void>(),
 
   tap(request, actionIdentifier = DEFAULT_ACTION_IDENTIFIER) {
     centre.lastResponse = { actionIdentifier, notification: { date: Date.now(), request } };
     centre.listeners.forEach((listener) => listener(centre.lastResponse));
   },
+
+  launchByTap(request) {
+    centre.tap(request);
+    centre.launchTap = centre.lastResponse;
+  },
+
+  /** The JavaScript starts afresh in the same process. Android never empties its queue of early taps. */
+  reload() {
+    centre.lastResponse = Platform.OS === 'android' ? centre.launchTap : null;
+  },
 };
 
 export async function getPermissionsAsync() {
-  const status = centre.permission;
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never' };
+  const { permission } = centre;
+  return {
+    // Android has no status for "not asked yet".
+    status: Platform.OS === 'android' && permission !== 'granted' ? 'denied' : permission,
+    granted: permission === 'granted' || permission === 'turnedOff',
+    canAskAgain: permission !== 'denied',
+    expires: 'never',
+  };
 }
 
 export async function requestPermissionsAsync() {
@@ -58,7 +77,10 @@ export const getPresentedNotificationsAsync = async () =>
   [...centre.presented.values()].map((request) => ({ request }));
 export const dismissNotificationAsync = async (identifier) => void centre.presented.delete(identifier);
 export const dismissAllNotificationsAsync = async () => centre.presented.clear();
-export const setNotificationChannelAsync = async (id, channel) => void centre.channels.set(id, channel);
+export const getNotificationChannelAsync = async (id) => centre.channels.get(id) ?? null;
+// Once a channel exists, its settings are the user's.
+export const setNotificationChannelAsync = async (id, channel) =>
+  void centre.channels.set(id, { enableVibrate: false, ...channel, ...centre.channels.get(id) });
 export const deleteNotificationChannelAsync = async (id) => void centre.channels.delete(id);
 export const setNotificationCategoryAsync = jest.fn(async () => {});
 export const setNotificationHandler = jest.fn();
