@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { INTER_LICENCE, IONICONS_LICENCE } from './licenceTexts';
 
 const CREDITS: Record<string, Record<string, string>> = {
   'Type and icons': {
@@ -10,7 +12,7 @@ const CREDITS: Record<string, Record<string, string>> = {
   },
   'Medicine data': {
     ChEMBL:
-      'From the European Bioinformatics Institute (EMBL-EBI), for the online look-up and the identifiers in the built-in list. Creative Commons Attribution-ShareAlike 3.0.',
+      'From the European Bioinformatics Institute (EMBL-EBI, https://www.ebi.ac.uk/chembl/), for the online look-up and the identifiers in the built-in list. Creative Commons Attribution-ShareAlike 3.0: https://creativecommons.org/licenses/by-sa/3.0/',
   },
   Libraries: {
     'MIT License':
@@ -18,6 +20,8 @@ const CREDITS: Record<string, Record<string, string>> = {
     'Apache License 2.0': 'idb-keyval.',
   },
 };
+
+const LICENCES = { 'Licence of Inter': INTER_LICENCE, 'Licence of Ionicons': IONICONS_LICENCE };
 
 export function CreditsScreen(): ReactElement {
   return (
@@ -27,6 +31,13 @@ export function CreditsScreen(): ReactElement {
           {Object.entries(credits).map(([title, detail]) => (
             <Row bare key={title} title={title} detail={detail} />
           ))}
+        </Card>
+      ))}
+      {Object.entries(LICENCES).map(([title, text]) => (
+        <Card key={title} title={title}>
+          <Text variant="detail" tone="quiet">
+            {text}
+          </Text>
         </Card>
       ))}
     </Screen>
