@@ -5,9 +5,11 @@ const PAGE_COLOUR = '#0D0F1A';
 const GOLD = '#D4A843';
 
 // Embedded, so that the first screen waits for no font.
-const FONT_FILES = ['400Regular', '600SemiBold'].map(
-  (weight) => `../node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
-);
+const FONT_FILES = [
+  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+].map((file) => `../node_modules/${file}`);
 
 const appId = process.env.APP_ID ?? 'org.example.symptomdiary';
 

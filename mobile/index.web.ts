@@ -1,13 +1,12 @@
-import 'expo-router/entry';
+import { startApp } from './src/stores/account';
+import { loadFonts } from './src/web/loadFonts';
+import { keepAppForOfflineUse } from './src/web/offline';
 
-/** Long enough for the first screen to be drawn before the worker starts to fill its cache. */
-const REGISTER_AFTER_MS = 1000;
-
-function keepAppForOfflineUse(): void {
-  // Without the worker the app still runs; it only needs the network to open.
-  navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL}/sw.js`).catch(console.warn);
-}
-
-if (!__DEV__ && 'serviceWorker' in navigator) {
-  window.addEventListener('load', () => setTimeout(keepAppForOfflineUse, REGISTER_AFTER_MS));
-}
+// Not at the script's top level, which V8 parses again if a stack trace is taken there.
+queueMicrotask(() => {
+  // The browser fetches the fonts and opens the diary while the router starts.
+  loadFonts();
+  void startApp();
+  require('expo-router/entry');
+  keepAppForOfflineUse();
+});

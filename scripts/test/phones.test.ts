@@ -176,7 +176,7 @@ describe('expo prebuild', () => {
   });
 
   test('both phones embed the typeface', () => {
-    const fonts = ['Inter_400Regular.ttf', 'Inter_600SemiBold.ttf'];
+    const fonts = ['Inter_400Regular.ttf', 'Inter_600SemiBold.ttf', 'Ionicons.ttf'];
     expect(info.UIAppFonts).toEqual(fonts);
     expect(readdirSync(path.join(scratch, 'mobile/android/app/src/main/assets/fonts'))).toEqual(fonts);
   });

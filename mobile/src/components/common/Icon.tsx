@@ -1,11 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
+import { FONTS } from '@/constants/fonts';
 import { RADIUS } from '@/constants/layout';
 import { themedStyles, useColors } from '@/hooks/theme';
 import { TONES, type Tone } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof GLYPHS;
 
 interface IconProps {
   name: IconName;
@@ -13,13 +14,21 @@ interface IconProps {
   tone?: Tone;
 }
 
-/** Decoration only. Its box is fixed, so nothing moves when the icon font arrives. */
+/**
+ * Decoration only. Its box is fixed, so nothing moves when the icon font arrives.
+ * The library's own component would check for the font, and be drawn twice, for every icon.
+ */
 export function Icon({ name, size = 22, tone = 'gold' }: IconProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
+  const color = useColors()[TONES[tone]];
   return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={colors[TONES[tone]]} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size, height: size }]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 }
 
@@ -34,6 +43,13 @@ export function IconDisc({ name, size = 40, tone = 'gold' }: IconProps): ReactEl
 }
 
 const useStyles = themedStyles((colors) => ({
+  glyph: {
+    fontFamily: FONTS.icons,
+    flexShrink: 0,
+    textAlign: 'center',
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { startApp, useAccount } from '@/stores/account';
+import { useAccount } from '@/stores/account';
 import { AccountGate } from '../account/AccountGate';
 import { QuestionHost } from '../common/questions';
 import { ToastHost } from '../common/toast';
@@ -19,7 +19,6 @@ if (Platform.OS === 'web') enableScreens();
 export function AppFrame(): ReactElement {
   const phase = useAccount((account) => account.phase);
 
-  useEffect(() => void startApp(), []);
   useEffect(() => {
     if (phase !== 'starting') hide();
   }, [phase]);

@@ -16,6 +16,8 @@ export interface Update {
 
 export interface CacheEvents {
   onChange(collection: Collection): void;
+  /** More months are in memory. What they hold has not changed. */
+  onLoad(): void;
   /** A piece was missing or damaged, and the cursor is back at the start. */
   onLoss(): void;
 }
@@ -29,6 +31,7 @@ export class Cache {
   >;
   private readonly inTurn = createTurns();
   private readonly reading = new Map<string, Promise<void>>();
+  private readsOut = 0;
 
   private constructor(
     private readonly store: KeyValueStore,
@@ -115,8 +118,10 @@ export class Cache {
   }
 
   private async read(collection: Collection, months: string[]): Promise<void> {
+    this.readsOut++;
     // On Android one unreadable value fails the whole read; those months are then fetched again.
     const texts = await this.store.read(months.map((month) => pieceKey(collection, month))).catch(() => []);
+    this.readsOut--;
     const pieces = months.map((month, at) => ({ month, records: parsePiece(texts[at]) }));
     const lost = pieces.filter(({ records }) => !records).map(({ month }) => month);
     if (lost.length > 0) {
@@ -125,10 +130,12 @@ export class Cache {
         this.index.months[collection] = this.months(collection).filter((month) => !lost.includes(month));
         return this.writeIndex(FROM_THE_START);
       });
+      this.events.onChange(collection);
       this.events.onLoss();
     }
     for (const { month, records } of pieces) if (records) this.shelves[collection].addPiece(month, records);
-    this.events.onChange(collection);
+    // A screen asks for several collections at once, and is then drawn once.
+    if (this.readsOut === 0) this.events.onLoad();
   }
 
   private async loadAffected({ collection, byId, gone }: Shelf, updates: Update[]): Promise<void> {

@@ -2,6 +2,7 @@
 import {
   checkProfile,
   checkRecord,
+  COLLECTIONS,
   presentOnDevice,
   RECORD_TYPES,
   recordDay,
@@ -11,6 +12,7 @@ import {
   type Profile,
   type ProfileFields,
 } from '@symptom-diary/core/records';
+import { addMonths, localDay, monthOf } from '@symptom-diary/core/time';
 import type { KeyValueStore } from '../../services/storage/types';
 import { Cache } from './cache';
 import { Outbox, planIdOf, type Target } from './outbox';
@@ -43,6 +45,11 @@ function valueOf<T>(checked: Checked<T>): T {
   return checked.value;
 }
 
+/** What the first screen reads, so that it is drawn once and whole. Plans stay in memory from then on. */
+function monthsForToday(collection: Collection, months: string[], lastMonth: string): string[] {
+  return months.filter((month) => collection === 'plans' || month >= lastMonth || month === months.at(-1));
+}
+
 export class Diary {
   readonly view: DiaryView;
   readonly clock: StampClock;
@@ -63,11 +70,14 @@ export class Diary {
       options.onChange();
     };
     const [cache, outbox] = await Promise.all([
-      Cache.open(options.store, { onChange, onLoss: () => options.onWork({ pull: true }) }),
+      Cache.open(options.store, { onChange, onLoad: options.onChange, onLoss: () => options.onWork({ pull: true }) }),
       Outbox.open(options.store, onChange),
     ]);
     const diary = new Diary(cache, outbox, options);
-    await cache.load('plans');
+    const lastMonth = addMonths(monthOf(localDay(options.now())), -1);
+    await Promise.all(
+      COLLECTIONS.map((name) => cache.load(name, monthsForToday(name, cache.months(name), lastMonth))),
+    );
     return diary;
   }
 

@@ -49,13 +49,16 @@ export class DiaryView {
     range: DayRange,
     by: 'ownDay' | 'scheduledDay' = 'ownDay',
   ): Lookup<Entry<C>[]> {
-    return this.remember(collection, `${by} ${range.from} ${range.to}`, () => {
-      const months = this.months(collection).filter(
-        (month) => month >= monthOf(range.from) && month <= monthOf(range.to),
-      );
-      const missing = months.filter((month) => !this.cache.piece(collection, month));
-      if (missing.length > 0) return { missing };
+    const key = `${by} ${range.from} ${range.to}`;
+    const known = this.remembered.get(collection)?.get(key);
+    if (known) return known as Lookup<Entry<C>[]>;
 
+    const [first, last] = [monthOf(range.from), monthOf(range.to)];
+    const months = this.months(collection).filter((month) => month >= first && month <= last);
+    const missing = months.filter((month) => !this.cache.piece(collection, month));
+    if (missing.length > 0) return { missing };
+
+    return this.remember(collection, key, () => {
       const dayOf = by === 'ownDay' ? recordDay : scheduledDay;
       const entries = months.flatMap((month) =>
         this.month(collection, month).filter((entry) => {

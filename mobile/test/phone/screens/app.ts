@@ -9,7 +9,7 @@ export const ROUTES = path.resolve(__dirname, '../../../app');
 
 export async function launch(initialUrl = '/') {
   renderRouter(ROUTES, { initialUrl });
-  await act(async () => {});
+  await act(() => startApp());
   await waitFor(() => expect(useAccount.getState().phase).not.toBe('starting'));
 }
 
