@@ -1,4 +1,5 @@
 // The one rule for which doses are due and which log answers each.
+import { groupBy } from '../groupBy';
 import { dayOf, isWithin, localMoment, type DayRange } from '../time';
 import { isAfterEnding, plannedDays } from './schedule';
 import type { DoseLog, DoseState, DueDose, TreatmentPlan } from './types';
@@ -11,16 +12,6 @@ export function doseInstant(date: string, time: string): Date {
 /** The day that a log belongs to: that of the dose it answers, or else its own. */
 export function doseLogDay(log: DoseLog): string {
   return log.scheduledDate ?? dayOf(log.at);
-}
-
-function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
 }
 
 function minuteOfDay(time: string): number {
@@ -67,6 +58,9 @@ export function dueDoses<Log extends DoseLog>(
   range: DayRange,
   today: string,
 ): DueDose<Log>[] {
+  const days = plannedDays(plan, range);
+  // Most plans of a long diary have ended.
+  if (days.size === 0) return [];
   const logsByDate = groupBy(
     logs.filter(
       ({ planId, scheduledDate, scheduledTime }) =>
@@ -75,7 +69,7 @@ export function dueDoses<Log extends DoseLog>(
     doseLogDay,
   );
   const doses: DueDose<Log>[] = [];
-  for (const [date, planned] of plannedDays(plan, range)) {
+  for (const [date, planned] of days) {
     const times = planned.map(({ time }) => time);
     const answers = matchLogs(times, logsByDate.get(date) ?? []);
     for (const dose of planned) {

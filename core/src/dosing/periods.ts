@@ -1,6 +1,5 @@
-import { daysBetween, type DayRange } from '../time';
-import { forEachRunningDay, isDoseDay } from './schedule';
-import type { Step } from './steps';
+import { daysBetween, daysIn, type DayRange } from '../time';
+import { isDoseDay, runningStretches, type Stretch } from './schedule';
 import type { TreatmentPlan } from './types';
 import { amountLabel } from './wording';
 
@@ -9,21 +8,24 @@ export interface TreatmentPeriod extends DayRange {
   label: string;
 }
 
-function isDayOff(step: Step, day: string): boolean {
+function withoutDaysOff({ step, ...stretch }: Stretch): DayRange[] {
   const { cycle, scheduleType } = step.regimen;
-  return (!!cycle || scheduleType === 'oneOffInfusion') && !isDoseDay(step, day);
+  if (!cycle && scheduleType !== 'oneOffInfusion') return [stretch];
+  return daysIn(stretch)
+    .filter((day) => isDoseDay(step, day))
+    .map((day) => ({ from: day, to: day }));
 }
 
 /** Stretches at one amount. Pauses and a cycle's days off are gaps; the days between weekly doses are not. */
 export function treatmentPeriods(plan: TreatmentPlan, range: DayRange): TreatmentPeriod[] {
   const periods: TreatmentPeriod[] = [];
-  const labels: string[] = [];
-  forEachRunningDay(plan, range, (day, step) => {
-    if (isDayOff(step, day)) return;
-    const label = (labels[step.index] ??= amountLabel(step.regimen));
-    const current = periods.at(-1);
-    if (current?.label === label && daysBetween(current.to, day) === 1) current.to = day;
-    else periods.push({ from: day, to: day, label });
-  });
+  for (const stretch of runningStretches(plan, range)) {
+    const label = amountLabel(stretch.step.regimen);
+    for (const { from, to } of withoutDaysOff(stretch)) {
+      const current = periods.at(-1);
+      if (current?.label === label && daysBetween(current.to, from) === 1) current.to = to;
+      else periods.push({ from, to, label });
+    }
+  }
   return periods;
 }

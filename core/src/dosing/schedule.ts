@@ -1,9 +1,8 @@
 // What a plan prescribes, before any log is looked at.
-import type { Regimen } from '../records';
+import type { PlanPause, Regimen } from '../records';
 import {
   addDays,
-  dayFromNumber,
-  dayNumber,
+  daysIn,
   dayOf,
   daysBetween,
   LAST_DAY,
@@ -11,26 +10,37 @@ import {
   weekdayOf,
   type DayRange,
 } from '../time';
-import { earliestDay, lastDayOf, latestDay, pauseOn, stepsOf, type Step } from './steps';
+import { earliestDay, lastDayOf, latestDay, stepsOf, type Step } from './steps';
 import type { PlannedDose, TreatmentPlan } from './types';
 
-/** Visits each day of the range on which the plan runs: begun, not paused, not ended and not before its anchor. */
-export function forEachRunningDay(
-  plan: TreatmentPlan,
-  range: DayRange,
-  visit: (day: string, step: Step) => void,
-): void {
-  const to = earliestDay(range.to, lastDayOf(plan));
-  const pauses = plan.pauses?.filter(({ from, until = LAST_DAY }) => from <= to && until >= range.from);
-  for (const step of stepsOf(plan)) {
-    if (step.from > to || (step.nextFrom && step.nextFrom <= range.from)) continue;
-    const first = dayNumber(latestDay(range.from, step.from, step.anchor));
-    const last = dayNumber(earliestDay(to, step.nextFrom && addDays(step.nextFrom, -1)));
-    for (let number = first; number <= last; number++) {
-      const day = dayFromNumber(number);
-      if (!pauseOn({ pauses }, day)) visit(day, step);
-    }
-  }
+export interface Stretch extends DayRange {
+  step: Step;
+}
+
+function withoutPause(stretch: Stretch, { from, until = LAST_DAY }: PlanPause): Stretch[] {
+  if (from > stretch.to || until < stretch.from) return [stretch];
+  return [
+    ...(from > stretch.from ? [{ ...stretch, to: addDays(from, -1) }] : []),
+    ...(until < stretch.to ? [{ ...stretch, from: addDays(until, 1) }] : []),
+  ];
+}
+
+/** The parts of the range in which the plan runs, in order: begun, not paused, not ended and not before its anchor. */
+export function runningStretches(plan: TreatmentPlan, range: DayRange): Stretch[] {
+  const last = earliestDay(range.to, lastDayOf(plan));
+  if (last < range.from) return [];
+  const stretches = stepsOf(plan)
+    .filter(({ from, nextFrom }) => from <= last && (!nextFrom || nextFrom > range.from))
+    .map((step) => ({
+      step,
+      from: latestDay(range.from, step.from, step.anchor),
+      to: earliestDay(last, step.nextFrom && addDays(step.nextFrom, -1)),
+    }))
+    .filter(({ from, to }) => from <= to);
+  return (plan.pauses ?? []).reduce(
+    (left, pause) => left.flatMap((stretch) => withoutPause(stretch, pause)),
+    stretches,
+  );
 }
 
 export function isDoseDay({ regimen, anchor }: Step, day: string): boolean {
@@ -65,14 +75,14 @@ function amountOn({ regimen, anchor }: Step, day: string, time: string): number 
 /** The doses of each day that has any, in order. The day of "End now" still has all of its times. */
 export function plannedDays(plan: TreatmentPlan, range: DayRange): Map<string, PlannedDose[]> {
   const days = new Map<string, PlannedDose[]>();
-  forEachRunningDay(plan, range, (date, step) => {
-    if (!isDoseDay(step, date)) return;
-    const { times, unit } = step.regimen;
-    days.set(
-      date,
-      [...times].sort().map((time) => ({ date, time, dose: amountOn(step, date, time), unit })),
-    );
-  });
+  for (const { step, ...stretch } of runningStretches(plan, range)) {
+    const { unit } = step.regimen;
+    const times = [...step.regimen.times].sort();
+    for (const date of daysIn(stretch)) {
+      if (!isDoseDay(step, date)) continue;
+      days.set(date, times.map((time) => ({ date, time, dose: amountOn(step, date, time), unit })));
+    }
+  }
   return days;
 }
 

@@ -50,7 +50,7 @@ export function checkRecord<C extends Collection>(
   present: Present,
 ): Checked<FieldsOf<C>> {
   const { schema, happened, datedBy } = RECORD_TYPES[collection];
-  const checked = checkWith(schema as z.ZodMiniType<FieldsOf<Collection>>, input) as Checked<FieldsOf<C>>;
+  const checked = checkWith(schema() as z.ZodMiniType<FieldsOf<Collection>>, input) as Checked<FieldsOf<C>>;
   if (!checked.ok || !happened) return checked;
   const when = whenOf(collection, checked.value);
   if (isDay(when)) {

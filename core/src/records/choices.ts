@@ -1,6 +1,8 @@
 // Each fixed choice with its words. Schemas take the keys; forms, lists and exports take the labels.
 
 export const PLATELET_UNIT = '×10⁹/L';
+export const PLATELET_LIMIT = 2000;
+export const DEFAULT_PLATELET_REFERENCE = 30;
 
 export const PLATELET_SOURCES = { lab: 'Lab', clinic: 'Clinic', other: 'Other' } as const;
 export const BRUISE_SIZES = { small: 'Small', medium: 'Medium', large: 'Large' } as const;

@@ -7,11 +7,10 @@ import {
   BODY_AREAS,
   BRUISE_SIZES,
   PETECHIAE_EXTENTS,
+  PLATELET_LIMIT,
   PLATELET_SOURCES,
 } from './choices';
 import { choice, day, group, instant, list, note, optional, optionalText, text, wholeNumber } from './fields';
-
-export const PLATELET_LIMIT = 2000;
 
 const areas = z._default(
   list('Body areas', choice('Body area', BODY_AREAS), 5).check(

@@ -1,7 +1,9 @@
 export * from './check';
 export * from './choices';
-export * from './entries';
 export * as field from './fields';
-export * from './profile';
 export * from './table';
-export * from './treatments';
+// By name, because `export *` would build every schema as soon as anything here is used.
+export { shareExportSchema } from './entries';
+export { profileSchema, type Profile, type ProfileFields } from './profile';
+export { MOST_TIMES, planSchema, sharesRhythm } from './treatments';
+export type * from './treatments';

@@ -1,9 +1,7 @@
 import * as z from 'zod/mini';
-import { PLATELET_LIMIT } from './entries';
+import { DEFAULT_PLATELET_REFERENCE, PLATELET_LIMIT } from './choices';
 import { group, instant, optional, optionalText, wholeNumber } from './fields';
 import type { Stamps } from './table';
-
-export const DEFAULT_PLATELET_REFERENCE = 30;
 
 export const profileSchema = group('A profile', {
   displayName: optionalText('Name'),

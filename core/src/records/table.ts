@@ -14,7 +14,8 @@ import {
 import { doseSchema, planSchema } from './treatments';
 
 interface RecordType {
-  schema: z.ZodMiniType;
+  /** A function, so that the app can draw its first screen before any schema is built. */
+  schema(): z.ZodMiniType;
   /** The day or instant that dates a record. */
   datedBy: string;
   /** With `date` there is one record a day, and the date is its id. */
@@ -27,16 +28,16 @@ interface RecordType {
 
 // prettier-ignore
 export const RECORD_TYPES = {
-  platelets:    { schema: plateletSchema,    datedBy: 'takenAt',    addressedBy: 'id',   happened: true,  one: 'platelet count',       many: 'platelet counts' },
-  bruises:      { schema: bruiseSchema,      datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bruise entry',         many: 'bruise entries' },
-  petechiae:    { schema: petechiaeSchema,   datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'petechiae entry',      many: 'petechiae entries' },
-  bleeds:       { schema: bleedSchema,       datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bleed',                many: 'bleeds' },
-  wellbeing:    { schema: wellbeingSchema,   datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'fatigue & mood entry', many: 'fatigue & mood entries' },
-  plans:        { schema: planSchema,        datedBy: 'startDate',  addressedBy: 'id',   happened: false, one: 'treatment plan',       many: 'treatment plans' },
-  doses:        { schema: doseSchema,        datedBy: 'at',         addressedBy: 'id',   happened: true,  one: 'dose log',             many: 'dose logs' },
-  appointments: { schema: appointmentSchema, datedBy: 'at',         addressedBy: 'id',   happened: false, one: 'appointment',          many: 'appointments' },
-  activity:     { schema: activitySchema,    datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'activity day',         many: 'activity days' },
-  exports:      { schema: shareExportSchema, datedBy: 'createdAt',  addressedBy: 'id',   happened: false, one: 'shared summary',       many: 'shared summaries' },
+  platelets:    { schema: () => plateletSchema,    datedBy: 'takenAt',    addressedBy: 'id',   happened: true,  one: 'platelet count',       many: 'platelet counts' },
+  bruises:      { schema: () => bruiseSchema,      datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bruise entry',         many: 'bruise entries' },
+  petechiae:    { schema: () => petechiaeSchema,   datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'petechiae entry',      many: 'petechiae entries' },
+  bleeds:       { schema: () => bleedSchema,       datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bleed',                many: 'bleeds' },
+  wellbeing:    { schema: () => wellbeingSchema,   datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'fatigue & mood entry', many: 'fatigue & mood entries' },
+  plans:        { schema: () => planSchema,        datedBy: 'startDate',  addressedBy: 'id',   happened: false, one: 'treatment plan',       many: 'treatment plans' },
+  doses:        { schema: () => doseSchema,        datedBy: 'at',         addressedBy: 'id',   happened: true,  one: 'dose log',             many: 'dose logs' },
+  appointments: { schema: () => appointmentSchema, datedBy: 'at',         addressedBy: 'id',   happened: false, one: 'appointment',          many: 'appointments' },
+  activity:     { schema: () => activitySchema,    datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'activity day',         many: 'activity days' },
+  exports:      { schema: () => shareExportSchema, datedBy: 'createdAt',  addressedBy: 'id',   happened: false, one: 'shared summary',       many: 'shared summaries' },
 } as const satisfies Record<string, RecordType>;
 
 export type Collection = keyof typeof RECORD_TYPES;
@@ -59,7 +60,7 @@ export interface Marker {
   version: number;
 }
 
-type FieldsByCollection = { [C in Collection]: z.output<(typeof RECORD_TYPES)[C]['schema']> };
+type FieldsByCollection = { [C in Collection]: z.output<ReturnType<(typeof RECORD_TYPES)[C]['schema']>> };
 
 export type FieldsOf<C extends Collection> = FieldsByCollection[C];
 export type RecordOf<C extends Collection = Collection> = FieldsOf<C> & Stamps;

@@ -34,6 +34,11 @@ export function daysBetween(from: string, to: string): number {
   return dayNumber(to) - dayNumber(from);
 }
 
+export function daysIn({ from, to }: DayRange): string[] {
+  const first = dayNumber(from);
+  return Array.from({ length: dayNumber(to) - first + 1 }, (_, count) => dayFromNumber(first + count));
+}
+
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(day: string): number {
   return new Date(dayNumber(day) * DAY_MS).getUTCDay() || 7;

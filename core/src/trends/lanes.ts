@@ -6,10 +6,12 @@ import {
   type DoseLog,
   type TreatmentPlan,
 } from '../dosing';
+import { groupBy } from '../groupBy';
 import { planForm, planName } from '../medications';
 import { dayOf, daysBetween, formatDay, isWithin, type DayRange } from '../time';
 import { formatRange, type Lane, type Table } from './chart';
 
+/** `logs` are the plan's own. */
 function laneOf(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRange, today: string): Lane {
   const isInfusion = (day: string): boolean =>
     planForm(plan) === 'infusion' || stepOn(plan, day).regimen.scheduleType === 'oneOffInfusion';
@@ -19,7 +21,7 @@ function laneOf(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRange, 
   const periods = treatmentPeriods(plan, range);
   const bars = periods.filter(({ from }) => !isMarked(from));
   const hasMarks = bars.length < periods.length || periods.length === 0;
-  const own = hasMarks ? logs.filter(({ planId }) => planId === plan.id) : [];
+  const own = hasMarks ? [...new Map(logs.map((log) => [log.id ?? log, log])).values()] : [];
   const taken = own
     .filter(({ status, at }) => status === 'taken' && isWithin(dayOf(at), range))
     // With no period in the range, a mark is all that can show a dose taken outside the plan's dates.
@@ -45,10 +47,10 @@ export function treatmentLanes(
   range: DayRange,
   today: string,
 ): Lane[] {
-  const distinct = [...new Map(logs.map((log) => [log.id ?? log, log])).values()];
+  const logsByPlan = groupBy(logs, ({ planId }) => planId);
   const lanes: Lane[] = [];
   for (const plan of [...plans].sort((a, b) => daysBetween(b.startDate, a.startDate))) {
-    const lane = laneOf(plan, distinct, range, today);
+    const lane = laneOf(plan, logsByPlan.get(plan.id) ?? [], range, today);
     if (lane.bars.length + lane.marks.length === 0) continue;
     const begins = lane.bars[0]?.from;
     const shared = lanes.find(

@@ -2,16 +2,16 @@
 import type { Collection } from '@symptom-diary/core/records';
 import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
 import { useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { useDiaryStore } from '../stores/device';
 import type { DiaryView, Entry, LatestQuery, Lookup } from '../stores/diary';
+import { useDiary } from './diaryFeed';
 
 export type { Entry };
 
 const NO_PLANS: Entry<'plans'>[] = [];
 
 function useLookup<T>(collection: Collection, look: (view: DiaryView) => Lookup<T>): T | undefined {
-  const found = useDiaryStore(useShallow(({ diary }) => diary && look(diary.view).found));
+  const found = useDiary(({ diary }) => diary && look(diary.view).found);
   useEffect(() => {
     // This fails only when the diary has been closed, and then the screen is about to go.
     if (found === undefined)
@@ -55,11 +55,7 @@ export function useLatest<C extends Collection>(
 
 /** Newest first. A month whose records were all deleted may still be listed. */
 export function useMonths(collections: readonly Collection[]): string[] {
-  return useDiaryStore(
-    useShallow(({ diary }) =>
-      [...new Set(collections.flatMap((collection) => diary?.view.months(collection) ?? []))]
-        .sort()
-        .reverse(),
-    ),
+  return useDiary(({ diary }) =>
+    [...new Set(collections.flatMap((collection) => diary?.view.months(collection) ?? []))].sort().reverse(),
   );
 }

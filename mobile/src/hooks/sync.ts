@@ -2,9 +2,9 @@ import { formatInstant } from '@symptom-diary/core/time';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { useAccount, useDiaryStore } from '../stores/device';
+import { useAccount } from '../stores/device';
 import { pullNow, type SyncStatus, type Write } from '../stores/diary';
+import { useDiary } from './diaryFeed';
 
 export { dismissNotice } from '../stores/diary';
 
@@ -14,12 +14,12 @@ const PULL_EVERY_MS = 30_000;
 export function useSyncStatus(): SyncStatus;
 export function useSyncStatus<T>(select: (status: SyncStatus) => T): T;
 export function useSyncStatus(select = (status: SyncStatus): unknown => status): unknown {
-  return useDiaryStore(({ status }) => select(status));
+  return useDiary(({ status }) => select(status));
 }
 
 /** Writes that the server refused, of any day. */
 export function useFailedWrites(): Write[] {
-  return useDiaryStore(useShallow(({ diary }) => diary?.outbox.all().filter(({ refusal }) => refusal) ?? []));
+  return useDiary(({ diary }) => diary?.outbox.all().filter(({ refusal }) => refusal) ?? []);
 }
 
 /** Why a count or an export may lack something. Undefined when the device is up to date. */

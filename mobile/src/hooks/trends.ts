@@ -10,24 +10,18 @@ import {
   wholeWeeks,
   type Chart,
 } from '@symptom-diary/core/trends';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useProfile } from '@/hooks/profile';
 import { useDoseLogs, usePlans, useRecords } from '@/hooks/records';
 import { readRecords } from '@/stores/diary';
 
 const CHARTED = ['platelets', 'doses', 'bruises', 'petechiae', 'bleeds', 'wellbeing', 'activity'] as const;
-const READ_AHEAD_DELAY_MS = 100;
 
-/** Brings the longest range into memory once the first is drawn, so that a switch never waits for the disk. */
-export function useReadAhead(today: string): void {
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      const range = wholeWeeks(rangeOfSpan('twelveMonths', today));
-      // A month that fails here is asked for again by the chart that needs it.
-      void Promise.allSettled(CHARTED.map((collection) => readRecords(collection, range)));
-    }, READ_AHEAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [today]);
+/** Brings the longest range into memory, so that a switch never waits for the disk. */
+export async function readChartedYear(today: string): Promise<void> {
+  const range = wholeWeeks(rangeOfSpan('twelveMonths', today));
+  // A month that fails here is asked for again by the chart that needs it.
+  await Promise.allSettled(CHARTED.map((collection) => readRecords(collection, range)));
 }
 
 export function usePlateletChart(range: DayRange): Chart | undefined {

@@ -16,7 +16,7 @@ interface AccountState extends DeviceState {
   deletionReceived?: boolean;
 }
 
-interface DiaryState {
+export interface DiaryState {
   /** Set anew on each change to what it holds, which is what makes selectors look again. */
   diary?: Diary;
   profile?: Profile;

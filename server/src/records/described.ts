@@ -9,8 +9,8 @@ type Verb = 'create' | 'replace' | 'read' | 'list' | 'remove';
 /** A collection's five calls, for the OpenAPI document. */
 export function describeCollection(collection: Collection, params: z.ZodMiniType): Record<Verb, RouteDoc> {
   const { schema, addressedBy, one, many } = RECORD_TYPES[collection];
-  const body = stamped(schema);
-  const record = stored(schema);
+  const body = stamped(schema());
+  const record = stored(schema());
   const standing = z.union([record, markerSchema]);
   return {
     create: {

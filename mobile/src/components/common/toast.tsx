@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
@@ -51,7 +51,8 @@ export function showFailure(error: unknown): void {
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToast((state) => state.toast);
+  // The change that it announces is drawn first.
+  const toast = useDeferredValue(useToast((state) => state.toast));
 
   useEffect(() => {
     if (!toast) return;

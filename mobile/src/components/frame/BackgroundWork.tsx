@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '@symptom-diary/core/records';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivitySync } from '../activity/ActivitySync';
 import { ReminderScheduler } from '../reminders/ReminderScheduler';
@@ -8,7 +9,11 @@ const AFTER_FIRST_SCREEN_MS = 300;
 export function BackgroundWork(): ReactElement | null {
   const [started, setStarted] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setStarted(true), AFTER_FIRST_SCREEN_MS);
+    const timer = setTimeout(() => {
+      // Built now, so that the first tick does not wait for it.
+      RECORD_TYPES.doses.schema();
+      setStarted(true);
+    }, AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -3,6 +3,7 @@ import { usePullWhileOpen } from '@/hooks/sync';
 import { pullNow } from '@/stores/diary';
 import { Screen } from '../common/Screen';
 import { showToast } from '../common/toast';
+import { Unhurried } from '../common/Unhurried';
 import { DueDosesCard } from '../doses/DueDosesCard';
 import { AddButton } from '../entries/AddButton';
 import { Greeting } from './Greeting';
@@ -29,9 +30,11 @@ export function TodayScreen(): ReactElement {
       <NotSyncedNotice />
       <LatestCountCard />
       <DueDosesCard />
+      <Unhurried>
       <TodaysEntriesCard />
       <NextAppointmentCard />
       <LastSynced refreshing={refreshing} onRefresh={() => void refresh()} />
+      </Unhurried>
     </Screen>
   );
 }

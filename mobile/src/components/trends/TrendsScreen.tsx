@@ -6,7 +6,6 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { Segmented } from '@/components/common/Segmented';
 import { useToday } from '@/hooks/clock';
-import { useReadAhead } from '@/hooks/trends';
 import { ActivityCard, PlateletCard, SymptomCard, WellbeingCard } from './cards';
 
 const LowerCards = memo(function LowerCards({ range }: { range: DayRange }): ReactElement {
@@ -25,7 +24,6 @@ export function TrendsScreen(): ReactElement {
   const range = useMemo(() => rangeOfSpan(span, today), [span, today]);
   // The platelet chart fills most of a phone's screen, so it does not wait for the others.
   const lowerRange = useDeferredValue<DayRange | null>(range, null);
-  useReadAhead(today);
   return (
     <Screen
       variant="tab"

@@ -16,6 +16,9 @@ export interface Session {
   close(): Promise<void>;
 }
 
+/** A write is shown first, and sent in the frame after. */
+const SEND_AFTER_MS = 20;
+
 interface SessionEvents {
   onChange(): void;
   onAccountError(error: ApiError): void;
@@ -45,7 +48,7 @@ export async function openSession(
     now,
     serverProfile: () => profile,
     onChange: events.onChange,
-    onWork: (work) => void sync?.run(work),
+    onWork: (work) => void setTimeout(() => void sync?.run(work), SEND_AFTER_MS),
   });
   sync = new Sync({ diary, api, token, now, storeProfile, ...events });
 
