@@ -60,6 +60,7 @@ const config: ExpoConfig = {
         'READ_EXTERNAL_STORAGE',
         'WRITE_EXTERNAL_STORAGE',
         'SYSTEM_ALERT_WINDOW',
+        'ACCESS_WIFI_STATE',
         'USE_BIOMETRIC',
         'USE_FINGERPRINT',
       ),
@@ -73,6 +74,7 @@ const config: ExpoConfig = {
     // Changes to a native file run in reverse order, so this one has the last word.
     './plugins/withoutPush',
     './plugins/withDiaryStorage',
+    './plugins/withoutRecentsPicture',
     ['expo-router', { sitemap: false }],
     ['expo-font', { fonts: FONT_FILES }],
     'expo-mail-composer',

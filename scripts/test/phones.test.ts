@@ -122,7 +122,6 @@ describe('expo prebuild', () => {
     const removed = declared.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
     expect([...new Set(declared.map(nameOf))].filter((name) => !removed.includes(name)).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
-      'ACCESS_WIFI_STATE',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
@@ -132,6 +131,13 @@ describe('expo prebuild', () => {
       'health.READ_EXERCISE',
       'health.READ_STEPS',
     ]);
+  });
+
+  test('Android takes no picture for the app switcher', () => {
+    const folder = path.join(scratch, 'mobile/android/app/src/main/java/org/example/symptomdiary');
+    expect(readFileSync(path.join(folder, 'MainActivity.kt'), 'utf8')).toContain(
+      'setRecentsScreenshotEnabled(false)',
+    );
   });
 
   test('Android keeps the diary out of backups and phone-to-phone transfer', () => {

@@ -37,7 +37,8 @@ export function FatigueField({ value, onChange, ...frame }: FieldProps<number>):
           />
         </View>
         <Slider
-          aria-label={frame.label}
+          // The phone's slider does not read aria-label.
+          accessibilityLabel={frame.label}
           aria-valuemin={0}
           aria-valuemax={MOST}
           aria-valuenow={value}

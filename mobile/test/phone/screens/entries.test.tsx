@@ -77,8 +77,8 @@ test('an edit keeps the entry’s own offset', async () => {
 test('the phone’s pickers set the date and the time', async () => {
   server.put('platelets', ID, AUCKLAND);
   await launchSignedIn(`/log/platelets?id=${ID}&day=2024-04-01`);
-  await pick('Date', new Date(2024, 1, 29, 12));
-  await pick('Time', new Date(2001, 0, 15, 23, 30));
+  await pick('Date', new Date(Date.UTC(2024, 1, 29, 12)));
+  await pick('Time', new Date(Date.UTC(2001, 0, 15, 23, 30)));
   await press('Save');
   expect(await sent('platelets')).toMatchObject([{ takenAt: toInstant(new Date(2024, 1, 29, 23, 30)) }]);
 });
@@ -134,7 +134,7 @@ test('fatigue and mood show the values of the chosen day', async () => {
   server.put('wellbeing', '2024-02-29', { date: '2024-02-29', fatigue: 4, mood: 2, note: 'Slept badly' });
   await add('Fatigue & mood');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
-  await pick('Date', new Date(2024, 1, 29, 12));
+  await pick('Date', new Date(Date.UTC(2024, 1, 29, 12)));
   expect(await screen.findByDisplayValue('Slept badly')).toBeOnTheScreen();
   await act(async () => fireEvent(screen.getByLabelText('Fatigue'), 'valueChange', 8));
   await press('Save');
