@@ -20,6 +20,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // The library's own pattern lets a formula through when the cell has more than one line.
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
 
+// Most cells are empty, and years of rows at full width would fill a phone's memory.
+const ROWS_AT_A_TIME = 100;
+
 /** `when` is a day, or an instant as the clock stood where it was entered. */
 export function startRow(kind: string, when: string): Row {
   if (when === dayOf(when)) return { Record: kind, Date: when };
@@ -32,17 +35,31 @@ export function startRow(kind: string, when: string): Row {
   };
 }
 
+function toLines(rows: Cell[][]): string {
+  const text = Papa.unparse(rows, {
+    escapeFormulae: FORMULA,
+    // Spreadsheets also offer to split on these.
+    quotes: (cell: unknown) => typeof cell === 'string' && /[;\t]/.test(cell),
+  });
+  // Unlike `+`, this copies the text into one piece, which frees the piece that was made for each cell.
+  return [text, '\r\n'].join('');
+}
+
 export function toCsv(groups: RowGroup[]): string {
   const used = new Set([...FIRST_HEADINGS, ...groups.flatMap(({ headings }) => headings)]);
   const headings = [
     ...[...used].filter((heading) => !LAST_HEADINGS.includes(heading)),
     ...LAST_HEADINGS.filter((heading) => used.has(heading)),
   ];
-  const rows = groups.flatMap((group) => group.rows.map((row) => headings.map((heading) => row[heading])));
-  const text = Papa.unparse([headings, ...rows], {
-    escapeFormulae: FORMULA,
-    // Spreadsheets also offer to split on these.
-    quotes: (cell: unknown) => typeof cell === 'string' && /[;\t]/.test(cell),
-  });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+  const places = new Map(headings.map((heading, place) => [heading, place]));
+  const cellsOf = (row: Row): Cell[] => {
+    const cells = Array<Cell>(headings.length);
+    for (const heading in row) cells[places.get(heading)!] = row[heading];
+    return cells;
+  };
+  const rows = groups.flatMap((group) => group.rows);
+  const parts = [BYTE_ORDER_MARK + toLines([headings])];
+  for (let at = 0; at < rows.length; at += ROWS_AT_A_TIME)
+    parts.push(toLines(rows.slice(at, at + ROWS_AT_A_TIME).map(cellsOf)));
+  return parts.join('');
 }

@@ -15,9 +15,10 @@ export interface Update {
 }
 
 export interface CacheEvents {
-  onChange(collection: Collection): void;
-  /** More months are in memory. What they hold has not changed. */
-  onLoad(): void;
+  /** What was worked out from this collection no longer holds. */
+  onStale(collection: Collection): void;
+  /** Once for all the collections that were changed or read together. */
+  onChange(): void;
   /** A piece was missing or damaged, and the cursor is back at the start. */
   onLoss(): void;
 }
@@ -90,8 +91,9 @@ export class Cache {
       this.index.months[shelf.collection] = [
         ...new Set([...this.months(shelf.collection), ...shelf.unsaved]),
       ].sort();
-      this.events.onChange(shelf.collection);
+      this.events.onStale(shelf.collection);
     }
+    this.events.onChange();
   }
 
   /** Stores the changed pieces, and only then the progress that vouches for them. */
@@ -100,6 +102,8 @@ export class Cache {
       const shelves = Object.values(this.shelves).filter(({ unsaved }) => unsaved.size > 0);
       const saving = shelves.flatMap((shelf) => [...shelf.unsaved].map((month) => ({ shelf, month })));
       for (const shelf of shelves) shelf.unsaved.clear();
+      // Months that arrive during the write are not on the disk yet.
+      const months = { ...this.index.months };
       try {
         await this.store.write(
           saving.map(({ shelf, month }) => [pieceKey(shelf.collection, month), shelf.serialise(month)]),
@@ -108,13 +112,13 @@ export class Cache {
         for (const { shelf, month } of saving) shelf.unsaved.add(month);
         throw error;
       }
-      await this.writeIndex(progress());
+      await this.writeIndex(progress(), months);
     });
   }
 
-  private async writeIndex(progress: Partial<CacheProgress>): Promise<void> {
+  private async writeIndex(progress: Partial<CacheProgress>, months = this.index.months): Promise<void> {
     this.index = { ...this.index, ...progress };
-    await this.store.write([[INDEX_KEY, JSON.stringify(this.index)]]);
+    await this.store.write([[INDEX_KEY, JSON.stringify({ ...this.index, months })]]);
   }
 
   private async read(collection: Collection, months: string[]): Promise<void> {
@@ -130,12 +134,11 @@ export class Cache {
         this.index.months[collection] = this.months(collection).filter((month) => !lost.includes(month));
         return this.writeIndex(FROM_THE_START);
       });
-      this.events.onChange(collection);
+      this.events.onStale(collection);
       this.events.onLoss();
     }
     for (const { month, records } of pieces) if (records) this.shelves[collection].addPiece(month, records);
-    // A screen asks for several collections at once, and is then drawn once.
-    if (this.readsOut === 0) this.events.onLoad();
+    if (this.readsOut === 0) this.events.onChange();
   }
 
   private async loadAffected({ collection, byId, gone }: Shelf, updates: Update[]): Promise<void> {

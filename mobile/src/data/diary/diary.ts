@@ -65,13 +65,14 @@ export class Diary {
   }
 
   static async open(options: DiaryOptions): Promise<Diary> {
-    const onChange = (target: Target): void => {
-      if (target !== 'profile') diary.view.forget(target);
-      options.onChange();
-    };
+    const { store, onChange, onWork } = options;
+    const onStale = (collection: Collection): void => diary.view.forget(collection);
     const [cache, outbox] = await Promise.all([
-      Cache.open(options.store, { onChange, onLoad: options.onChange, onLoss: () => options.onWork({ pull: true }) }),
-      Outbox.open(options.store, onChange),
+      Cache.open(store, { onStale, onChange, onLoss: () => onWork({ pull: true }) }),
+      Outbox.open(store, (target) => {
+        if (target !== 'profile') onStale(target);
+        onChange();
+      }),
     ]);
     const diary = new Diary(cache, outbox, options);
     const lastMonth = addMonths(monthOf(localDay(options.now())), -1);

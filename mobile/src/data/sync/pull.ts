@@ -28,30 +28,56 @@ async function listRecent({ call, now }: Exchange, collection: Collection): Prom
   return changes;
 }
 
-/** Fetches one step's worth, and gives how far the cache has now caught up, from 0 to below 1, or `done`. */
-export async function pullStep(exchange: Exchange, pageSize: number): Promise<number | 'done'> {
-  const { cache, clock } = exchange.diary;
+/** A failure then counts as handled, even if an earlier one means that nobody comes to wait for it. */
+function awaitedLater<T>(work: Promise<T>): Promise<T> {
+  work.catch(() => {});
+  return work;
+}
+
+export interface Paging {
+  size(): number;
+  /** How far the cache has caught up, from 0 to 1. */
+  onPage(progress: number): void;
+}
+
+/** Fetches until the cache has caught up, which resolves to true, or until something else should come first. */
+export async function pullStep(exchange: Exchange, paging: Paging): Promise<boolean> {
+  const { cache, clock, outbox } = exchange.diary;
   const lossesBefore = cache.losses;
   const isIntact = (): boolean => cache.losses === lossesBefore;
-  const store = async (changes: Change[], progress: Partial<CacheProgress>): Promise<void> => {
-    await absorb(exchange, changes);
-    await cache.save(() => ({ ...clock.state, ...(isIntact() && progress) }));
-  };
+  const save = (progress: Partial<CacheProgress>): Promise<void> =>
+    cache.save(() => ({ ...clock.state, ...(isIntact() && progress) }));
 
   if (!cache.progress.dosesReady) {
     const lists = await Promise.all(COLLECTIONS.map((collection) => listRecent(exchange, collection)));
-    await store(lists.flat(), { dosesReady: true });
-    return 0;
+    await absorb(exchange, lists.flat());
+    await save({ dosesReady: true });
+    paging.onPage(0);
+    return false;
   }
 
   const fetchPage = (cursor?: string): Promise<ChangesPage> =>
-    exchange.call({ method: 'GET', path: '/changes', query: { cursor, limit: pageSize } });
-  const { items, cursor, more, progress } = await fetchPage(cache.progress.cursor).catch((error: unknown) => {
+    exchange.call({ method: 'GET', path: '/changes', query: { cursor, limit: paging.size() } });
+  let coming = fetchPage(cache.progress.cursor).catch((error: unknown) => {
     const isCursorRefused =
       error instanceof ApiError && (error.code === 'cursor_stale' || error.code === 'bad_cursor');
     if (!isCursorRefused) throw error;
     return resendWhatServerLost(exchange.diary, fetchPage);
   });
-  await store(items, more ? { cursor } : { cursor, complete: true, lastSyncAt: toInstant(exchange.now()) });
-  return more || !isIntact() ? progress : 'done';
+  // Three pages are under way at once: one travels, one is taken in, and the one before goes to the disk.
+  let saving = Promise.resolve();
+  for (;;) {
+    const { items, cursor, more, progress } = await coming;
+    const goesOn = more && isIntact() && !outbox.next();
+    if (goesOn) {
+      coming = awaitedLater(fetchPage(cursor));
+      // A browser sends the request only once this task has ended.
+      await new Promise((resume) => setTimeout(resume));
+    }
+    await absorb(exchange, items);
+    await saving;
+    const reached = more ? { cursor } : { cursor, complete: true, lastSyncAt: toInstant(exchange.now()) };
+    saving = awaitedLater(save(reached).then(() => paging.onPage(progress)));
+    if (!goesOn) return saving.then(() => !more && isIntact());
+  }
 }

@@ -104,10 +104,14 @@ export class Sync {
   private async pull(): Promise<void> {
     this.wantsPull = false;
     try {
-      const progress = await pullStep(this.exchange, this.pageSize);
-      this.wantsPull ||= progress !== 'done';
-      this.pageSize = Math.min(LARGEST_PAGE, this.pageSize * 2);
-      this.report({ progress: progress === 'done' ? 1 : progress });
+      const isDone = await pullStep(this.exchange, {
+        size: () => this.pageSize,
+        onPage: (progress) => {
+          this.pageSize = Math.min(LARGEST_PAGE, this.pageSize * 2);
+          this.report({ progress });
+        },
+      });
+      this.wantsPull ||= !isDone;
     } catch (error) {
       this.wantsPull = true;
       // A slow line may never bring a full page within the time-out.
