@@ -1,15 +1,6 @@
 // What a plan prescribes, before any log is looked at.
 import type { PlanPause, Regimen } from '../records';
-import {
-  addDays,
-  daysIn,
-  dayOf,
-  daysBetween,
-  LAST_DAY,
-  timeOf,
-  weekdayOf,
-  type DayRange,
-} from '../time';
+import { addDays, daysIn, dayOf, daysBetween, LAST_DAY, timeOf, weekdayOf, type DayRange } from '../time';
 import { earliestDay, lastDayOf, latestDay, stepsOf, type Step } from './steps';
 import type { PlannedDose, TreatmentPlan } from './types';
 
@@ -80,7 +71,10 @@ export function plannedDays(plan: TreatmentPlan, range: DayRange): Map<string, P
     const times = [...step.regimen.times].sort();
     for (const date of daysIn(stretch)) {
       if (!isDoseDay(step, date)) continue;
-      days.set(date, times.map((time) => ({ date, time, dose: amountOn(step, date, time), unit })));
+      days.set(
+        date,
+        times.map((time) => ({ date, time, dose: amountOn(step, date, time), unit })),
+      );
     }
   }
   return days;

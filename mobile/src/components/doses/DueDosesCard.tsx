@@ -22,6 +22,7 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Skeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
+import { Unhurried } from '../common/Unhurried';
 import { openNewPlan } from '../treatments/links';
 import { DoseRow } from './DoseRow';
 import { LastTaken } from './LastTaken';
@@ -136,12 +137,14 @@ export function DueDosesCard(): ReactElement {
         </View>
       ))}
       {earlier.length > 0 && (
-        <View role="group" aria-label="Earlier, not logged" style={styles.earlier}>
-          <Text role="heading" aria-level={3} variant="overline" tone="quiet">
-            Earlier, not logged
-          </Text>
-          {rowsOf(earlier, today)}
-        </View>
+        <Unhurried>
+          <View role="group" aria-label="Earlier, not logged" style={styles.earlier}>
+            <Text role="heading" aria-level={3} variant="overline" tone="quiet">
+              Earlier, not logged
+            </Text>
+            {rowsOf(earlier, today)}
+          </View>
+        </Unhurried>
       )}
       <LastSynced today={today} />
     </Card>

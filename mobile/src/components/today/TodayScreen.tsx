@@ -31,9 +31,9 @@ export function TodayScreen(): ReactElement {
       <LatestCountCard />
       <DueDosesCard />
       <Unhurried>
-      <TodaysEntriesCard />
-      <NextAppointmentCard />
-      <LastSynced refreshing={refreshing} onRefresh={() => void refresh()} />
+        <TodaysEntriesCard />
+        <NextAppointmentCard />
+        <LastSynced refreshing={refreshing} onRefresh={() => void refresh()} />
       </Unhurried>
     </Screen>
   );

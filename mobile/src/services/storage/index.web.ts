@@ -4,13 +4,15 @@ import type { KeyValueStore } from './types';
 const DATABASE = 'symptom-diary';
 const TABLE = 'values';
 
-let database: Promise<IDBDatabase> | undefined;
-
 function openDatabase(): Promise<IDBDatabase> {
   const request = indexedDB.open(DATABASE);
   request.onupgradeneeded = () => request.result.createObjectStore(TABLE);
   return promisifyRequest(request);
 }
+
+// Opened at once, since that is the slowest step of reading the diary. A failure shows on first use.
+let database: Promise<IDBDatabase> | undefined = openDatabase();
+database.catch(() => {});
 
 // Not idb-keyval's own store, whose writes resolve before the disk has them.
 const durableStore: UseStore = async (mode, work) => {
