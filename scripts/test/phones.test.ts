@@ -3,6 +3,7 @@ import { readdirSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:f
 import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+import { UNUSED_OF_REACT_NATIVE } from '../../mobile/metro/unusedModules';
 import { MINUTES, output, ROOT, scratchFolder, snapshotInto } from './support';
 
 const scratch = scratchFolder();
@@ -15,15 +16,15 @@ afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
 describe('expo export', () => {
   const exported = path.join(scratch, 'dist');
-  const bundleFile = (platform, ending) => {
-    const folder = path.join(exported, '_expo/static/js', platform);
+  const bundleFile = (platform, ending, from = exported) => {
+    const folder = path.join(from, '_expo/static/js', platform);
     return path.join(
       folder,
       readdirSync(folder).find((name) => ending.test(name)),
     );
   };
-  const sourcesOf = (platform) =>
-    JSON.parse(readFileSync(bundleFile(platform, /\.map$/), 'utf8')).sources.join('\n');
+  const sourceMapOf = (platform) => JSON.parse(readFileSync(bundleFile(platform, /\.map$/), 'utf8'));
+  const sourcesOf = (platform) => sourceMapOf(platform).sources.join('\n');
   // Hermes's compiler is not published for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
@@ -59,9 +60,30 @@ describe('expo export', () => {
     expect(sourcesOf('ios')).not.toMatch(/react-native-health-connect|google-signin/);
   });
 
-  test('keeps Android’s release bytecode, which has no line tables, within 4.5 MB', () => {
-    expect(statSync(bundleFile('android', /\.(hbc|js)$/)).size).toBeLessThanOrEqual(4_500_000);
-  });
+  test.each(['ios', 'android'])(
+    'leaves out of %s no part of React Native that anything names',
+    (platform) => {
+      const { sources, sourcesContent } = sourceMapOf(platform);
+      const named = new RegExp(`\\b(${UNUSED_OF_REACT_NATIVE.join('|')})\\b`);
+      const naming = sources.filter(
+        (source, at) =>
+          !source.includes('node_modules/react-native/') &&
+          named.test((sourcesContent[at] ?? '').replace(/\/\*[^]*?\*\/|\/\/.*/g, '')),
+      );
+      expect(sources.length).toBe(sourcesContent.length);
+      expect(naming).toEqual([]);
+    },
+  );
+
+  test(
+    'keeps Android’s bytecode within 4.5 MB, even with the line tables that a release leaves out',
+    async () => {
+      const plain = path.join(scratch, 'plain');
+      await expo(ROOT, 'export', '-p', 'android', '--output-dir', plain, ...bytecode);
+      expect(statSync(bundleFile('android', /\.(hbc|js)$/, plain)).size).toBeLessThanOrEqual(4_500_000);
+    },
+    15 * MINUTES,
+  );
 });
 
 describe('expo prebuild', () => {
