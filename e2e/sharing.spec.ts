@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { SUMMARY_SECTIONS } from '@symptom-diary/core/summary';
 import Papa from 'papaparse';
+import { entries } from './steps';
 import { expect, test } from './support';
 
 const count = (takenAt, value, note?) => ({ takenAt, value, source: 'lab', note });
@@ -94,7 +95,7 @@ test.describe('read in Auckland', () => {
     await signIn(page);
 
     await page.getByRole('tab', { name: 'Diary' }).click();
-    await expect(page.getByTestId('entry').filter({ hasText: 'Taken' })).toHaveText([/25 mg/, /50 mg/]);
+    await expect(entries(page).filter({ hasText: 'Taken' })).toHaveText([/25 mg/, /50 mg/]);
 
     await chooseMarch(page);
     const pages = await printedPages(page);
@@ -152,7 +153,7 @@ test('offline, the full export and the summary hold an unsent entry, and say wha
 }) => {
   await api.create('platelets', count('2026-03-10T09:00:00Z', 42));
   await signIn(page);
-  await expect(page.getByText('10 Mar 2026')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Latest platelet count' })).toContainText('10 Mar 2026');
   await exportAll(page, 'JSON');
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: 'Today' }).click();

@@ -1,3 +1,4 @@
+import { entries } from './steps';
 import { expect, test } from './support';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
@@ -13,7 +14,7 @@ test('acceptance 2: a first count shows on Today, and on Trends as one point tha
   await diary.getByRole('button', { name: 'Platelet count', exact: true }).click();
   await diary.getByRole('textbox', { name: 'Platelet count' }).fill('25');
   await diary.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(diary.getByTestId('entry')).toContainText('25 ×10⁹/L');
+  await expect(entries(diary)).toContainText('25 ×10⁹/L');
 
   await openTrends(diary);
   const platelets = card(diary, 'Platelets');

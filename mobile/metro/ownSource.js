@@ -1,7 +1,7 @@
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
-const FOLDERS = ['../../core/src', '../src'].map((folder) => path.join(__dirname, folder));
+const FOLDERS = ['../../core/src', '../src', '../app'].map((folder) => path.join(__dirname, folder));
 
 /** All of the app's own code, as one text. */
 exports.readOwnSource = () =>

@@ -6,7 +6,7 @@ const GLYPH_MAP = '@expo/vector-icons/build/vendor/react-native-vector-icons/gly
 
 /** Returns the import that it stands in for, and the file's path. */
 exports.writeTrimmedGlyphs = (source) => {
-  const strings = new Set(source.match(/(?<=['"])[a-z-]+(?=['"])/g));
+  const strings = new Set(source.match(/(?<=['"])[\w-]+(?=['"])/g));
   const used = Object.entries(require(GLYPH_MAP)).filter(
     ([name]) => strings.has(name) || strings.has(name.replace(/-outline$/, '')),
   );

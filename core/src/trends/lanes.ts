@@ -50,7 +50,7 @@ export function treatmentLanes(
   const logsByPlan = groupBy(logs, ({ planId }) => planId);
   const lanes: Lane[] = [];
   for (const plan of [...plans].sort((a, b) => daysBetween(b.startDate, a.startDate))) {
-    const lane = laneOf(plan, logsByPlan.get(plan.id) ?? [], range, today);
+    const lane = laneOf(plan, logsByPlan.get(plan.id ?? '') ?? [], range, today);
     if (lane.bars.length + lane.marks.length === 0) continue;
     const begins = lane.bars[0]?.from;
     const shared = lanes.find(

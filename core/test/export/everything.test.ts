@@ -47,7 +47,7 @@ function altered(value) {
 }
 
 describe.each(COLLECTIONS)('%s', (collection) => {
-  const fields = Object.keys(RECORD_TYPES[collection].schema.shape).filter(
+  const fields = Object.keys(RECORD_TYPES[collection].schema().shape).filter(
     (field) => !NOT_IN_CSV.includes(field),
   );
 

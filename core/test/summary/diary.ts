@@ -50,7 +50,7 @@ export function diaryOf(given): any {
     COLLECTIONS.map((collection) => [
       collection,
       (given[collection] ?? []).map((fields, index) => ({
-        ...RECORD_TYPES[collection].schema.parse(fields),
+        ...RECORD_TYPES[collection].schema().parse(fields),
         id: fields.id ?? `${collection}-${index}`,
         ...STAMPS,
       })),

@@ -16,9 +16,6 @@ export interface Session {
   close(): Promise<void>;
 }
 
-/** A write is shown first, and sent in the frame after. */
-const SEND_AFTER_MS = 20;
-
 interface SessionEvents {
   onChange(): void;
   onAccountError(error: ApiError): void;
@@ -48,7 +45,7 @@ export async function openSession(
     now,
     serverProfile: () => profile,
     onChange: events.onChange,
-    onWork: (work) => void setTimeout(() => void sync?.run(work), SEND_AFTER_MS),
+    onWork: (work) => void sync?.run(work),
   });
   sync = new Sync({ diary, api, token, now, storeProfile, ...events });
 

@@ -4,6 +4,8 @@ export class Disk {
   secret = null;
   isFull = false;
   isLocked = false;
+  /** Lets answers from the server arrive while a write is under way. */
+  writeMs = 0;
   keysRead = [];
   /** How many more changes reach the disk before the app is killed. */
   changesLeft = Infinity;
@@ -38,6 +40,7 @@ export class Disk {
       },
       write: async (entries) => {
         if (this.isFull) throw new Error('database or disk is full');
+        if (this.writeMs) await new Promise((resolve) => setTimeout(resolve, this.writeMs));
         for (const [key, value] of entries) await change(() => this.values.set(key, value));
       },
       remove: async (keys) => {
