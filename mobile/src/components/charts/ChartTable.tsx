@@ -1,10 +1,10 @@
 import type { Table } from '@symptom-diary/core/trends';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PagedRows } from '@/components/common/PagedRows';
 import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
-import { PagedRows } from './PagedRows';
 
 function TableRow({ cells, columns }: { cells: string[]; columns?: string[] }): ReactElement {
   const styles = useStyles();

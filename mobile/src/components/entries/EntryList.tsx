@@ -45,9 +45,9 @@ export function EntryList({
       }}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={FIRST_ROWS}
-      windowSize={7}
+      windowSize={5}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={1.5}
       ListEmptyComponent={items && !arriving ? empty : <Skeleton rows={5} height={68} />}
       ListFooterComponent={hasMore && items?.length ? <Skeleton height={68} /> : null}
       contentContainerStyle={styles.content}

@@ -45,7 +45,13 @@ function DoseRow(props: EntryRowProps<DiaryItem & { collection: 'doses' }>): Rea
   return <WordedRow {...props} words={{ ...describeDoseLog(log, plan, sameDay), note: log.note }} />;
 }
 
-export const EntryRow = memo(function EntryRow({ item, ...rest }: EntryRowProps): ReactElement {
+function AnyRow({ item, ...rest }: EntryRowProps): ReactElement {
   if (item.collection === 'doses') return <DoseRow item={item} {...rest} />;
   return <WordedRow item={item} words={describeEntry(item.collection, item.record)} {...rest} />;
-});
+}
+
+// A timeline's items are all made anew when one entry changes, but its records are not.
+export const EntryRow = memo(
+  AnyRow,
+  (a, b) => a.item.record === b.item.record && a.when === b.when && a.bare === b.bare,
+);

@@ -1,7 +1,7 @@
 import type { Table } from '@symptom-diary/core/trends';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PagedRows } from '@/components/charts/PagedRows';
+import { PagedRows } from '@/components/common/PagedRows';
 import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';

@@ -13,17 +13,21 @@ import { useSyncStatus } from '@/hooks/sync';
 import { SyncBadge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { EmptyPrompt } from '../common/EmptyPrompt';
+import { PagedRows } from '../common/PagedRows';
 import { Row } from '../common/Row';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { Skeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
+import { Unhurried } from '../common/Unhurried';
 import { ReminderSwitch, ReminderTrouble } from '../reminders/ReminderSettings';
 import { useReminderAccess } from '../reminders/useReminderAccess';
 import { openNewPlan, openPlan } from './links';
 import { medicineIcon } from './medicineIcon';
 
 type Plan = Entry<'plans'>;
+
+const PAST_SHOWN_AT_FIRST = 20;
 
 function PlanList({
   label,
@@ -88,7 +92,13 @@ export function TreatmentsScreen(): ReactElement {
           <ReminderTrouble />
         </Section>
       )}
-      <PlanList label="Past" plans={past} today={today} />
+      {past.length > 0 && (
+        <Unhurried>
+          <PagedRows rows={past} firstPage={PAST_SHOWN_AT_FIRST}>
+            {(shown) => <PlanList label="Past" plans={shown} today={today} />}
+          </PagedRows>
+        </Unhurried>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { searchMedications, type Medicine } from '@symptom-diary/core/medications';
 import { MEDICINE_FORMS } from '@symptom-diary/core/records';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { TextField } from '../../common/fields/TextField';
 import { Row } from '../../common/Row';
 import { Stack } from '../../common/Stack';
@@ -13,9 +13,14 @@ interface MedicineSearchProps {
   onChoose: (medicine: Medicine) => void;
 }
 
+/** Drawn before the rest of the list. */
+const SCREENFUL = 10;
+
 export function MedicineSearch({ initialQuery, error, onChoose }: MedicineSearchProps): ReactElement {
   const [typed, setTyped] = useState(initialQuery);
   const query = typed.trim();
+  const matches = searchMedications(query);
+  const shown = useDeferredValue(Infinity, SCREENFUL);
   return (
     <Stack gap="sm">
       <TextField
@@ -29,7 +34,7 @@ export function MedicineSearch({ initialQuery, error, onChoose }: MedicineSearch
         onChange={setTyped}
         error={error}
       />
-      {searchMedications(query).map(({ medication: { code, name, form, drugClass }, matchedName }) => (
+      {matches.slice(0, shown).map(({ medication: { code, name, form, drugClass }, matchedName }) => (
         <Row
           key={code}
           icon={medicineIcon({ form })}

@@ -8,6 +8,7 @@ import { EmptyPrompt } from '../../common/EmptyPrompt';
 import { FailedNotice } from '../../common/form/FailedNotice';
 import { Screen } from '../../common/Screen';
 import { showFailure } from '../../common/toast';
+import { Unhurried } from '../../common/Unhurried';
 import { askToDelete } from './planActions';
 import { PlanCalendar } from './PlanCalendar';
 import { PlanSummary } from './PlanSummary';
@@ -51,8 +52,10 @@ export function PlanScreen(): ReactElement {
       <FailedNotice collection="plans" entry={plan} />
       <PlanSummary plan={plan} today={today} />
       <PlanCalendar key={plan.id} plan={plan} today={today} />
-      <PlanTimeline plan={plan} today={today} />
-      <DeleteButton plan={plan} />
+      <Unhurried>
+        <PlanTimeline plan={plan} today={today} />
+        <DeleteButton plan={plan} />
+      </Unhurried>
     </Screen>
   );
 }

@@ -7,10 +7,11 @@ import { readDoseLogs } from '@/stores/diary';
 
 const DOSES = ['doses'] as const;
 // Lets the page, or the tick that caused a recount, be drawn first.
-const HEAD_START_MS = 250;
+const HEAD_START_MS = 100;
+const MONTHS_AT_A_TIME = 6;
 
 /**
- * Counts over the whole history, a month at a time with a breath between, so that years of logs never hold up
+ * Counts over the whole history, half a year at a time with a breath between, so that years of logs never hold up
  * a touch. It counts again when `trigger` changes, and on return to the page.
  */
 export function useTotalCounts(plan: Entry<'plans'>, today: string, trigger: string): DoseCounts | undefined {
@@ -43,14 +44,14 @@ export function useTotalCounts(plan: Entry<'plans'>, today: string, trigger: str
   return counts;
 }
 
-/** Cuts all of time into ranges that each hold one of the months. */
+/** Cuts all of time into ranges that each hold a few of the months. */
 function rangesAround(months: string[]): DayRange[] {
   const starts = [
     ALL_DAYS.from,
     ...months
       .map((month) => `${month}-01`)
       .sort()
-      .slice(1),
+      .filter((_, index) => index > 0 && index % MONTHS_AT_A_TIME === 0),
   ];
   return starts.map((from, index) => {
     const next = starts[index + 1];

@@ -1,17 +1,17 @@
 import { formatCount } from '@symptom-diary/core/trends';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/components/common/Button';
+import { Button } from './Button';
 
-interface PagedRowsProps {
-  rows: string[][];
+interface PagedRowsProps<Row> {
+  rows: Row[];
   firstPage: number;
-  children: (shown: string[][]) => ReactNode;
+  children: (shown: Row[]) => ReactNode;
 }
 
 const LATER_PAGES = 50;
 
-/** Draws a long table a page at a time, so that years of rows never hold up the screen. */
-export function PagedRows({ rows, firstPage, children }: PagedRowsProps): ReactElement {
+/** Draws a long list a page at a time, so that years of rows never hold up the screen. */
+export function PagedRows<Row>({ rows, firstPage, children }: PagedRowsProps<Row>): ReactElement {
   const [shown, setShown] = useState(firstPage);
   return (
     <>
