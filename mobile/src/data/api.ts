@@ -90,6 +90,8 @@ export function createApi(address: string, adapter?: AxiosAdapter): Api {
         },
         signal: deadline.signal,
         validateStatus: null,
+        // There are no cookies, and looking for one holds up each request.
+        withXSRFToken: false,
       })
       .catch(() => {
         throw noAnswer(

@@ -4,7 +4,7 @@ import { monthOf } from '@symptom-diary/core/time';
 import type { KeyValueStore } from '../../services/storage/types';
 import { createTurns } from '../inTurn';
 import { FROM_THE_START, INDEX_KEY, readIndex, type CacheIndex, type CacheProgress } from './cacheIndex';
-import { monthsOf, parsePiece, pieceKey } from './pieces';
+import { monthsOf, parsePiece, pieceKey, type Placed } from './pieces';
 import { Shelf } from './shelf';
 
 export interface Update {
@@ -52,12 +52,14 @@ export class Cache {
     return this.index.months[collection] ?? [];
   }
 
-  /** Undefined until that month is loaded. */
-  piece(collection: Collection, month: string): Iterable<RecordOf> | undefined {
-    return (
-      this.shelves[collection].pieces.get(month)?.values() ??
-      (this.months(collection).includes(month) ? undefined : [])
-    );
+  /** A month with no records needs no loading. */
+  isLoaded(collection: Collection, month: string): boolean {
+    return this.shelves[collection].pieces.has(month) || !this.months(collection).includes(month);
+  }
+
+  /** Empty until that month is loaded. */
+  piece(collection: Collection, month: string): Placed[] {
+    return this.shelves[collection].placed(month);
   }
 
   /** Looks only in the months that are loaded. */
@@ -141,7 +143,9 @@ export class Cache {
     if (this.readsOut === 0) this.events.onChange();
   }
 
-  private async loadAffected({ collection, byId, gone }: Shelf, updates: Update[]): Promise<void> {
+  private async loadAffected({ collection, byId, gone, pieces }: Shelf, updates: Update[]): Promise<void> {
+    // As it is all through a first sync.
+    if (this.months(collection).every((month) => pieces.has(month))) return;
     const isDated = RECORD_TYPES[collection].addressedBy === 'date';
     await this.load(
       collection,

@@ -1,5 +1,5 @@
 // How the cache is cut up: one stored value for each collection and month.
-import { recordDay, type Collection, type RecordOf } from '@symptom-diary/core/records';
+import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
 import { monthOf } from '@symptom-diary/core/time';
 import { parseStored } from '../storedJson';
 
@@ -10,8 +10,26 @@ export function pieceKey(collection: Collection, month: string): string {
 }
 
 /** The day of the due dose that a log answers; for anything else, its own day. */
-export function scheduledDay(collection: Collection, record: object): string {
+function scheduledDay(collection: Collection, record: object): string {
   return (record as { scheduledDate?: string }).scheduledDate ?? recordDay(collection, record);
+}
+
+/** A record with what it is found and ordered by. */
+export interface Placed {
+  entry: RecordOf;
+  ownDay: string;
+  scheduledDay: string;
+  /** In milliseconds. */
+  at: number;
+}
+
+export function place(collection: Collection, entry: RecordOf): Placed {
+  return {
+    entry,
+    ownDay: recordDay(collection, entry),
+    scheduledDay: scheduledDay(collection, entry),
+    at: Date.parse(whenOf(collection, entry)),
+  };
 }
 
 /** A dose logged in another month than it was due lies in both, so that either month is read alone. */

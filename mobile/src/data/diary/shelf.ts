@@ -1,5 +1,5 @@
 import type { Collection, RecordOf } from '@symptom-diary/core/records';
-import { monthsOf } from './pieces';
+import { monthsOf, place, type Placed } from './pieces';
 
 /** The pieces of one collection that are in memory. */
 export class Shelf {
@@ -9,12 +9,26 @@ export class Shelf {
   readonly unsaved = new Set<string>();
   /** Ids that the server has said are deleted, so that hearing it again starts no search. */
   readonly gone = new Set<string>();
+  private readonly placedByMonth = new Map<string, Placed[]>();
 
   constructor(readonly collection: Collection) {}
 
   addPiece(month: string, records: RecordOf[]): void {
+    this.placedByMonth.delete(month);
     this.pieces.set(month, new Map(records.map((record) => [record.id, record])));
     for (const record of records) this.byId.set(record.id, record);
+  }
+
+  /** Worked out once for each month, until that month changes. */
+  placed(month: string): Placed[] {
+    const piece = this.pieces.get(month);
+    if (!piece) return [];
+    if (!this.placedByMonth.has(month))
+      this.placedByMonth.set(
+        month,
+        Array.from(piece.values(), (record) => place(this.collection, record)),
+      );
+    return this.placedByMonth.get(month)!;
   }
 
   /** The months that hold this id now and would not after `record` replaced it. */
@@ -29,7 +43,7 @@ export class Shelf {
   set(id: string, record: RecordOf | undefined): boolean {
     let changed = false;
     for (const month of this.monthsLeft(id, record)) {
-      if (this.pieces.get(month)?.delete(id)) this.unsaved.add(month);
+      if (this.pieces.get(month)?.delete(id)) this.noteChange(month);
       changed = true;
     }
     if (!record) {
@@ -42,7 +56,7 @@ export class Shelf {
       const held = piece.get(id);
       if (held?.version === record.version && held.updatedAt === record.updatedAt) continue;
       this.pieces.set(month, piece.set(id, record));
-      this.unsaved.add(month);
+      this.noteChange(month);
       changed = true;
     }
     if (changed) this.byId.set(id, record);
@@ -53,5 +67,10 @@ export class Shelf {
     return JSON.stringify(
       [...(this.pieces.get(month)?.values() ?? [])].filter(({ id }) => !without?.has(id)),
     );
+  }
+
+  private noteChange(month: string): void {
+    this.unsaved.add(month);
+    this.placedByMonth.delete(month);
   }
 }

@@ -1,9 +1,9 @@
 // What screens see: the cache with the outbox laid over it.
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
-import { addDays, ALL_DAYS, isWithin, monthOf, type DayRange } from '@symptom-diary/core/time';
+import { addDays, ALL_DAYS, monthOf, type DayRange } from '@symptom-diary/core/time';
 import type { Cache } from './cache';
 import type { Outbox, Write } from './outbox';
-import { monthsOf, scheduledDay } from './pieces';
+import { monthsOf, place, type Placed } from './pieces';
 
 export type Entry<C extends Collection = Collection> = RecordOf<C> & {
   sync?: 'pending' | 'failed';
@@ -55,18 +55,16 @@ export class DiaryView {
 
     const [first, last] = [monthOf(range.from), monthOf(range.to)];
     const months = this.months(collection).filter((month) => month >= first && month <= last);
-    const missing = months.filter((month) => !this.cache.piece(collection, month));
+    const missing = months.filter((month) => !this.cache.isLoaded(collection, month));
     if (missing.length > 0) return { missing };
 
     return this.remember(collection, key, () => {
-      const dayOf = by === 'ownDay' ? recordDay : scheduledDay;
-      const entries = months.flatMap((month) =>
-        this.month(collection, month).filter((entry) => {
-          const day = dayOf(collection, entry);
-          return isWithin(day, range) && day.startsWith(month);
-        }),
+      const timed = months.flatMap((month) =>
+        // A dose can lie in two months, and counts in that of the day asked for.
+        this.month(collection, month).filter(
+          ({ [by]: day }) => day >= range.from && day <= range.to && day.startsWith(month),
+        ),
       );
-      const timed = entries.map((entry) => ({ entry, at: Date.parse(whenOf(collection, entry)) }));
       timed.sort((a, b) => a.at - b.at || Date.parse(a.entry.createdAt) - Date.parse(b.entry.createdAt));
       return { found: timed.map(({ entry }) => entry as unknown as Entry<C>) };
     });
@@ -77,9 +75,9 @@ export class DiaryView {
     const write = this.outbox.find(collection, id);
     const entry = write ? this.entryOf(write) : this.cache.find(collection, id);
     if (write || entry)
-      return { found: entry && this.isShown(collection, entry) ? (entry as unknown as Entry<C>) : null };
+      return { found: entry && this.isShownIn(collection)(entry) ? (entry as unknown as Entry<C>) : null };
 
-    const unread = this.cache.months(collection).filter((month) => !this.cache.piece(collection, month));
+    const unread = this.cache.months(collection).filter((month) => !this.cache.isLoaded(collection, month));
     if (day && unread.includes(monthOf(day))) return { missing: [monthOf(day)] };
     return unread.length > 0 && day !== id ? { missing: unread } : { found: null };
   }
@@ -111,26 +109,29 @@ export class DiaryView {
     return answers.get(key) as T;
   }
 
-  private month(collection: Collection, month: string): Entry[] {
+  private month(collection: Collection, month: string): Placed[] {
     const replaced = this.remember(
       collection,
       'replaced',
       () => new Set(this.writesTo(collection).map(({ id }) => id)),
     );
-    const cached = [...(this.cache.piece(collection, month) ?? [])].filter(({ id }) => !replaced.has(id));
+    const cached = this.cache.piece(collection, month).filter(({ entry }) => !replaced.has(entry.id));
     const unsent = this.unsent(collection).filter((entry) => monthsOf(collection, entry).includes(month));
-    return [...cached, ...unsent].filter((entry) => this.isShown(collection, entry));
+    const isShown = this.isShownIn(collection);
+    return [...cached, ...unsent.map((entry) => place(collection, entry))].filter(({ entry }) =>
+      isShown(entry),
+    );
   }
 
   /** A deleted plan takes its logs along at once, before the server has said so of each. */
-  private isShown(collection: Collection, entry: Entry): boolean {
-    if (collection !== 'doses') return true;
+  private isShownIn(collection: Collection): (entry: Entry) => boolean {
+    if (collection !== 'doses') return () => true;
     const planIds = this.remember(
       'plans',
       'ids',
       () => new Set(this.within('plans', ALL_DAYS).found?.map(({ id }) => id)),
     );
-    return planIds.has((entry as Entry<'doses'>).planId);
+    return (entry) => planIds.has((entry as Entry<'doses'>).planId);
   }
 
   private writesTo(collection: Collection): Write[] {

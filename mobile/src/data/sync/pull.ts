@@ -69,11 +69,7 @@ export async function pullStep(exchange: Exchange, paging: Paging): Promise<bool
   for (;;) {
     const { items, cursor, more, progress } = await coming;
     const goesOn = more && isIntact() && !outbox.next();
-    if (goesOn) {
-      coming = awaitedLater(fetchPage(cursor));
-      // A browser sends the request only once this task has ended.
-      await new Promise((resume) => setTimeout(resume));
-    }
+    if (goesOn) coming = awaitedLater(fetchPage(cursor));
     await absorb(exchange, items);
     await saving;
     const reached = more ? { cursor } : { cursor, complete: true, lastSyncAt: toInstant(exchange.now()) };
