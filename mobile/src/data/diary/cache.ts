@@ -32,7 +32,6 @@ export class Cache {
   >;
   private readonly inTurn = createTurns();
   private readonly reading = new Map<string, Promise<void>>();
-  private readsOut = 0;
 
   private constructor(
     private readonly store: KeyValueStore,
@@ -74,9 +73,10 @@ export class Cache {
     const unread = wanted.filter((month) => !this.reading.has(pieceKey(collection, month)));
     if (unread.length > 0) {
       const keys = unread.map((month) => pieceKey(collection, month));
-      const read = this.read(collection, unread).finally(() =>
-        keys.forEach((key) => this.reading.delete(key)),
-      );
+      const read = this.read(collection, unread).finally(() => {
+        for (const key of keys) this.reading.delete(key);
+        if (this.reading.size === 0) this.events.onChange();
+      });
       for (const key of keys) this.reading.set(key, read);
     }
     await Promise.all(wanted.map((month) => this.reading.get(pieceKey(collection, month))));
@@ -124,10 +124,8 @@ export class Cache {
   }
 
   private async read(collection: Collection, months: string[]): Promise<void> {
-    this.readsOut++;
     // On Android one unreadable value fails the whole read; those months are then fetched again.
     const texts = await this.store.read(months.map((month) => pieceKey(collection, month))).catch(() => []);
-    this.readsOut--;
     const pieces = months.map((month, at) => ({ month, records: parsePiece(texts[at]) }));
     const lost = pieces.filter(({ records }) => !records).map(({ month }) => month);
     if (lost.length > 0) {
@@ -140,7 +138,6 @@ export class Cache {
       this.events.onLoss();
     }
     for (const { month, records } of pieces) if (records) this.shelves[collection].addPiece(month, records);
-    if (this.readsOut === 0) this.events.onChange();
   }
 
   private async loadAffected({ collection, byId, gone, pieces }: Shelf, updates: Update[]): Promise<void> {
