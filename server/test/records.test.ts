@@ -277,6 +277,6 @@ test('the OpenAPI document has every collection, with ranges from the schemas', 
       'put',
     ]);
   }
-  const { properties } = paths['/platelets'].post.requestBody.content['application/json'].schema();
+  const { properties } = paths['/platelets'].post.requestBody.content['application/json'].schema;
   expect(properties.value).toMatchObject({ type: 'integer', minimum: 0, maximum: 2000 });
 });
