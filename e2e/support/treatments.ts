@@ -19,7 +19,8 @@ export async function startPlan(page: Page, typed: string, found: RegExp) {
 export async function openPlan(page: Page, name: RegExp) {
   await openTab(page, 'Treatments');
   await button(page, name).click();
-  await expect(group(page, 'Calendar')).toBeVisible();
+  // These come last, and a remark under them moves the buttons below.
+  await expect(group(page, 'Since the start').getByRole('group', { name: /^Taken: / })).toBeVisible();
 }
 
 export const planFields = (fields = {}) => ({
