@@ -3,8 +3,8 @@ import { planForm, planName } from '../medications';
 import { DOSE_STATUSES } from '../records/choices';
 import { dayOf, formatNearDay, formatShortDay, timeOf } from '../time';
 import { doseInstant, dueDoses } from './dueDoses';
-import { earlierUnlogged } from './nearby';
-import { planPhase, stepOn } from './steps';
+import { earlierUnlogged, recentDays } from './nearby';
+import { lastDayOf, planPhase, stepOn } from './steps';
 import type { DoseLog, DueDose, PlannedDose, TreatmentPlan } from './types';
 
 export interface PlanDose<Plan, Log extends DoseLog> {
@@ -24,17 +24,19 @@ export function doseAgenda<Plan extends TreatmentPlan, Log extends DoseLog>(
   logs: readonly Log[],
   today: string,
 ): DoseAgenda<Plan, Log> {
+  const { from } = recentDays(today);
+  const recent = plans.filter((plan) => (lastDayOf(plan) ?? today) >= from);
   function gather(dosesOf: (plan: Plan) => DueDose<Log>[]): PlanDose<Plan, Log>[] {
     const keyOf = ({ plan, dose }: PlanDose<Plan, Log>): string =>
       `${occasionOf(dose)} ${planName(plan)} ${plan.id}`;
-    return plans
+    return recent
       .flatMap((plan) => dosesOf(plan).map((dose) => ({ plan, dose })))
       .sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
   }
   return {
     due: gather((plan) => dueDoses(plan, logs, { from: today, to: today }, today)),
     earlier: gather((plan) => earlierUnlogged(plan, logs, today)),
-    asNeeded: plans.filter(
+    asNeeded: recent.filter(
       (plan) =>
         planPhase(plan, today) === 'active' && stepOn(plan, today).regimen.scheduleType === 'asNeeded',
     ),

@@ -1,5 +1,5 @@
 // Pausing, resuming, ending and reopening a plan.
-import { isSameMedicine } from '../medications';
+import { withSameMedicine } from '../medications';
 import type { PlanFields, PlanPause } from '../records';
 import { addDays, localDay, toInstant } from '../time';
 import { settleLaterSteps, type LaterSteps } from './edits';
@@ -60,10 +60,9 @@ export function overlappingPlans<Plan extends TreatmentPlan>(
   plan: TreatmentPlan,
   plans: readonly Plan[],
 ): Plan[] {
-  return plans.filter(
+  return withSameMedicine(plan, plans).filter(
     (other) =>
       other.id !== plan.id &&
-      isSameMedicine(plan, other) &&
       latestDay(plan.startDate, other.startDate) <= earliestDay(lastDayOf(plan), lastDayOf(other)),
   );
 }

@@ -68,6 +68,10 @@ export function searchMedications(query: string): MedicationMatch[] {
 }
 
 /** By name, so that a typed name meets the listed one, and tablets meet the same medicine's infusion. */
-export function isSameMedicine(a: Medicine, b: Medicine): boolean {
-  return plainWords(planName(a)).join('') === plainWords(planName(b)).join('');
+export function withSameMedicine<Plan extends Medicine>(medicine: Medicine, plans: readonly Plan[]): Plan[] {
+  const plain = (name: string): string => plainWords(name).join('');
+  const wanted = plain(planName(medicine));
+  // A long diary has many plans but few names.
+  const names = [...new Set(plans.map(planName))].filter((name) => plain(name) === wanted);
+  return plans.filter((plan) => names.includes(planName(plan)));
 }

@@ -150,6 +150,13 @@ describe('the doses around now', () => {
     expect(due.map(({ dose }) => dose.time)).toEqual(['07:00', '08:00', '20:00']);
     expect(asNeeded).toEqual([plans[2]]);
   });
+
+  test('an ended plan’s last dose is offered for a week, and no longer', () => {
+    const plan = makePlan({ scheduleType: 'weekly', endDate: '2026-06-08' });
+    const earlierOn = (today) => named(doseAgenda([plan], [], today).earlier.map(({ dose }) => dose));
+    expect(earlierOn('2026-06-15')).toEqual(['06-08 08:00']);
+    expect(earlierOn('2026-06-16')).toEqual([]);
+  });
 });
 
 describe('counts and the calendar', () => {

@@ -1,5 +1,5 @@
 import { earliestDay } from '@symptom-diary/core/dosing';
-import { isSameMedicine } from '@symptom-diary/core/medications';
+import { withSameMedicine } from '@symptom-diary/core/medications';
 import { addMonths, daysOfMonth, monthOf } from '@symptom-diary/core/time';
 import { useEffect, useMemo, useState } from 'react';
 import { useToday } from '@/hooks/clock';
@@ -16,7 +16,7 @@ export function useLastTaken(plan: Entry<'plans'>): Log | undefined {
   const plans = usePlans();
   const lastMonth = addMonths(monthOf(useToday()), -1);
   const { match, firstMonth } = useMemo(() => {
-    const alike = plans.filter((other) => isSameMedicine(plan, other));
+    const alike = withSameMedicine(plan, plans);
     return {
       match: (log: Log) => log.status === 'taken' && alike.some(({ id }) => id === log.planId),
       firstMonth: monthOf(earliestDay(...alike.map(({ startDate }) => startDate))),

@@ -1,4 +1,4 @@
-import { delMany, getMany, promisifyRequest, setMany, type UseStore } from 'idb-keyval';
+import { delMany, promisifyRequest, setMany, type UseStore } from 'idb-keyval';
 import type { KeyValueStore } from './types';
 
 const DATABASE = 'symptom-diary';
@@ -26,8 +26,20 @@ const durableStore: UseStore = async (mode, work) => {
   }
 };
 
+/** Keys that are read together lie side by side, and two requests for their span beat one for each. */
+async function readSpan(table: IDBObjectStore, keys: string[]): Promise<(string | null)[]> {
+  const sorted = [...keys].sort();
+  const span = IDBKeyRange.bound(sorted[0] ?? '', sorted.at(-1) ?? '');
+  const [held, values] = await Promise.all([
+    promisifyRequest(table.getAllKeys(span)),
+    promisifyRequest<string[]>(table.getAll(span)),
+  ]);
+  const found = new Map(held.map((key, at) => [key, values[at]]));
+  return keys.map((key) => found.get(key) ?? null);
+}
+
 export const storage: KeyValueStore = {
-  read: async (keys) => (await getMany<string | undefined>(keys, durableStore)).map((value) => value ?? null),
+  read: (keys) => durableStore('readonly', (table) => readSpan(table, keys)),
   write: (entries) => setMany(entries, durableStore),
   remove: (keys) => delMany(keys, durableStore),
   keys: (prefix) =>
