@@ -1,26 +1,33 @@
 // What the app and the server say to each other, beyond the records themselves.
 import type { Collection, FieldMessages, Marker, Profile, RecordOf } from '../records';
 
-/** The codes on which the app acts. Any other error is shown by its message. */
-export type ErrorCode =
-  | 'invalid'
-  | 'clock_ahead'
-  | 'bad_cursor'
-  | 'cursor_stale'
-  | 'unauthorized'
-  | 'session_expired'
-  | 'account_deleted'
-  | 'email_code_required'
-  | 'not_found'
-  | 'deletion_pending'
-  | 'plan_deleted'
-  | 'too_large'
-  | 'account_full'
-  | 'rate_limited'
-  | 'lookup_failed'
-  | 'mail_failed'
-  | 'unavailable'
-  | 'internal';
+export * from './sync';
+
+/** Every error code, with the one status that it comes with. */
+export const STATUS_OF = {
+  invalid: 400,
+  clock_ahead: 400,
+  bad_cursor: 400,
+  cursor_stale: 400,
+  account_full: 400,
+  unauthorized: 401,
+  session_expired: 401,
+  account_deleted: 401,
+  email_code_required: 403,
+  not_found: 404,
+  deletion_pending: 409,
+  plan_deleted: 410,
+  too_large: 413,
+  update_required: 426,
+  rate_limited: 429,
+  internal: 500,
+  lookup_failed: 502,
+  mail_failed: 502,
+  unavailable: 503,
+  server_outdated: 503,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_OF;
 
 export interface ErrorBody {
   code: ErrorCode;

@@ -43,11 +43,16 @@ export const RECORD_TYPES = {
 export type Collection = keyof typeof RECORD_TYPES;
 export const COLLECTIONS = Object.keys(RECORD_TYPES) as Collection[];
 
+/** When each part of a record last changed, in milliseconds. `rest` stands for the parts not named. */
+export type ChangeTimes = Record<string, number>;
+
 export interface Stamps {
   id: string;
-  /** The `updatedAt` of the first write that the server stored under this id. It never changes. */
+  /** When the record was first saved, on whichever device. */
   createdAt: string;
   updatedAt: string;
+  /** Absent while every part dates from `updatedAt`. */
+  changedAt?: ChangeTimes;
   /** The account's change counter at the last write; 0 until the server has the record. */
   version: number;
 }

@@ -1,30 +1,9 @@
 import type { FastifyError, FastifyReply } from 'fastify';
-import type { ErrorBody, ErrorCode } from '@symptom-diary/core/api';
+import { STATUS_OF, type ErrorBody, type ErrorCode } from '@symptom-diary/core/api';
 import type { Checked, FieldMessages } from '@symptom-diary/core/records';
 import { DatabaseFailure } from '../db/query';
 
 export const BODY_LIMIT_KIB = 256;
-
-export const STATUS_OF: Record<ErrorCode, number> = {
-  invalid: 400,
-  clock_ahead: 400,
-  bad_cursor: 400,
-  cursor_stale: 400,
-  account_full: 400,
-  unauthorized: 401,
-  session_expired: 401,
-  account_deleted: 401,
-  email_code_required: 403,
-  not_found: 404,
-  deletion_pending: 409,
-  plan_deleted: 410,
-  too_large: 413,
-  rate_limited: 429,
-  internal: 500,
-  lookup_failed: 502,
-  mail_failed: 502,
-  unavailable: 503,
-};
 
 /** An answer other than success, with a message that a patient can act on. */
 export class ApiError extends Error {

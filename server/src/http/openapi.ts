@@ -5,7 +5,7 @@ import * as z from 'zod/mini';
 import { COLLECTIONS, field, profileSchema } from '@symptom-diary/core/records';
 import { version } from '../../../package.json';
 import { stampSchema } from '../records/stamps';
-import { STATUS_OF } from './errors';
+import { STATUS_OF } from '@symptom-diary/core/api';
 
 export interface RouteDoc {
   summary: string;
