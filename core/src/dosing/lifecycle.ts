@@ -9,14 +9,18 @@ import type { TreatmentPlan } from './types';
 const KEEP: LaterSteps = { choice: 'keep' };
 
 /** Sorts the pauses and joins those that overlap, so that one resume is enough. */
-function withPauses(plan: PlanFields, pauses: PlanPause[]): PlanFields {
+export function joinPauses(pauses: PlanPause[]): PlanPause[] | undefined {
   const joined: PlanPause[] = [];
   for (const pause of [...pauses].sort((a, b) => (a.from < b.from ? -1 : 1))) {
     const last = joined.at(-1);
     if (!last || (last.until && last.until < pause.from)) joined.push({ ...pause });
     else last.until = last.until && pause.until && latestDay(last.until, pause.until);
   }
-  return { ...plan, pauses: joined.length > 0 ? joined : undefined };
+  return joined.length > 0 ? joined : undefined;
+}
+
+function withPauses(plan: PlanFields, pauses: PlanPause[]): PlanFields {
+  return { ...plan, pauses: joinPauses(pauses) };
 }
 
 export function pausePlan(plan: PlanFields, pause: PlanPause, later = KEEP): PlanFields {
