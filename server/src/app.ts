@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import * as z from 'zod/mini';
-import { SERVER_TIME_HEADER, type ServerInfo } from '@symptom-diary/core/api';
+import { CHECKPOINT_HEADER, SERVER_TIME_HEADER, type ServerInfo } from '@symptom-diary/core/api';
 import type { Deletions } from './account/deletions';
 import { deletionRoute, profileRoutes } from './account/routes';
 import { signInRoutes, signOutRoute } from './auth/routes';
@@ -16,6 +16,8 @@ import { documented, publishOpenApi } from './http/openapi';
 import { logFailure } from './log';
 import { lookupRoute } from './medications/routes';
 import { recordRoutes } from './records/routes';
+import { guardDiary } from './sync/guards';
+import { syncRoutes } from './sync/routes';
 
 /** A server with no routes yet, whose every answer has the common headers and every error the one shape. */
 export function createApp(context: Context): FastifyInstance {
@@ -39,7 +41,7 @@ export function createApp(context: Context): FastifyInstance {
     done(null, payload);
   });
   app.setErrorHandler((error, request, reply) => {
-    const answer = toApiError(error);
+    const answer = toApiError(error, request.routeOptions.bodyLimit);
     if (answer !== error && ['internal', 'unavailable'].includes(answer.code)) {
       logFailure(context.log, `${request.method} ${request.routeOptions.url}`, error);
     }
@@ -67,7 +69,7 @@ export async function addApi(app: FastifyInstance, context: Context, deletions: 
     await app.register(cors, {
       origin: devOrigins,
       methods: ['GET', 'POST', 'PUT', 'DELETE'],
-      exposedHeaders: [SERVER_TIME_HEADER, 'retry-after'],
+      exposedHeaders: [SERVER_TIME_HEADER, CHECKPOINT_HEADER, 'retry-after'],
     });
   }
   const noCounts = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };
@@ -86,12 +88,16 @@ export async function addApi(app: FastifyInstance, context: Context, deletions: 
   healthRoute(app, context);
   signInRoutes(app, context);
   deletionRoute(app, context, deletions);
-  await app.register((signedIn, _, done) => {
+  await app.register(async (signedIn) => {
     signedIn.addHook('onRequest', (request) => authenticate(context, request));
     signOutRoute(signedIn, context);
-    profileRoutes(signedIn, context);
-    recordRoutes(signedIn, context);
     lookupRoute(signedIn, context);
-    done();
+    await signedIn.register((diary, _, done) => {
+      guardDiary(diary, context);
+      profileRoutes(diary, context);
+      recordRoutes(diary, context);
+      syncRoutes(diary, context);
+      done();
+    });
   });
 }

@@ -9,6 +9,7 @@ import { serveWebApp } from './http/webApp';
 import type { Log } from './log';
 import { createMailer } from './mail';
 import type { Settings } from './settings';
+import { Waiters } from './sync/waiters';
 import { startUpkeep } from './upkeep';
 
 /** How long requests under way get to finish before their connections are cut. */
@@ -41,7 +42,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const keyedHash = createKeyedHash(settings);
   const mailer = createMailer(settings.smtp, log);
   const database = await openDatabase(settings, options.sqliteDriverPath);
-  const context: Context = { settings, database, mailer, keyedHash, now, log };
+  const waiters = new Waiters(database, settings.limits, log);
+  const context: Context = { settings, database, waiters, mailer, keyedHash, now, log };
   const deletions = new Deletions(context);
   const app = createApp(context);
 
@@ -58,6 +60,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   async function close(): Promise<void> {
     deletions.interrupt();
+    waiters.close();
     // A connection that was busy when closing began would otherwise be kept alive after its answer.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);

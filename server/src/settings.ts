@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import * as z from 'zod/mini';
 import { checkWith } from '@symptom-diary/core/records';
+import { LONGEST_WAIT_MS } from '@symptom-diary/core/api';
 
 export interface Limits {
   requestsPerMinute: number;
@@ -11,6 +12,9 @@ export interface Limits {
   codesPerIp: number;
   signInsPerIp: number;
   rowsPerAccount: number;
+  /** Requests held at once by `GET /changes/wait`, on each server. */
+  waitsPerAccount: number;
+  longestWaitMs: number;
 }
 
 export interface Settings {
@@ -181,6 +185,8 @@ export function readSettings(variables: NodeJS.ProcessEnv, devOrigins: string[] 
       codesPerIp: 30,
       signInsPerIp: 100,
       rowsPerAccount: 500_000,
+      waitsPerAccount: 32,
+      longestWaitMs: LONGEST_WAIT_MS,
     },
   };
 }

@@ -38,7 +38,12 @@ test('case 1: no table or file holds anything of a deleted account, and another 
   await Promise.all([fill(leaver, 'LEAVERTEXT'), fill(stayer, 'STAYERTEXT')]);
   const traces = ['LEAVERTEXT', EMAIL, leaver.profile.id];
   const kept = await stayer.call('GET', '/changes');
-  expect(await tablesHolding(server.context, traces)).toEqual(['accounts', 'records', 'sessions']);
+  expect(await tablesHolding(server.context, traces)).toEqual([
+    'accounts',
+    'checkpoints',
+    'records',
+    'sessions',
+  ]);
   if (HAS_FILES) expect(tracesInFiles(dataDir, traces)).toEqual(traces);
 
   expect((await leaver.call('DELETE', '/account')).status).toBe(204);
@@ -85,6 +90,7 @@ test('every table in the catalogue is covered by deletion', async () => {
 
   expect(Object.fromEntries(Object.keys(after).map((name) => [name, [before[name], after[name]]]))).toEqual({
     accounts: [1, 0],
+    checkpoints: [2, 0],
     records: [1, 0],
     sessions: [1, 0],
     sign_in_codes: [1, 0],

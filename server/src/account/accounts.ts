@@ -3,6 +3,7 @@ import { profileSchema } from '@symptom-diary/core/records';
 import { isPostgres, query, type Db } from '../db/query';
 import type { AccountRow } from '../db/tables';
 import { ApiError } from '../http/errors';
+import { addCheckpoint } from '../sync/checkpoints';
 
 type AccountKey = 'id' | 'email' | 'google_sub';
 type Select = (db: Db, values: { key: string }) => Promise<AccountRow[]>;
@@ -20,7 +21,7 @@ function lockBy(column: AccountKey): Select {
 
 const LOCKS = { id: lockBy('id'), email: lockBy('email'), google_sub: lockBy('google_sub') };
 
-const selectAccount = query((db, { accountId }: { accountId: string }) =>
+export const selectAccount = query((db, { accountId }: { accountId: string }) =>
   db.selectFrom('accounts').selectAll().where('id', '=', accountId),
 );
 
@@ -36,7 +37,8 @@ const insertAccount = query((db, { id, email, createdAt }: Record<'id' | 'email'
       counter: 1,
       row_count: 0,
     })
-    .onConflict((conflict) => conflict.column('email').doNothing()),
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning(['id', 'counter']),
 );
 
 export const linkGoogle = query((db, { accountId, sub }: { accountId: string; sub: string }) =>
@@ -64,7 +66,8 @@ export async function findAccount(db: Db, by: AccountKey, key: string): Promise<
 }
 
 export async function findOrCreateAccount(db: Db, email: string, now: Date): Promise<AccountRow | undefined> {
-  await insertAccount(db, { id: randomUUID(), email, createdAt: now.toISOString() });
+  const [created] = await insertAccount(db, { id: randomUUID(), email, createdAt: now.toISOString() });
+  if (created) await addCheckpoint(db, created.id, 0, created.counter);
   return findAccount(db, 'email', email);
 }
 

@@ -20,6 +20,7 @@ export class Deletions {
   async request(accountId: string): Promise<void> {
     const at = this.context.now().toISOString();
     await this.context.database.write((db) => markForDeletion(db, { accountId, at }));
+    this.context.waiters.announce(accountId);
     await this.erase(accountId);
     this.followUp('Scrubbing the database', this.scrubIfDue(SCRUB_GAP_MS));
   }
@@ -49,13 +50,14 @@ export class Deletions {
   }
 
   private async eraseInSteps(accountId: string): Promise<void> {
-    const { database, mailer } = this.context;
+    const { database, mailer, waiters } = this.context;
     while (await database.write((db) => eraseBatch(db, accountId))) {
       if (this.isStopping) {
         throw new ApiError('unavailable', 'The server is restarting, and will then finish the deletion.');
       }
     }
     const email = await database.write((db) => eraseAccount(this.context, db, accountId));
+    waiters.announce(accountId);
     // Tried once: a queue for retries would have to keep the address.
     if (email) this.followUp('Sending a deletion notice', mailer.sendDeletionNotice(email));
   }

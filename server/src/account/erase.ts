@@ -3,6 +3,7 @@ import { forgetAddress } from '../auth/codes';
 import { retireSessions } from '../auth/sessions';
 import type { Context } from '../context';
 import { query, type Db } from '../db/query';
+import { deleteCheckpoints } from '../sync/checkpoints';
 import { findAccount } from './accounts';
 
 /** Small enough that other people's calls are answered between two batches. */
@@ -60,6 +61,7 @@ export async function eraseAccount(context: Context, db: Db, accountId: string):
   if (!account) return undefined;
   await retireSessions(db, accountId);
   await forgetAddress(context, db, account.email);
+  await deleteCheckpoints(db, { accountId });
   await deleteAccount(db, { accountId });
   await oweScrub(db);
   return account.email;

@@ -1,17 +1,17 @@
-import type { Profile, ProfileFields } from '@symptom-diary/core/records';
-import { query, type Db } from '../db/query';
+import type { ChangeTimes, Profile, ProfileFields } from '@symptom-diary/core/records';
+import { query } from '../db/query';
 import type { AccountRow } from '../db/tables';
-import { winningStamp, type Stamping } from '../records/stamps';
-import { lockOpenAccount } from './accounts';
+import { changeTimesOf, isBaseStale, winningStamp, type Stamping } from '../records/stamps';
+import type { AccountChange, Written } from './change';
 
-const updateProfile = query((db, values: Pick<AccountRow, 'id' | 'profile' | 'updated_at' | 'counter'>) =>
+const updateProfile = query((db, values: AccountRow) =>
   db
     .updateTable('accounts')
     .set({
       profile: values.profile,
       updated_at: values.updated_at,
-      counter: values.counter,
-      profile_version: values.counter,
+      changed_at: values.changed_at,
+      profile_version: values.profile_version,
     })
     .where('id', '=', values.id),
 );
@@ -23,25 +23,27 @@ export function toProfile(account: AccountRow): Profile {
     ...(JSON.parse(account.profile) as ProfileFields),
     createdAt: account.created_at,
     updatedAt: account.updated_at ?? account.created_at,
+    changedAt: account.changed_at ? (JSON.parse(account.changed_at) as ChangeTimes) : undefined,
     version: account.profile_version,
     deletionRequestedAt: account.deletion_requested_at ?? undefined,
   };
 }
 
-/** Answers the profile that now stands. */
 export async function writeProfile(
-  db: Db,
-  accountId: string,
-  fields: ProfileFields,
+  { db, account }: AccountChange,
+  sent: ProfileFields,
   stamping: Stamping,
-): Promise<Profile> {
-  const account = await lockOpenAccount(db, accountId);
+): Promise<Written<Profile>> {
   const stored = toProfile(account);
-  const updatedAt = winningStamp(stamping, account.updated_at);
-  if (!updatedAt) return stored;
-  const profile = JSON.stringify({ ...fields, onboardedAt: fields.onboardedAt ?? stored.onboardedAt });
-  const counter = account.counter + 1;
-  const updated = { ...account, profile, updated_at: updatedAt, counter, profile_version: counter };
-  await updateProfile(db, updated);
-  return toProfile(updated);
+  const isStale = isBaseStale(stamping, stored.version, stored.updatedAt);
+  const updatedAt = !isStale && winningStamp(stamping, account.updated_at);
+  if (!updatedAt) return { outcome: 'stale', standing: stored };
+
+  const fields = { ...sent, onboardedAt: sent.onboardedAt ?? stored.onboardedAt };
+  account.profile = JSON.stringify(fields);
+  account.updated_at = updatedAt;
+  account.changed_at = changeTimesOf('profile', stamping, { readBefore: () => stored, fields, updatedAt });
+  account.profile_version = ++account.counter;
+  await updateProfile(db, account);
+  return { outcome: 'stored', standing: toProfile(account) };
 }

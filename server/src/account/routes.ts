@@ -7,13 +7,18 @@ import { asObject } from '../http/json';
 import { documented, profileAnswerSchema, stamped } from '../http/openapi';
 import { readStamp } from '../records/stamps';
 import { readAccountEvenIfMarked } from './accounts';
+import { changeAccount } from './change';
 import type { Deletions } from './deletions';
 import { toProfile, writeProfile } from './profile';
 
-export function profileRoutes(app: FastifyInstance, { database, now }: Context): void {
+export function profileRoutes(app: FastifyInstance, context: Context): void {
+  const { database, now } = context;
   app.get(
     '/profile',
-    documented({ summary: 'Read the profile', answer: profileAnswerSchema }, { duringDeletion: true }),
+    documented(
+      { summary: 'Read the profile', answer: profileAnswerSchema },
+      { duringDeletion: true, anySchema: true },
+    ),
     async (request) => toProfile(await readAccountEvenIfMarked(database.reader, request.accountId)),
   );
 
@@ -24,7 +29,10 @@ export function profileRoutes(app: FastifyInstance, { database, now }: Context):
       const body = asObject(request.body);
       const stamping = readStamp(body.updatedAt, now());
       const fields = accept(checkProfile(body, presentAnywhere(stamping.now)));
-      return database.write((db) => writeProfile(db, request.accountId, fields, stamping));
+      const { standing } = await changeAccount(context, request.accountId, (change) =>
+        writeProfile(change, fields, stamping),
+      );
+      return standing;
     },
   );
 }

@@ -1,5 +1,12 @@
 import type { Db } from './query';
 
+export interface ChangeListener {
+  onChange(accountId: string): void;
+  /** Listening has begun, or begun again. Changes before now may have gone unheard. */
+  onConnect(): void;
+  onFailure(error: unknown): void;
+}
+
 /** What the rest of the server needs from SQLite or PostgreSQL. */
 export interface Database {
   reader: Db;
@@ -12,5 +19,7 @@ export interface Database {
   check(): Promise<void>;
   /** Clears deleted bytes from the database's files, then runs `done` before any other write. */
   scrub(done: (db: Db) => Promise<unknown>): Promise<void>;
+  /** Hears which accounts the other servers on this database change. Returns how to tell them, without waiting. */
+  shareChanges(listener: ChangeListener): (accountId: string) => void;
   close(): Promise<void>;
 }

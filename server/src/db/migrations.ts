@@ -1,8 +1,11 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+import { newMark } from '../sync/checkpoints';
 import { newEpoch } from './epoch';
 import { isPostgres, type Db } from './query';
 
-async function createTables(db: Kysely<Record<string, Record<string, unknown>>>): Promise<void> {
+type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
+
+async function createTables(db: AnyDb): Promise<void> {
   await db.schema
     .createTable('accounts')
     .addColumn('id', 'text', (column) => column.primaryKey().notNull())
@@ -92,9 +95,28 @@ async function createTables(db: Kysely<Record<string, Record<string, unknown>>>)
   await db.insertInto('server_state').values({ epoch: newEpoch(), scrub_owed: 0, scrubbed_ms: 0 }).execute();
 }
 
+async function addChangeTimesAndCheckpoints(db: AnyDb): Promise<void> {
+  await db.schema.alterTable('accounts').addColumn('changed_at', 'text').execute();
+  await db.schema.alterTable('records').addColumn('changed_at', 'text').execute();
+  await db.schema
+    .createTable('checkpoints')
+    .addColumn('account_id', 'text', (column) => column.notNull().references('accounts.id'))
+    .addColumn('version', 'bigint', (column) => column.notNull())
+    .addColumn('mark', 'text', (column) => column.notNull())
+    .addPrimaryKeyConstraint('checkpoints_key', ['account_id', 'version'])
+    .execute();
+  for (const { id, counter } of await db.selectFrom('accounts').select(['id', 'counter']).execute()) {
+    await db
+      .insertInto('checkpoints')
+      .values({ account_id: id, version: counter, mark: newMark() })
+      .execute();
+  }
+}
+
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
+  '002-change-times-and-checkpoints': { up: addChangeTimesAndCheckpoints },
 };
 
 async function applyMigrations(db: Db): Promise<void> {

@@ -1,15 +1,20 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database';
 import { selectState } from './epoch';
-import { DatabaseFailure, type Db } from './query';
+import { CHANNEL, listenForChanges } from './postgresListener';
+import { DatabaseFailure, query, type Db } from './query';
 import type { Tables } from './tables';
 
-function createPool(connectionString: string): pg.Pool {
+const notify = query((db, { accountId }: { accountId: string }) =>
+  db.selectNoFrom(sql`pg_notify(${CHANNEL}, ${accountId})`.as('sent')),
+);
+
+function createPool(config: pg.ClientConfig): pg.Pool {
   const types = new pg.TypeOverrides();
   // Versions and milliseconds are far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000, query_timeout: 60_000 });
+  const pool = new pg.Pool({ ...config, types });
   // A lost connection also fails its query, which is where it is handled. Unheard, these events end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
@@ -17,7 +22,9 @@ function createPool(connectionString: string): pg.Pool {
 }
 
 export function openPostgres(url: string): Database {
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: createPool(url) }) });
+  const config = { connectionString: url, connectionTimeoutMillis: 5000, query_timeout: 60_000 };
+  let stopListening: (() => void) | undefined;
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: createPool(config) }) });
 
   async function write<T>(work: (db: Db) => Promise<T>): Promise<T> {
     let ownError: unknown;
@@ -39,6 +46,14 @@ export function openPostgres(url: string): Database {
     check: async () => void (await selectState(db)),
     // Dead rows are left to autovacuum.
     scrub: async (done) => void (await write(done)),
-    close: () => db.destroy(),
+    shareChanges(listener) {
+      stopListening = listenForChanges(config, listener);
+      // Not in the write's transaction, where NOTIFY would make all accounts' commits take turns.
+      return (accountId) => void notify(db, { accountId }).catch(listener.onFailure);
+    },
+    close() {
+      stopListening?.();
+      return db.destroy();
+    },
   };
 }

@@ -62,6 +62,8 @@ export function openSqlite(file: string, driverPath: string): Database {
         if (file !== IN_MEMORY) await vacuum(file, driverPath);
         await done(db);
       }),
+    // A file has one server.
+    shareChanges: () => () => undefined,
     close: () => queue.alone(() => db.destroy()),
   };
 }

@@ -1,4 +1,5 @@
-// Columns that end in `_ms` are milliseconds since 1970; those in `_at` are instants as the API shows them.
+// Columns that end in `_ms` are milliseconds since 1970; those in `_at` are instants as the API shows them,
+// but for `changed_at`, which is the API's `changedAt` as JSON.
 
 export interface AccountRow {
   id: string;
@@ -10,6 +11,7 @@ export interface AccountRow {
   created_at: string;
   /** Null until the first write to the profile, which therefore always wins. */
   updated_at: string | null;
+  changed_at: string | null;
   /** The version of the account's last write. */
   counter: number;
   /** Records and deletion markers. */
@@ -24,6 +26,7 @@ export interface RecordRow {
   version: number;
   created_at: string;
   updated_at: string;
+  changed_at: string | null;
   /** The record's own fields, as JSON. Null in a deletion marker, as are `day` and `at_ms`. */
   fields: string | null;
   day: string | null;
@@ -32,9 +35,17 @@ export interface RecordRow {
   plan_id: string | null;
 }
 
+/** The version that one of an account's transactions reached, with a random mark. */
+export interface CheckpointRow {
+  account_id: string;
+  version: number;
+  mark: string;
+}
+
 export interface Tables {
   accounts: AccountRow;
   records: RecordRow;
+  checkpoints: CheckpointRow;
   sessions: { token_hash: string; account_id: string; used_ms: number };
   /** The tokens of deleted accounts, tied to nobody. */
   deleted_tokens: { token_hash: string };

@@ -26,21 +26,27 @@ export function accept<T>(checked: Checked<T>): T {
   throw new ApiError('invalid', checked.message, { fields: checked.fields });
 }
 
-export function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown, bodyLimit = BODY_LIMIT_KIB * 1024): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseFailure) {
     return new ApiError('unavailable', 'The server cannot use its storage just now. Try again shortly.');
   }
   const { statusCode = 500 } = error as FastifyError;
-  if (statusCode === 413) return new ApiError('too_large', `A request can be at most ${BODY_LIMIT_KIB} KiB.`);
+  if (statusCode === 413)
+    return new ApiError('too_large', `A request can be at most ${bodyLimit / 1024} KiB.`);
   if (statusCode === 415) return invalidField('body', 'The body must be sent as application/json.');
   if (statusCode < 500) return new ApiError('invalid', 'The request or its address could not be read.');
   return new ApiError('internal', 'Something went wrong on the server. Try again shortly.');
 }
 
-export function sendError(reply: FastifyReply, { code, message, extra }: ApiError): void {
+export function errorBody({ code, message, extra }: ApiError): ErrorBody {
+  return { code, message, fields: extra.fields };
+}
+
+export function sendError(reply: FastifyReply, error: ApiError): void {
+  const { code, extra } = error;
   const status = STATUS_OF[code];
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (extra.retryAfterMs) reply.header('retry-after', Math.ceil(extra.retryAfterMs / 1000));
-  reply.code(status).send({ code, message, fields: extra.fields } satisfies ErrorBody);
+  reply.code(status).send(errorBody(error));
 }

@@ -10,6 +10,7 @@ import { STATUS_OF } from '@symptom-diary/core/api';
 export interface RouteDoc {
   summary: string;
   isPublic?: boolean;
+  headers?: z.ZodMiniType;
   params?: z.ZodMiniType;
   query?: z.ZodMiniType;
   body?: z.ZodMiniType;
@@ -30,6 +31,7 @@ export function documented(doc: RouteDoc, config?: FastifyContextConfig): { conf
 
 const instant = field.instant();
 const stamps = { id: z.string(), updatedAt: instant, version: z.int() };
+const changedAt = z.optional(z.record(z.string(), z.int()));
 
 /** The fields as a client writes them. */
 export function stamped({ shape }: z.ZodMiniObject): z.ZodMiniObject {
@@ -38,7 +40,7 @@ export function stamped({ shape }: z.ZodMiniObject): z.ZodMiniObject {
 
 /** The fields as the server answers them. */
 export function stored({ shape }: z.ZodMiniObject): z.ZodMiniObject {
-  return z.object({ ...shape, ...stamps, createdAt: instant });
+  return z.object({ ...shape, ...stamps, createdAt: instant, changedAt });
 }
 
 export const markerSchema = z.object({ ...stamps, deleted: z.literal(true) });
@@ -50,14 +52,13 @@ export const profileAnswerSchema = z.extend(stored(profileSchema), {
 
 export const signInAnswerSchema = z.object({ token: z.string(), profile: profileAnswerSchema });
 
-export const changesPageSchema = z.object({
-  items: z.array(z.looseObject({ collection: z.enum([...COLLECTIONS, 'profile']), ...stamps })),
-  cursor: z.string(),
-  more: z.boolean(),
-  progress: z.number(),
+export const changeSchema = z.looseObject({
+  collection: z.enum([...COLLECTIONS, 'profile']),
+  ...stamps,
+  changedAt,
 });
 
-const errorSchema = z.object({
+export const errorSchema = z.object({
   code: z.enum(Object.keys(STATUS_OF)),
   message: z.string(),
   fields: z.optional(z.record(z.string(), z.string())),
@@ -79,6 +80,7 @@ function toOperation(url: string, doc: RouteDoc | undefined): FastifySchema {
     summary: doc.summary,
     tags: url.split('/').slice(1, 2),
     security: doc.isPublic ? [] : [{ token: [] }],
+    headers: toJsonSchema(doc.headers),
     params: toJsonSchema(doc.params),
     querystring: toJsonSchema(doc.query),
     body: toJsonSchema(doc.body),

@@ -1,20 +1,28 @@
 // The one tie between records: a dose log belongs to a plan, and goes with it.
 import { sql } from 'kysely';
 import type { RecordOf } from '@symptom-diary/core/records';
-import { query, type Db } from '../db/query';
+import type { AccountChange } from '../account/change';
+import { query } from '../db/query';
 import { ApiError, invalidField } from '../http/errors';
-import { NO_CONTENT, rowJson, selectRow } from './rows';
+import { NO_CONTENT, parseRow, selectRow } from './rows';
 
 export function planDeleted(): ApiError {
   return new ApiError('plan_deleted', 'This treatment has been deleted, with its dose logs.');
 }
 
 /** Another account's plan is as unknown as one that never was. */
-export async function readPlan(db: Db, accountId: string, planId: string): Promise<RecordOf<'plans'>> {
-  const [plan] = await selectRow(db, { account_id: accountId, collection: 'plans', id: planId });
-  if (!plan) throw invalidField('planId', 'Treatment is not one of the plans in this diary.');
-  if (plan.fields === null) throw planDeleted();
-  return JSON.parse(rowJson(plan)) as RecordOf<'plans'>;
+export async function readPlan(
+  { db, account, plans }: AccountChange,
+  planId: string,
+): Promise<RecordOf<'plans'>> {
+  const known = plans.get(planId);
+  if (known) return known;
+  const [row] = await selectRow(db, { account_id: account.id, collection: 'plans', id: planId });
+  if (!row) throw invalidField('planId', 'Treatment is not one of the plans in this diary.');
+  if (row.fields === null) throw planDeleted();
+  const plan = parseRow(row) as RecordOf<'plans'>;
+  plans.set(planId, plan);
+  return plan;
 }
 
 /** Turns the plan's logs into markers, with one version each after `lastVersion`. Gives a row for each. */

@@ -1,39 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import * as z from 'zod/mini';
 import {
   checkRecord,
-  checkWith,
   COLLECTIONS,
-  field,
   presentAnywhere,
   RECORD_TYPES,
   type Collection,
 } from '@symptom-diary/core/records';
+import { changeAccount } from '../account/change';
 import type { Context } from '../context';
-import { accept, ApiError, invalidField } from '../http/errors';
+import { accept, ApiError } from '../http/errors';
 import { asJson, asObject } from '../http/json';
-import { changesPageSchema, documented } from '../http/openapi';
-import { changesQuerySchema, listChanges } from './changes';
+import { documented } from '../http/openapi';
+import { ADDRESS_SCHEMAS, addressedTo, readId } from './addresses';
 import { describeCollection } from './described';
 import { listRecords } from './lists';
-import { rowJson, selectRow, type RecordKey } from './rows';
+import { rowJson, selectRow, type RecordKey, type ShownRow } from './rows';
 import { readStamp } from './stamps';
 import { deleteRecord, putRecord } from './writes';
 
-const ADDRESS_SCHEMAS = {
-  id: z.object({ id: field.uuid('id') }),
-  date: z.object({ date: field.day('Date') }),
-};
-
 function collectionRoutes(app: FastifyInstance, context: Context, collection: Collection): void {
   const { addressedBy, one } = RECORD_TYPES[collection];
-  const addressSchema: z.ZodMiniType<Record<string, string>> = ADDRESS_SCHEMAS[addressedBy];
-  const docs = describeCollection(collection, addressSchema);
+  const docs = describeCollection(collection, ADDRESS_SCHEMAS[addressedBy]);
   const itemPath = `/${collection}/:${addressedBy}`;
 
   function keyOf(request: FastifyRequest, address: unknown): RecordKey {
-    const id = accept(checkWith(addressSchema, address))[addressedBy] as string;
+    const id = readId(collection, asObject(address)[addressedBy]);
     return { account_id: request.accountId, collection, id };
   }
 
@@ -41,13 +33,12 @@ function collectionRoutes(app: FastifyInstance, context: Context, collection: Co
     const body = asObject(request.body);
     const stamping = readStamp(body.updatedAt, context.now());
     const key = keyOf(request, address);
-    const named = body[addressedBy] ?? key.id;
-    if (typeof named !== 'string' || named.toLowerCase() !== key.id) {
-      throw invalidField(addressedBy, `The ${addressedBy} in the body must be the one in the address.`);
-    }
-    const input = addressedBy === 'date' ? { ...body, date: key.id } : body;
-    const fields = accept(checkRecord(collection, input, presentAnywhere(stamping.now)));
-    return rowJson(await putRecord(context, key, fields, stamping));
+    const fields = accept(checkRecord(collection, addressedTo(key, body), presentAnywhere(stamping.now)));
+    const { standing } = await changeAccount(context, request.accountId, (change) =>
+      putRecord(change, key, fields, stamping),
+    );
+    // With no base, a write loses only to something that stands.
+    return rowJson(standing as ShownRow);
   }
 
   app.post(`/${collection}`, documented(docs.create), async (request, reply) => {
@@ -72,23 +63,12 @@ function collectionRoutes(app: FastifyInstance, context: Context, collection: Co
 
   app.delete(itemPath, documented(docs.remove), async (request, reply) => {
     const stamping = readStamp(asObject(request.query).updatedAt, context.now());
-    await deleteRecord(context, keyOf(request, request.params), stamping);
+    const key = keyOf(request, request.params);
+    await changeAccount(context, request.accountId, (change) => deleteRecord(change, key, stamping));
     reply.code(204);
   });
 }
 
 export function recordRoutes(app: FastifyInstance, context: Context): void {
   for (const collection of COLLECTIONS) collectionRoutes(app, context, collection);
-
-  app.get(
-    '/changes',
-    documented({
-      summary: 'List what has changed since a cursor',
-      query: changesQuerySchema,
-      answer: changesPageSchema,
-    }),
-    async (request, reply) => {
-      return asJson(reply, await listChanges(context.database.reader, request.accountId, request.query));
-    },
-  );
 }

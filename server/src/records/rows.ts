@@ -8,7 +8,7 @@ export interface RecordKey {
   id: string;
 }
 
-export const SHOWN_COLUMNS = ['id', 'version', 'created_at', 'updated_at', 'fields'] as const;
+export const SHOWN_COLUMNS = ['id', 'version', 'created_at', 'updated_at', 'changed_at', 'fields'] as const;
 export type ShownRow = Pick<RecordRow, (typeof SHOWN_COLUMNS)[number]>;
 
 export const selectRow = query((db, key: RecordKey) =>
@@ -21,17 +21,29 @@ export const selectRow = query((db, key: RecordKey) =>
 );
 
 export const storeRow = query((db, row: RecordRow) => {
-  const { account_id, collection, id, created_at, version, updated_at, fields, day, at_ms, plan_id } = row;
-  const changing = { version, updated_at, fields, day, at_ms, plan_id };
+  const {
+    account_id,
+    collection,
+    id,
+    created_at,
+    version,
+    updated_at,
+    changed_at,
+    fields,
+    day,
+    at_ms,
+    plan_id,
+  } = row;
+  const changing = { version, created_at, updated_at, changed_at, fields, day, at_ms, plan_id };
   return db
     .insertInto('records')
-    .values({ account_id, collection, id, created_at, ...changing })
+    .values({ account_id, collection, id, ...changing })
     .onConflict((conflict) => conflict.columns(['account_id', 'collection', 'id']).doUpdateSet(changing));
 });
 
 export type Content = Pick<RecordRow, 'fields' | 'day' | 'at_ms' | 'plan_id'>;
 
-export const NO_CONTENT: Content = { fields: null, day: null, at_ms: null, plan_id: null };
+export const NO_CONTENT = { changed_at: null, fields: null, day: null, at_ms: null, plan_id: null };
 
 export function contentOf(collection: Collection, fields: FieldsOf<Collection>, createdAt: string): Content {
   const record = { ...fields, createdAt };
@@ -51,5 +63,10 @@ export function rowJson(row: ShownRow, collection?: string): string {
   const head = `{${collection ? `"collection":"${collection}",` : ''}"id":"${row.id}"`;
   const tail = `"updatedAt":"${row.updated_at}","version":${row.version}}`;
   if (row.fields === null) return `${head},"deleted":true,${tail}`;
-  return `${head},${row.fields.slice(1, -1)},"createdAt":"${row.created_at}",${tail}`;
+  const changedAt = row.changed_at ? `"changedAt":${row.changed_at},` : '';
+  return `${head},${row.fields.slice(1, -1)},"createdAt":"${row.created_at}",${changedAt}${tail}`;
+}
+
+export function parseRow(row: ShownRow): object {
+  return JSON.parse(rowJson(row)) as object;
 }

@@ -3,12 +3,14 @@ import { generateDiary } from '../../../bench/diary';
 import { lockOpenAccount, saveCounts } from '../../src/account/accounts';
 import type { Context } from '../../src/context';
 import { contentOf } from '../../src/records/rows';
+import { addCheckpoint } from '../../src/sync/checkpoints';
 
 /** Stores a generated diary in a new account, far quicker than the API would. Answers how many records. */
 export function storeDiary({ database }: Context, accountId: string, days: number) {
   const diary = generateDiary({ days, seed: 1, today: '2024-04-01' });
   return database.write(async (db) => {
-    let { counter } = await lockOpenAccount(db, accountId);
+    const before = (await lockOpenAccount(db, accountId)).counter;
+    let counter = before;
     const rows = COLLECTIONS.flatMap((collection) =>
       diary[collection].map(({ id, createdAt, updatedAt, version, ...fields }) => ({
         account_id: accountId,
@@ -27,6 +29,7 @@ export function storeDiary({ database }: Context, accountId: string, days: numbe
         .execute();
     }
     await saveCounts(db, { id: accountId, counter, row_count: rows.length });
+    if (counter > before) await addCheckpoint(db, accountId, before, counter);
     return rows.length;
   });
 }

@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
 import { checkWith } from '@symptom-diary/core/records';
-import { readAccount } from '../account/accounts';
+import { deletionPending, readAccount, selectAccount } from '../account/accounts';
 import { toProfile } from '../account/profile';
 import { selectState } from '../db/epoch';
 import { query, type Db } from '../db/query';
 import { accept, ApiError } from '../http/errors';
-import { badCursor, fillPage, pageLimit } from './pages';
-import { rowJson, SHOWN_COLUMNS, type ShownRow } from './rows';
+import { badCursor, fillPage, pageLimit } from '../records/pages';
+import { rowJson, SHOWN_COLUMNS, type ShownRow } from '../records/rows';
 
 export const changesQuerySchema = z.object({ cursor: z.optional(z.unknown()), limit: pageLimit(2000, 2000) });
 
@@ -23,12 +23,37 @@ const selectBetween = query((db, values: { accountId: string; after: number; upT
     .limit(values.count),
 );
 
+export function cursorStale(): ApiError {
+  return new ApiError('cursor_stale', 'The server does not know that point in the diary. Fetch it afresh.');
+}
+
 function versionOf(cursor: unknown, epoch: string | undefined, counter: number): number {
   if (cursor === undefined || cursor === '') return 0;
   const [, cursorEpoch, version] = (typeof cursor === 'string' && CURSOR.exec(cursor)) || [];
   if (!version) throw badCursor();
   if (cursorEpoch === epoch && +version <= counter) return +version;
-  throw new ApiError('cursor_stale', 'The server has been restored from a backup. Fetch the diary afresh.');
+  throw cursorStale();
+}
+
+/**
+ * Gives a check, to be repeated, of whether a caller at `cursor` has something to hear. During a deletion, a caller
+ * with a cursor is told of it at once, and one with none hears of its end.
+ */
+export function watchChanges(db: Db, accountId: string, cursor: unknown): () => Promise<boolean> {
+  let isFirst = true;
+  return async () => {
+    const wasFirst = isFirst;
+    isFirst = false;
+    const [account] = await selectAccount(db, { accountId });
+    // Only the caller's token can tell a deleted account from a lost one, so that is left to its next call.
+    if (!account) return true;
+    if (account.deletion_requested_at) {
+      if (cursor && wasFirst) throw deletionPending();
+      return !!cursor;
+    }
+    const [state] = await selectState(db);
+    return versionOf(cursor, state?.epoch, account.counter) < account.counter;
+  };
 }
 
 /**
