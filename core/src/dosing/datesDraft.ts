@@ -2,7 +2,6 @@
 import {
   checkWith,
   field,
-  planSchema,
   refusal,
   type Checked,
   type FieldMessages,
@@ -10,6 +9,7 @@ import {
   type PlanPause,
 } from '../records';
 import { addDays, daysBetween, formatDay, isDay } from '../time';
+import { checkPlan } from './checkPlan';
 import { firstLaterStep } from './edits';
 import { laterStepsProblems, readLaterSteps, type LaterStep, type LaterStepsDraft } from './laterSteps';
 import { pausePlan, reopenPlan, resumePlan } from './lifecycle';
@@ -91,6 +91,6 @@ export function planFromDates(
     end: () => ({ ...plan, endDate: draft.first }),
     reopen: () => reopenPlan(plan, draft.first, second),
   };
-  const checked = checkWith(planSchema, edits[action]());
+  const checked = checkPlan(edits[action]());
   return checked.ok ? checked : refusal({ first: checked.message });
 }

@@ -11,6 +11,7 @@ import {
   type PlanFields,
 } from '../records';
 import { addDays, daysBetween, formatDay, isDay } from '../time';
+import { checkPlan } from './checkPlan';
 import {
   altersSchedule,
   changeFrom,
@@ -197,7 +198,7 @@ function applyEdit(
 
 /** From the schema's paths to the form's fields. */
 function formField(path: string): string {
-  if (/^(startDate|changes\.\d+\.from)$/.test(path)) return 'from';
+  if (/^(size|startDate|changes\.\d+\.from)$/.test(path)) return 'from';
   if (/^(medicationCode|customName)$/.test(path)) return 'medicine';
   return path.replace(/^cycle\./, '').replace(/^(times|amounts)\..*/, '$1');
 }
@@ -220,6 +221,6 @@ export function planFromDraft(draft: PlanDraft, edit: PlanEdit): Checked<PlanFie
   });
   const found = { ...dateProblems(draft, edit, questions), ...byFormField(alone), ...problems };
   if (!alone.ok || Object.keys(found).length > 0) return refusal(found);
-  const checked = checkWith(planSchema, applyEdit(draft, edit, alone.value, questions));
+  const checked = checkPlan(applyEdit(draft, edit, alone.value, questions));
   return checked.ok ? checked : refusal(byFormField(checked));
 }

@@ -33,6 +33,11 @@ const STAMP_COLUMNS: Columns<Pick<Profile, 'id' | 'createdAt' | 'updatedAt'> & U
     Sync: ({ sync }) => sync,
   };
 
+/** Only the merge has any use for the times of a record's parts. */
+function withoutChangeTimes(record: object): object {
+  return 'changedAt' in record ? { ...record, changedAt: undefined } : record;
+}
+
 export function diaryJson({ exportedAt, caveat, profile, records }: DiaryExport): string {
   const file = {
     format: EXPORT_FORMAT,
@@ -40,8 +45,10 @@ export function diaryJson({ exportedAt, caveat, profile, records }: DiaryExport)
     exportedAt,
     caveat,
     plateletUnit: PLATELET_UNIT,
-    profile,
-    records: Object.fromEntries(COLLECTIONS.map((collection) => [collection, records[collection]])),
+    profile: withoutChangeTimes(profile),
+    records: Object.fromEntries(
+      COLLECTIONS.map((collection) => [collection, records[collection].map(withoutChangeTimes)]),
+    ),
   };
   return `${JSON.stringify(file, null, 1)}\n`;
 }

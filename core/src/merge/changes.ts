@@ -12,12 +12,14 @@ function changedBy(target: Target, side: Revision, { base, mine, theirs }: Sides
     const touched = editedParts(side).filter((part) => timeOf(side, part) > timeOf(base, part));
     return [...differingParts(toParts(target, base.fields), parts), ...touched];
   }
-  const all = [...partNames(parts), ...editedParts(side)];
   const created = Date.parse(mine.createdAt);
-  const isOneRecord = created === Date.parse(theirs.createdAt);
-  if (!isOneRecord) return all;
-  const either = partNames(toParts(target, mine.fields), toParts(target, theirs.fields));
-  return [...all, ...either].filter((part) => timeOf(side, part) > created);
+  const differing = differingParts(toParts(target, mine.fields), toParts(target, theirs.fields));
+  const haveOneOrigin =
+    created === Date.parse(theirs.createdAt) &&
+    differing.every((part) => Math.max(timeOf(mine, part), timeOf(theirs, part)) > created);
+  const entered = [...partNames(parts), ...editedParts(side)];
+  // Two devices that each made the day's entry both began from a blank one.
+  return haveOneOrigin ? [...entered, ...differing].filter((part) => timeOf(side, part) > created) : entered;
 }
 
 /** Whether theirs is older than the base, as it is when the server has gone back in time. */

@@ -105,3 +105,11 @@ test('a log whose plan has not arrived is still exported, with the id of its pla
     'Plan id': records.doses[0].planId,
   });
 });
+
+test('the times of a record’s parts stay out of both files', () => {
+  const changedAt = { rest: 1234567 };
+  const diary = exported(diaryOf({ platelets: [{ ...count(AT, 25), changedAt }] }), {
+    profile: { ...profile, changedAt },
+  });
+  expect(diaryJson(diary) + diaryCsv(diary)).not.toMatch(/changedAt|1234567/);
+});

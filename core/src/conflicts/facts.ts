@@ -1,0 +1,126 @@
+// All that a person entered in a record, as labelled lines.
+import { describeStep, formatAmount, stepsOf, type TreatmentPlan } from '../dosing';
+import { planName } from '../medications';
+import type { Target } from '../merge';
+import {
+  APPOINTMENT_REMINDERS,
+  APPOINTMENT_TYPES,
+  BLEED_SEVERITIES,
+  BLEED_TYPES,
+  BODY_AREAS,
+  BRUISE_SIZES,
+  DOSE_STATUSES,
+  INFUSION_LOCATIONS,
+  MEDICINE_FORMS,
+  MOODS,
+  PETECHIAE_EXTENTS,
+  PLAN_STATUSES,
+  PLATELET_SOURCES,
+  PLATELET_UNIT,
+  type Collection,
+  type DoseLogFields,
+  type FieldsOf,
+  type PlanFields,
+  type ProfileFields,
+} from '../records';
+import { formatDay, formatInstant } from '../time';
+
+/** Text by label, in the order to show. */
+export type Facts = Record<string, string | undefined>;
+
+type Describer<Fields> = (fields: Fields, plans: readonly TreatmentPlan[]) => Facts;
+
+function areaNames(areas: (keyof typeof BODY_AREAS)[]): string | undefined {
+  return areas.map((area) => BODY_AREAS[area]).join(', ') || undefined;
+}
+
+function planFacts(plan: PlanFields): Facts {
+  const steps = stepsOf(plan).map((step) => {
+    const anchor = plan.changes?.[step.index - 1]?.anchor;
+    return [
+      step.index === 0 ? 'From the start' : `From ${formatDay(step.from)}`,
+      `${describeStep(step)} (${step.regimen.route})${anchor ? `, next dose on ${formatDay(anchor)}` : ''}`,
+    ];
+  });
+  const pauses = (plan.pauses ?? []).map(({ from, until }) => [
+    `Pause from ${formatDay(from)}`,
+    until ? `Until ${formatDay(until)}` : 'Until resumed',
+  ]);
+  return {
+    Medicine: planName(plan),
+    Form: plan.form && MEDICINE_FORMS[plan.form],
+    'Start date': formatDay(plan.startDate),
+    ...Object.fromEntries([...steps, ...pauses]),
+    'Last day': plan.endDate && formatDay(plan.endDate),
+    Status: plan.endedAt ? `Ended ${formatInstant(plan.endedAt)}` : PLAN_STATUSES[plan.status],
+  };
+}
+
+function doseFacts(log: DoseLogFields, plans: readonly TreatmentPlan[]): Facts {
+  const plan = plans.find(({ id }) => id === log.planId);
+  return {
+    Medicine: plan && planName(plan),
+    Dose: log.scheduledDate ? `Due ${formatDay(log.scheduledDate)}, ${log.scheduledTime}` : 'Not scheduled',
+    Status: DOSE_STATUSES[log.status],
+    Amount: log.amount === undefined ? undefined : formatAmount(log.amount, log.unit),
+    When: formatInstant(log.at),
+    'Injection site': log.injectionSite,
+    'Infusion location': log.infusionLocation && INFUSION_LOCATIONS[log.infusionLocation],
+    Note: log.note,
+  };
+}
+
+const DESCRIBERS: { [C in Collection]: Describer<FieldsOf<C>> } & { profile: Describer<ProfileFields> } = {
+  platelets: ({ value, takenAt, source, note }) => ({
+    Count: `${value} ${PLATELET_UNIT}`,
+    When: formatInstant(takenAt),
+    Source: PLATELET_SOURCES[source],
+    Note: note,
+  }),
+  bruises: ({ count, size, areas, occurredAt, note }) => ({
+    'Number of bruises': String(count),
+    'Largest size': BRUISE_SIZES[size],
+    'Body areas': areaNames(areas),
+    When: formatInstant(occurredAt),
+    Note: note,
+  }),
+  petechiae: ({ extent, areas, occurredAt, note }) => ({
+    Extent: PETECHIAE_EXTENTS[extent],
+    'Body areas': areaNames(areas),
+    When: formatInstant(occurredAt),
+    Note: note,
+  }),
+  bleeds: ({ severity, type, durationMin, occurredAt, note }) => ({
+    Severity: BLEED_SEVERITIES[severity],
+    Type: BLEED_TYPES[type],
+    Duration: `${durationMin} min`,
+    When: formatInstant(occurredAt),
+    Note: note,
+  }),
+  wellbeing: ({ fatigue, mood, note }) => ({
+    Fatigue: `${fatigue} of 10`,
+    Mood: MOODS[mood - 1],
+    Note: note,
+  }),
+  plans: planFacts,
+  doses: doseFacts,
+  appointments: ({ type, at, place, reminder, notes }) => ({
+    Type: APPOINTMENT_TYPES[type],
+    When: formatInstant(at),
+    Place: place,
+    Reminder: APPOINTMENT_REMINDERS[reminder],
+    Notes: notes,
+  }),
+  profile: ({ displayName, diagnosisYear, plateletReference }) => ({
+    Name: displayName,
+    'Year of diagnosis': diagnosisYear?.toString(),
+    'Reference value': `${plateletReference} ${PLATELET_UNIT}`,
+  }),
+  // Nobody types these, so they never clash.
+  activity: () => ({}),
+  exports: () => ({}),
+};
+
+export function factsOf(target: Target, fields: object, plans: readonly TreatmentPlan[]): Facts {
+  return (DESCRIBERS[target] as Describer<object>)(fields, plans);
+}
