@@ -18,14 +18,21 @@ function valuesOf(entry?: Entry<'wellbeing'>): { fatigue: number; mood: number |
 export function WellbeingForm({ entry: opened }: { entry?: Entry<'wellbeing'> }): ReactElement {
   const today = useToday();
   const [date, setDate] = useState(opened?.date ?? today);
-  const entry = useRecord('wellbeing', isDay(date) ? date : undefined, date) ?? undefined;
+  const found = useRecord('wellbeing', isDay(date) ? date : undefined, date);
+  const entry = found ?? undefined;
+  const [seen, setSeen] = useState({ date, found });
   const form = useRecordForm({
     collection: 'wellbeing',
     entry,
+    base: seen.found ?? null,
     defaultValues: valuesOf(entry),
     toFields: (values) => ({ ...values, date }),
     savedMessage: 'Fatigue & mood saved',
   });
+
+  // Once something is typed, another device's edit is no longer shown, and so must not become the base.
+  const follows = seen.found === undefined || !form.dirty;
+  if (date !== seen.date || (follows && found !== seen.found)) setSeen({ date, found });
 
   const showEntry = useEffectEvent(() => {
     if (!form.dirty) form.reset(valuesOf(entry));
@@ -41,7 +48,12 @@ export function WellbeingForm({ entry: opened }: { entry?: Entry<'wellbeing'> })
         value={date}
         onChange={setDate}
         error={form.messages.date}
-        hint={entry && 'This day has an entry. Saving replaces it.'}
+        hint={
+          entry &&
+          (seen.found
+            ? 'This day has an entry. Saving replaces it.'
+            : 'Another device has just made an entry for this day.')
+        }
       />
       <FatigueField label="Fatigue" {...form.field('fatigue')} />
       <MoodField label="Mood" {...form.field('mood')} />

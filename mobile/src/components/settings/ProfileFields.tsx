@@ -4,9 +4,10 @@ import {
   presentOnDevice,
   refusal,
   type Checked,
+  type Profile,
   type ProfileFields as Fields,
 } from '@symptom-diary/core/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useProfile } from '@/hooks/profile';
 import { NumberField, TextField } from '../common/fields/TextField';
 import { useCheckedForm, type CheckedForm } from '../common/form/useCheckedForm';
@@ -32,8 +33,9 @@ function check(typed: Typed): Checked<Fields> {
   return problem ? refusal({ ...checked.fields, plateletReference: problem }) : checked;
 }
 
-export function useProfileForm(save: (fields: Fields) => Promise<void>): CheckedForm<Typed> {
-  const profile = useProfile();
+/** `base` is the profile as it stood when the form opened. */
+export function useProfileForm(save: (fields: Fields, base: Profile) => Promise<void>): CheckedForm<Typed> {
+  const [profile] = useState(useProfile());
   return useCheckedForm({
     defaultValues: {
       displayName: profile.displayName ?? '',
@@ -41,7 +43,7 @@ export function useProfileForm(save: (fields: Fields) => Promise<void>): Checked
       plateletReference: String(profile.plateletReference),
     },
     check,
-    save,
+    save: (fields) => save(fields, profile),
   });
 }
 

@@ -5,8 +5,8 @@ import { showSaved } from '../common/toast';
 import { ProfileFields, useProfileForm } from './ProfileFields';
 
 export function ProfileScreen(): ReactElement {
-  const form = useProfileForm(async (fields) => {
-    await saveProfile(fields);
+  const form = useProfileForm(async (fields, base) => {
+    await saveProfile(fields, base);
     showSaved('Profile saved');
   });
   return (

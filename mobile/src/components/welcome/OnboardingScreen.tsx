@@ -13,7 +13,9 @@ import { ProfileFields, useProfileForm } from '../settings/ProfileFields';
 import { askToSignOut } from '../settings/askToSignOut';
 
 export function OnboardingScreen(): ReactElement {
-  const form = useProfileForm((fields) => saveProfile({ ...fields, onboardedAt: toInstant(new Date()) }));
+  const form = useProfileForm((fields, base) =>
+    saveProfile({ ...fields, onboardedAt: toInstant(new Date()) }, base),
+  );
   return (
     // Once `onboardedAt` is set, the navigator moves on to Today by itself.
     <FormScreen variant="plain" form={form} saveLabel="Start my diary" onFinished={() => undefined}>

@@ -1,5 +1,5 @@
 import { RECORD_TYPES, type Collection } from '@symptom-diary/core/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
 import { deleteRecord } from '@/stores/diary';
 import { Button } from '../Button';
@@ -12,7 +12,9 @@ import type { FormStatus } from './useCheckedForm';
 interface RecordFormScreenProps extends FormScreenProps {
   form: FormStatus & {
     collection: Collection;
-    entry?: Pick<Entry<Collection>, 'id' | 'sync' | 'syncMessage'>;
+    entry?: Entry<Collection>;
+    /** Absent: the entry as it stood when the form opened. */
+    base?: Entry<Collection> | null;
   };
   /** False where deleting is offered elsewhere. */
   deletable?: boolean;
@@ -24,7 +26,8 @@ export function RecordFormScreen({
   children,
   ...screen
 }: RecordFormScreenProps): ReactElement {
-  const { collection, entry, finishWith } = screen.form;
+  const [opened] = useState(screen.form.entry);
+  const { collection, entry, base = opened, finishWith } = screen.form;
 
   async function remove(id: string): Promise<boolean> {
     const sure = await confirm({
@@ -34,7 +37,7 @@ export function RecordFormScreen({
       destructive: true,
     });
     if (!sure) return false;
-    await deleteRecord(collection, id);
+    await deleteRecord(collection, id, base ?? undefined);
     showSaved('Deleted');
     return true;
   }

@@ -19,6 +19,8 @@ interface RecordFormOptions<C extends Collection, Values> {
   collection: C;
   /** The entry being edited, if any. */
   entry?: Entry<C>;
+  /** What the values were filled from, for a form that can move to another record. Null: from none. */
+  base?: Entry<C> | null;
   defaultValues: Values;
   /** From what was typed to the record's fields. A field left as empty text counts as absent. */
   toFields?: (values: Values) => object;
@@ -32,6 +34,8 @@ interface RecordFormOptions<C extends Collection, Values> {
 export interface RecordForm<C extends Collection, Values extends FieldValues> extends CheckedForm<Values> {
   collection: C;
   entry?: Entry<C>;
+  /** The record as it stood when the form opened. Only what differs from it counts as edited. */
+  base: Entry<C> | null;
   /** The record's id, fixed when the form opens so that a repeated save is the same record. */
   id: string;
 }
@@ -47,9 +51,12 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
 ): RecordForm<C, Values> {
   const { collection, entry, defaultValues, toFields, refuse, beforeSave, savedMessage = 'Saved' } = options;
   const [id] = useState(() => entry?.id ?? newId());
+  const [opened] = useState(entry ?? null);
+  const { base = opened } = options;
 
   function check(values: Values): Checked<FieldsOf<C>> {
-    const fields = withoutBlanks(toFields?.(values) ?? values);
+    // A field that the form has no control for stays as it was.
+    const fields = withoutBlanks({ ...base, ...(toFields?.(values) ?? values) });
     const checked = checkRecord(collection, fields, presentOnDevice(new Date()));
     const typed = withoutBlanks(refuse?.(values) ?? {}) as FieldMessages;
     if (Object.keys(typed).length === 0) return checked;
@@ -58,10 +65,15 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
 
   async function save(fields: FieldsOf<C>): Promise<boolean> {
     if (beforeSave && !(await beforeSave(fields))) return false;
-    await saveRecord(collection, fields, RECORD_TYPES[collection].addressedBy === 'id' ? id : undefined);
+    await saveRecord(
+      collection,
+      fields,
+      RECORD_TYPES[collection].addressedBy === 'id' ? id : undefined,
+      base,
+    );
     showSaved(savedMessage);
     return true;
   }
 
-  return { ...useCheckedForm({ defaultValues, check, save }), collection, entry, id };
+  return { ...useCheckedForm({ defaultValues, check, save }), collection, entry, base, id };
 }

@@ -51,7 +51,7 @@ function DatesForm({ plan, action, offeredDay }: DatesFormProps): ReactElement {
   const form = useCheckedForm({
     defaultValues: { first: offeredDay, second: '', laterChoice: undefined, laterDate: '' } as DatesDraft,
     check: (values) => planFromDates(action, values, plan, today),
-    save: (edited) => savePlan(edited, plan.id, done),
+    save: (edited) => savePlan(edited, { id: plan.id, base: plan, message: done }),
   });
   const later = laterStepFor(action, form.values, plan, today);
   const preview = planFromDates(action, form.values, plan, today);
@@ -78,10 +78,12 @@ function DatesForm({ plan, action, offeredDay }: DatesFormProps): ReactElement {
 export function PlanDatesScreen({ entry }: { entry?: Entry<'plans'> }): ReactElement | null {
   const { action } = useLocalSearchParams<{ action: DateAction }>();
   const [today] = useState(useToday());
+  // The edit is made to the plan as it stood at first, and merged with any that arrives meanwhile.
+  const [plan] = useState(entry);
   const logs = useDoseLogs({ from: today, to: today });
-  if (!entry || !Object.keys(DATE_ACTIONS).includes(action)) return <Redirect href="/treatments" />;
+  if (!plan || !Object.keys(DATE_ACTIONS).includes(action)) return <Redirect href="/treatments" />;
   if (!logs) return null;
   // A pause from today would turn today's logs into extra doses.
-  const startsTomorrow = action === 'pause' && logs.some(({ planId }) => planId === entry.id);
-  return <DatesForm plan={entry} action={action} offeredDay={addDays(today, startsTomorrow ? 1 : 0)} />;
+  const startsTomorrow = action === 'pause' && logs.some(({ planId }) => planId === plan.id);
+  return <DatesForm plan={plan} action={action} offeredDay={addDays(today, startsTomorrow ? 1 : 0)} />;
 }

@@ -10,7 +10,7 @@ import {
 import { planName, type Medicine } from '@symptom-diary/core/medications';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
-import { newId } from '@/stores/diary';
+import { newId, type Entry } from '@/stores/diary';
 import { Button } from '../../common/Button';
 import { DateField } from '../../common/fields/DateFields';
 import { FormScreen } from '../../common/form/FormScreen';
@@ -29,13 +29,20 @@ import { ScheduleFields } from './ScheduleFields';
 
 const TITLES = { new: 'New treatment', change: 'Change from a date', correction: 'Correct a mistake' };
 
-export function PlanForm({ edit, draft }: { edit: PlanEdit; draft: PlanDraft }): ReactElement {
+interface PlanFormProps {
+  /** Its plan is the one that the draft was filled from, and stays so while the form is open. */
+  edit: PlanEdit & { plan?: Entry<'plans'> };
+  draft: PlanDraft;
+}
+
+export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
   const today = useToday();
-  const [id] = useState(() => (edit.kind !== 'new' && edit.plan.id) || newId());
+  const base = edit.plan;
+  const [id] = useState(() => base?.id ?? newId());
   const form = useCheckedForm({
     defaultValues: draft,
     check: (values) => planFromDraft(values, edit),
-    save: (plan) => savePlan(plan, id, edit.kind === 'new' ? 'Treatment added' : 'Saved'),
+    save: (plan) => savePlan(plan, { id, base, message: edit.kind === 'new' ? 'Treatment added' : 'Saved' }),
   });
   const { values } = form;
   const [isSearching, setSearching] = useState(false);
@@ -59,7 +66,7 @@ export function PlanForm({ edit, draft }: { edit: PlanEdit; draft: PlanDraft }):
       !(await confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
     )
       return false;
-    return savePlan(removeStep(edit.plan, edit.index), id, 'Change removed');
+    return savePlan(removeStep(edit.plan, edit.index), { id, base, message: 'Change removed' });
   }
 
   if (!values.medicine || isSearching) {

@@ -30,8 +30,10 @@ function ChangeScreen({ plan }: { plan: Entry<'plans'> }): ReactElement {
 }
 
 /** With a `step` in the link it corrects that step; without, it makes a change from a date. */
-export function EditPlanScreen({ entry: plan }: { entry?: Entry<'plans'> }): ReactElement {
+export function EditPlanScreen({ entry }: { entry?: Entry<'plans'> }): ReactElement {
   const { step } = useLocalSearchParams<{ step?: string }>();
+  // The edit is made to the plan as it stood at first, and merged with any that arrives meanwhile.
+  const [plan] = useState(entry);
   if (!plan) return <NewPlanScreen />;
   if (step === undefined) return <ChangeScreen plan={plan} />;
   const index = plan.changes?.[Number(step) - 1] ? Number(step) : 0;

@@ -6,12 +6,19 @@ import {
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
 import { localDay } from '@symptom-diary/core/time';
-import { readRecords, saveRecord } from '@/stores/diary';
+import { readRecords, saveRecord, type Entry } from '@/stores/diary';
 import { confirm } from '../../common/questions';
 import { showSaved } from '../../common/toast';
 
+interface PlanSave {
+  id: string;
+  /** The saved plan that the edit was made from. */
+  base?: Entry<'plans'>;
+  message: string;
+}
+
 /** Says so first if the plan would newly overlap another for the same medicine. False if the user backed out. */
-export async function savePlan(plan: TreatmentPlan, id: string, message: string): Promise<boolean> {
+export async function savePlan(plan: TreatmentPlan, { id, base, message }: PlanSave): Promise<boolean> {
   const plans = await readRecords('plans');
   const before = plans.find((saved) => saved.id === id);
   const known = before ? overlappingPlans(before, plans) : [];
@@ -26,7 +33,7 @@ export async function savePlan(plan: TreatmentPlan, id: string, message: string)
       cancelLabel: 'Keep editing',
     }));
   if (!isWanted) return false;
-  await saveRecord('plans', plan, id);
+  await saveRecord('plans', plan, id, base ?? null);
   showSaved(message);
   return true;
 }

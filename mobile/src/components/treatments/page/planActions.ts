@@ -39,10 +39,11 @@ export async function askToEnd(plan: Plan): Promise<void> {
   });
   if (when === 'day') openDates(plan.id, 'end');
   if (when !== 'now') return;
-  await saveRecord('plans', endPlanNow(plan, new Date()), plan.id);
+  const ended = await saveRecord('plans', endPlanNow(plan, new Date()), plan.id, plan);
+  const undone = { ...ended, status: plan.status, endDate: plan.endDate, endedAt: plan.endedAt };
   showSaved('Treatment ended', {
     label: 'Undo',
-    onPress: () => void saveRecord('plans', plan, plan.id).catch(showFailure),
+    onPress: () => void saveRecord('plans', undone, plan.id, ended).catch(showFailure),
   });
 }
 
@@ -54,7 +55,7 @@ export async function askToRemovePause(plan: Plan, pause: PlanPause): Promise<vo
     destructive: true,
   });
   if (!sure) return;
-  await saveRecord('plans', removePause(plan, pause), plan.id);
+  await saveRecord('plans', removePause(plan, pause), plan.id, plan);
   showSaved('Pause removed');
 }
 
@@ -76,7 +77,7 @@ export async function askToDelete(plan: Plan): Promise<boolean> {
     destructive: true,
   });
   if (!sure) return false;
-  await deleteRecord('plans', plan.id);
+  await deleteRecord('plans', plan.id, plan);
   showSaved('Treatment deleted');
   return true;
 }
