@@ -1,30 +1,39 @@
-import { SERVER_TIME_HEADER, type ErrorBody, type ErrorCode } from '@symptom-diary/core/api';
+import {
+  CHECKPOINT_HEADER,
+  SCHEMA_HEADER,
+  SCHEMA_VERSION,
+  SERVER_TIME_HEADER,
+  STATUS_OF,
+  type ErrorBody,
+  type ErrorCode,
+} from '@symptom-diary/core/api';
 import type { FieldMessages } from '@symptom-diary/core/records';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 
 const TIME_OUT_MS = 15_000;
 
+const ACCOUNT_CODES: ApiError['code'][] = [
+  'unauthorized',
+  'session_expired',
+  'account_deleted',
+  'deletion_pending',
+];
+
 export class ApiError extends Error {
+  override name = 'ApiError';
+  /** `no_answer` unless the answer was provably our server's. The request may still have arrived. */
   readonly code: ErrorCode | 'no_answer';
   readonly fields?: FieldMessages;
 
-  /** `status` is 0 when no answer of ours came, in which case the request may still have arrived. */
-  constructor(
-    readonly status: number,
-    body: Omit<ErrorBody, 'code'> & { code: ApiError['code'] },
-  ) {
+  constructor(body: Omit<ErrorBody, 'code'> & { code: ApiError['code'] }) {
     super(body.message);
     this.code = body.code;
     this.fields = body.fields;
   }
 
-  get isTemporary(): boolean {
-    return this.status === 0 || this.status === 408 || this.status === 429 || this.status >= 500;
-  }
-
   /** About the account and not the request: the session has ended, or a deletion is under way. */
   get concernsAccount(): boolean {
-    return this.status === 401 || this.status === 409;
+    return ACCOUNT_CODES.includes(this.code);
   }
 }
 
@@ -34,40 +43,43 @@ export interface ApiRequest {
   token?: string;
   query?: Record<string, string | number | undefined>;
   body?: object;
+  checkpoint?: string;
+  /** For a request that the server holds: how long it may, and the signal that gives it up. */
+  held?: { forMs: number; signal: AbortSignal };
 }
 
 export interface ApiAnswer<T> {
   data: T;
   status: number;
   serverTime: number;
+  checkpoint?: string;
 }
 
 export type Api = <T>(request: ApiRequest) => Promise<ApiAnswer<T>>;
 
 function noAnswer(message: string): ApiError {
-  return new ApiError(0, { code: 'no_answer', message });
-}
-
-function isErrorBody(data: Partial<ErrorBody> | undefined): data is ErrorBody {
-  return typeof data?.code === 'string' && typeof data.message === 'string';
+  return new ApiError({ code: 'no_answer', message });
 }
 
 function isSafeAddress(address: string): boolean {
   return /^(https:\/\/[^/]|http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$))/i.test(address);
 }
 
+/** A gateway can send any status with any body. Ours has our header, and an error has its code's own status. */
 function interpret<T>({ status, headers, data }: AxiosResponse): ApiAnswer<T> {
-  if (status >= 400 && isErrorBody(data)) throw new ApiError(status, data);
-  if (status >= 500) throw noAnswer('The server is not working at the moment.');
   const serverTime = Number(headers[SERVER_TIME_HEADER]);
-  if (status >= 300 || !serverTime || (status !== 204 && typeof data !== 'object')) {
-    throw noAnswer('Something other than the diary’s server answered. The Wi-Fi may want you to log in.');
-  }
-  return { data: data as T, status, serverTime };
+  if (serverTime && STATUS_OF[data?.code as ErrorCode] === status) throw new ApiError(data);
+  if (serverTime && status < 300 && (status === 204 || (data && typeof data === 'object')))
+    return { data: data as T, status, serverTime, checkpoint: headers[CHECKPOINT_HEADER] };
+  throw noAnswer(
+    status >= 500
+      ? 'The server is not working at the moment.'
+      : 'Something other than the diary’s server answered. The Wi-Fi may want you to log in.',
+  );
 }
 
 export function createApi(address: string, adapter?: AxiosAdapter): Api {
-  return async <T>({ method, path, token, query, body }: ApiRequest) => {
+  return async <T>({ method, path, token, query, body, checkpoint, held }: ApiRequest) => {
     if (!isSafeAddress(address)) {
       throw noAnswer(
         `The server’s address must begin with https://, and this app was built with “${address}”.`,
@@ -75,7 +87,9 @@ export function createApi(address: string, adapter?: AxiosAdapter): Api {
     }
     // A timer of our own, because a phone's time-out counts only idle time.
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), TIME_OUT_MS);
+    const giveUp = (): void => deadline.abort();
+    const timer = setTimeout(giveUp, TIME_OUT_MS + (held?.forMs ?? 0));
+    held?.signal.addEventListener('abort', giveUp);
     const response = await axios
       .request({
         ...(adapter && { adapter }),
@@ -85,6 +99,8 @@ export function createApi(address: string, adapter?: AxiosAdapter): Api {
         params: query,
         data: body,
         headers: {
+          [SCHEMA_HEADER]: SCHEMA_VERSION,
+          ...(checkpoint && { [CHECKPOINT_HEADER]: checkpoint }),
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(!body && { 'Content-Type': false }),
         },
@@ -100,7 +116,10 @@ export function createApi(address: string, adapter?: AxiosAdapter): Api {
             : 'The server could not be reached. Check your connection.',
         );
       })
-      .finally(() => clearTimeout(timer));
+      .finally(() => {
+        clearTimeout(timer);
+        held?.signal.removeEventListener('abort', giveUp);
+      });
     return interpret<T>(response);
   };
 }

@@ -36,6 +36,9 @@ export const useDiaryStore = accountStore<DiaryState>(() => ({
     complete: false,
     unsent: 0,
     failed: 0,
+    early: 0,
+    conflicts: 0,
+    clockAheadMin: 0,
   },
 }));
 

@@ -3,12 +3,14 @@ import {
   COLLECTIONS,
   type Collection,
   type FieldsOf,
+  type Profile,
   type ProfileFields,
   type RecordsByCollection,
 } from '@symptom-diary/core/records';
 import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
 import { randomUUID } from 'expo-crypto';
-import type { Target } from '../data/diary/outbox';
+import type { Conflict } from '../data/diary/conflicts';
+import type { Target } from '../data/diary/write';
 import type { Entry } from '../data/diary/view';
 import { dismissNotices } from '../data/sync/status';
 import { thisPlatform } from '../data/thisPlatform';
@@ -17,27 +19,40 @@ import { currentSession, device, useDiaryStore } from './device';
 export { InvalidRecord } from '../data/diary/diary';
 export type { Entry, LatestQuery, Lookup, DiaryView } from '../data/diary/view';
 export type { SyncStatus } from '../data/sync/status';
-export type { Write } from '../data/diary/outbox';
+export type { Write } from '../data/diary/write';
+export type { Conflict };
 
 export function newId(): string {
   return randomUUID();
 }
 
-/** Resolves once the write is on disk. Saving again with the same id replaces the record. */
+/**
+ * Resolves once the write is on disk. `base` is the record as the form found it, or null if it found none: only what
+ * differs from it is changed. Without a base, whatever stands under that id is replaced.
+ */
 export async function saveRecord<C extends Collection>(
   collection: C,
   fields: FieldsOf<C>,
   id: string = newId(),
+  base?: Entry<C> | null,
 ): Promise<Entry<C>> {
-  return currentSession().diary.save(collection, fields, id);
+  return currentSession().diary.save(collection, fields, id, base);
 }
 
-export async function deleteRecord(collection: Collection, id: string): Promise<void> {
-  await currentSession().diary.delete(collection, id);
+export async function deleteRecord(collection: Collection, id: string, base?: Entry): Promise<void> {
+  await currentSession().diary.delete(collection, id, base);
 }
 
-export async function saveProfile(change: Partial<ProfileFields>): Promise<void> {
-  await currentSession().diary.saveProfile(change);
+export async function saveProfile(change: Partial<ProfileFields>, base?: Profile): Promise<void> {
+  await currentSession().diary.saveProfile(change, base);
+}
+
+export async function takeOtherVersion(conflict: Conflict, fields = conflict.other): Promise<void> {
+  await currentSession().diary.takeOtherVersion(conflict, newId(), fields);
+}
+
+export async function dismissConflict(conflict: Conflict): Promise<void> {
+  await currentSession().diary.dismissConflict(conflict);
 }
 
 export async function discardWrite(collection: Target, id: string): Promise<void> {

@@ -11,7 +11,7 @@ async function ask(api: Api, request: ApiRequest): Promise<Verdict> {
       : { is: 'unsettled', reason: 'The server has not finished yet.' };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    if (error.status !== 401) return { is: 'unsettled', reason: error.message };
+    if (!error.concernsAccount) return { is: 'unsettled', reason: error.message };
     return { is: error.code === 'account_deleted' ? 'deleted' : 'signedOut' };
   }
 }

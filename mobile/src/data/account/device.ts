@@ -129,7 +129,7 @@ export class Device {
   private async onAccountError(error: ApiError): Promise<void> {
     const { session } = this;
     if (!session) return;
-    if (error.status === 401) return this.endSession(session, error.code === 'account_deleted');
+    if (error.code !== 'deletion_pending') return this.endSession(session, error.code === 'account_deleted');
 
     const answer = await this.platform
       .api<Profile>({ method: 'GET', path: '/profile', token: session.token })
@@ -205,7 +205,7 @@ export class Device {
 
   private async enter({ id, profile, deletionRequestedAt }: Account): Promise<void> {
     const signedIn = { profile: profile!, token: this.registry.tokenOf(id)! };
-    this.session ??= await openSession(this.platform, this.registry, signedIn, {
+    this.session ??= await openSession(this.platform, signedIn, {
       onChange: this.onChange,
       onAccountError: (error) => void this.onAccountError(error),
     });

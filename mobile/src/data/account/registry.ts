@@ -78,8 +78,8 @@ export class Registry {
       parseStored<Record<string, string>>(secret, Boolean) ?? {},
     );
     for (const migrate of migrations.slice(stored.format - 1)) {
-      await migrate(store);
-      await registry.write({ ...registry.stored, format: registry.stored.format + 1 });
+      const accounts = await Promise.all(registry.accounts.map((account) => migrate(store, account)));
+      await registry.write({ accounts, format: registry.stored.format + 1 });
     }
     return registry;
   }

@@ -4,7 +4,6 @@ import type { ApiError } from '../api';
 import { Diary } from '../diary/diary';
 import { Sync } from '../sync/sync';
 import type { Platform } from './platform';
-import type { Registry } from './registry';
 
 /** The signed-in account's open diary and its link to the server. */
 export interface Session {
@@ -21,33 +20,34 @@ interface SessionEvents {
   onAccountError(error: ApiError): void;
 }
 
+/** Opens a copy that is held for an account which is not signed in, to count or to restore it. */
+export function openDiary({ store, now }: Platform, profile: Profile): Promise<Diary> {
+  return Diary.open({
+    store: new AccountStorage(store, profile.id),
+    now,
+    profile,
+    onChange() {},
+    onWork() {},
+  });
+}
+
 export async function openSession(
   platform: Platform,
-  registry: Registry,
-  signedIn: { profile: Profile; token: string },
+  { profile, token }: { profile: Profile; token: string },
   events: SessionEvents,
 ): Promise<Session> {
   const { api, now } = platform;
-  const { token } = signedIn;
-  let { profile } = signedIn;
   const store = new AccountStorage(platform.store, profile.id);
   let sync: Sync | undefined = undefined;
-
-  async function storeProfile(latest: Profile): Promise<void> {
-    await registry.update(latest.id, (account) =>
-      account.status === 'signedIn' ? { ...account, profile: latest } : account,
-    );
-    profile = latest;
-  }
 
   const diary = await Diary.open({
     store,
     now,
-    serverProfile: () => profile,
+    profile,
     onChange: events.onChange,
     onWork: (work) => void sync?.run(work),
   });
-  sync = new Sync({ diary, api, token, now, storeProfile, ...events });
+  sync = new Sync({ diary, api, token, now, ...events });
 
   return {
     accountId: profile.id,

@@ -1,7 +1,7 @@
 // Removing an account from this device. Each step is safe to repeat, and the registry says what is unfinished.
 import { WEB_SECRET_KEY } from '../../services/secrets/key';
 import { accountPrefix } from '../accountStorage';
-import { CACHE_PREFIX } from '../diary/pieces';
+import { CACHE_PREFIX } from '../diary/monthBuckets';
 import type { Platform } from './platform';
 import { REGISTRY_KEY, type Registry } from './registry';
 

@@ -1,28 +1,35 @@
-import type { Collection } from '@symptom-diary/core/records';
+import { SCHEMA_VERSION } from '@symptom-diary/core/api';
+import type { Collection, Profile } from '@symptom-diary/core/records';
 import type { KeyValueStore } from '../../services/storage/types';
 import { parseStored } from '../storedJson';
-import { CACHE_PREFIX } from './pieces';
+import type { RemovedDuplicate } from './duplicateLogs';
+import { CACHE_PREFIX } from './monthBuckets';
+import type { ClockState } from './stampClock';
 
 export const INDEX_KEY = `${CACHE_PREFIX}index`;
 
-/** How far the cache has caught up with the server. */
-export interface CacheProgress {
+/** How far the cache has caught up with the server, and what else syncing has to remember. */
+export interface CacheProgress extends ClockState {
   cursor?: string;
+  /** The latest point in the server's history that this device has seen. */
+  checkpoint?: string;
+  /** Why the whole cache must be compared with the server before anything is sent. */
+  reconcile?: 'precaution' | 'rollback';
+  /** That of the app which filled the cache. It skipped whatever it did not know. */
+  schemaVersion: number;
   /** The plans and recent logs are in, so a taken dose cannot read as due. */
   dosesReady: boolean;
   /** A pull has reached the end since the cache was last empty or damaged. */
   complete: boolean;
   lastSyncAt?: string;
-  /** The latest `updatedAt` that the server has shown, in milliseconds. */
-  latestStamp: number;
-  /** The server's clock minus this device's, in milliseconds. */
-  clockOffset: number;
+  profile?: Profile;
   /** Writes dropped because their plan was deleted elsewhere, of which the user has yet to hear. */
   dropped: number;
+  removedDuplicates?: RemovedDuplicate[];
 }
 
 export interface CacheIndex extends CacheProgress {
-  /** The pieces that should exist, oldest first. */
+  /** The buckets that should exist, oldest first. */
   months: Partial<Record<Collection, string[]>>;
 }
 
@@ -31,13 +38,16 @@ export const FROM_THE_START = { cursor: undefined, dosesReady: false, complete: 
 export async function readIndex(store: KeyValueStore): Promise<CacheIndex> {
   const [text] = await store.read([INDEX_KEY]);
   const stored = parseStored<CacheIndex>(text, (index) => Object.values(index.months).every(Array.isArray));
-  if (stored) return stored;
+  if (stored?.schemaVersion === SCHEMA_VERSION) return stored;
+  if (stored) return { reconcile: 'precaution', ...stored, schemaVersion: SCHEMA_VERSION };
 
-  // The pieces that are left still open offline, while a pull from the start brings them up to date.
+  // The buckets that are left still open offline.
+  const keys = (await store.keys(CACHE_PREFIX)).sort();
   const months: CacheIndex['months'] = {};
-  for (const key of (await store.keys(CACHE_PREFIX)).sort()) {
+  for (const key of keys) {
     const [, collection, month] = key.split('/');
     if (month) (months[collection as Collection] ??= []).push(month);
   }
-  return { ...FROM_THE_START, months, latestStamp: 0, clockOffset: 0, dropped: 0 };
+  const reconcile = keys.length > 0 ? 'precaution' : undefined;
+  return { ...FROM_THE_START, months, reconcile, schemaVersion: SCHEMA_VERSION, clockOffset: 0, dropped: 0 };
 }

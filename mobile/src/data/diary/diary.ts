@@ -1,4 +1,6 @@
 // One account's diary on this device: reading, and saving to the outbox.
+import type { Change } from '@symptom-diary/core/api';
+import { merge } from '@symptom-diary/core/merge';
 import {
   checkProfile,
   checkRecord,
@@ -14,10 +16,26 @@ import {
 } from '@symptom-diary/core/records';
 import { addMonths, localDay, monthOf } from '@symptom-diary/core/time';
 import type { KeyValueStore } from '../../services/storage/types';
+import { logFailure } from '../failureLog';
+import { createTurns } from '../inTurn';
 import { Cache } from './cache';
-import { Outbox, planIdOf, type Target } from './outbox';
+import { Conflicts, type Conflict } from './conflicts';
+import { noteLogRemoval } from './duplicateLogs';
+import { mergeForm } from './formMerge';
+import { Outbox } from './outbox';
 import { StampClock } from './stampClock';
 import { DiaryView, type Entry, type Lookup } from './view';
+import {
+  edited,
+  planIdOf,
+  PROFILE_ID,
+  revisionOf,
+  toBase,
+  type Address,
+  type Base,
+  type Target,
+  type Write,
+} from './write';
 
 export class InvalidRecord extends Error {
   constructor(
@@ -31,14 +49,12 @@ export class InvalidRecord extends Error {
 export interface DiaryOptions {
   store: KeyValueStore;
   now(): Date;
-  /** The profile as the server last gave it. */
-  serverProfile(): Profile;
+  /** The profile that came with the sign-in, which serves until the cache has one. */
+  profile: Profile;
   onChange(): void;
   /** There is something to send, or with `pull` something to fetch again. */
   onWork(work: { pull: boolean }): void;
 }
-
-const PROFILE_ID = 'profile';
 
 function valueOf<T>(checked: Checked<T>): T {
   if (!checked.ok) throw new InvalidRecord(checked.message, checked.fields);
@@ -53,39 +69,42 @@ function monthsForToday(collection: Collection, months: string[], lastMonth: str
 export class Diary {
   readonly view: DiaryView;
   readonly clock: StampClock;
+  private readonly inTurn = createTurns();
 
   private constructor(
     readonly cache: Cache,
     readonly outbox: Outbox,
+    readonly conflicts: Conflicts,
     private readonly options: DiaryOptions,
   ) {
+    const { clockOffset, contactMs, profile = options.profile } = cache.progress;
+    cache.note({ profile });
     this.view = new DiaryView(cache, outbox);
-    this.clock = new StampClock(options.now, cache.progress);
-    this.clock.sawStamp(options.serverProfile().updatedAt);
+    this.clock = new StampClock(options.now, { clockOffset, contactMs });
   }
 
   static async open(options: DiaryOptions): Promise<Diary> {
-    const { store, onChange, onWork } = options;
-    const onStale = (collection: Collection): void => diary.view.forget(collection);
-    const [cache, outbox] = await Promise.all([
-      Cache.open(store, { onStale, onChange, onLoss: () => onWork({ pull: true }) }),
-      Outbox.open(store, (target) => {
-        if (target !== 'profile') onStale(target);
-        onChange();
-      }),
+    const { store, now, onChange, onWork } = options;
+    const onStale = (target: Target): void => (target === 'profile' ? undefined : diary.view.forget(target));
+    const [cache, outbox, conflicts] = await Promise.all([
+      Cache.open(store, { onStale, onLoad: onChange, onDamage: () => onWork({ pull: true }) }),
+      Outbox.open(store, onStale),
+      Conflicts.open(store, now),
     ]);
-    const diary = new Diary(cache, outbox, options);
-    const lastMonth = addMonths(monthOf(localDay(options.now())), -1);
+    const diary: Diary = new Diary(cache, outbox, conflicts, options);
+    const lastMonth = addMonths(monthOf(localDay(now())), -1);
+    // A month that cannot be read must not keep the rest shut. The screens ask for it again.
     await Promise.all(
       COLLECTIONS.map((name) => cache.load(name, monthsForToday(name, cache.months(name), lastMonth))),
-    );
+    ).catch((error: unknown) => logFailure('Opening the diary', error));
     return diary;
   }
 
   get profile(): Profile {
-    const { id, email, createdAt, updatedAt, version } = this.options.serverProfile();
+    const cached = this.cache.progress.profile!;
+    const { id, email, createdAt, updatedAt, version } = cached;
     const unsent = this.outbox.find('profile', PROFILE_ID)?.fields as ProfileFields | undefined;
-    return unsent ? { ...unsent, id, email, createdAt, updatedAt, version } : this.options.serverProfile();
+    return unsent ? { ...unsent, id, email, createdAt, updatedAt, version } : cached;
   }
 
   /** Loads the months that `look` says it lacks until it has an answer. */
@@ -97,61 +116,134 @@ export class Diary {
     }
   }
 
-  /** `id` is ignored where the date is the id. */
-  async save<C extends Collection>(collection: C, input: unknown, id: string): Promise<Entry<C>> {
-    const fields = valueOf(checkRecord(collection, input, presentOnDevice(this.options.now())));
-    const address = RECORD_TYPES[collection].addressedBy === 'date' ? recordDay(collection, fields) : id;
-    const { createdAt, updatedAt } = await this.enqueue(collection, address, fields);
-    return { ...fields, id: address, createdAt, updatedAt, version: 0, sync: 'pending' } as Entry<C>;
+  /**
+   * `id` is ignored where the date is the id. `opened` is the record as the form found it, or null if it found none:
+   * only what differs from it is changed. Without it, whatever stands is replaced.
+   */
+  async save<C extends Collection>(
+    collection: C,
+    input: unknown,
+    id: string,
+    opened?: object | null,
+  ): Promise<Entry<C>> {
+    const checked = valueOf(checkRecord(collection, input, presentOnDevice(this.options.now())));
+    const day = RECORD_TYPES[collection].addressedBy === 'date' ? recordDay(collection, checked) : undefined;
+    if (day) await this.cache.load(collection, [monthOf(day)]);
+    return this.view.entryOf(
+      await this.enqueue({ collection, id: day ?? id }, checked, opened),
+    ) as unknown as Entry<C>;
   }
 
-  async saveProfile(change: Partial<ProfileFields>): Promise<void> {
-    const fields = valueOf(checkProfile({ ...this.profile, ...change }, presentOnDevice(this.options.now())));
-    await this.enqueue('profile', PROFILE_ID, fields);
+  async saveProfile(change: Partial<ProfileFields>, opened: object = this.profile): Promise<void> {
+    const fields = valueOf(checkProfile({ ...opened, ...change }, presentOnDevice(this.options.now())));
+    await this.enqueue({ collection: 'profile', id: PROFILE_ID }, fields, opened);
   }
 
-  async delete(collection: Collection, id: string): Promise<void> {
-    await this.enqueue(collection, id, undefined);
-    if (collection === 'plans') await this.dropUnsentLogs(id);
+  async delete(collection: Collection, id: string, opened?: object): Promise<void> {
+    const entry = await this.read(collection, (view) => view.one(collection, id));
+    if (entry && 'planId' in entry) await noteLogRemoval(this, entry);
+    await this.enqueue({ collection, id }, undefined, opened);
+    if (collection === 'plans') await this.discardAll(this.unsentLogsOf(id));
   }
 
   /** Gives up an unsent write, so that the server's version shows again. */
-  async discard(collection: Target, id: string): Promise<void> {
-    const write = this.outbox.find(collection, id);
-    if (write) await this.outbox.remove([write]);
-    if (collection === 'plans' && !this.cache.find('plans', id)) await this.dropUnsentLogs(id);
-    this.options.onWork({ pull: false });
+  discard(collection: Target, id: string): Promise<void> {
+    const isUnsentPlan = collection === 'plans' && !this.cache.find('plans', id);
+    return this.discardAll([{ collection, id }, ...(isUnsentPlan ? this.unsentLogsOf(id) : [])]);
   }
 
   async retry(collection: Target, id: string): Promise<void> {
     const write = this.outbox.find(collection, id);
-    if (write) await this.outbox.amend(write, { refusal: undefined });
-    this.options.onWork({ pull: false });
+    if (write) this.outbox.set(write, { ...write, refusal: undefined });
+    this.announce();
+    await this.outbox.save();
   }
 
-  private dropUnsentLogs(planId: string): Promise<void> {
-    return this.outbox.remove(this.outbox.all().filter((write) => planIdOf(write) === planId));
+  /** Changes only what clashed. A plan's deletion is final, so a deleted plan comes back under `newId`. */
+  async takeOtherVersion(conflict: Conflict, newId: string, fields = conflict.other): Promise<void> {
+    const { collection, id, kept } = conflict;
+    const isDeletedPlan = collection === 'plans' && !kept;
+    if (collection !== 'profile') await this.read(collection, (view) => view.one(collection, id));
+    await this.enqueue({ collection, id: isDeletedPlan ? newId : id }, fields, kept ?? null);
+    await this.dismissConflict(conflict);
   }
 
-  private async enqueue(
-    collection: Target,
-    id: string,
-    fields: object | undefined,
-  ): Promise<{ createdAt: string; updatedAt: string }> {
-    let stamps = { createdAt: '', updatedAt: '' };
-    try {
-      await this.outbox.put(collection, id, (earlier) => {
-        const updatedAt = this.clock.next(earlier?.updatedAt);
-        const held = earlier ?? (collection === 'profile' ? undefined : this.cache.find(collection, id));
-        stamps = { createdAt: held?.createdAt ?? updatedAt, updatedAt };
-        return { fields, ...stamps };
-      });
-    } catch (cause) {
-      throw new Error('This was not saved, because the device would not store it. Its storage may be full.', {
-        cause,
-      });
+  async dismissConflict(conflict: Conflict): Promise<void> {
+    this.conflicts.remove(conflict);
+    this.options.onChange();
+    await this.conflicts.save();
+  }
+
+  /** Queues all that a copy from another account has and this diary lacks. Safe to repeat. */
+  async adopt(held: Diary): Promise<void> {
+    const [cached] = await Promise.all([held.cache.readAll(), this.cache.readAll()]);
+    const synced = cached.filter(({ collection, id }) => !held.outbox.find(collection, id));
+    for (const item of [
+      ...synced.map((change) => ({ ...change, ...toBase(change) })),
+      ...held.outbox.all(),
+    ]) {
+      const { unsent, cached: base } = this.versionsOf(item);
+      const [mine, current] = [revisionOf(item), unsent ?? base];
+      const theirs = current && revisionOf(current);
+      const { merged = mine, clash } = theirs ? merge(item.collection, { mine, theirs, now: Infinity }) : {};
+      if (clash) this.conflicts.add(item, { ...clash, kind: 'clash' });
+      if (merged !== theirs)
+        this.outbox.set(item, { ...merged, base: unsent ? unsent.base : base, isResend: true });
     }
+    for (const conflict of held.conflicts.all()) this.conflicts.add(conflict, conflict);
+    await this.persist().finally(() => this.announce());
+  }
+
+  /**
+   * Stores what syncing has changed in memory, in an order that a crash cannot hurt: what only this device has, then
+   * what the server said, and last the removal of the writes that it has taken.
+   */
+  persist(): Promise<void> {
+    const { cache, conflicts, outbox } = this;
+    const saveOwn = (): Promise<void> => conflicts.save().then(() => outbox.save());
+    return this.inTurn(() => outbox.removeFinished(() => cache.save(saveOwn)));
+  }
+
+  private versionsOf({ collection, id }: Address): { unsent?: Write; cached?: Base } {
+    const { cache } = this;
+    const item =
+      collection === 'profile'
+        ? cache.progress.profile
+        : (cache.find(collection, id) ?? cache.findTombstone(collection, id));
+    return {
+      unsent: this.outbox.find(collection, id),
+      cached: item && toBase({ ...item, collection } as Change),
+    };
+  }
+
+  private async enqueue(address: Address, saved: object | undefined, opened?: object | null): Promise<Write> {
+    const write = await this.outbox.put(address, async () => {
+      const versions = this.versionsOf(address);
+      const current = (versions.unsent ?? versions.cached)?.fields;
+      const { fields, clash } = mergeForm(address.collection, { opened, current, saved });
+      if (saved && !fields)
+        throw new InvalidRecord('This was not saved, because the treatment has been deleted.', {});
+      if (clash) {
+        this.conflicts.add(address, { ...clash, kind: 'clash' });
+        await this.conflicts.save();
+      }
+      return edited(address.collection, versions, fields, this.clock);
+    });
+    this.announce();
+    return write;
+  }
+
+  private unsentLogsOf(planId: string): Write[] {
+    return this.outbox.all().filter((write) => planIdOf(write) === planId);
+  }
+
+  private async discardAll(addresses: Address[]): Promise<void> {
+    await this.outbox.discard(addresses);
+    this.announce();
+  }
+
+  private announce(): void {
+    this.options.onChange();
     this.options.onWork({ pull: false });
-    return stamps;
   }
 }

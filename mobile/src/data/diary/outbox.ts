@@ -1,61 +1,56 @@
-// Writes that the server has not yet answered. Each is a stored value of its own, so one cannot damage another.
-import type { Collection } from '@symptom-diary/core/records';
+// Writes that the server has not yet taken. Each is a stored value of its own, so one cannot damage another.
 import type { KeyValueStore } from '../../services/storage/types';
 import { createTurns } from '../inTurn';
 import { parseStored } from '../storedJson';
+import {
+  addressOf,
+  hasGuessedStamp,
+  idOf,
+  planIdOf,
+  type Address,
+  type Target,
+  type Write,
+  type WriteContent,
+} from './write';
 
-export type Target = Collection | 'profile';
-
-export interface Write {
-  collection: Target;
-  id: string;
-  /** Absent for a deletion. */
-  fields?: object;
-  createdAt: string;
-  updatedAt: string;
-  /** Its place in the queue. */
-  order: number;
-  /** The server's reason, once it has refused this write. */
-  refusal?: string;
-}
-
-const OUTBOX_PREFIX = 'outbox/';
+export const OUTBOX_PREFIX = 'outbox/';
 const SET_ASIDE_PREFIX = 'damaged/';
 
-function keyOf(collection: Target, id: string): string {
-  return `${OUTBOX_PREFIX}${collection}/${id}`;
+function keyOf(address: Address): string {
+  return OUTBOX_PREFIX + addressOf(address);
 }
 
-export function planIdOf(write: Write): string | undefined {
-  return (write.fields as { planId?: string } | undefined)?.planId;
-}
-
-/** Holds one write for each record: a later one carries the whole record, and takes the earlier one's place. */
+/**
+ * Holds one write for each record. What the user does (`put`, `discard`) shows once it is on disk. What syncing does
+ * (`set`, `finish`) shows at once and is stored later, since the older write on disk is safe to send again.
+ */
 export class Outbox {
   private readonly writes = new Map<string, Write>();
   private readonly unreadable = new Map<string, string>();
+  private readonly unsaved = new Set<string>();
+  private readonly finished = new Set<string>();
   private readonly inTurn = createTurns();
   private lastOrder = 0;
 
   private constructor(
     private readonly store: KeyValueStore,
-    private readonly onChange: (collection: Target) => void,
+    private readonly onStale: (collection: Target) => void,
   ) {}
 
-  static async open(store: KeyValueStore, onChange: (collection: Target) => void): Promise<Outbox> {
-    const outbox = new Outbox(store, onChange);
+  static async open(store: KeyValueStore, onStale: (collection: Target) => void): Promise<Outbox> {
+    const outbox = new Outbox(store, onStale);
     const keys = await store.keys(OUTBOX_PREFIX);
-    const texts = keys.length > 0 ? await store.read(keys) : [];
+    const texts = await store.read(keys);
     const writes = keys.flatMap((key, at) => {
       const write = parseStored<Write>(
         texts[at],
-        ({ collection, id, updatedAt }) => keyOf(collection, id) === key && Date.parse(updatedAt) > 0,
+        (stored) => keyOf(stored) === key && Date.parse(stored.updatedAt) >= 0,
       );
       if (!write) outbox.unreadable.set(key, texts[at] ?? '');
       return write ?? [];
     });
     for (const write of writes.sort((a, b) => a.order - b.order)) {
-      outbox.writes.set(keyOf(write.collection, write.id), write);
+      outbox.writes.set(keyOf(write), write);
       outbox.lastOrder = write.order;
     }
     return outbox;
@@ -66,55 +61,65 @@ export class Outbox {
     return [...this.writes.values()];
   }
 
+  /** A log waits for its plan, without which the server would refuse it. */
+  sendable(): Write[] {
+    return this.all().filter(
+      (write) => !write.refusal && !hasGuessedStamp(write) && !this.find('plans', planIdOf(write) ?? ''),
+    );
+  }
+
   /** The collection of each stored write that could not be read. */
   damaged(): string[] {
     return [...this.unreadable.keys()].map((key) => key.split('/')[1] ?? '');
   }
 
   find(collection: Target, id: string): Write | undefined {
-    return this.writes.get(keyOf(collection, id));
+    return this.writes.get(keyOf({ collection, id }));
   }
 
-  /** The next write to send. A log waits for its plan, without which the server would refuse it. */
-  next(): Write | undefined {
-    for (const write of this.writes.values()) {
-      if (!write.refusal && !this.find('plans', planIdOf(write) ?? '')) return write;
-    }
-    return undefined;
-  }
-
-  /** `compose` is given the write that this one replaces, and gives undefined to leave it be. */
-  put(
-    collection: Target,
-    id: string,
-    compose: (earlier?: Write) => Omit<Write, 'collection' | 'id' | 'order'> | undefined,
-  ): Promise<void> {
+  /** `compose` runs once every earlier `put` shows. */
+  put(address: Address, compose: () => Promise<WriteContent>): Promise<Write> {
     return this.inTurn(async () => {
-      const key = keyOf(collection, id);
-      const earlier = this.writes.get(key);
-      const content = compose(earlier);
-      if (!content) return;
-      const write = { ...content, collection, id, order: earlier?.order ?? ++this.lastOrder };
-      await this.store.write([[key, JSON.stringify(write)]]);
-      this.writes.set(key, write);
-      this.onChange(collection);
+      const write = this.queued(address, await compose());
+      await this.store.write([[keyOf(write), JSON.stringify(write)]]);
+      return this.show(write);
     });
   }
 
-  /** Does nothing if the user has replaced that write meanwhile. */
-  amend(write: Write, change: Partial<Pick<Write, 'updatedAt' | 'refusal'>>): Promise<void> {
-    return this.put(write.collection, write.id, (current) =>
-      current === write ? { ...write, ...change } : undefined,
-    );
+  discard(addresses: Address[]): Promise<void> {
+    return this.inTurn(async () => {
+      await this.store.remove(addresses.map(keyOf));
+      for (const address of addresses) this.hide(address);
+    });
   }
 
-  /** Spares any that the user has replaced meanwhile. */
-  remove(writes: Write[]): Promise<void> {
+  set(address: Address, content: WriteContent): Write {
+    this.unsaved.add(keyOf(address));
+    return this.show(this.queued(address, content));
+  }
+
+  finish(address: Address): void {
+    this.finished.add(keyOf(address));
+    this.hide(address);
+  }
+
+  /** Stores what `set` changed. */
+  save(): Promise<void> {
     return this.inTurn(async () => {
-      const current = writes.filter((write) => this.find(write.collection, write.id) === write);
-      await this.store.remove(current.map(({ collection, id }) => keyOf(collection, id)));
-      for (const { collection, id } of current) this.writes.delete(keyOf(collection, id));
-      for (const collection of new Set(current.map((write) => write.collection))) this.onChange(collection);
+      const writes = [...this.unsaved].flatMap((key) => this.writes.get(key) ?? []);
+      await this.store.write(writes.map((write) => [keyOf(write), JSON.stringify(write)]));
+      for (const write of writes)
+        if (this.writes.get(keyOf(write)) === write) this.unsaved.delete(keyOf(write));
+    });
+  }
+
+  /** Takes the writes finished so far off the disk, once `storeAnswers` has succeeded. */
+  async removeFinished(storeAnswers: () => Promise<void>): Promise<void> {
+    const answered = [...this.finished];
+    await storeAnswers();
+    await this.inTurn(async () => {
+      await this.store.remove(answered.filter((key) => !this.writes.has(key)));
+      for (const key of answered) this.finished.delete(key);
     });
   }
 
@@ -126,5 +131,23 @@ export class Outbox {
       await this.store.remove(damaged.map(([key]) => key).filter((key) => !this.writes.has(key)));
       this.unreadable.clear();
     });
+  }
+
+  /** A later write takes the earlier one's place in the queue. */
+  private queued(address: Address, content: WriteContent): Write {
+    const order = this.writes.get(keyOf(address))?.order ?? ++this.lastOrder;
+    return { ...content, collection: address.collection, id: idOf(address), order };
+  }
+
+  private show(write: Write): Write {
+    this.writes.set(keyOf(write), write);
+    this.onStale(write.collection);
+    return write;
+  }
+
+  private hide(address: Address): void {
+    this.writes.delete(keyOf(address));
+    this.unsaved.delete(keyOf(address));
+    this.onStale(address.collection);
   }
 }

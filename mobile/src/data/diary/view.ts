@@ -2,8 +2,9 @@
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
 import { addDays, ALL_DAYS, monthOf, type DayRange } from '@symptom-diary/core/time';
 import type { Cache } from './cache';
-import type { Outbox, Write } from './outbox';
-import { monthsOf, place, type Placed } from './pieces';
+import type { Outbox } from './outbox';
+import type { Write } from './write';
+import { monthsOf, place, type Placed } from './monthBuckets';
 
 export type Entry<C extends Collection = Collection> = RecordOf<C> & {
   sync?: 'pending' | 'failed';
@@ -115,7 +116,7 @@ export class DiaryView {
       'replaced',
       () => new Set(this.writesTo(collection).map(({ id }) => id)),
     );
-    const cached = this.cache.piece(collection, month).filter(({ entry }) => !replaced.has(entry.id));
+    const cached = this.cache.bucket(collection, month).filter(({ entry }) => !replaced.has(entry.id));
     const unsent = this.unsent(collection).filter((entry) => monthsOf(collection, entry).includes(month));
     const isShown = this.isShownIn(collection);
     return [...cached, ...unsent.map((entry) => place(collection, entry))].filter(({ entry }) =>
@@ -144,7 +145,7 @@ export class DiaryView {
     );
   }
 
-  private entryOf(write: Write): Entry | undefined {
+  entryOf(write: Write): Entry | undefined {
     const { fields, id, createdAt, updatedAt, refusal } = write;
     if (fields && !this.entriesOfWrites.has(write)) {
       const badge = refusal ? { sync: 'failed', syncMessage: refusal } : { sync: 'pending' };

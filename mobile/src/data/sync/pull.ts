@@ -1,23 +1,22 @@
 import type { Change, ChangesPage, ListPage } from '@symptom-diary/core/api';
 import { COLLECTIONS, type Collection } from '@symptom-diary/core/records';
 import { addDays, localDay, toInstant } from '@symptom-diary/core/time';
-import { ApiError } from '../api';
 import type { CacheProgress } from '../diary/cacheIndex';
-import { absorb, type Exchange } from './exchange';
-import { resendWhatServerLost } from './recover';
+import { applyChanges } from './applyChanges';
+import type { SyncContext } from './context';
 
 // Today looks back a week, and a dose can be logged some days before it is due.
 const RECENT_DAYS = 14;
 const RECENT_PLATELET_DAYS = 366;
 const LIST_PAGE_SIZE = 1000;
 
-async function listRecent({ call, now }: Exchange, collection: Collection): Promise<Change[]> {
+async function listRecent(context: SyncContext, collection: Collection): Promise<Change[]> {
   const days = collection === 'platelets' ? RECENT_PLATELET_DAYS : RECENT_DAYS;
-  const from = collection === 'plans' ? undefined : addDays(localDay(now()), -days);
+  const from = collection === 'plans' ? undefined : addDays(localDay(context.now()), -days);
   const changes: Change[] = [];
   let cursor: string | undefined;
   do {
-    const page = await call<ListPage>({
+    const page = await context.call<ListPage>({
       method: 'GET',
       path: `/${collection}`,
       query: { from, cursor, limit: LIST_PAGE_SIZE },
@@ -34,46 +33,41 @@ function awaitedLater<T>(work: Promise<T>): Promise<T> {
   return work;
 }
 
-export interface Paging {
-  size(): number;
-  /** How far the cache has caught up, from 0 to 1. */
-  onPage(progress: number): void;
+export function fetchPage(context: SyncContext, cursor: string | undefined): Promise<ChangesPage> {
+  return context.pageSize.use((limit) =>
+    context.call({ method: 'GET', path: '/changes', query: { cursor, limit } }),
+  );
+}
+
+export function progressAfter({ cursor, more }: ChangesPage, now: Date): Partial<CacheProgress> {
+  return more ? { cursor } : { cursor, dosesReady: true, complete: true, lastSyncAt: toInstant(now) };
 }
 
 /** Fetches until the cache has caught up, which resolves to true, or until something else should come first. */
-export async function pullStep(exchange: Exchange, paging: Paging): Promise<boolean> {
-  const { cache, clock, outbox } = exchange.diary;
+export async function pull(context: SyncContext, hasWritesToSend: () => boolean): Promise<boolean> {
+  const { cache } = context.diary;
   const lossesBefore = cache.losses;
   const isIntact = (): boolean => cache.losses === lossesBefore;
-  const save = (progress: Partial<CacheProgress>): Promise<void> =>
-    cache.save(() => ({ ...clock.state, ...(isIntact() && progress) }));
 
   if (!cache.progress.dosesReady) {
-    const lists = await Promise.all(COLLECTIONS.map((collection) => listRecent(exchange, collection)));
-    await absorb(exchange, lists.flat());
-    await save({ dosesReady: true });
-    paging.onPage(0);
+    const lists = await Promise.all(COLLECTIONS.map((collection) => listRecent(context, collection)));
+    await applyChanges(context.diary, lists.flat());
+    if (isIntact()) cache.note({ dosesReady: true });
+    await context.persist({ progress: 0 });
     return false;
   }
 
-  const fetchPage = (cursor?: string): Promise<ChangesPage> =>
-    exchange.call({ method: 'GET', path: '/changes', query: { cursor, limit: paging.size() } });
-  let coming = fetchPage(cache.progress.cursor).catch((error: unknown) => {
-    const isCursorRefused =
-      error instanceof ApiError && (error.code === 'cursor_stale' || error.code === 'bad_cursor');
-    if (!isCursorRefused) throw error;
-    return resendWhatServerLost(exchange.diary, fetchPage);
-  });
   // Three pages are under way at once: one travels, one is taken in, and the one before goes to the disk.
+  let coming = fetchPage(context, cache.progress.cursor);
   let saving = Promise.resolve();
   for (;;) {
-    const { items, cursor, more, progress } = await coming;
-    const goesOn = more && isIntact() && !outbox.next();
-    if (goesOn) coming = awaitedLater(fetchPage(cursor));
-    await absorb(exchange, items);
+    const page = await coming;
+    const goesOn = page.more && isIntact() && !hasWritesToSend();
+    if (goesOn) coming = awaitedLater(fetchPage(context, page.cursor));
+    await applyChanges(context.diary, page.items);
     await saving;
-    const reached = more ? { cursor } : { cursor, complete: true, lastSyncAt: toInstant(exchange.now()) };
-    saving = awaitedLater(save(reached).then(() => paging.onPage(progress)));
-    if (!goesOn) return saving.then(() => !more && isIntact());
+    if (isIntact()) cache.note(progressAfter(page, context.now()));
+    saving = context.persist({ progress: page.progress });
+    if (!goesOn) return saving.then(() => !page.more && isIntact());
   }
 }

@@ -1,51 +1,84 @@
-import type { Change } from '@symptom-diary/core/api';
-import type { Collection } from '@symptom-diary/core/records';
-import { ApiError } from '../api';
-import type { Write } from '../diary/outbox';
-import { absorb, type Exchange } from './exchange';
+import type { Batch, BatchAnswer, BatchWrite, Change, ErrorBody } from '@symptom-diary/core/api';
+import type { Diary } from '../diary/diary';
+import { addressOf, type Write } from '../diary/write';
+import { applyChanges } from './applyChanges';
+import type { SyncContext } from './context';
 
-/** `pullFirst`: the server knows something that this device should fetch before it goes on. */
-export type PushOutcome = 'done' | 'pullFirst' | 'clockAhead';
+// A character takes three bytes at most, so this fits in a request.
+const MOST_BATCH_CHARACTERS = 300_000;
 
-async function sendDeletion(
-  { call, diary }: Exchange,
-  collection: Collection,
-  { id, updatedAt }: Write,
-): Promise<void> {
-  await call({ method: 'DELETE', path: `/${collection}/${id}`, query: { updatedAt } });
-  diary.clock.sawStamp(updatedAt);
-  // A 204 does not say who won. A later version that is cached stays; one that is not comes with the next pull.
-  if (!diary.cache.find(collection, id)) await diary.cache.load(collection);
-  const held = diary.cache.find(collection, id);
-  if (collection === 'plans' || !held || Date.parse(held.updatedAt) < Date.parse(updatedAt)) {
-    await diary.cache.apply([{ collection, id }]);
-  }
+function toBatchWrite({ collection, id, fields, createdAt, updatedAt, changedAt, base }: Write): BatchWrite {
+  return { collection, id, fields, createdAt, updatedAt, changedAt, base: base?.onServer ?? null };
 }
 
-async function send(exchange: Exchange, write: Write): Promise<void> {
-  const { collection, id, fields, updatedAt } = write;
-  if (!fields && collection !== 'profile') return sendDeletion(exchange, collection, write);
-  const path = collection === 'profile' ? '/profile' : `/${collection}/${id}`;
-  const standing = await exchange.call<object>({ method: 'PUT', path, body: { ...fields, updatedAt } });
-  await absorb(exchange, [{ ...standing, collection } as Change]);
+/** As many of the first writes as fit, and always one. */
+function firstBatch(writes: Write[], most: number): Write[] {
+  let characters = 0;
+  return writes.slice(0, most).filter((write, at) => {
+    characters += JSON.stringify(toBatchWrite(write)).length;
+    return at === 0 || characters <= MOST_BATCH_CHARACTERS;
+  });
 }
 
-/** Rejects when the write should stay in the queue as it is. */
-export async function push(exchange: Exchange, write: Write): Promise<PushOutcome> {
-  const { cache, outbox, clock } = exchange.diary;
-  let dropped = 0;
-  try {
-    await send(exchange, write);
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.isTemporary || error.concernsAccount) throw error;
-    if (error.code === 'clock_ahead') return 'clockAhead';
-    if (error.status !== 410) {
-      await outbox.amend(write, { refusal: error.message });
-      return 'done';
+/** Does nothing if the user has replaced that write meanwhile. */
+function amend({ outbox }: Diary, write: Write, change: Partial<Write>): Write {
+  return outbox.find(write.collection, write.id) === write
+    ? outbox.set(write, { ...write, ...change })
+    : write;
+}
+
+function noteDroppedLog({ cache, conflicts }: Diary, write: Write): void {
+  if (write.isResend || !write.fields) return;
+  cache.note({ dropped: cache.progress.dropped + 1 });
+  if ('note' in write.fields && write.fields.note)
+    conflicts.add(write, { kind: 'planDeleted', other: write.fields, keptIsMine: false });
+}
+
+export interface PushOutcome {
+  /** Writes that would only get the same answer if they were sent again now. */
+  postponed: Write[];
+  /** The server knows something that this device should fetch. */
+  isBehind: boolean;
+}
+
+/** Sends one batch from the front of `queue`. Rejects, leaving the writes as they are, if it gets no answer. */
+export async function push(context: SyncContext, queue: Write[]): Promise<PushOutcome> {
+  const { diary } = context;
+  const { sent, results } = await context.batchSize.use(async (size) => {
+    const sent = firstBatch(queue, size);
+    const body: Batch = { writes: sent.map(toBatchWrite), deviceTime: context.now().getTime() };
+    return { sent, ...(await context.call<BatchAnswer>({ method: 'POST', path: '/changes', body })) };
+  });
+
+  const outcome: PushOutcome = { postponed: [], isBehind: false };
+  const changes: Change[] = [];
+  const answered = new Map<string, Write>();
+
+  function takeRefusal(write: Write, { code, message }: ErrorBody): void {
+    if (code === 'clock_ahead') {
+      outcome.postponed.push(write.isEarly ? write : amend(diary, write, { isEarly: true }));
+    } else if (code === 'plan_deleted') {
+      const { collection, id, updatedAt } = write;
+      outcome.isBehind = true;
+      changes.push({ collection, id, updatedAt, deleted: true, version: 0 } as Change);
+      // An edit of the plan itself is merged with the deletion, which shows it as a clash.
+      if (collection === 'plans') return;
+      answered.set(addressOf(write), write);
+      noteDroppedLog(diary, write);
+    } else {
+      amend(diary, write, { refusal: message, isEarly: undefined });
     }
-    dropped = 1;
   }
-  await cache.save(() => ({ ...clock.state, dropped: cache.progress.dropped + dropped }));
-  await outbox.remove([write]);
-  return dropped ? 'pullFirst' : 'done';
+
+  for (const [at, write] of sent.entries()) {
+    const result = results[at]!;
+    if (result.outcome === 'refused') takeRefusal(write, result.error);
+    else if (result.standing) changes.push(result.standing);
+    else if (write.base) amend(diary, write, { base: undefined });
+    if (result.outcome === 'stored') answered.set(addressOf(write), write);
+    if (result.outcome === 'stale') outcome.isBehind = true;
+  }
+  await applyChanges(diary, changes, answered);
+  outcome.postponed.push(...sent.filter((write) => diary.outbox.find(write.collection, write.id) === write));
+  return outcome;
 }

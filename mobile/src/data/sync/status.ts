@@ -1,7 +1,7 @@
-import { RECORD_TYPES, type Collection } from '@symptom-diary/core/records';
+import { CLOCK_GRACE_MS, RECORD_TYPES, type Collection } from '@symptom-diary/core/records';
 import { countOf } from '@symptom-diary/core/time';
 import type { Diary } from '../diary/diary';
-import type { SyncActivity } from './sync';
+import type { SyncActivity } from './context';
 
 export interface SyncStatus extends SyncActivity {
   lastSyncAt?: string;
@@ -10,6 +10,11 @@ export interface SyncStatus extends SyncActivity {
   /** Writes that the server does not have, the failed ones among them. */
   unsent: number;
   failed: number;
+  /** Writes dated ahead of the server's clock. They are sent once that time has come. */
+  early: number;
+  conflicts: number;
+  /** The device's clock minus the server's, in minutes; 0 while that does no harm. */
+  clockAheadMin: number;
   /** Something that the user must hear of, until they dismiss it. */
   notice?: string;
 }
@@ -25,8 +30,9 @@ function droppedNotice(count: number): string {
   return `A treatment was deleted on another device, so ${countOf(count, 'unsent change')} to it or its dose logs ${count === 1 ? 'was' : 'were'} dropped.`;
 }
 
-export function syncStatusOf({ cache, outbox }: Diary, activity: SyncActivity): SyncStatus {
+export function syncStatusOf({ cache, clock, conflicts, outbox }: Diary, activity: SyncActivity): SyncStatus {
   const { lastSyncAt, dosesReady, complete, dropped } = cache.progress;
+  const { clockOffset } = clock.state;
   const writes = outbox.all();
   return {
     ...activity,
@@ -35,11 +41,15 @@ export function syncStatusOf({ cache, outbox }: Diary, activity: SyncActivity): 
     complete,
     unsent: writes.length,
     failed: writes.filter(({ refusal }) => refusal).length,
+    early: writes.filter(({ isEarly }) => isEarly).length,
+    conflicts: conflicts.all().length,
+    clockAheadMin: Math.abs(clockOffset) > CLOCK_GRACE_MS ? Math.round(-clockOffset / 60_000) : 0,
     notice: `${damageNotice(outbox.damaged())} ${droppedNotice(dropped)}`.trim() || undefined,
   };
 }
 
-export async function dismissNotices({ cache, outbox }: Diary): Promise<void> {
-  await outbox.setDamagedAside();
-  await cache.save(() => ({ dropped: 0 }));
+export async function dismissNotices(diary: Diary): Promise<void> {
+  await diary.outbox.setDamagedAside();
+  diary.cache.note({ dropped: 0 });
+  await diary.persist();
 }

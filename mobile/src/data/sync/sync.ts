@@ -1,146 +1,172 @@
-// Sends the outbox in order and pulls changes, never both at once, so that answers cannot overtake each other.
-import type { Profile } from '@symptom-diary/core/records';
-import { ApiError, type Api, type ApiRequest } from '../api';
+// Pushes and pulls take turns, never both at once, so that answers cannot overtake each other.
+import { LONGEST_WAIT_MS, type ChangesPage } from '@symptom-diary/core/api';
+import { ApiError } from '../api';
 import { Backoff } from '../backoff';
-import type { Diary } from '../diary/diary';
-import type { Write } from '../diary/outbox';
-import type { Exchange } from './exchange';
-import { pullStep } from './pull';
+import { hasGuessedStamp, type Write } from '../diary/write';
+import { SyncContext, type SyncActivity, type SyncOptions } from './context';
+import { pull } from './pull';
 import { push } from './push';
+import { reconcile } from './reconcile';
+import { Watcher } from './watcher';
 
-export interface SyncActivity {
-  /** False while the server cannot be reached or is failing. */
-  online: boolean;
-  /** A request has been out for over a second. */
-  slow: boolean;
-  /** Of a pull that takes several pages, from 0 to 1. */
-  progress: number;
+function isRollback(error: unknown): boolean {
+  return error instanceof ApiError && (error.code === 'cursor_stale' || error.code === 'bad_cursor');
 }
-
-export interface SyncOptions {
-  diary: Diary;
-  api: Api;
-  token: string;
-  now(): Date;
-  storeProfile(profile: Profile): Promise<void>;
-  onChange(): void;
-  /** A 401 or a 409. Syncing has stopped. */
-  onAccountError(error: ApiError): void;
-}
-
-const SLOW_MS = 1000;
-const LARGEST_PAGE = 2000;
-const SMALLEST_PAGE = 125;
 
 export class Sync {
-  activity: SyncActivity = { online: true, slow: false, progress: 0 };
-  private readonly exchange: Exchange;
-  private readonly backoff = new Backoff();
+  private readonly context: SyncContext;
+  private readonly watcher: Watcher;
+  private readonly retries = new Backoff();
+  private readonly postponedRetries = new Backoff();
+  private readonly postponed = new Set<Write>();
+  private pagesToReconcile: ChangesPage[] = [];
   private running?: Promise<boolean>;
+  private saving?: Promise<void>;
   private wantsPull = false;
   private wasWoken = false;
-  private isStopped = false;
-  private pageSize = LARGEST_PAGE;
+  private isWatchInDoubt = false;
 
   constructor(private readonly options: SyncOptions) {
-    this.exchange = { ...options, call: (request) => this.call(request) };
+    const { api, token, diary } = options;
+    this.context = new SyncContext(options);
+    this.watcher = new Watcher({
+      cursor: () => diary.cache.progress.cursor,
+      wait: (cursor, signal) =>
+        api({
+          method: 'GET',
+          path: '/changes/wait',
+          query: { cursor },
+          token,
+          held: { forMs: LONGEST_WAIT_MS, signal },
+        }),
+      pull: () => this.work(true),
+    });
+  }
+
+  get activity(): SyncActivity {
+    return this.context.activity;
   }
 
   /** Resolves when nothing is left to do, or to false when it will have to try again later. */
   run({ pull }: { pull: boolean }): Promise<boolean> {
-    this.wantsPull ||= pull;
     this.wasWoken = true;
-    return (this.running ??= Promise.resolve().then(() => this.workOff()));
+    this.isWatchInDoubt ||= pull;
+    return this.work(pull);
+  }
+
+  /** While the app is in front, other devices' changes are fetched as they happen. */
+  setInFront(isInFront: boolean): void {
+    if (isInFront && !this.context.isStopped) this.watcher.start();
+    else this.watcher.stop();
   }
 
   stop(): void {
-    this.isStopped = true;
-    this.backoff.cancel();
+    this.context.isStopped = true;
+    this.watcher.stop();
+    this.retries.cancel();
+    this.postponedRetries.cancel();
+  }
+
+  private work(pull: boolean): Promise<boolean> {
+    this.wantsPull ||= pull;
+    return (this.running ??= Promise.resolve().then(() => this.workOff()));
   }
 
   private async workOff(): Promise<boolean> {
-    this.backoff.cancel();
+    const { context } = this;
+    this.retries.cancel();
+    let hasMetRollback = false;
     try {
-      while (!this.isStopped) {
+      while (!context.isStopped && this.hasWork()) {
         this.wasWoken = false;
-        const write = this.options.diary.outbox.next();
-        if (write) await this.send(write);
-        else if (this.wantsPull) await this.pull();
-        else break;
-        this.backoff.reset();
+        await this.takeTurn().catch(async (error: unknown) => {
+          if (!isRollback(error)) throw error;
+          await this.noteRollback();
+          // A second one in a row waits like any other failure.
+          if (hasMetRollback) throw error;
+          hasMetRollback = true;
+        });
+        if (!this.hasWork()) await this.saving;
       }
-      return !this.isStopped;
+      if (!context.isStopped) this.rest();
+      return !context.isStopped;
     } catch (error) {
-      this.handle(error);
+      if (!context.isStopped) this.fail(error);
       return false;
     } finally {
       this.running = undefined;
     }
   }
 
-  private handle(error: unknown): void {
-    if (this.isStopped) return;
+  private sendable(): Write[] {
+    return this.options.diary.outbox.sendable().filter((write) => !this.postponed.has(write));
+  }
+
+  /** A guessed stamp is settled by the server's clock, which any answer brings. */
+  private needsPull(): boolean {
+    return this.wantsPull || this.options.diary.outbox.all().some(hasGuessedStamp);
+  }
+
+  private hasWork(): boolean {
+    return !!this.options.diary.cache.progress.reconcile || this.needsPull() || this.sendable().length > 0;
+  }
+
+  private async takeTurn(): Promise<void> {
+    if (this.options.diary.cache.progress.reconcile) return reconcile(this.context, this.pagesToReconcile);
+    // A write that cannot be sent must not keep another carer's dose out of sight.
+    await this.pushBatch().finally(() => this.pullPages());
+  }
+
+  private async pushBatch(): Promise<void> {
+    const queue = this.sendable();
+    if (queue.length === 0) return;
+    const { postponed, isBehind } = await push(this.context, queue);
+    this.wantsPull ||= isBehind;
+    if (postponed.length > 0) this.postpone(postponed);
+    // The next batch travels while this one goes to the disk.
+    await this.saving;
+    this.saving = this.context.persist();
+  }
+
+  private async pullPages(): Promise<void> {
+    if (!this.needsPull()) return;
+    this.wantsPull = false;
+    const isDone = await pull(this.context, () => this.sendable().length > 0);
+    this.wantsPull ||= !isDone;
+  }
+
+  private postpone(writes: Write[]): void {
+    for (const write of writes) this.postponed.add(write);
+    this.postponedRetries.schedule(() => {
+      this.postponed.clear();
+      void this.work(false);
+    });
+  }
+
+  private noteRollback(): Promise<void> {
+    this.pagesToReconcile = [];
+    this.options.diary.cache.note({ reconcile: 'rollback', checkpoint: undefined, cursor: undefined });
+    return this.context.persist();
+  }
+
+  private rest(): void {
+    if (this.postponed.size === 0) this.postponedRetries.reset();
+    if (this.isWatchInDoubt) this.watcher.renew();
+    this.isWatchInDoubt = false;
+    if (this.context.isUnsaved) return this.retries.schedule(() => void this.work(true));
+    this.retries.reset();
+    if (this.activity.trouble) this.context.report({ trouble: undefined });
+  }
+
+  private fail(error: unknown): void {
     if (error instanceof ApiError && error.concernsAccount) {
       this.stop();
       return this.options.onAccountError(error);
     }
+    this.wantsPull = this.isWatchInDoubt = true;
+    this.context.reportFailure('Syncing', error);
     // A cue that came while the failing request was out, such as a reconnection, deserves a prompt try.
-    if (this.wasWoken) this.backoff.reset();
-    this.backoff.schedule(() => void this.run({ pull: false }));
-  }
-
-  private async send(write: Write): Promise<void> {
-    const outcome = await push(this.exchange, write);
-    if (outcome === 'done') return;
-    this.wantsPull = true;
-    if (outcome === 'pullFirst') return;
-
-    // The pull corrects the clock, and shows any earlier write of ours that the new stamp must follow.
-    while (this.wantsPull) await this.pull();
-    const { outbox, clock } = this.options.diary;
-    await outbox.amend(write, { updatedAt: clock.next() });
-  }
-
-  private async pull(): Promise<void> {
-    this.wantsPull = false;
-    try {
-      const isDone = await pullStep(this.exchange, {
-        size: () => this.pageSize,
-        onPage: (progress) => {
-          this.pageSize = Math.min(LARGEST_PAGE, this.pageSize * 2);
-          this.report({ progress });
-        },
-      });
-      this.wantsPull ||= !isDone;
-    } catch (error) {
-      this.wantsPull = true;
-      // A slow line may never bring a full page within the time-out.
-      this.pageSize = Math.max(SMALLEST_PAGE, this.pageSize / 2);
-      throw error;
-    }
-  }
-
-  private async call<T>(request: ApiRequest): Promise<T> {
-    const { api, token, diary } = this.options;
-    if (this.isStopped) throw new Error('Syncing has stopped.');
-    const spinner = setTimeout(() => this.report({ slow: true }), SLOW_MS);
-    let online = true;
-    try {
-      const { data, serverTime } = await api<T>({ ...request, token });
-      if (this.isStopped) throw new Error('Syncing has stopped.');
-      diary.clock.sawServerTime(serverTime);
-      return data;
-    } catch (error) {
-      online = !(error instanceof ApiError && error.isTemporary);
-      throw error;
-    } finally {
-      clearTimeout(spinner);
-      this.report({ online, slow: false });
-    }
-  }
-
-  private report(change: Partial<SyncActivity>): void {
-    this.activity = { ...this.activity, ...change };
-    this.options.onChange();
+    if (this.wasWoken) this.retries.reset();
+    this.retries.schedule(() => void this.work(true));
   }
 }

@@ -1,11 +1,11 @@
-// How the cache is cut up: one stored value for each collection and month.
+// The cache is stored in buckets: one value for each collection and month.
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
 import { monthOf } from '@symptom-diary/core/time';
 import { parseStored } from '../storedJson';
 
 export const CACHE_PREFIX = 'cache/';
 
-export function pieceKey(collection: Collection, month: string): string {
+export function bucketKey(collection: Collection, month: string): string {
   return `${CACHE_PREFIX}${collection}/${month}`;
 }
 
@@ -39,6 +39,6 @@ export function monthsOf(collection: Collection, record: object): string[] {
   return own === scheduled ? [own] : [own, scheduled];
 }
 
-export function parsePiece(text: string | null | undefined): RecordOf[] | undefined {
+export function parseBucket(text: string | null | undefined): RecordOf[] | undefined {
   return parseStored<RecordOf[]>(text, (records) => records.every(({ id }) => typeof id === 'string'));
 }

@@ -1,0 +1,62 @@
+// Two carers who each remove one of a dose's two logs leave it with none, and it would read as due again.
+import type { Change } from '@symptom-diary/core/api';
+import { doseLogDay, dueDoses, logsOfDose } from '@symptom-diary/core/dosing';
+import { toRevision } from '@symptom-diary/core/merge';
+import { isMarker, type DoseLogFields } from '@symptom-diary/core/records';
+import type { Diary } from './diary';
+import type { Entry } from './view';
+
+/** A log that was removed here because its dose had others. */
+export interface RemovedDuplicate {
+  id: string;
+  fields: DoseLogFields;
+  keptIds: string[];
+}
+
+const MOST_REMEMBERED = 30;
+
+async function otherLogIds(diary: Diary, log: Entry<'doses'>): Promise<string[]> {
+  const day = doseLogDay(log);
+  const range = { from: day, to: day };
+  const plan = await diary.read('plans', (view) => view.one('plans', log.planId));
+  const logs = await diary.read('doses', (view) => view.within('doses', range, 'scheduledDay'));
+  const idsByDose = (plan ? dueDoses(plan, logs, range, day) : []).map((dose) =>
+    logsOfDose(dose).map(({ id }) => id),
+  );
+  return idsByDose.find((ids) => ids.includes(log.id))?.filter((id) => id !== log.id) ?? [];
+}
+
+/** Call before the user's removal of a log is queued. */
+export async function noteLogRemoval(diary: Diary, log: Entry<'doses'>): Promise<void> {
+  const keptIds = await otherLogIds(diary, log);
+  const known = diary.cache.progress.removedDuplicates ?? [];
+  // Whoever removes a log that they had kept knows what they are doing.
+  const others = known.filter((removed) => removed.id !== log.id && !removed.keptIds.includes(log.id));
+  if (keptIds.length === 0 && others.length === known.length) return;
+  const fields = toRevision('doses', log).fields as DoseLogFields;
+  const added = keptIds.length > 0 ? [{ id: log.id, fields, keptIds }] : [];
+  diary.cache.note({ removedDuplicates: [...others, ...added].slice(-MOST_REMEMBERED) });
+  await diary.persist();
+}
+
+function answersSameDose(a: DoseLogFields, b: DoseLogFields): boolean {
+  return a.planId === b.planId && a.scheduledDate === b.scheduledDate && a.scheduledTime === b.scheduledTime;
+}
+
+/** Call before the changes reach the cache, so that the user is told before the dose reads as due. */
+export function watchRemovedDuplicates({ cache, conflicts }: Diary, changes: Change[]): void {
+  for (const conflict of conflicts.all().filter(({ kind }) => kind === 'bothRemoved')) {
+    const isLoggedAgain = changes.some(
+      (change) => 'planId' in change && answersSameDose(change, conflict.other as DoseLogFields),
+    );
+    if (isLoggedAgain) conflicts.remove(conflict);
+  }
+
+  const deletedIds = new Set(changes.filter(isMarker).map(({ id }) => id));
+  const watched = (cache.progress.removedDuplicates ?? [])
+    .filter(({ fields }) => !deletedIds.has(fields.planId))
+    .map((removed) => ({ ...removed, keptIds: removed.keptIds.filter((id) => !deletedIds.has(id)) }));
+  for (const { id, fields } of watched.filter(({ keptIds }) => keptIds.length === 0))
+    conflicts.add({ collection: 'doses', id }, { kind: 'bothRemoved', other: fields, keptIsMine: false });
+  cache.note({ removedDuplicates: watched.filter(({ keptIds }) => keptIds.length > 0) });
+}

@@ -1,0 +1,43 @@
+// Compares the whole cache with the whole server, which may have lost some of it, and queues what the server lacks.
+import type { Change, ChangesPage } from '@symptom-diary/core/api';
+import type { Diary } from '../diary/diary';
+import { addressOf, isSameVersion, revisionOf, toBase } from '../diary/write';
+import { applyChanges } from './applyChanges';
+import type { SyncContext } from './context';
+import { fetchPage, progressAfter } from './pull';
+
+/** Queues everything that differs. Merging then drops each write that adds nothing to the server's version. */
+function queueDifferences({ cache, outbox }: Diary, cached: Change[], onServer: Map<string, Change>): void {
+  const isShared = (item: Change): boolean => isSameVersion(item, onServer.get(addressOf(item)));
+  const lastShared = cached.filter(isShared).reduce((last, { version }) => Math.max(last, version), 0);
+  const forkedAfter = cache.progress.reconcile === 'rollback' ? lastShared : Infinity;
+
+  for (const item of cached) {
+    if (isShared(item) || outbox.find(item.collection, item.id)) continue;
+    const mine = toBase(item);
+    // If both were written after the two histories parted, neither can be taken to have seen the other.
+    const isForked = Math.min(item.version, onServer.get(addressOf(item))?.version ?? 0) > forkedAfter;
+    const base = isForked || !onServer.has(addressOf(item)) ? undefined : mine;
+    outbox.set(item, { ...revisionOf(mine), base, isResend: true });
+  }
+}
+
+/** `fetched` keeps the pages from one try to the next, so that a poor line gets there in the end. */
+export async function reconcile(context: SyncContext, fetched: ChangesPage[]): Promise<void> {
+  const { diary } = context;
+  const { cache } = diary;
+  let page: ChangesPage;
+  do {
+    page = await fetchPage(context, fetched.at(-1)?.cursor);
+    fetched.push(page);
+    context.report({ progress: page.progress });
+  } while (page.more);
+  const onServer = new Map(fetched.flatMap(({ items }) => items).map((item) => [addressOf(item), item]));
+
+  await cache.dropUnreadable();
+  queueDifferences(diary, await cache.readAll(), onServer);
+  await applyChanges(diary, [...onServer.values()]);
+  cache.note({ ...progressAfter(page, context.now()), reconcile: undefined });
+  fetched.length = 0;
+  await context.persist();
+}
