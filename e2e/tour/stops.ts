@@ -50,6 +50,7 @@ export const EMPTY_DIARY: Stop[] = [
   ['Empty Trends', '/trends'],
   ['Empty Appointments', '/visits'],
   ['Nothing unsynced', '/not-synced'],
+  ['Nothing to check', '/conflicts'],
 ];
 
 export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): Stop[] {

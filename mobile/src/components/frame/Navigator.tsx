@@ -5,6 +5,7 @@ import { useStage } from '@/hooks/stage';
 /** Any route left out of this list and the ones below is open to all: Privacy and the deletion page. */
 const DIARY_ROUTES = [
   '(tabs)',
+  'conflicts',
   'not-synced',
   'log/appointment',
   'log/bleed',

@@ -4,6 +4,7 @@ import { pullNow } from '@/stores/diary';
 import { Screen } from '../common/Screen';
 import { showToast } from '../common/toast';
 import { Unhurried } from '../common/Unhurried';
+import { FirstConflict } from '../conflicts/FirstConflict';
 import { DueDosesCard } from '../doses/DueDosesCard';
 import { AddButton } from '../entries/AddButton';
 import { Greeting } from './Greeting';
@@ -28,6 +29,7 @@ export function TodayScreen(): ReactElement {
     <Screen variant="tab" floating={<AddButton />} refresh={{ refreshing, onRefresh: () => void refresh() }}>
       <Greeting />
       <NotSyncedNotice />
+      <FirstConflict />
       <LatestCountCard />
       <DueDosesCard />
       <Unhurried>

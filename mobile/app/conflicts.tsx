@@ -1,0 +1,1 @@
+export { ConflictsScreen as default } from '@/components/conflicts/ConflictsScreen';
