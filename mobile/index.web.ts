@@ -1,9 +1,13 @@
 import { startApp } from './src/stores/account';
+import { keepFailureLog } from './src/stores/failures';
+import { logUncaughtErrors } from './src/stores/uncaught';
 import { loadFonts } from './src/web/loadFonts';
 import { keepAppForOfflineUse } from './src/web/offline';
 
 // Not at the script's top level, which V8 parses again if a stack trace is taken there.
 queueMicrotask(() => {
+  keepFailureLog();
+  logUncaughtErrors();
   // The browser fetches the fonts and opens the diary while the router starts.
   loadFonts();
   void startApp();

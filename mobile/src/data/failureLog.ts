@@ -97,7 +97,13 @@ export function logFailure(task: string, error: unknown): void {
   const failure = { task, kinds: errors.map(kindOf), positions, count: 1, firstAt: at, lastAt: at };
   unstored = fold([failure, ...unstored]);
   publish();
-  void inTurn(async () => unstored.length > 0 && save());
+  void failuresStored();
+}
+
+export function failuresStored(): Promise<void> {
+  return inTurn(async () => {
+    if (unstored.length > 0) await save();
+  });
 }
 
 /** With no store, failures are kept in memory until there is one. */

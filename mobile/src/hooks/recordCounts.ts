@@ -1,22 +1,23 @@
 import { COLLECTIONS, type Collection } from '@symptom-diary/core/records';
-import { useEffect, useState } from 'react';
-import { useDiaryStore } from '../stores/device';
-import { pullNow, readEverything } from '../stores/diary';
+import { useCallback } from 'react';
+import { readEverything } from '../stores/diary';
+import { useLiveRead } from './liveRead';
+import { usePullOnOpening, useSyncStatus } from './sync';
 
-type Counts = Record<Collection, number>;
+interface RecordCounts {
+  /** Only the collections that have records. */
+  counts: [Collection, number][];
+  /** False if they were counted before this device had the whole diary. */
+  isWhole: boolean;
+}
 
-/** Over the whole diary, after a pull, so that entries made on other devices are counted. */
-export function useRecordCounts(): Counts | undefined {
-  const [counts, setCounts] = useState<Counts>();
-  const diary = useDiaryStore((state) => state.diary);
-  useEffect(() => {
-    pullNow()
-      .then(() => readEverything())
-      .then((records) =>
-        setCounts(Object.fromEntries(COLLECTIONS.map((name) => [name, records[name].length])) as Counts),
-      )
-      // The diary was closed meanwhile.
-      .catch(() => {});
-  }, [diary]);
-  return counts;
+export function useRecordCounts(): RecordCounts | undefined {
+  usePullOnOpening();
+  const isWhole = useSyncStatus(({ complete }) => complete);
+  const count = useCallback(async (): Promise<RecordCounts> => {
+    const records = await readEverything();
+    const used = COLLECTIONS.filter((name) => records[name].length > 0);
+    return { counts: used.map((name) => [name, records[name].length]), isWhole };
+  }, [isWhole]);
+  return useLiveRead(COLLECTIONS, count);
 }

@@ -4,6 +4,7 @@ import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
 import { useEffect } from 'react';
 import { useDiaryStore } from '../stores/device';
 import type { DiaryView, Entry, LatestQuery, Lookup } from '../stores/diary';
+import { keepReading } from '../stores/reading';
 import { useDiary } from './diaryFeed';
 
 export type { Entry };
@@ -13,12 +14,8 @@ const NO_PLANS: Entry<'plans'>[] = [];
 function useLookup<T>(collection: Collection, look: (view: DiaryView) => Lookup<T>): T | undefined {
   const found = useDiary(({ diary }) => diary && look(diary.view).found);
   useEffect(() => {
-    // This fails only when the diary has been closed, and then the screen is about to go.
-    if (found === undefined)
-      useDiaryStore
-        .getState()
-        .diary?.read(collection, look)
-        .catch(() => {});
+    const { diary } = useDiaryStore.getState();
+    return diary && found === undefined ? keepReading(() => diary.read(collection, look)) : undefined;
   });
   return found;
 }

@@ -1,17 +1,13 @@
+import { COLLECTIONS } from '@symptom-diary/core/records';
 import type { SummaryRequest } from '@symptom-diary/core/summary';
 import type { DayRange } from '@symptom-diary/core/time';
-import { useEffect, useRef, useState } from 'react';
+import { useMemo } from 'react';
+import { currentSession } from '../stores/device';
 import { pullNow, readDoseLogs, readEverything, readRecords } from '../stores/diary';
+import { useLiveRead } from './liveRead';
+import { usePullOnOpening } from './sync';
 
 type SummaryEntries = Pick<SummaryRequest, 'range' | 'records' | 'scheduledLogs'>;
-
-interface SummarySource {
-  /** What the device holds now. While a new range is read, this is still the last one's. */
-  entries?: SummaryEntries;
-  failure?: unknown;
-  /** Waits for the pull that opening the screen began, so that a poor signal costs one wait and not one for each file. */
-  readFresh: (range: DayRange) => Promise<SummaryEntries>;
-}
 
 async function readEntries(range: DayRange): Promise<SummaryEntries> {
   const [inRange, plans, scheduledLogs] = await Promise.all([
@@ -22,33 +18,16 @@ async function readEntries(range: DayRange): Promise<SummaryEntries> {
   return { range, records: { ...inRange, plans }, scheduledLogs };
 }
 
-/** Reads nothing without a range. */
-export function useSummarySource(range: DayRange | undefined): SummarySource {
-  const pull = useRef<Promise<boolean>>(undefined);
-  const [hasPulled, setHasPulled] = useState(false);
-  const [read, setRead] = useState<Omit<SummarySource, 'readFresh'>>({});
+export async function pullAndRead(
+  range: DayRange,
+): Promise<SummaryEntries & Pick<SummaryRequest, 'profile'>> {
+  await pullNow();
+  return { ...(await readEntries(range)), profile: currentSession().diary.profile };
+}
 
-  useEffect(() => {
-    pull.current = pullNow();
-    void pull.current.then(setHasPulled);
-  }, []);
-
-  useEffect(() => {
-    if (!range) return;
-    let isCurrent = true;
-    readEntries(range).then(
-      (entries) => isCurrent && setRead({ entries }),
-      (failure) => isCurrent && setRead({ failure }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [range, hasPulled]);
-
-  async function readFresh(wanted: DayRange): Promise<SummaryEntries> {
-    await pull.current;
-    return readEntries(wanted);
-  }
-
-  return { ...read, readFresh };
+/** Reads nothing without a range. While a new range is read, this is still the last one's. */
+export function useSummaryEntries(range: DayRange | undefined): SummaryEntries | undefined {
+  usePullOnOpening();
+  const read = useMemo(() => range && (() => readEntries(range)), [range]);
+  return useLiveRead(COLLECTIONS, read);
 }

@@ -1,14 +1,10 @@
 import { formatInstant } from '@symptom-diary/core/time';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { AppState } from 'react-native';
-import { useAccount } from '../stores/device';
+import { useEffect } from 'react';
+import { useAccount, useDiaryStore } from '../stores/device';
 import { pullNow, type SyncStatus, type Write } from '../stores/diary';
 import { useDiary } from './diaryFeed';
 
 export { dismissNotice } from '../stores/diary';
-
-const PULL_EVERY_MS = 30_000;
 
 /** With a selector, the screen is drawn again only when that part changes. */
 export function useSyncStatus(): SyncStatus;
@@ -22,25 +18,35 @@ export function useFailedWrites(): Write[] {
   return useDiary(({ diary }) => diary?.outbox.all().filter(({ refusal }) => refusal) ?? []);
 }
 
+/** Whether changes on other devices are reaching this one. */
+export function isSyncing({ online, blocked, trouble }: SyncStatus): boolean {
+  return online && !blocked && !trouble;
+}
+
+/** For after a sync that did not finish. */
+export function whyNotSynced(): string {
+  const { online, blocked, trouble } = useDiaryStore.getState().status;
+  if (blocked) return `Not synced: the ${blocked === 'update_required' ? 'app' : 'server'} needs an update.`;
+  if (trouble === 'storage') return 'Not synced: this device’s storage may be full.';
+  if (trouble) return 'Not synced, because of a fault in the app.';
+  return online
+    ? 'Not synced yet. The app keeps trying.'
+    : 'The server could not be reached, or is not working.';
+}
+
 /** Why a count or an export may lack something. Undefined when the device is up to date. */
 export function useSyncCaveat(): string | undefined {
   const isStopped = useAccount(({ phase }) => phase === 'deleting');
-  return useSyncStatus(({ complete, online, lastSyncAt }) => {
+  return useSyncStatus((status) => {
+    const { complete, lastSyncAt } = status;
     if (!complete || !lastSyncAt)
       return 'This device has not finished fetching your diary, so some entries may be missing.';
-    if (online && !isStopped) return undefined;
+    if (isSyncing(status) && !isStopped) return undefined;
     return `This device last synced on ${formatInstant(lastSyncAt)}. Entries made on other devices since then are missing.`;
   });
 }
 
-export function usePullWhileOpen(): void {
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(
-        () => AppState.currentState !== 'background' && void pullNow(),
-        PULL_EVERY_MS,
-      );
-      return () => clearInterval(timer);
-    }, []),
-  );
+/** Does not wait out a backoff, and finds a connection that has died unnoticed. */
+export function usePullOnOpening(): void {
+  useEffect(() => void pullNow(), []);
 }

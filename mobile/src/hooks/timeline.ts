@@ -3,7 +3,7 @@ import { addDays, FIRST_DAY, LAST_DAY, type DayRange } from '@symptom-diary/core
 import { useMemo, useState } from 'react';
 import { useNow, useToday } from './clock';
 import { useMonths, useRecords, type Entry } from './records';
-import { useSyncStatus } from './sync';
+import { isSyncing, useSyncStatus } from './sync';
 
 export type DiaryItem = TimelineItem<Pick<Entry<EntryCollection>, 'sync' | 'syncMessage'>>;
 
@@ -74,5 +74,5 @@ export function useUpcomingAppointments(): DiaryItem[] | undefined {
 
 /** True while a new device is still fetching the diary, which it must not yet call empty. */
 export function useIsArriving(): boolean {
-  return useSyncStatus(({ complete, online }) => !complete && online);
+  return useSyncStatus((status) => !status.complete && isSyncing(status));
 }

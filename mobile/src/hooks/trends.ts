@@ -14,6 +14,7 @@ import { useMemo } from 'react';
 import { useProfile } from '@/hooks/profile';
 import { useDoseLogs, usePlans, useRecords } from '@/hooks/records';
 import { readRecords } from '@/stores/diary';
+import { logFailure } from '@/stores/failures';
 
 const CHARTED = ['platelets', 'doses', 'bruises', 'petechiae', 'bleeds', 'wellbeing', 'activity'] as const;
 
@@ -21,7 +22,9 @@ const CHARTED = ['platelets', 'doses', 'bruises', 'petechiae', 'bleeds', 'wellbe
 export async function readChartedYear(today: string): Promise<void> {
   const range = wholeWeeks(rangeOfSpan('twelveMonths', today));
   // A month that fails here is asked for again by the chart that needs it.
-  await Promise.allSettled(CHARTED.map((collection) => readRecords(collection, range)));
+  await Promise.all(CHARTED.map((collection) => readRecords(collection, range))).catch((error) =>
+    logFailure('Reading ahead for Trends', error),
+  );
 }
 
 export function usePlateletChart(range: DayRange): Chart | undefined {

@@ -6,6 +6,7 @@ import type { ActivityReading } from '../services/activity/types';
 import { accountStore } from './accountStore';
 import { currentSession, useDiaryStore } from './device';
 import { readRecords, saveRecord } from './diary';
+import { logFailure } from './failures';
 import { setPreferences, usePreferences } from './preferences';
 
 const DAYS_READ = 30;
@@ -57,7 +58,10 @@ let running: Promise<void> | undefined;
 /** Saves the last 30 days where they differ from the diary's. Never rejects. */
 export function syncActivity(): Promise<void> {
   running ??= readAndSave()
-    .catch(() => READ_FAILED)
+    .catch((error) => {
+      logFailure('Syncing activity', error);
+      return READ_FAILED;
+    })
     .then((problem) => {
       running = undefined;
       if (usePreferences.getState().activityConnected) useActivity.setState({ problem });
@@ -75,7 +79,8 @@ export async function connectActivity(): Promise<void> {
     }
     await setPreferences({ activityConnected: true });
     await syncActivity();
-  } catch {
+  } catch (error) {
+    logFailure('Connecting activity', error);
     useActivity.setState({ problem: READ_FAILED });
   } finally {
     useActivity.setState({ connecting: false });

@@ -1,3 +1,5 @@
+import { logFailure } from '../stores/failures';
+
 const FILES: Record<string, string> = {
   Inter_400Regular: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
   Inter_600SemiBold: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
@@ -9,6 +11,6 @@ export function loadFonts(): void {
   for (const [family, url] of Object.entries(FILES)) {
     const face = new FontFace(family, `url("${url}")`, { display: family === 'Ionicons' ? 'block' : 'swap' });
     document.fonts.add(face);
-    face.load().catch(() => undefined);
+    face.load().catch((error) => logFailure('Loading a font', error));
   }
 }

@@ -6,6 +6,7 @@ import { Stack } from '@/components/common/Stack';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { google } from '@/services/google';
 import { useAccount } from '@/stores/account';
+import { logFailure } from '@/stores/failures';
 
 interface GoogleButtonProps {
   /** Shows its own failures: this button reports only Google's. */
@@ -27,7 +28,10 @@ export function GoogleButton({ onIdToken }: GoogleButtonProps): ReactElement | n
     const parent = slot.current as unknown as HTMLElement;
     google
       .drawButton(parent, { clientId, width: parent.offsetWidth, onIdToken: (idToken) => deliver(idToken) })
-      .catch(() => setState('failed'));
+      .catch((error) => {
+        logFailure('Loading Google sign-in', error);
+        setState('failed');
+      });
   }, [clientId]);
 
   if (!clientId || google.kind === 'none') return null;
@@ -39,7 +43,8 @@ export function GoogleButton({ onIdToken }: GoogleButtonProps): ReactElement | n
       const idToken = await google.pickAccount(clientId);
       setState('ready');
       if (idToken) onIdToken(idToken);
-    } catch {
+    } catch (error) {
+      logFailure('Signing in with Google', error);
       setState('failed');
     }
   };

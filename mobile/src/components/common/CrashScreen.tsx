@@ -1,13 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
+import { logFailure } from '@/stores/failures';
 import { EmptyPrompt } from './EmptyPrompt';
 
 /** What the router's error boundary shows. It leans on no provider, since any of them may be what failed. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const styles = useStyles();
+  useEffect(() => logFailure('Drawing a screen', error), [error]);
   return (
     <View role="alert" style={styles.page}>
       <EmptyPrompt

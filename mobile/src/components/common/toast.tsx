@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 import { accountStore } from '@/stores/accountStore';
+import { logFailure } from '@/stores/failures';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -35,16 +36,20 @@ export function showToast(toast: Toast): void {
 /** The haptic and toast that follow a write. */
 export function showSaved(message: string, action?: Toast['action']): void {
   // A device with no haptic engine refuses, and the toast is enough.
-  if (Platform.OS !== 'web') notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+  if (Platform.OS !== 'web')
+    notificationAsync(NotificationFeedbackType.Success).catch((error) => logFailure('Vibrating', error));
   showToast({ message, action });
 }
 
 export function messageOf(error: unknown): string {
+  if (error instanceof TypeError || error instanceof ReferenceError)
+    return 'A fault in the app stopped this. It is noted in Settings, under Problem log.';
   return error instanceof Error ? error.message : String(error);
 }
 
 /** For an action that has no form to show its failure in. */
 export function showFailure(error: unknown): void {
+  logFailure('Carrying out an action', error);
   showToast({ message: messageOf(error), failed: true });
 }
 

@@ -1,4 +1,4 @@
-import { COLLECTIONS, RECORD_TYPES } from '@symptom-diary/core/records';
+import { RECORD_TYPES } from '@symptom-diary/core/records';
 import { countOf } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
@@ -12,7 +12,7 @@ import { useSyncCaveat, useSyncStatus } from '@/hooks/sync';
 
 export function WhatGoes(): ReactElement {
   const { email } = useProfile();
-  const counts = useRecordCounts();
+  const { counts, isWhole } = useRecordCounts() ?? {};
   const unsent = useSyncStatus((status) => status.unsent);
   const caveat = useSyncCaveat();
   return (
@@ -22,13 +22,16 @@ export function WhatGoes(): ReactElement {
       </Text>
       {counts ? (
         <Stack gap="xs">
-          {COLLECTIONS.filter((collection) => counts[collection] > 0).map((collection) => (
+          {counts.map(([collection, count]) => (
             <Text key={collection} variant="strong">
-              {countOf(counts[collection], RECORD_TYPES[collection].one, RECORD_TYPES[collection].many)}
+              {isWhole ? '' : 'At least '}
+              {countOf(count, RECORD_TYPES[collection].one, RECORD_TYPES[collection].many)}
             </Text>
           ))}
-          {COLLECTIONS.every((collection) => counts[collection] === 0) && (
-            <Text tone="quiet">The diary has no entries.</Text>
+          {counts.length === 0 && (
+            <Text tone="quiet">
+              {isWhole && !caveat ? 'The diary has no entries.' : 'Your entries have not been counted yet.'}
+            </Text>
           )}
           {unsent > 0 && (
             <Text tone="quiet">This includes {countOf(unsent, 'change')} not yet sent from this device.</Text>

@@ -32,6 +32,7 @@ import { showSaved } from '../common/toast';
 import { medicineIcon } from '../treatments/medicineIcon';
 import { AmountFields } from './AmountFields';
 import { LastTaken } from './LastTaken';
+import { confirmSecondLog, describeLogged, rivalLog } from './loggedMeanwhile';
 import { PlaceFields } from './PlaceFields';
 
 export const DOSE_FORM_TITLE = 'Medication dose';
@@ -59,6 +60,7 @@ function planOptions(plans: Entry<'plans'>[], day: string): [string, string][] {
 export function DoseForm({ draft, day, plans, logs: allLogs, entry }: DoseFormProps): ReactElement {
   const today = useToday();
   const [id] = useState(() => entry?.id ?? newId());
+  const [opened] = useState({ entry, logs: allLogs });
   const form = useCheckedForm({
     defaultValues: draft,
     check: (values) =>
@@ -67,9 +69,11 @@ export function DoseForm({ draft, day, plans, logs: allLogs, entry }: DoseFormPr
         plans.find((plan) => plan.id === values.planId),
         new Date(),
       ),
-    async save(fields) {
-      await saveRecord('doses', fields, id);
+    async save(fields): Promise<boolean> {
+      if (rival && !(await confirmSecondLog(rival))) return false;
+      await saveRecord('doses', fields, id, opened.entry ?? null);
       showSaved(entry ? 'Saved' : `Logged as ${fields.status}`);
+      return true;
     },
   });
   const { values } = form;
@@ -80,7 +84,18 @@ export function DoseForm({ draft, day, plans, logs: allLogs, entry }: DoseFormPr
     [plan, logs, day, today, values.occasion, entry],
   );
   const chosen = occasions.find(({ value }) => value === values.occasion);
-  const notice = plan && !entry && alreadyLogged(plan, logs, day, today, values.occasion);
+  // Editing a log where it stands makes no second one.
+  const addsLog = !entry || values.occasion !== draft.occasion;
+  const rival =
+    plan && addsLog
+      ? rivalLog(
+          plan,
+          chosen?.dose,
+          logs.filter((log) => log.id !== id),
+          opened.logs,
+        )
+      : undefined;
+  const notice = !rival && plan && !entry && alreadyLogged(plan, logs, day, today, values.occasion);
 
   function choosePlan(planId: string): void {
     const next = plans.find((offered) => offered.id === planId);
@@ -146,6 +161,7 @@ export function DoseForm({ draft, day, plans, logs: allLogs, entry }: DoseFormPr
           {!entry && <LastTaken plan={plan} />}
         </Row>
       )}
+      {rival && <Notice tone="danger" message={describeLogged(rival)} />}
       {!!notice && <Notice message={notice} />}
       {plan && (occasions.length > 1 || !chosen) && (
         <ChoiceField

@@ -19,10 +19,11 @@ import { Inline } from '../common/Stack';
 import { Text } from '../common/Text';
 import { showFailure } from '../common/toast';
 import { Touchable } from '../common/Touchable';
-import { passOverDose, takeDose, undoDose, type Dose } from './answerDose';
+import { passOverDose, takeDose, type Dose } from './answerDose';
 import { DoseMark, markTone } from './DoseMark';
 import { LastTaken } from './LastTaken';
 import { openDose, openLog } from './links';
+import { undoDose } from './undoDose';
 
 interface DoseRowProps {
   plan: Entry<'plans'>;

@@ -1,10 +1,10 @@
 import { earliestDay } from '@symptom-diary/core/dosing';
 import { withSameMedicine } from '@symptom-diary/core/medications';
 import { addMonths, daysOfMonth, monthOf } from '@symptom-diary/core/time';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useToday } from '@/hooks/clock';
+import { useLiveRead } from '@/hooks/liveRead';
 import { useLatest, useMonths, usePlans, type Entry } from '@/hooks/records';
-import { useSyncStatus } from '@/hooks/sync';
 import { readRecords } from '@/stores/diary';
 
 type Log = Entry<'doses'>;
@@ -24,29 +24,21 @@ export function useLastTaken(plan: Entry<'plans'>): Log | undefined {
   }, [plan, plans]);
   const recent = useLatest('doses', { match, since: `${lastMonth}-01` });
 
-  // Older months are searched once and not watched, or every tick would walk through years of logs.
   const months = useMonths(DOSES);
-  const isComplete = useSyncStatus(({ complete }) => complete);
-  const [older, setOlder] = useState<Log>();
-  const needsOlder = recent === null;
-  useEffect(() => {
-    let isWanted = needsOlder;
-    async function search(): Promise<Log | undefined> {
+  const searchOlder = useCallback(
+    async (signal: AbortSignal) => {
       for (const month of months.filter((held) => held < lastMonth && held >= firstMonth)) {
-        const found = isWanted && (await readRecords('doses', daysOfMonth(month))).filter(match).pop();
+        // A breath before each month, so that a walk through years of logs never holds up a tick.
+        await new Promise((resolve) => setTimeout(resolve));
+        if (signal.aborted) break;
+        const found = (await readRecords('doses', daysOfMonth(month))).filter(match).pop();
         if (found) return found;
       }
       return undefined;
-    }
-    // Reading fails only once the diary has been closed.
-    search().then(
-      (found) => isWanted && setOlder(found),
-      () => {},
-    );
-    return () => {
-      isWanted = false;
-    };
-  }, [needsOlder, months, match, firstMonth, lastMonth, isComplete]);
+    },
+    [months, match, firstMonth, lastMonth],
+  );
+  const older = useLiveRead(DOSES, recent === null ? searchOlder : undefined);
 
   return recent ?? (older && match(older) ? older : undefined);
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { messageOf } from '@/components/common/toast';
 import type { HandOver } from '@/services/files/types';
+import { logFailure } from '@/stores/failures';
 
 /** Shows a step and lets the screen draw it. It rejects once the screen has gone, as it does at sign-out. */
 export type BeginStep = (words: string) => Promise<void>;
@@ -43,9 +44,13 @@ export function useHandOver<Job extends string>(): HandOverControl<Job> {
       });
       assertOnScreen();
       setState({});
-      handOver().catch((error) => setState({ failure: `The file could not be opened. ${messageOf(error)}` }));
+      handOver().catch((error) => {
+        logFailure('Opening a file', error);
+        setState({ failure: `The file could not be opened. ${messageOf(error)}` });
+      });
       return true;
     } catch (error) {
+      if (onScreen.current) logFailure('Making a file', error);
       setState({ failure: `The file could not be made. ${messageOf(error)}` });
       return false;
     } finally {

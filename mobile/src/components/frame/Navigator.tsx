@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStage } from '@/hooks/stage';
 
-/** Any route left out of this list and the ones below is open to all: Privacy and the deletion page. */
+/** Any route left out of this list and the ones below is open to all: Privacy, the problem log and the deletion page. */
 const DIARY_ROUTES = [
   '(tabs)',
   'conflicts',

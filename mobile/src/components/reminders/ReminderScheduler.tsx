@@ -9,6 +9,7 @@ import { useSyncStatus } from '@/hooks/sync';
 import { reminders } from '@/services/reminders';
 import { useAccount } from '@/stores/account';
 import { pullNow } from '@/stores/diary';
+import { logFailure } from '@/stores/failures';
 import { usePreferences } from '@/stores/preferences';
 import { checkReminderAccess, noteRebuild } from '@/stores/reminders';
 import { showFailure } from '../common/toast';
@@ -68,7 +69,10 @@ function Scheduler(): null {
       armedOnVisit.current = visits;
       schedule.replace(wanted, afresh).then(
         () => noteRebuild(false),
-        () => noteRebuild(true),
+        (error) => {
+          logFailure('Scheduling reminders', error);
+          noteRebuild(true);
+        },
       );
     });
     return () => clearTimeout(timer);

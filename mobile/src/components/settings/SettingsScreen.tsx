@@ -1,6 +1,7 @@
 import { PLATELET_UNIT } from '@symptom-diary/core/records';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { APP_VERSION } from '@/constants/version';
 import { NO_ADVICE_NOTICE } from '@/constants/wording';
 import { useProfile } from '@/hooks/profile';
 import { setPreferences, usePreferences } from '@/stores/preferences';
@@ -65,6 +66,12 @@ export function SettingsScreen(): ReactElement {
         <Notice tone="quiet" message={NO_ADVICE_NOTICE} />
         <Row icon="lock-closed-outline" title="Privacy" onPress={open('/privacy')} />
         <Row icon="ribbon-outline" title="Licences and credits" onPress={open('/settings/credits')} />
+        <Row
+          icon="bug-outline"
+          title="Problem log"
+          detail={`App version ${APP_VERSION}`}
+          onPress={open('/problem-log')}
+        />
       </Section>
       <Section label="Account">
         <Row icon="log-out-outline" title="Sign out" detail={email} onPress={() => void askToSignOut()} />

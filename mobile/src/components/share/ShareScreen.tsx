@@ -16,11 +16,10 @@ import { SectionLabel } from '@/components/common/Section';
 import { Segmented } from '@/components/common/Segmented';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Inline } from '@/components/common/Stack';
-import { messageOf } from '@/components/common/toast';
 import { textSize } from '@/constants/fonts';
 import { useToday } from '@/hooks/clock';
 import { useProfile } from '@/hooks/profile';
-import { useSummarySource } from '@/hooks/summary';
+import { pullAndRead, useSummaryEntries } from '@/hooks/summary';
 import { useSyncCaveat } from '@/hooks/sync';
 import { ShareActions } from './ShareActions';
 import { SummaryPreview } from './SummaryPreview';
@@ -39,7 +38,7 @@ export function ShareScreen(): ReactElement {
 
   const checked = checkSummaryChoice(range, sections, today);
   const errors = checked.ok ? {} : checked.fields;
-  const { entries, failure, readFresh } = useSummarySource(checked.ok ? range : undefined);
+  const entries = useSummaryEntries(checked.ok ? range : undefined);
   // Deferred, so that a pill answers its tap before the preview is rebuilt.
   const shownSections = useDeferredValue(sections);
   const summary = useMemo(
@@ -56,7 +55,7 @@ export function ShareScreen(): ReactElement {
       footer={
         <ShareActions
           choice={checked.ok ? checked.value : undefined}
-          readRequest={async () => ({ ...(await readFresh(range)), sections, profile, today })}
+          readRequest={async () => ({ ...(await pullAndRead(range)), sections, today })}
         />
       }
     >
@@ -90,8 +89,7 @@ export function ShareScreen(): ReactElement {
         error={errors.sections}
       />
       {!!caveat && <Notice message={caveat} />}
-      {!!failure && <Notice tone="danger" message={messageOf(failure)} />}
-      {checked.ok && !failure && (
+      {checked.ok && (
         <>
           <SectionLabel label="Preview" />
           {summary ? <SummaryPreview summary={summary} /> : <Skeleton rows={2} height={160} />}

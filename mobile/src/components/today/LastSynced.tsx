@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '@/hooks/clock';
 import { usePlans } from '@/hooks/records';
-import { useSyncStatus } from '@/hooks/sync';
+import { isSyncing, useSyncStatus } from '@/hooks/sync';
 import type { SyncStatus } from '@/stores/diary';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 function describeSync(status: SyncStatus, today: string, saidElsewhere: boolean): string {
-  const { lastSyncAt, complete, online, progress, unsent, failed } = status;
-  if (!complete && online) return `Fetching your diary: ${Math.round(progress * 100)}%`;
+  const { lastSyncAt, complete, progress, unsent, failed } = status;
+  if (!complete && isSyncing(status)) return `Fetching your diary: ${Math.round(progress * 100)}%`;
   if (!lastSyncAt) return 'Not synced yet';
   const waiting = unsent > failed ? ` · ${countOf(unsent - failed, 'change')} to send` : '';
   return (saidElsewhere ? 'Sync now' : `Last synced ${describeWhen(lastSyncAt, today)}`) + waiting;

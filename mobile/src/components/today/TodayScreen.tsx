@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { usePullWhileOpen } from '@/hooks/sync';
+import { whyNotSynced } from '@/hooks/sync';
 import { pullNow } from '@/stores/diary';
 import { Screen } from '../common/Screen';
 import { showToast } from '../common/toast';
@@ -15,14 +15,13 @@ import { NotSyncedNotice } from './NotSyncedNotice';
 import { TodaysEntriesCard } from './TodaysEntriesCard';
 
 export function TodayScreen(): ReactElement {
-  usePullWhileOpen();
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
     const reached = await pullNow();
     setRefreshing(false);
-    if (!reached) showToast({ message: 'The server could not be reached.', failed: true });
+    if (!reached) showToast({ message: whyNotSynced(), failed: true });
   }
 
   return (

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { logFailure } from '../../data/failureLog';
 import { MEDIA_TYPES, type FileService, type OutgoingFile } from './types';
 
 // Both are in the cache, which is never backed up. `Print` is where expo-print puts what it renders.
@@ -51,7 +52,11 @@ async function write(file: OutgoingFile): Promise<string> {
 export const files = {
   hasShareSheet: true as boolean,
 
-  canEmail: () => isAvailableAsync().catch(() => false),
+  canEmail: () =>
+    isAvailableAsync().catch((error) => {
+      logFailure('Looking for a mail app', error);
+      return false;
+    }),
 
   async prepareShare(file) {
     const uri = await write(file);

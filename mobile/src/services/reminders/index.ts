@@ -1,6 +1,7 @@
 import type { Reminder, ReminderTarget } from '@symptom-diary/core/reminders';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { logFailure } from '../../data/failureLog';
 import { createTurns } from '../../data/inTurn';
 import { storage } from '../storage';
 import type { ReminderAccess, ReminderService } from './types';
@@ -118,7 +119,10 @@ export const reminders: ReminderService = {
     if (launchTap) {
       void inTurn(() => isNewLaunchTap(launchTap))
         // A full disk must not keep a reminder from opening.
-        .catch(() => true)
+        .catch((error) => {
+          logFailure('Opening a reminder', error);
+          return true;
+        })
         .then((isNew) => isNew && report(launchTap));
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(report);

@@ -11,6 +11,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { logFailure } from '@/stores/failures';
 import { messageOf } from '../toast';
 
 interface CheckedFormOptions<Values, Output> {
@@ -85,6 +86,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
       locked.current = finished;
       setOutcome({ finished });
     } catch (error) {
+      logFailure('Submitting a form', error);
       locked.current = false;
       setOutcome({ failure: messageOf(error) });
     }

@@ -13,6 +13,15 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+const unloadGuards = new Set<(event: Event) => void>();
+
+/** Before the app reloads itself. It asks in its own dialog, because Safari on a phone ignores `beforeunload`. */
+export async function releaseForms(): Promise<boolean> {
+  if (unloadGuards.size > 0 && !(await confirmDiscard())) return false;
+  for (const guard of unloadGuards) window.removeEventListener('beforeunload', guard);
+  return true;
+}
+
 /** Asks before unsaved input is lost to the back arrow, a swipe, Android's back button or a closing tab. */
 export function useLeaveGuard(unsaved: boolean): void {
   const navigation = useNavigation();
@@ -25,6 +34,10 @@ export function useLeaveGuard(unsaved: boolean): void {
     if (!unsaved || Platform.OS !== 'web') return;
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
+    unloadGuards.add(ask);
+    return () => {
+      window.removeEventListener('beforeunload', ask);
+      unloadGuards.delete(ask);
+    };
   }, [unsaved]);
 }

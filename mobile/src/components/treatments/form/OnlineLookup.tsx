@@ -2,6 +2,7 @@ import type { LookupHit } from '@symptom-diary/core/api';
 import type { Medicine } from '@symptom-diary/core/medications';
 import { useState, type ReactElement } from 'react';
 import { lookupMedication } from '@/stores/diary';
+import { logFailure } from '@/stores/failures';
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
 import { Row } from '../../common/Row';
@@ -23,7 +24,10 @@ export function OnlineLookup({ query, onChoose }: OnlineLookupProps): ReactEleme
 
   function lookUp(): void {
     setAnswer('waiting');
-    lookupMedication(query).then(setAnswer, () => setAnswer('failed'));
+    lookupMedication(query).then(setAnswer, (error) => {
+      logFailure('Looking up a medicine', error);
+      setAnswer('failed');
+    });
   }
 
   if (!Array.isArray(answer)) {

@@ -54,14 +54,6 @@ function MonthTurner({ month, onTurn }: { month: string; onTurn: (month: string)
   );
 }
 
-/** Goes up when the logs on show change, but not when the month is turned. */
-function useEditsWithin(month: string, logs: unknown): number {
-  const [seen, setSeen] = useState({ month, logs, edits: 0 });
-  if (logs && logs !== seen.logs) setSeen({ month, logs, edits: seen.edits + Number(month === seen.month) });
-  else if (logs && month !== seen.month) setSeen({ ...seen, month });
-  return seen.edits;
-}
-
 /** A month of dose states, the chosen day's doses, and the counts. Only the month on show is read. */
 export function PlanCalendar({ plan, today }: { plan: Entry<'plans'>; today: string }): ReactElement {
   const [selected, setSelected] = useState(() =>
@@ -81,9 +73,7 @@ export function PlanCalendar({ plan, today }: { plan: Entry<'plans'>; today: str
     () => logs && countDoses(plan, logs, daysOfMonth(month), today),
     [plan, logs, month, today],
   );
-  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
-  const edits = useEditsWithin(month, logs);
-  const totals = useTotalCounts(plan, today, `${edits} ${lastSyncAt} ${syncedFrom}`);
+  const totals = useTotalCounts(plan, today);
   const day = logs && days.find(({ date }) => date === selected);
 
   return (

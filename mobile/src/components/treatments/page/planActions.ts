@@ -3,9 +3,12 @@ import { endPlanNow, removePause, stepOn } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
 import type { PlanPause } from '@symptom-diary/core/records';
 import { countOf, formatDay } from '@symptom-diary/core/time';
+import { useCallback } from 'react';
+import { useLiveRead } from '@/hooks/liveRead';
 import type { Entry } from '@/hooks/records';
+import { isSyncing, useSyncStatus } from '@/hooks/sync';
 import { deleteRecord, pullNow, readRecords, saveRecord } from '@/stores/diary';
-import { choose, confirm } from '../../common/questions';
+import { choose, confirm, type Confirmation } from '../../common/questions';
 import { showFailure, showSaved } from '../../common/toast';
 import { openChange, openCorrection, openDates } from '../links';
 
@@ -59,22 +62,23 @@ export async function askToRemovePause(plan: Plan, pause: PlanPause): Promise<vo
   showSaved('Pause removed');
 }
 
+function useDeletionWarning(plan: Plan): string {
+  const isUpToDate = useSyncStatus((status) => status.complete && isSyncing(status) && !status.slow);
+  const describe = useCallback(async () => {
+    const count = (await readRecords('doses')).filter(({ planId }) => planId === plan.id).length;
+    if (isUpToDate)
+      return count === 0 ? 'It has no logs.' : `Its ${countOf(count, 'log')} will be deleted too.`;
+    return `All of its logs will be deleted too. This device holds ${count}, but could not sync just now, so there may be more.`;
+  }, [plan.id, isUpToDate]);
+  return useLiveRead(['doses'], describe) ?? 'All of its logs will be deleted too. Counting them…';
+}
+
 /** Counts over the whole history, after fetching what other devices have logged. Resolves whether it was deleted. */
 export async function askToDelete(plan: Plan): Promise<boolean> {
-  const isUpToDate = await Promise.race([
-    pullNow(),
-    new Promise((resolve) => setTimeout(resolve, PULL_PATIENCE_MS)),
-  ]);
-  const count = (await readRecords('doses')).filter(({ planId }) => planId === plan.id).length;
-  const logs = count === 0 ? 'It has no logs.' : `Its ${countOf(count, 'log')} will be deleted too.`;
-  const caveat = isUpToDate
-    ? ''
-    : ' This device could not sync just now, so any logs that it lacks are not counted, and will also go.';
-  const sure = await confirm({
-    title: `Delete ${planName(plan)}?`,
-    message: `${logs}${caveat} This cannot be undone.`,
-    confirmLabel: 'Delete',
-    destructive: true,
+  await Promise.race([pullNow(), new Promise((resolve) => setTimeout(resolve, PULL_PATIENCE_MS))]);
+  const sure = await confirm(function useQuestion(): Confirmation {
+    const message = `${useDeletionWarning(plan)} This cannot be undone.`;
+    return { title: `Delete ${planName(plan)}?`, message, confirmLabel: 'Delete', destructive: true };
   });
   if (!sure) return false;
   await deleteRecord('plans', plan.id, plan);

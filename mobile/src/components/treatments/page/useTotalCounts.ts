@@ -1,8 +1,10 @@
 import { addCounts, countDoses, type DoseCounts } from '@symptom-diary/core/dosing';
 import { addDays, ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
+import { useLiveRead } from '@/hooks/liveRead';
 import { useMonths, type Entry } from '@/hooks/records';
+import { useSyncStatus } from '@/hooks/sync';
 import { readDoseLogs } from '@/stores/diary';
 
 const DOSES = ['doses'] as const;
@@ -12,36 +14,32 @@ const MONTHS_AT_A_TIME = 6;
 
 /**
  * Counts over the whole history, half a year at a time with a breath between, so that years of logs never hold up
- * a touch. It counts again when `trigger` changes, and on return to the page.
+ * a touch. It rests while the page is out of sight.
  */
-export function useTotalCounts(plan: Entry<'plans'>, today: string, trigger: string): DoseCounts | undefined {
+export function useTotalCounts(plan: Entry<'plans'>, today: string): DoseCounts | undefined {
   const months = useMonths(DOSES);
-  const isFocused = useIsFocused();
-  const [counts, setCounts] = useState<DoseCounts>();
-
-  useEffect(() => {
-    if (!isFocused) return;
-    let isWanted = true;
-    const wait = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
-    async function count(): Promise<void> {
+  const isComplete = useSyncStatus(({ complete }) => complete);
+  const count = useCallback(
+    async (signal: AbortSignal) => {
       await wait(HEAD_START_MS);
       const parts: DoseCounts[] = [];
       // Newest first, so that the months which the calendar turns to next are soon in memory.
       for (const range of rangesAround(months).reverse()) {
-        if (!isWanted) return;
+        if (signal.aborted) return undefined;
         parts.push(countDoses(plan, await readDoseLogs(range), range, today));
         await wait(0);
       }
-      if (isWanted) setCounts(parts.reduce(addCounts));
-    }
-    // Reading fails only once the diary has been closed.
-    count().catch(() => {});
-    return () => {
-      isWanted = false;
-    };
-  }, [plan, today, months, trigger, isFocused]);
+      return { counts: parts.reduce(addCounts), isComplete };
+    },
+    [plan, today, months, isComplete],
+  );
+  const total = useLiveRead(DOSES, useIsFocused() ? count : undefined);
+  // What was counted while logs were still arriving must not pass for the whole.
+  return total?.isComplete === isComplete ? total.counts : undefined;
+}
 
-  return counts;
+function wait(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
 }
 
 /** Cuts all of time into ranges that each hold a few of the months. */

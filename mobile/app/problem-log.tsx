@@ -1,0 +1,1 @@
+export { ProblemLogScreen as default } from '@/components/settings/ProblemLogScreen';

@@ -1,0 +1,67 @@
+import { SCHEMA_VERSION } from '@symptom-diary/core/api';
+import { formatInstant, toInstant } from '@symptom-diary/core/time';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { APP_VERSION } from '@/constants/version';
+import { files } from '@/services/files';
+import type { OutgoingFile } from '@/services/files/types';
+import { loggedFailures, onFailuresChange, type Failure } from '@/stores/failures';
+import { Button } from '../common/Button';
+import { EmptyPrompt } from '../common/EmptyPrompt';
+import { Notice } from '../common/Notice';
+import { Row } from '../common/Row';
+import { Screen } from '../common/Screen';
+import { Stack } from '../common/Stack';
+import { Text } from '../common/Text';
+import { HandOverStatus } from '../export/HandOverStatus';
+import { useHandOver } from '../export/useHandOver';
+
+function fileOf(failures: Failure[]): OutgoingFile {
+  const report = { version: APP_VERSION, schemaVersion: SCHEMA_VERSION, platform: Platform.OS, failures };
+  return { name: 'diary-problem-log', format: 'json', text: JSON.stringify(report, null, 2) };
+}
+
+function FailureRow({ task, kinds, count, lastAt }: Failure): ReactElement {
+  const when = formatInstant(toInstant(new Date(lastAt)));
+  return (
+    <Row
+      title={task.charAt(0).toUpperCase() + task.slice(1)}
+      detail={count > 1 ? `${count} times, last on ${when}` : when}
+    >
+      <Text variant="caption" tone="quiet">
+        {kinds.join(', from ')}
+      </Text>
+    </Row>
+  );
+}
+
+export function ProblemLogScreen(): ReactElement {
+  const failures = useSyncExternalStore(onFailuresChange, loggedFailures);
+  const { job, run, ...status } = useHandOver<'log'>();
+  const footer = (
+    <>
+      <HandOverStatus {...status} />
+      <Button
+        icon={files.hasShareSheet ? 'share-outline' : 'download-outline'}
+        label={files.hasShareSheet ? 'Share the log' : 'Download the log'}
+        busy={!!job}
+        onPress={() => void run('log', () => files.prepareShare(fileOf(failures)))}
+      />
+    </>
+  );
+  return (
+    <Screen title="Problem log" footer={footer}>
+      <Notice
+        tone="quiet"
+        title={`App version ${APP_VERSION}`}
+        message="What went wrong on this device, for whoever helps you with the app. It holds no health data and no address, and goes nowhere unless you share it."
+      />
+      {failures.length === 0 && <EmptyPrompt icon="checkmark-circle-outline" title="No problems logged" />}
+      <Stack>
+        {failures.map((failure, index) => (
+          <FailureRow key={index} {...failure} />
+        ))}
+      </Stack>
+    </Screen>
+  );
+}

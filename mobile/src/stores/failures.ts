@@ -1,0 +1,15 @@
+import { keepFailuresIn } from '../data/failureLog';
+import { thisPlatform } from '../data/thisPlatform';
+import { useAccount } from './device';
+
+export { logFailure, loggedFailures, onFailuresChange, type Failure } from '../data/failureLog';
+
+/** A wipe takes the log off the disk until the next sign-in or launch, and only the tab in use writes it. */
+export function keepFailureLog(): void {
+  void keepFailuresIn(thisPlatform.store);
+  useAccount.subscribe(({ phase }, previous) => {
+    if (phase === previous.phase) return;
+    if (phase === 'otherTab') void keepFailuresIn(undefined);
+    if (phase === 'signedIn') void keepFailuresIn(thisPlatform.store);
+  });
+}
