@@ -96,7 +96,7 @@ test('case 14: a double tap and a lost answer make one log; a second is shown an
 }) => {
   const plan = await api.create('plans', planFields({ startDate: TODAY }));
   await signIn(page);
-  server.faults.loseAnswer('PUT /doses', { times: 1 });
+  server.faults.loseAnswer('POST /changes', { times: 1 });
   await button(page, `Mark taken: ${ROW}`).dblclick();
   await expect(group(page, ROW)).toContainText('Taken');
   await expect(group(page, ROW)).not.toContainText('Pending');

@@ -144,7 +144,7 @@ test('the Diary scrolls back through the years, and keeps few rows on the page',
 });
 
 test('a refused entry says why, and can be fixed or discarded', async ({ diary: page, api, server }) => {
-  server.faults.fail('PUT /platelets', { times: 2, status: 400, code: 'invalid', message: 'Not this one.' });
+  server.faults.refuseWrites({ code: 'invalid', message: 'Not this one.' }, { times: 2 });
   for (const value of ['11', '12']) {
     await add(page, 'Platelet count');
     await field(page, 'Platelet count').fill(value);

@@ -1,6 +1,7 @@
 // The page itself: what it is before the script runs, and opening it with no network.
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { field, press } from './steps';
 import { expect, keptForOffline, readStorage, test } from './support';
 
 test('the page has a title, a language, an icon and a dark ground before any script runs', async ({
@@ -37,7 +38,7 @@ test('the worker keeps only the app’s own files', async ({ diary, server }) =>
   await keptForOffline(diary);
   await diary.reload();
   await expect
-    .poll(() => server.requests.filter((line) => line.startsWith('GET /changes')).length)
+    .poll(() => server.requests.filter((line) => line.startsWith('GET /changes?')).length)
     .toBeGreaterThan(1);
   const { cachedUrls } = await readStorage(diary);
   expect(cachedUrls.length).toBeGreaterThan(2);
@@ -46,7 +47,10 @@ test('the worker keeps only the app’s own files', async ({ diary, server }) =>
   ).toEqual([]);
 });
 
-test('an upgrade replaces the kept files, and the user stays signed in', async ({ diary, server }) => {
+test('an open page offers an upgrade, asks before a form is lost, and stays signed in', async ({
+  diary,
+  server,
+}) => {
   await keptForOffline(diary);
   const webDir = path.join(server.dataDir, 'next-release');
   await cp('dist/app', webDir, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
@@ -56,11 +60,21 @@ test('an upgrade replaces the kept files, and the user stays signed in', async (
   await rewrite('sw.js', /(url:"index\.html",revision:")\w+/, '$1next');
   await server.restart({ webDir });
 
-  await diary.reload();
+  await press(diary, 'Add');
+  await press(diary, 'Platelet count');
+  await field(diary, 'Platelet count').fill('42');
+  await diary.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(diary.getByText('A new version of the app is ready.')).toBeVisible();
   const keptPages = async () =>
     (await readStorage(diary)).cachedUrls.filter((url) => url.includes('index.html'));
   await expect.poll(keptPages).toEqual([expect.stringMatching(/=next$/)]);
-  await diary.reload();
+  await press(diary, 'Reload');
+  await press(diary, 'Keep editing');
+  await expect(field(diary, 'Platelet count')).toHaveValue('42');
+  await press(diary, 'Reload');
+  await press(diary, 'Discard');
   await expect(diary.locator('body')).toHaveAttribute('data-release', 'next');
+  await expect(diary.getByText('A new version')).toBeHidden();
+  await press(diary, 'Back');
   await expect(diary.getByRole('button', { name: 'Add', exact: true })).toBeVisible();
 });

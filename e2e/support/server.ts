@@ -12,7 +12,7 @@ export async function startDiaryServer(options: TestServerOptions = {}) {
   const launch = (changes = {}) => startTestServer({ dataDir, webDir, ...options, ...changes });
   let running = await launch();
   let isUp = true;
-  const switchboard = await startSwitchboard(() => (isUp ? running.url : undefined));
+  const switchboard = await startSwitchboard(() => (isUp ? running.url : undefined), options.now);
 
   async function stop() {
     if (!isUp) return;
@@ -30,6 +30,7 @@ export async function startDiaryServer(options: TestServerOptions = {}) {
     url: switchboard.url,
     faults: switchboard.faults,
     requests: switchboard.requests,
+    openRequests: switchboard.openRequests,
     dataDir,
     /** The server now running, with no switches in front of it. */
     direct: () => running,

@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { createServer, request as send, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
+import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SERVER_TIME_HEADER } from '@symptom-diary/core/api';
+import { CHECKPOINT_HEADER, SERVER_TIME_HEADER, type Batch } from '@symptom-diary/core/api';
 
-/** Tested against a line such as `PUT /doses/1f…`. A string matches its beginning. */
+/** Tested against a line such as `GET /changes?cursor=4`. A string matches its beginning. */
 type Match = string | RegExp;
 
 interface Switch {
@@ -20,10 +21,17 @@ function breakOff(response: ServerResponse) {
   response.writeHead(200, { 'content-length': 2 }).write('{', () => response.destroy());
 }
 
-export async function startSwitchboard(serverUrl: () => string | undefined) {
+export async function startSwitchboard(serverUrl: () => string | undefined, now = () => new Date()) {
   const switches = new Set<Switch>();
   /** Every API request that a page has made, as `METHOD /path?query`. */
   const requests: string[] = [];
+  const open = new Map<ServerResponse, string>();
+
+  function answerJson(response: ServerResponse, status: number, body: object) {
+    response
+      .writeHead(status, { 'content-type': 'application/json', [SERVER_TIME_HEADER]: now().getTime() })
+      .end(JSON.stringify(body));
+  }
 
   function relay(request: IncomingMessage, response: ServerResponse, deliver = true) {
     if (!serverUrl()) return void response.destroy();
@@ -32,6 +40,7 @@ export async function startSwitchboard(serverUrl: () => string | undefined) {
       if (!deliver) return answer.resume().on('end', () => breakOff(response));
       pipeline(answer, response.writeHead(answer.statusCode, answer.headers), () => {});
     });
+    response.on('close', () => onward.destroy());
     request.pipe(onward).on('error', () => response.destroy());
   }
 
@@ -39,6 +48,8 @@ export async function startSwitchboard(serverUrl: () => string | undefined) {
     if (/^\/($|app\b)/.test(request.url)) return relay(request, response);
     const line = `${request.method} ${request.url}`;
     requests.push(line);
+    open.set(response, line);
+    response.on('close', () => open.delete(response));
     const thrown = [...switches].find(({ match }) =>
       typeof match === 'string' ? line.startsWith(match) : match.test(line),
     );
@@ -60,12 +71,14 @@ export async function startSwitchboard(serverUrl: () => string | undefined) {
     fail: (
       match: Match = '',
       { times = Infinity, status = 503, code = 'unavailable', message = 'The server is unavailable.' } = {},
-    ) =>
-      add(match, times, (_relay, response) =>
-        response
-          .writeHead(status, { 'content-type': 'application/json', [SERVER_TIME_HEADER]: Date.now() })
-          .end(JSON.stringify({ code, message })),
-      ),
+    ) => add(match, times, (_relay, response) => answerJson(response, status, { code, message })),
+    /** Refuses every write of a batch in the server's place. */
+    refuseWrites: (error: { code: string; message: string }, { times = Infinity } = {}) =>
+      add('POST /changes', times, async (_relay, response) => {
+        const { writes } = (await json(response.req)) as Batch;
+        response.setHeader(CHECKPOINT_HEADER, response.req.headers[CHECKPOINT_HEADER]);
+        answerJson(response, 200, { results: writes.map(() => ({ outcome: 'refused', error })) });
+      }),
     delay: (match: Match, ms: number, { times = Infinity } = {}) =>
       add(match, times, (relay) => sleep(ms).then(() => relay())),
     /** The request never arrives, and nothing comes back. */
@@ -79,6 +92,8 @@ export async function startSwitchboard(serverUrl: () => string | undefined) {
     url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     faults,
     requests,
+    /** Those that are neither answered nor dropped. */
+    openRequests: () => [...open.values()],
     async close() {
       listener.close().closeAllConnections();
       await once(listener, 'close');

@@ -61,11 +61,7 @@ export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | '
       await openSettings();
       await visit(fullDiaryStops(diary));
 
-      server.faults.fail('PUT /platelets', {
-        status: 400,
-        code: 'account_full',
-        message: 'This account is full.',
-      });
+      server.faults.refuseWrites({ code: 'account_full', message: 'This account is full.' });
       server.faults.fail('DELETE /account');
       await visit(TROUBLE);
     }),

@@ -89,6 +89,7 @@ export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): S
     ['Settings', '/settings'],
     ['Sign out', '/settings', tap(/^Sign out/), dialog],
     ['Profile', '/settings/profile'],
+    ['Problem log', '/problem-log'],
     ['Credits', '/settings/credits'],
     ['Delete my data', '/settings/delete'],
     ['Confirm deletion', '/settings/delete', tap('Delete my data'), dialog],
@@ -102,5 +103,6 @@ export const TROUBLE: Stop[] = [
   ['Refused entry', '/log/platelets', type('Platelet count', '9'), tap('Save'), text(/did not sync/)],
   ['Not synced', '/not-synced', alert],
   ['Offline', '/', (page) => page.context().setOffline(true), tap(/^Sync now/), text(/^Offline/)],
+  ['Problem log with entries', '/problem-log'],
   ['Deletion not finished', '/settings/delete', tap('Delete my data'), type('Type DELETE to confirm', 'DELETE'), tap('Delete everything'), text('Deletion not finished')],
 ];
