@@ -31,28 +31,34 @@ export const server = {
   },
 };
 
-function answer({ method, path, query, body }) {
-  const [, collection, id] = path.split('/');
-  if (server.isDown)
-    throw new ApiError(0, { code: 'no_answer', message: 'The server could not be reached.' });
+function store({ collection, id, fields, createdAt, updatedAt, changedAt }) {
+  if (server.refusal) return { outcome: 'refused', error: { code: 'invalid', message: server.refusal } };
+  const written = { ...(fields ?? { deleted: true }), createdAt, updatedAt, changedAt };
+  if (collection === 'profile')
+    server.profile = server.put(collection, server.profile.id, { ...written, email: server.profile.email });
+  else server.put(collection, id, written);
+  return { outcome: 'stored', standing: server.changes.at(-1) };
+}
+
+function answer({ method, path, query, body, held }) {
+  const [, collection] = path.split('/');
+  if (server.isDown) throw new ApiError({ code: 'no_answer', message: 'The server could not be reached.' });
   if (path.endsWith('/verify') && body.code !== CODE) {
-    throw new ApiError(400, { code: 'invalid', message: 'That code is not right.' });
+    throw new ApiError({ code: 'invalid', message: 'That code is not right.' });
   }
+  // It never brings news, so a test says when the app pulls.
+  if (held) return new Promise((_resolve, reject) => held.signal.addEventListener('abort', reject));
   if (collection === 'auth') return { token: 'token', profile: server.profile };
   if (collection === 'account') return undefined;
-  if (collection === 'changes') {
-    const items = server.changes.slice(Number(query.cursor ?? 0));
-    return { items, cursor: String(server.changes.length), more: false, progress: 1 };
-  }
-  if (method === 'GET') return { items: [], next: null };
-  if (server.refusal) throw new ApiError(400, { code: 'invalid', message: server.refusal });
-  if (collection === 'profile')
-    return (server.profile = { ...server.profile, ...body, version: server.profile.version + 1 });
-  return server.put(collection, id, method === 'DELETE' ? { deleted: true, ...query } : body);
+  if (collection === 'profile') return server.profile;
+  if (collection !== 'changes') return { items: [], next: null };
+  if (method === 'POST') return { results: body.writes.map(store) };
+  const items = server.changes.slice(Number(query.cursor ?? 0));
+  return { items, cursor: String(server.changes.length), more: false, progress: 1 };
 }
 
 export const createApi = () => async (request) => ({
   status: request.path === '/account' ? 204 : 200,
+  data: await answer(request),
   serverTime: Date.now(),
-  data: answer(request),
 });
