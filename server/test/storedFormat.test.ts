@@ -1,6 +1,7 @@
 import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { CHECKPOINT_HEADER, NO_CHECKPOINT } from '@symptom-diary/core/api';
 import { DATABASE_FILE } from '../src/db/open';
 import changes from './fixtures/format-1.json';
 import { clientFor } from './support/client';
@@ -15,8 +16,12 @@ test('a database of format 1 opens whole and takes new entries', async () => {
   const server = await startTestServer({ dataDir });
   try {
     const { call } = await clientFor(server, 'keeper@example.com');
-    expect((await call('GET', '/changes')).body).toMatchObject(changes);
-    const added = await call('POST', '/doses', samples().doses);
+    const { body, checkpoint } = await call('GET', '/changes', undefined, {
+      [CHECKPOINT_HEADER]: NO_CHECKPOINT,
+    });
+    expect(body).toMatchObject(changes);
+    expect(checkpoint).toMatch(/^\d+\.\w+$/);
+    const added = await call('POST', '/doses', samples().doses, { [CHECKPOINT_HEADER]: checkpoint });
     expect(added.status).toBe(201);
     expect((await call('GET', `/changes?cursor=${changes.cursor}`)).body.items).toEqual([
       { collection: 'doses', ...added.body },
