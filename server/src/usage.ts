@@ -5,7 +5,7 @@ Serves the diary's API, and the app for browsers under /app/.
 
 Commands:
   restored             Run once after restoring a backup, before starting the server,
-                       so that devices send again what the backup lacks
+                       so that every client of the API syncs afresh
 
 Options:
   --dev-origin URL     Let a page on this loopback address call the API (repeatable)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { BATCH_LIMIT_KIB } from '@symptom-diary/core/api';
 import { COLLECTIONS } from '@symptom-diary/core/records';
 import { BODY_LIMIT_KIB } from '../../src/http/errors';
 import { DAY, PLAN_ID, samples } from '../support/samples';
@@ -83,8 +84,9 @@ test('every route handles malformed and deeply nested bodies', async () => {
 });
 
 test('every route refuses an oversized body', async () => {
-  const body = JSON.stringify({ note: 'x'.repeat(BODY_LIMIT_KIB * 1024) });
   for (const route of routesWithBodies()) {
+    const limitKib = route.url === '/changes' ? BATCH_LIMIT_KIB : BODY_LIMIT_KIB;
+    const body = JSON.stringify({ note: 'x'.repeat(limitKib * 1024) });
     expect((await sendToRoute(route, { body })).json().code).toBe('too_large');
   }
 });
