@@ -9,7 +9,7 @@ async function newPhone(onPage = async (_phone, _number) => {}) {
   const phone = await world.phone('');
   let pages = 0;
   phone.intercept = async (request, send) => {
-    if (request.url !== '/changes') return send();
+    if (request.url !== '/changes' || request.method !== 'get') return send();
     request.params.limit = 2;
     const answer = await send();
     await onPage(phone, ++pages);
@@ -36,7 +36,7 @@ test('an edit made during a first sync is sent before its end, and no page fetch
 
   expect(values(await phone.list('platelets'))).toEqual([1, 2, 3, 4, 50, 6, 7, 8]);
   expect(phone.status).toMatchObject({ complete: true, unsent: 0, progress: 1 });
-  const afterEdit = phone.requests.slice(phone.requests.indexOf(`PUT /platelets/${saved[4].id}`));
+  const afterEdit = phone.requests.slice(phone.requests.indexOf('POST /changes'));
   expect(afterEdit.filter((request) => request === 'GET /changes').length).toBeGreaterThan(1);
 });
 
@@ -57,7 +57,7 @@ test('a page that fails leaves the sync unfinished, and the next try goes on fro
   expect(pages).toBeLessThanOrEqual(8);
 });
 
-test('killed at any write of a first sync, the phone finishes it after a launch and finds no piece missing', async () => {
+test('killed at any write of a first sync, the phone finishes it after a launch and finds no bucket missing', async () => {
   await fillAccount();
   const signedIn = await world.server.signIn(world.email);
   let kills = 0;

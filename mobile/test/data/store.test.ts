@@ -1,4 +1,5 @@
 import { daysOfMonth } from '@symptom-diary/core/time';
+import { MIGRATIONS } from '@/data/account/migrations';
 import { Registry } from '@/data/account/registry';
 import { dismissNotices } from '@/data/sync/status';
 import { count, log, plan, setUpWorld, values } from './support/world';
@@ -63,9 +64,9 @@ describe('reading', () => {
 
 describe('damage', () => {
   test.each([
-    ['a corrupt piece', /platelets\/2024-02/, '[{"id":'],
-    ['a piece of the wrong shape', /platelets\/2024-02/, '[null]'],
-    ['a missing piece', /platelets\/2024-02/, undefined],
+    ['a corrupt bucket', /platelets\/2024-02/, '[{"id":'],
+    ['a bucket of the wrong shape', /platelets\/2024-02/, '[null]'],
+    ['a missing bucket', /platelets\/2024-02/, undefined],
     ['a corrupt index', /cache\/index/, '{"months":7'],
     ['a missing cache', /cache\//, undefined],
   ])('%s refills from the server', async (_name, pattern, text) => {
@@ -80,10 +81,38 @@ describe('damage', () => {
     expect(phone.status.complete).toBe(false);
 
     phone.isOffline = false;
+    await phone.sync();
+    await phone.launch();
+    expect(values(await phone.list('platelets'))).toEqual([1, 2, 3]);
+    expect(phone.status.complete).toBe(true);
+  });
+
+  test('offline, a read that fails once is tried again and hides nothing', async () => {
+    const phone = await phoneWithThreeMonths();
+    phone.isOffline = true;
+    let failures = 1;
+    phone.disk.failsToRead = (key) => key.includes('platelets') && failures-- > 0;
+    await phone.launch();
+    expect(values(await phone.list('platelets'))).toEqual([1, 2, 3]);
+    expect(phone.status).toMatchObject({ dosesReady: true, complete: true });
+  });
+
+  test('offline, a month that cannot be read is an error and not an empty month, and comes back', async () => {
+    const phone = await phoneWithThreeMonths();
+    phone.isOffline = true;
+    phone.disk.failsToRead = (key) => key.includes('platelets');
+    await phone.launch();
+    await expect(phone.list('platelets')).rejects.toThrow('storage');
+    phone.disk.failsToRead = undefined;
+    expect(values(await phone.list('platelets'))).toEqual([1, 2, 3]);
+  });
+
+  test('online, a month that can never be read is fetched again', async () => {
+    const phone = await phoneWithThreeMonths();
+    phone.disk.failsToRead = (key) => key.includes('platelets/2024-03');
     await phone.launch();
     await phone.sync();
     expect(values(await phone.list('platelets'))).toEqual([1, 2, 3]);
-    expect(phone.status.complete).toBe(true);
   });
 
   test('an unreadable outbox entry is reported and kept, and the others are sent', async () => {
@@ -138,8 +167,9 @@ describe('formats', () => {
     const { disk } = await world.phone();
     const { store, secrets } = disk.mount();
     const ran = [];
-    const second = jest.fn(async () => void ran.push('second')).mockRejectedValueOnce(new Error('killed'));
-    const migrations = [async () => void ran.push('first'), second];
+    const step = (name) => async (_store, account) => ran.push(name) && account;
+    const second = jest.fn(step('second')).mockRejectedValueOnce(new Error('killed'));
+    const migrations = [...MIGRATIONS, step('first'), second];
     await expect(Registry.open(store, secrets, migrations)).rejects.toThrow('killed');
     await Registry.open(store, secrets, migrations);
     await Registry.open(store, secrets, migrations);

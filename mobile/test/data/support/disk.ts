@@ -4,6 +4,9 @@ export class Disk {
   secret = null;
   isFull = false;
   isLocked = false;
+  /** `(key) => boolean` */
+  failsToRead;
+  charactersWritten = 0;
   /** Lets answers from the server arrive while a write is under way. */
   writeMs = 0;
   keysRead = [];
@@ -32,6 +35,7 @@ export class Disk {
       read: async (keys) => {
         await alive();
         this.keysRead.push(...keys);
+        if (keys.some((key) => this.failsToRead?.(key))) throw new Error('database is locked');
         return keys.map((key) => this.values.get(key) ?? null);
       },
       keys: async (prefix) => {
@@ -41,6 +45,7 @@ export class Disk {
       write: async (entries) => {
         if (this.isFull) throw new Error('database or disk is full');
         if (this.writeMs) await new Promise((resolve) => setTimeout(resolve, this.writeMs));
+        this.charactersWritten += entries.flat().join('').length;
         for (const [key, value] of entries) await change(() => this.values.set(key, value));
       },
       remove: async (keys) => {

@@ -48,7 +48,7 @@ export class Phone {
       await alive();
       if (this.isOffline) throw new Error('Network Error');
       this.requests.push(`${request.method.toUpperCase()} ${request.url}`);
-      const send = () => http(request);
+      const send = () => http({ ...request, baseURL: this.server.url });
       const response = await (this.intercept ? this.intercept(request, send) : send());
       if (this.losesAnswers) throw new Error('Network Error');
       return response;

@@ -6,7 +6,7 @@ import { Phone } from './phone';
 export const DAY_MS = 86_400_000;
 
 /** One real server for the file, and fresh phones and a fresh address for each test. */
-export function setUpWorld() {
+export function setUpWorld(startServer = startTestServer) {
   let phones = [];
   const world = {
     server: undefined,
@@ -30,12 +30,18 @@ export function setUpWorld() {
     },
   };
   beforeAll(async () => {
-    world.server = await startTestServer({ now: () => new Date(Date.now() + world.serverAheadMs) });
+    world.server = await startServer({ now: () => new Date(Date.now() + world.serverAheadMs) });
     await world.reset();
   });
   afterEach(() => world.reset());
   afterAll(() => world.server.close());
   return world;
+}
+
+/** Brings the phones online one after the other, until all have heard everything. */
+export async function syncAll(...phones) {
+  for (const phone of [...phones, ...phones])
+    await Object.assign(phone, { isOffline: false, losesAnswers: false }).sync();
 }
 
 export const count = (value, day = '2024-03-10') => ({
