@@ -60,13 +60,7 @@ async function write(phone, { act, collection, slot, day }, step, saved) {
   const record = () => {
     const queued = diary.outbox.find(collection, id);
     if (queued && queued !== before)
-      saved.push({
-        collection,
-        id,
-        slot,
-        at: Date.parse(queued.updatedAt),
-        step: act === 'save' ? step : undefined,
-      });
+      saved.push({ collection, slot, step: act === 'save' ? step : undefined });
   };
   await (
     act === 'save'
@@ -89,24 +83,32 @@ async function perform(phone, action, step, saved) {
   await phone.device.session.sync.run({ pull: act === 'sync' });
 }
 
-/** The steps that may stand for a record: its latest write, or any that tie. Undefined is a deletion. */
-function winners(saved, collection, slot) {
+/** The step of a record's last write. Undefined is a deletion. */
+function winner(saved, collection, slot) {
   const isPlanDeleted = saved.some(
     (write) => write.collection === 'plans' && write.slot === slot && !write.step,
   );
-  if (isPlanDeleted && (collection === 'plans' || collection === 'doses')) return [undefined];
-  const writes = saved.filter((write) => write.collection === collection && write.slot === slot);
-  const latest = Math.max(...writes.map(({ at }) => at));
-  return writes.length > 0 ? writes.filter(({ at }) => at === latest).map(({ step }) => step) : [undefined];
+  if (isPlanDeleted && (collection === 'plans' || collection === 'doses')) return undefined;
+  return saved.findLast((write) => write.collection === collection && write.slot === slot)?.step;
+}
+
+/** A minute passes with each step, and each phone's clock is out by its own amount. */
+function setClocks(phones, step) {
+  world.serverAheadMs = step * 60_000;
+  phones.forEach((phone, at) => (phone.clockAheadMs = world.serverAheadMs + (at - 1) * 200_000));
 }
 
 test('three devices that write, delete, go offline, lose answers and crash converge, and lose a write only to a later one', async () => {
   const property = fc.asyncProperty(fc.array(actions, { minLength: 40, maxLength: 80 }), async (script) => {
     await world.reset();
     const phones = [await world.phone(), await world.phone(), await world.phone()];
-    phones.forEach((phone, at) => (phone.clockAheadMs = (at - 1) * 20_000));
+    setClocks(phones, 0);
+    for (const phone of phones) await phone.sync();
     const saved = [];
-    for (const [at, action] of script.entries()) await perform(phones[action.phone], action, at + 1, saved);
+    for (const [at, action] of script.entries()) {
+      setClocks(phones, at + 1);
+      await perform(phones[action.phone], action, at + 1, saved);
+    }
 
     for (const phone of phones)
       await Object.assign(phone, { isOffline: false, losesAnswers: false }).launch();
@@ -119,7 +121,7 @@ test('three devices that write, delete, go offline, lose answers and crash conve
       for (const phone of phones) expect(byId(await phone.list(collection))).toEqual(onServer);
       for (const slot of [0, 1, 2]) {
         const standing = onServer.find(({ id }) => id === kind.id(slot));
-        expect(winners(saved, collection, slot)).toContain(standing && kind.step(standing));
+        expect(standing && kind.step(standing)).toBe(winner(saved, collection, slot));
       }
     }
     expect(phones.map(({ status }) => status.unsent)).toEqual([0, 0, 0]);

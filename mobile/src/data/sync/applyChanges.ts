@@ -6,6 +6,7 @@ import {
   addressOf,
   hasGuessedStamp,
   isSameVersion,
+  planIdOf,
   revisionOf,
   toBase,
   withSettledStamps,
@@ -30,6 +31,15 @@ function rebase({ outbox, conflicts, clock }: Diary, write: Write, theirs: Base)
     });
 }
 
+/** For an unsent log whose plan another device has deleted. The user is told, and shown any note. */
+export function dropOrphanedLog({ cache, conflicts, outbox }: Diary, write: Write): void {
+  outbox.finish(write);
+  if (write.isResend || !write.fields) return;
+  cache.note({ dropped: cache.progress.dropped + 1 });
+  if ('note' in write.fields && write.fields.note)
+    conflicts.add(write, { kind: 'planDeleted', other: write.fields, keptIsMine: false });
+}
+
 /**
  * The one way in for whatever the server says of a record, in a pull or in answer to a write. It works in memory.
  * `answered` has the writes that these changes settle, by address.
@@ -44,8 +54,10 @@ export async function applyChanges(
   watchRemovedDuplicates(diary, changes);
   await cache.apply(changes);
 
-  for (const write of outbox.all().filter(hasGuessedStamp))
-    outbox.set(write, withSettledStamps(write, clock));
+  for (const write of outbox.all()) {
+    if (cache.findTombstone('plans', planIdOf(write) ?? '')) dropOrphanedLog(diary, write);
+    else if (hasGuessedStamp(write)) outbox.set(write, withSettledStamps(write, clock));
+  }
   for (const change of changes) {
     const write = outbox.find(change.collection, change.id);
     if (!write) continue;

@@ -1,7 +1,7 @@
 import type { Batch, BatchAnswer, BatchWrite, Change, ErrorBody } from '@symptom-diary/core/api';
 import type { Diary } from '../diary/diary';
 import { addressOf, type Write } from '../diary/write';
-import { applyChanges } from './applyChanges';
+import { applyChanges, dropOrphanedLog } from './applyChanges';
 import type { SyncContext } from './context';
 
 // A character takes three bytes at most, so this fits in a request.
@@ -25,13 +25,6 @@ function amend({ outbox }: Diary, write: Write, change: Partial<Write>): Write {
   return outbox.find(write.collection, write.id) === write
     ? outbox.set(write, { ...write, ...change })
     : write;
-}
-
-function noteDroppedLog({ cache, conflicts }: Diary, write: Write): void {
-  if (write.isResend || !write.fields) return;
-  cache.note({ dropped: cache.progress.dropped + 1 });
-  if ('note' in write.fields && write.fields.note)
-    conflicts.add(write, { kind: 'planDeleted', other: write.fields, keptIsMine: false });
 }
 
 export interface PushOutcome {
@@ -61,10 +54,7 @@ export async function push(context: SyncContext, queue: Write[]): Promise<PushOu
       const { collection, id, updatedAt } = write;
       outcome.isBehind = true;
       changes.push({ collection, id, updatedAt, deleted: true, version: 0 } as Change);
-      // An edit of the plan itself is merged with the deletion, which shows it as a clash.
-      if (collection === 'plans') return;
-      answered.set(addressOf(write), write);
-      noteDroppedLog(diary, write);
+      if (collection === 'doses') dropOrphanedLog(diary, write);
     } else {
       amend(diary, write, { refusal: message, isEarly: undefined });
     }

@@ -1,10 +1,20 @@
 // Compares the whole cache with the whole server, which may have lost some of it, and queues what the server lacks.
 import type { Change, ChangesPage } from '@symptom-diary/core/api';
+import { RECORD_TYPES } from '@symptom-diary/core/records';
 import type { Diary } from '../diary/diary';
 import { addressOf, isSameVersion, revisionOf, toBase } from '../diary/write';
 import { applyChanges } from './applyChanges';
 import type { SyncContext } from './context';
 import { fetchPage, progressAfter } from './pull';
+
+/** Whether both may have been written after the two histories parted, so that neither has seen the other. */
+function haveForked(mine: Change, theirs: Change, forkedAfter: number): boolean {
+  const { collection } = theirs;
+  const isUnedited = 'createdAt' in theirs && theirs.createdAt === theirs.updatedAt;
+  // A random id is made once, so every other version of such a record comes from its first.
+  const isOrigin = collection !== 'profile' && RECORD_TYPES[collection].addressedBy === 'id' && isUnedited;
+  return !isOrigin && Math.min(mine.version, theirs.version) > forkedAfter;
+}
 
 /** Queues everything that differs. Merging then drops each write that adds nothing to the server's version. */
 function queueDifferences({ cache, outbox }: Diary, cached: Change[], onServer: Map<string, Change>): void {
@@ -15,9 +25,8 @@ function queueDifferences({ cache, outbox }: Diary, cached: Change[], onServer: 
   for (const item of cached) {
     if (isShared(item) || outbox.find(item.collection, item.id)) continue;
     const mine = toBase(item);
-    // If both were written after the two histories parted, neither can be taken to have seen the other.
-    const isForked = Math.min(item.version, onServer.get(addressOf(item))?.version ?? 0) > forkedAfter;
-    const base = isForked || !onServer.has(addressOf(item)) ? undefined : mine;
+    const theirs = onServer.get(addressOf(item));
+    const base = theirs && !haveForked(item, theirs, forkedAfter) ? mine : undefined;
     outbox.set(item, { ...revisionOf(mine), base, isResend: true });
   }
 }
