@@ -6,9 +6,15 @@ export class Backoff {
   private failures = 0;
   private timer?: ReturnType<typeof setTimeout>;
 
+  /** The first `promptTries` do not lengthen the delay. */
+  constructor(private readonly promptTries = 0) {}
+
   schedule(retry: () => void): void {
     this.cancel();
-    const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** this.failures++);
+    const delay = Math.min(
+      LONGEST_DELAY_MS,
+      FIRST_DELAY_MS * 2 ** Math.max(0, this.failures++ - this.promptTries),
+    );
     this.timer = setTimeout(retry, delay * (0.5 + Math.random() / 2));
   }
 

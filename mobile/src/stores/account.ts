@@ -1,5 +1,7 @@
 import type { ServerInfo, SignInAnswer } from '@symptom-diary/core/api';
 import { AppState } from 'react-native';
+import type { Session } from '../data/account/session';
+import { logFailure } from '../data/failureLog';
 import { serverAddress, thisPlatform } from '../data/thisPlatform';
 import { files } from '../services/files';
 import { network } from '../services/network';
@@ -19,13 +21,15 @@ const FIRST_CONTACT_DELAY_MS = 150;
 export const deletionPageAddress = `${serverAddress.replace(/\/$/, '')}/delete-account`;
 
 let isWatching = false;
+let hasDrawn = false;
+let toldSession: Session | undefined;
 
 async function learnAboutServer(): Promise<void> {
   const { phase, googleClientId } = useAccount.getState();
   if (phase !== 'signedOut' || googleClientId) return;
   const answer = await thisPlatform
     .api<ServerInfo>({ method: 'GET', path: '/health' })
-    .catch(() => undefined);
+    .catch((error) => void logFailure('Asking about the server', error));
   useAccount.setState({ googleClientId: answer?.data.googleClientId });
 }
 
@@ -34,9 +38,16 @@ function contactServer(): void {
   void learnAboutServer();
 }
 
+/** A hidden browser tab counts as the background. */
+function tellWhetherInFront(): void {
+  toldSession = device.session;
+  toldSession?.sync.setInFront(AppState.currentState !== 'background');
+}
+
 function watchDevice(): void {
   network.onChange(contactServer);
   AppState.addEventListener('change', (state) => {
+    tellWhetherInFront();
     if (state !== 'active') return;
     // A locked phone refuses its secrets, so a launch in the background may have failed.
     if (useAccount.getState().phase === 'unreadable') void startApp();
@@ -44,6 +55,7 @@ function watchDevice(): void {
   });
   useAccount.subscribe(({ phase }, previous) => {
     if (phase !== previous.phase) void learnAboutServer();
+    if (hasDrawn && device.session !== toldSession) tellWhetherInFront();
   });
 }
 
@@ -54,9 +66,11 @@ export async function startApp({ takeOver = false } = {}): Promise<void> {
   if (!hasDiary) return device.standDown();
   await device.start();
   setTimeout(() => {
+    hasDrawn = true;
     void device.contactServer();
+    tellWhetherInFront();
     // Files exported in the last run. If they cannot go now, the next launch or a wipe tries again.
-    files.erase().catch(() => {});
+    files.erase().catch((error) => logFailure('Removing exported files', error));
   }, FIRST_CONTACT_DELAY_MS);
 }
 

@@ -3,6 +3,7 @@ import type { Profile } from '@symptom-diary/core/records';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { Device, type DeviceState } from '../data/account/device';
+import type { HeldCopy } from '../data/account/heldCopies';
 import { DEFAULT_PREFERENCES, type Preferences } from '../data/account/registry';
 import type { Session } from '../data/account/session';
 import type { Diary } from '../data/diary/diary';
@@ -14,6 +15,8 @@ interface AccountState extends DeviceState {
   googleClientId?: string;
   deletionRequestedAt?: string;
   deletionReceived?: boolean;
+  deletionTyped?: boolean;
+  held: HeldCopy[];
 }
 
 export interface DiaryState {
@@ -23,7 +26,7 @@ export interface DiaryState {
   status: SyncStatus;
 }
 
-export const useAccount = create<AccountState>(() => ({ phase: 'starting' }));
+export const useAccount = create<AccountState>(() => ({ phase: 'starting', held: [] }));
 
 export const usePreferences = accountStore<Preferences>(() => DEFAULT_PREFERENCES);
 
@@ -62,13 +65,19 @@ function publish(): void {
   } else if (useDiaryStore.getState().diary) {
     resetAccountStores();
   }
-  const { deletionRequestedAt, deletionReceived } = account ?? {};
+  const { deletionRequestedAt, deletionReceived, deletionTyped } = account ?? {};
+  const held = device.held.list();
   useAccount.setState(
     (previous) =>
       keepIfAlike(previous, {
         ...state,
         deletionRequestedAt,
         deletionReceived,
+        deletionTyped,
+        held: keepIfAlike(
+          previous.held,
+          held.map((copy, at) => keepIfAlike(previous.held[at] ?? copy, copy)),
+        ),
         googleClientId: previous.googleClientId,
       }),
     true,

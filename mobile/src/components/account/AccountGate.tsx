@@ -1,16 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Screen } from '@/components/common/Screen';
+import { DeletionElsewhere } from '@/components/deletion/DeletionElsewhere';
 import { DeletionUnfinished } from '@/components/deletion/DeletionUnfinished';
+import { RestoreOffer } from '@/components/held/RestoreOffer';
 import { useRunningClock } from '@/hooks/clock';
 import { startApp, useAccount } from '@/stores/account';
 
 /** Shows the app, or the one screen that takes its place while the diary cannot be used. */
 export function AccountGate({ children }: { children: ReactNode }): ReactNode {
   const phase = useAccount((account) => account.phase);
+  const deletionTyped = useAccount((account) => account.deletionTyped);
+  const offeredId = useAccount((account) => account.offeredId);
   useRunningClock();
   if (phase === 'starting') return null;
-  if (phase === 'deleting') return <DeletionUnfinished />;
+  if (phase === 'deleting') return deletionTyped ? <DeletionUnfinished /> : <DeletionElsewhere />;
+  if (offeredId) return <RestoreOffer id={offeredId} />;
   if (phase === 'otherTab') return <OpenInOtherTab />;
   if (phase === 'unreadable') return <StorageProblem />;
   return children;

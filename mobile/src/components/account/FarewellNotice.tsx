@@ -11,8 +11,7 @@ const NOTICES = {
   expired: {
     tone: 'gold',
     title: 'Your sign-in has run out',
-    message:
-      'Sign in again to go on. Any entries that were not yet sent are kept on this device, and are sent when you do.',
+    message: 'Sign in again to go on.',
   },
   deletionUnconfirmed: {
     tone: 'danger',

@@ -13,6 +13,7 @@ import { Section } from '../common/Section';
 import { Segmented } from '../common/Segmented';
 import { showFailure } from '../common/toast';
 import { DataExport } from '../export/DataExport';
+import { HeldSettings } from '../held/HeldSettings';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { askToSignOut } from './askToSignOut';
 
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
   const appearance = usePreferences((preferences) => preferences.appearance);
   return (
     <Screen variant="tab" title="Settings">
+      <HeldSettings />
       <Section label="Profile">
         <Row
           icon="person-outline"

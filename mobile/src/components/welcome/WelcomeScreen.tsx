@@ -10,6 +10,7 @@ import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
+import { HeldNotices } from '../held/HeldNotices';
 import { SignInForm } from './SignInForm';
 
 export function WelcomeScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function WelcomeScreen(): ReactElement {
           </Text>
         </Stack>
         <FarewellNotice />
+        <HeldNotices />
         <SignInForm />
         <Stack gap="xs">
           <Notice tone="quiet" message={NO_ADVICE_NOTICE} />

@@ -24,12 +24,16 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 export interface Account {
   id: string;
-  /** A lapsed account was signed out by the server, and keeps its unsent writes and its old token. */
+  /** A lapsed account was signed out by the server, and its whole copy is held unseen, with its old token. */
   status: 'signedIn' | 'lapsed' | 'wiping';
-  /** Only while signed in. */
+  /** As at sign-in. Absent while wiping, and in an account that lapsed under format 1. */
   profile?: Profile;
   preferences?: Partial<Preferences>;
+  /** Of a held copy: the account in which the user put off restoring it. */
+  declinedFor?: string;
   deletionRequestedAt?: string;
+  /** The user typed the word on this device. Without that it never asks the server to delete. */
+  deletionTyped?: boolean;
   /** The server has recorded the request, and will finish it whatever this device does. */
   deletionReceived?: boolean;
   /** Set with `wiping` when the server has confirmed the deletion. */
@@ -84,8 +88,13 @@ export class Registry {
     return registry;
   }
 
+  /** In the order of their last sign-in. */
   get accounts(): Account[] {
     return this.stored.accounts;
+  }
+
+  get latest(): Account | undefined {
+    return this.accounts.at(-1);
   }
 
   find(id: string): Account | undefined {
@@ -117,6 +126,10 @@ export class Registry {
           accounts: this.accounts.map((account) => (account.id === id ? change(account) : account)),
         });
     });
+  }
+
+  updateAll(change: (accounts: Account[]) => Account[]): Promise<void> {
+    return this.inTurn(() => this.write({ ...this.stored, accounts: change(this.accounts) }));
   }
 
   /** The entry goes after the token, since it is what makes the next launch finish a wipe. */

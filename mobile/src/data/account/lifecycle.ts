@@ -1,0 +1,139 @@
+// Brings the device into line with its registry: finishes wipes, opens or closes the diary, and sets the phase.
+import type { ApiError } from '../api';
+import { logFailure } from '../failureLog';
+import { createTurns } from '../inTurn';
+import { isUndecided } from './held';
+import type { Platform } from './platform';
+import { problemOf } from './problems';
+import { Registry, type Account } from './registry';
+import { openSession, type Session } from './session';
+import { finishWipe, markLapsed } from './wipe';
+
+export interface DeviceState {
+  phase: 'starting' | 'otherTab' | 'unreadable' | 'signedOut' | 'deleting' | 'offering' | 'signedIn';
+  /** Why the user is signed out, when they did not choose it. */
+  farewell?: 'deleted' | 'expired' | 'deletionUnconfirmed';
+  /** Why the store cannot be read, or why the deletion has not finished. */
+  problem?: string;
+  /** A request about the deletion is out. */
+  isAsking?: boolean;
+  /** While offering, the held copy that the user is asked about. */
+  offeredId?: string;
+}
+
+interface LifecycleEvents {
+  onChange(): void;
+  onAccountError(accountId: string, error: ApiError): void;
+}
+
+function farewellOf(accounts: Account[]): DeviceState['farewell'] {
+  if (accounts.some(({ deletionTyped }) => deletionTyped)) return 'deletionUnconfirmed';
+  return accounts.length > 0 ? 'expired' : undefined;
+}
+
+export class Lifecycle {
+  state: DeviceState = { phase: 'starting' };
+  session?: Session;
+  registry!: Registry;
+  readonly inTurn = createTurns();
+
+  constructor(
+    readonly platform: Platform,
+    private readonly events: LifecycleEvents,
+  ) {}
+
+  get account(): Account | undefined {
+    return this.session && this.registry.find(this.session.accountId);
+  }
+
+  /** False while the registry is unread, or another tab's to change. */
+  get isRunning(): boolean {
+    return !['starting', 'otherTab', 'unreadable'].includes(this.state.phase);
+  }
+
+  start(): Promise<void> {
+    return this.inTurn(() =>
+      this.carryOut(async () => {
+        await this.closeSession();
+        this.registry = await Registry.open(this.platform.store, this.platform.secrets);
+      }),
+    );
+  }
+
+  standDown(): Promise<void> {
+    return this.inTurn(async () => {
+      this.show({ phase: 'otherTab' });
+      await this.closeSession();
+    });
+  }
+
+  /** Every change is stored first and then acted on from the registry, just as a launch after a crash would. */
+  transition(record: () => Promise<void>): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.state.phase !== 'otherTab') await this.carryOut(record);
+    });
+  }
+
+  async closeSession(): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    // Takes the diary's screens down first, so that none of them schedules or stores anything anew.
+    if (this.isRunning) this.show({ phase: 'starting' });
+    this.session = undefined;
+    await session.close();
+  }
+
+  show(state: DeviceState): void {
+    this.state = state;
+    this.events.onChange();
+  }
+
+  private async carryOut(record: () => Promise<void>): Promise<void> {
+    try {
+      await record();
+      await this.settle();
+    } catch (error) {
+      logFailure('Opening or closing the account', error);
+      this.show({ phase: 'unreadable', problem: problemOf(error) });
+      await this.closeSession();
+    }
+  }
+
+  private async settle(): Promise<void> {
+    const { platform, registry } = this;
+    for (const { id, status, profile } of registry.accounts) {
+      // Android drops a secret that it can no longer decrypt.
+      if (status === 'signedIn' && !(profile && registry.tokenOf(id))) await markLapsed(registry, id);
+    }
+    if (this.account?.status !== 'signedIn') await this.closeSession();
+
+    const wasDeleted = registry.latest?.isDeleted || this.state.farewell === 'deleted';
+    for (const { id, status } of registry.accounts) {
+      if (status === 'wiping') await finishWipe(platform, registry, id);
+    }
+
+    const current = registry.accounts.find(({ status }) => status === 'signedIn');
+    if (current) return this.enter(current);
+    this.show({ phase: 'signedOut', farewell: wasDeleted ? 'deleted' : farewellOf(registry.accounts) });
+  }
+
+  private async enter(account: Account): Promise<void> {
+    const { platform, registry, events } = this;
+    const signedIn = { profile: account.profile!, token: registry.tokenOf(account.id)! };
+    this.session ??= await openSession(platform, signedIn, {
+      onChange: events.onChange,
+      onAccountError: (error) => events.onAccountError(account.id, error),
+    });
+    if (account.deletionRequestedAt) return this.stopForDeletion(this.session);
+    const offered = registry.accounts.find((copy) => isUndecided(copy, account));
+    this.show(offered ? { phase: 'offering', offeredId: offered.id } : { phase: 'signedIn' });
+  }
+
+  private async stopForDeletion({ sync }: Session): Promise<void> {
+    if (this.state.phase === 'deleting') return;
+    sync.stop();
+    this.show({ phase: 'deleting' });
+    // The wipe cancels them again, so a failure here need not hold up the request.
+    await this.platform.cancelReminders().catch((error) => logFailure('Cancelling reminders', error));
+  }
+}
