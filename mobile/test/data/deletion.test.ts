@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@symptom-diary/core/api';
 import { answer, until } from './support/phone';
 import { count, DAY_MS, setUpWorld } from './support/world';
 
@@ -31,9 +32,7 @@ test('a double tap sends one request, after the request is on disk and the remin
     return send();
   };
   await Promise.all([phone.device.requestDeletion(), phone.device.requestDeletion()]);
-  expect(seen).toEqual([
-    { stored: expect.stringContaining('deletionRequestedAt'), traces: ['exported file'] },
-  ]);
+  expect(seen).toEqual([{ stored: expect.stringContaining('deletionTyped'), traces: ['exported file'] }]);
   await expectForgotten(phone);
 });
 
@@ -129,7 +128,7 @@ test('deletion case 9: an answer that comes after the wipe refills nothing', asy
   let deliver;
   phone.intercept = async (request, send) => {
     const response = await send();
-    if (request.method === 'put') await new Promise((resolve) => (deliver = resolve));
+    if (request.method === 'post') await new Promise((resolve) => (deliver = resolve));
     return response;
   };
   await phone.save('platelets', count(30));
@@ -169,15 +168,44 @@ test('a token that the server does not know deletes nothing and claims nothing',
   expect(await world.onServer('platelets')).toHaveLength(1);
 });
 
-test('a device that meets a deletion under way shows it, and knows that the server has it', async () => {
-  const phone = await phoneInUse();
-  phone.intercept = () =>
-    answer(409, { code: 'deletion_pending', message: 'This account is being deleted.' });
-  await phone.sync();
-  await until(() => phone.state.problem);
-  expect(phone.state.phase).toBe('deleting');
-  expect(phone.device.account).toMatchObject({
-    deletionReceived: true,
-    deletionRequestedAt: expect.any(String),
+describe('a device that hears of a deletion', () => {
+  async function hearingPhone() {
+    const phone = await phoneInUse();
+    phone.intercept = async (request, send) => {
+      if (request.url !== '/profile')
+        return answer(
+          409,
+          { code: 'deletion_pending', message: 'This account is being deleted.' },
+          { [SERVER_TIME_HEADER]: String(Date.now()) },
+        );
+      const response = await send();
+      const profile = { ...JSON.parse(response.data), deletionRequestedAt: new Date().toISOString() };
+      return { ...response, data: JSON.stringify(profile) };
+    };
+    await phone.sync();
+    await until(() => phone.state.phase === 'deleting');
+    return phone;
+  }
+
+  test('only asks, also after a restart, until the server says that it is done', async () => {
+    const phone = await hearingPhone();
+    await phone.launch();
+    await phone.device.retryDeletion();
+    expect(phone.state).toEqual({ phase: 'deleting' });
+    expect(await world.onServer('platelets')).toHaveLength(1);
+
+    await (await world.phone()).device.requestDeletion();
+    await expectForgotten(phone);
+    expect(deleteRequests(phone)).toEqual([]);
+  });
+
+  test('goes back to a working diary if the profile shows none', async () => {
+    const phone = await hearingPhone();
+    phone.intercept = undefined;
+    await until(() => phone.state.phase === 'signedIn');
+    await phone.save('platelets', count(30));
+    await phone.sync();
+    expect(await world.onServer('platelets')).toHaveLength(2);
+    expect(deleteRequests(phone)).toEqual([]);
   });
 });
