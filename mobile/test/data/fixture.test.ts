@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '@symptom-diary/core/records';
 import stored from './fixtures/format-1.json';
 import { Phone } from './support/phone';
+import { count, setUpWorld, syncAll } from './support/world';
 
 // The fixture is what format 1 wrote. Never regenerate it: add a migration that opens it.
 test('a store of format 1 opens whole, unsent writes and settings too', async () => {
@@ -18,4 +19,51 @@ test('a store of format 1 opens whole, unsent writes and settings too', async ()
   expect(phone.diary.profile).toMatchObject({ displayName: 'Zoë', plateletReference: 50 });
   expect(phone.device.account.preferences).toEqual({ appearance: 'light' });
   await phone.device.standDown();
+});
+
+describe('what format 1 left unfinished', () => {
+  const world = setUpWorld();
+
+  function backToFormat1({ disk }, account = {}) {
+    const { accounts } = JSON.parse(disk.values.get('accounts'));
+    disk.values.set('accounts', JSON.stringify({ format: 1, accounts: [{ ...accounts[0], ...account }] }));
+  }
+
+  test('an unsent edit, failed or not, is merged and undoes nothing', async () => {
+    const [phone, other] = [await world.phone(), await world.phone()];
+    const { id, createdAt } = await phone.save('platelets', count(1));
+    await syncAll(phone, other);
+    await other.save('platelets', count(2), id);
+    await other.sync();
+
+    const fields = { ...count(1), note: 'Fasting' };
+    const write = {
+      collection: 'platelets',
+      id,
+      fields,
+      createdAt,
+      updatedAt: new Date(),
+      order: 1,
+      refusal: 'No.',
+    };
+    phone.disk.values.set(`diary/${phone.device.account.id}/outbox/platelets/${id}`, JSON.stringify(write));
+    backToFormat1(phone);
+    await (await phone.launch()).sync();
+    expect(await world.onServer('platelets')).toMatchObject([{ value: 2, note: 'Fasting' }]);
+  });
+
+  test('a deletion that it had only heard of is not carried out', async () => {
+    const phone = await world.phone();
+    backToFormat1(phone, { deletionRequestedAt: new Date(), deletionReceived: true });
+    await (await phone.launch()).sync();
+    expect(phone.requests).not.toContain('DELETE /account');
+    expect(phone.state.phase).toBe('signedIn');
+  });
+
+  test('a deletion that was typed is', async () => {
+    const phone = await world.phone();
+    backToFormat1(phone, { deletionRequestedAt: new Date(), deletionReceived: false });
+    await (await phone.launch()).sync();
+    expect(phone.requests).toContain('DELETE /account');
+  });
 });
