@@ -41,7 +41,6 @@ const actions = fc.record({
 
 /** Does what its user would to get back to the diary: opens the app, signs in, and restores the entries. */
 async function open(phone) {
-  await phone.device.retryDeletion();
   while (phone.disk.isKilled || phone.state.phase !== 'signedIn' || phone.device.held.list().length > 0) {
     if (!phone.disk.isKilled) setLine(phone, 'online');
     await phone.launch();

@@ -16,18 +16,30 @@ function haveForked(mine: Change, theirs: Change, forkedAfter: number): boolean 
   return !isOrigin && Math.min(mine.version, theirs.version) > forkedAfter;
 }
 
+/** The last version that both sides have, short of the first that the server has plainly lost. */
+function lastSharedVersion(cached: Change[], onServer: Map<string, Change>): number {
+  let shared = 0;
+  for (const item of [...cached].sort((a, b) => a.version - b.version)) {
+    const theirs = onServer.get(addressOf(item));
+    if (isSameVersion(item, theirs)) shared = item.version;
+    else if (!theirs || theirs.version <= item.version || theirs.updatedAt === item.updatedAt) break;
+  }
+  return shared;
+}
+
 /** Queues everything that differs. Merging then drops each write that adds nothing to the server's version. */
 function queueDifferences({ cache, outbox }: Diary, cached: Change[], onServer: Map<string, Change>): void {
-  const isShared = (item: Change): boolean => isSameVersion(item, onServer.get(addressOf(item)));
-  const lastShared = cached.filter(isShared).reduce((last, { version }) => Math.max(last, version), 0);
-  const forkedAfter = cache.progress.reconcile === 'rollback' ? lastShared : Infinity;
-
+  const forkedAfter =
+    cache.progress.reconcile === 'rollback' ? lastSharedVersion(cached, onServer) : Infinity;
   for (const item of cached) {
-    if (isShared(item) || outbox.find(item.collection, item.id)) continue;
-    const mine = toBase(item);
     const theirs = onServer.get(addressOf(item));
-    const base = theirs && !haveForked(item, theirs, forkedAfter) ? mine : undefined;
-    outbox.set(item, { ...revisionOf(mine), base, isResend: true });
+    if (isSameVersion(item, theirs)) continue;
+    const base = toBase(item);
+    const write = outbox.find(item.collection, item.id) ?? { ...revisionOf(base), base, isResend: true };
+    outbox.set(
+      item,
+      theirs && !haveForked(item, theirs, forkedAfter) ? write : { ...write, base: undefined },
+    );
   }
 }
 
