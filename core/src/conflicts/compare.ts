@@ -29,6 +29,8 @@ export interface ConflictWords {
   takeLabel?: string;
 }
 
+const ABSENT = 'None';
+
 function subjectOf(collection: Target, fields: object, { Medicine: medicine }: Facts): string {
   if (collection === 'profile') return 'Your profile';
   const name = [medicine, RECORD_TYPES[collection].one].filter(Boolean).join(' ');
@@ -61,7 +63,7 @@ function linesOf(own: Facts | undefined, opposite: Facts | undefined, labels: st
   const differing = labels.filter((label) => own[label] !== opposite?.[label]);
   // Two instants can be seconds apart, and read the same.
   if (differing.length === 0) return [{ text: 'No difference that shows' }];
-  return differing.map((label) => ({ label, text: own[label] ?? 'None' }));
+  return differing.map((label) => ({ label, text: own[label] ?? ABSENT }));
 }
 
 export function describeConflict(versions: Versions, plans: readonly TreatmentPlan[]): ConflictWords {
@@ -75,4 +77,17 @@ export function describeConflict(versions: Versions, plans: readonly TreatmentPl
     kept: linesOf(kept, other, labels),
     other: linesOf(other, kept, labels),
   };
+}
+
+/** False once a later edit or deletion has changed what the two versions disagree about. */
+export function stillStands(
+  versions: Versions,
+  standing: object | null,
+  plans: readonly TreatmentPlan[],
+): boolean {
+  if (!standing || !versions.kept) return !standing && !versions.kept;
+  const facts = factsOf(versions.collection, standing, plans);
+  return describeConflict(versions, plans).kept.every(
+    ({ label, text }) => !label || (facts[label] ?? ABSENT) === text,
+  );
 }

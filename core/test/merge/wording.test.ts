@@ -1,4 +1,4 @@
-import { describeConflict, withBothNotes } from '../../src/conflicts';
+import { describeConflict, stillStands, withBothNotes } from '../../src/conflicts';
 import { makePlan, regimen } from '../dosing/support';
 import { COUNT, LOG } from './support';
 
@@ -40,4 +40,13 @@ test('both notes are offered only where there are two that fit', () => {
   expect(both('a', 'b')).toEqual({ value: 1, note: 'a\nb' });
   expect([both('a', 'a'), both('a', undefined), both('a', 'b'.repeat(499))].filter(Boolean)).toEqual([]);
   expect(withBothNotes(clash('appointments', { notes: 'a' }, { notes: 'b' }))).toEqual({ notes: 'a\nb' });
+});
+
+test('the kept version stops standing once what clashed is changed again', () => {
+  const stands = (standing) => stillStands(clash('platelets', COUNT, { ...COUNT, value: 25 }), standing, []);
+  expect([{ ...COUNT, note: 'Fasting' }, { ...COUNT, value: 26 }, null].map(stands)).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });

@@ -1,5 +1,6 @@
-import { describeConflict, withBothNotes } from '@symptom-diary/core/conflicts';
-import { useRef, type ReactElement } from 'react';
+import { describeConflict, stillStands, withBothNotes } from '@symptom-diary/core/conflicts';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useStanding } from '@/hooks/conflicts';
 import { usePlans } from '@/hooks/records';
 import { dismissConflict, takeOtherVersion, type Conflict } from '@/stores/diary';
 import { Button } from '../common/Button';
@@ -9,8 +10,24 @@ import { Text } from '../common/Text';
 import { showFailure, showSaved } from '../common/toast';
 import { Version } from './Version';
 
+const ARRIVAL_MS = 600;
+
+/** A card can arrive under a finger that was meant for a dose, or for the card before it. */
+function useIsArriving(): boolean {
+  const [isArriving, setArriving] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setArriving(false), ARRIVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isArriving;
+}
+
 export function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement {
-  const { subject, cause, kept, other, takeLabel } = describeConflict(conflict, usePlans());
+  const plans = usePlans();
+  const { subject, cause, kept, other, takeLabel } = describeConflict(conflict, plans);
+  const standing = useStanding(conflict);
+  const stands = standing === undefined || stillStands(conflict, standing, plans);
+  const button = { compact: true, variant: 'secondary', disabled: useIsArriving() } as const;
   const bothNotes = withBothNotes(conflict);
   // A second tap would bring a deleted plan back twice.
   const isSettling = useRef(false);
@@ -35,18 +52,17 @@ export function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement
           {cause}
         </Text>
       </Stack>
-      <Version stands lines={kept} />
-      <Version lines={other} />
+      <Version
+        name={stands ? 'In your diary now' : 'Kept then, but changed since'}
+        stands={stands}
+        lines={kept}
+      />
+      <Version name="The other version" lines={other} />
       <Inline>
-        {takeLabel && (
-          <Button compact variant="secondary" label={takeLabel} onPress={() => take(conflict.other)} />
-        )}
-        {bothNotes && (
-          <Button compact variant="secondary" label="Keep both notes" onPress={() => take(bothNotes)} />
-        )}
+        {takeLabel && <Button {...button} label={takeLabel} onPress={() => take(conflict.other)} />}
+        {bothNotes && <Button {...button} label="Keep both notes" onPress={() => take(bothNotes)} />}
         <Button
-          compact
-          variant="secondary"
+          {...button}
           label={takeLabel ? 'Leave as it is' : 'Dismiss'}
           onPress={() => settle(() => dismissConflict(conflict))}
         />

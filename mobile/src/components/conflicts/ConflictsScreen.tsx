@@ -18,8 +18,9 @@ export function ConflictsScreen(): ReactElement {
           message="If two devices change the same thing, both versions are shown here."
         />
       )}
-      {conflicts.slice(0, MOST_SHOWN).map((conflict) => (
-        <ConflictCard key={conflict.key} conflict={conflict} />
+      {conflicts.slice(0, MOST_SHOWN).map((conflict, place) => (
+        // A card that moves up arrives anew.
+        <ConflictCard key={`${place}/${conflict.key}`} conflict={conflict} />
       ))}
       {conflicts.length > MOST_SHOWN && (
         <Text centred tone="quiet">

@@ -6,9 +6,14 @@ import { themedStyles } from '@/hooks/theme';
 import { Badge } from '../common/Badge';
 import { Text } from '../common/Text';
 
-export function Version({ lines, stands }: { lines: VersionLine[]; stands?: boolean }): ReactElement {
+interface VersionProps {
+  name: string;
+  lines: VersionLine[];
+  stands?: boolean;
+}
+
+export function Version({ name, lines, stands }: VersionProps): ReactElement {
   const styles = useStyles();
-  const name = stands ? 'In your diary now' : 'The other version';
   return (
     <View role="group" aria-label={name} style={[styles.version, stands && styles.standing]}>
       <Badge label={name} tone={stands ? 'gold' : 'quiet'} icon={stands ? 'checkmark' : undefined} />
