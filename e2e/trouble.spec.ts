@@ -52,6 +52,32 @@ test.describe('apps of different ages', () => {
   }
 });
 
+test('a full disk and a fault in the app are each called by their name', async ({ diary: page, api }) => {
+  await expect(page.getByText(/^Last synced/)).toBeVisible();
+  const mend = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await api.create('plans', planFields());
+  await expect(page.getByText(/free some space/)).toBeVisible();
+  await mend.evaluate((run) => run());
+  await expect(page.getByText(/free some space/)).toBeHidden();
+
+  // A page without items makes the app's own code throw.
+  await page.route(/\/changes\?/, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await button(page, /^Sync now/).click();
+  await expect(page.getByText(/A fault in the app is holding up/)).toBeVisible();
+  await button(page, 'See log').click();
+  await expect(page.getByText('TypeError')).toBeVisible();
+  await expect(page.getByText(/QuotaExceededError/).first()).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('a read that fails is tried again, and never shown as empty', async ({ page, api, signIn }) => {
   const { id } = await api.create('plans', planFields({ startDate: '2020-06-01' }));
   for (const day of ['2020-06-01', '2026-06-10']) await api.create('doses', logFields(id, day));

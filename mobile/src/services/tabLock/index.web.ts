@@ -1,3 +1,4 @@
+import { logFailure } from '../../data/failureLog';
 import type { TabLock } from './types';
 
 // After a reload, the page that was here can hold the lock a moment longer.
@@ -16,8 +17,11 @@ export const tabLock: TabLock = {
           resolve(true);
           return new Promise(() => {});
         })
-        .catch(() => {
-          if (!isHeld) return resolve(false);
+        .catch((error) => {
+          if (!isHeld) {
+            logFailure('Claiming this tab', error);
+            return resolve(false);
+          }
           isHeld = false;
           onLost();
         });

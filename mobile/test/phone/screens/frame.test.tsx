@@ -29,7 +29,7 @@ test('a newcomer signs in, is onboarded and reaches an empty Today', async () =>
   expect(server.profile).toMatchObject({ displayName: 'Sam', plateletReference: 30 });
 });
 
-const OPEN_TO_ALL = ['/privacy', '/delete-account', '/welcome'];
+const OPEN_TO_ALL = ['/privacy', '/problem-log', '/delete-account', '/welcome'];
 const paths = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' })
   .filter((file) => /(^|\/)[^_+/][^/]*\.tsx$/.test(file))
   .map((file) => `/${file}`.replace(/\/\(tabs\)|(\/index)?\.tsx$/g, '') || '/');
