@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { SCHEMA_HEADER, SCHEMA_VERSION } from '@symptom-diary/core/api';
 import { version } from '../mobile/package.json';
 import { EMAIL, expect, readStorage } from './support';
-import { button, dialog, group, logFields, openTab, planFields, test } from './support/treatments';
+import { button, dialog, group, logFields, planFields, test } from './support/treatments';
 
 const TICK = 'Mark taken: Eltrombopag, Today, 08:00';
 
