@@ -74,40 +74,47 @@ test.describe('with one entry held', () => {
   });
 });
 
-test('a backup copied back without `restored` gets the entries, deletions and profile that it lacks', async ({
-  page,
-  api,
-  server,
-  signIn,
-  anotherBrowser,
-}) => {
-  await api.create('platelets', onDay(20));
-  const mistake = await api.create('platelets', onDay(21));
-  const backup = test.info().outputPath('backup');
-  await server.stop();
-  await cp(server.dataDir, backup, { recursive: true });
-  await server.start();
+for (const made of ['after', 'before']) {
+  test(`a backup made ${made} the sign-in and simply copied back gets the entries, deletions and profile that it lacks`, async ({
+    page,
+    api,
+    server,
+    signIn,
+    anotherBrowser,
+  }) => {
+    await api.create('platelets', onDay(20));
+    const mistake = await api.create('platelets', onDay(21));
+    if (made === 'after') await signIn(page);
+    const backup = test.info().outputPath('backup');
+    await server.stop();
+    await cp(server.dataDir, backup, { recursive: true });
+    await server.start();
 
-  await signIn(page);
-  await expect(shownCount(page, 21)).toBeVisible();
-  const { onboardedAt } = await api.call('GET', '/profile');
-  await api.call('PUT', '/profile', { onboardedAt, plateletReference: 55 });
-  await api.call('DELETE', `/platelets/${mistake.id}`);
-  await expect(shownCount(page, 20)).toBeVisible();
-  for (const value of [31, 32, 33]) await addCount(page, value);
-  await expect.poll(() => valuesOn(api)).toEqual([20, 31, 32, 33]);
-  await expect(page.getByText('Pending')).toHaveCount(0);
+    if (made === 'before') await signIn(page);
+    await expect(shownCount(page, 21)).toBeVisible();
+    const { onboardedAt } = await api.call('GET', '/profile');
+    await api.call('PUT', '/profile', { onboardedAt, plateletReference: 55 });
+    await api.call('DELETE', `/platelets/${mistake.id}`);
+    await expect(shownCount(page, 20)).toBeVisible();
+    for (const value of [31, 32, 33]) await addCount(page, value);
+    await expect.poll(() => valuesOn(api)).toEqual([20, 31, 32, 33]);
+    await expect(page.getByText('Pending')).toHaveCount(0);
 
-  await server.stop();
-  for (const value of [34, 35, 36]) await addCount(page, value);
-  await rm(server.dataDir, { recursive: true });
-  await cp(backup, server.dataDir, { recursive: true });
-  await server.start();
-  await page.reload();
-  await expect.poll(() => valuesOn(api)).toEqual([20, 31, 32, 33, 34, 35, 36]);
-  await expect.poll(async () => (await api.call('GET', '/profile')).plateletReference).toBe(55);
+    await server.stop();
+    for (const value of [34, 35, 36]) await addCount(page, value);
+    await rm(server.dataDir, { recursive: true });
+    await cp(backup, server.dataDir, { recursive: true });
+    await server.start();
+    await page.reload();
+    if (made === 'before') {
+      await expect(heldNotice(page)).toBeVisible();
+      await signIn(page);
+    }
+    await expect.poll(() => valuesOn(api)).toEqual([20, 31, 32, 33, 34, 35, 36]);
+    await expect.poll(async () => (await api.call('GET', '/profile')).plateletReference).toBe(55);
 
-  const second = await anotherBrowser();
-  await signIn(second);
-  await expect(shownCount(second, 36)).toBeVisible();
-});
+    const second = await anotherBrowser();
+    await signIn(second);
+    await expect(shownCount(second, 36)).toBeVisible();
+  });
+}
