@@ -1,1 +1,1 @@
-export { ConflictsScreen as default } from '@/components/conflicts/ConflictsScreen';
+export { ConflictsScreen as default } from '@/components/sync/ConflictsScreen';

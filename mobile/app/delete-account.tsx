@@ -1,1 +1,1 @@
-export { DeleteAccountPage as default } from '@/components/deletion/DeleteAccountPage';
+export { DeleteAccountPage as default } from '@/components/account/deletion/DeleteAccountPage';

@@ -1,1 +1,1 @@
-export { NotSyncedScreen as default } from '@/components/today/NotSyncedScreen';
+export { NotSyncedScreen as default } from '@/components/sync/NotSyncedScreen';

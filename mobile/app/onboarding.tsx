@@ -1,1 +1,1 @@
-export { OnboardingScreen as default } from '@/components/welcome/OnboardingScreen';
+export { OnboardingScreen as default } from '@/components/account/profile/OnboardingScreen';

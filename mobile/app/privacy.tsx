@@ -1,1 +1,1 @@
-export { Privacy as default } from '@/components/privacy/Privacy';
+export { Privacy as default } from '@/components/account/Privacy';

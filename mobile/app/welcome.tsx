@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/components/welcome/WelcomeScreen';
+export { WelcomeScreen as default } from '@/components/account/signIn/WelcomeScreen';

@@ -1,1 +1,1 @@
-export { DeleteMyData as default } from '@/components/deletion/DeleteMyData';
+export { DeleteMyData as default } from '@/components/account/deletion/DeleteMyData';

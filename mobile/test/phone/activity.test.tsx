@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { ActivitySettings } from '@/components/activity/ActivitySettings';
-import { ActivitySync } from '@/components/activity/ActivitySync';
+import { ActivitySettings } from '@/components/trends/activity/ActivitySettings';
+import { ActivitySync } from '@/components/trends/activity/ActivitySync';
 import { signInWithCode, signOut, startApp } from '@/stores/account';
 import { syncActivity } from '@/stores/activity';
 import { pullNow, readRecords } from '@/stores/diary';

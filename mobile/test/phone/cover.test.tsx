@@ -1,7 +1,7 @@
 import { act, render, screen, within } from '@testing-library/react-native';
 import { AppState, Modal, TextInput, View } from 'react-native';
 import { Dialog } from '@/components/common/Dialog';
-import { SwitcherCover } from '@/components/frame/SwitcherCover';
+import { SwitcherCover } from '@/components/common/SwitcherCover';
 
 const app = (isDialogOpen) => (
   <View>

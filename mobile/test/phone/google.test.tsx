@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { GoogleButton } from '@/components/account/GoogleButton';
+import { GoogleButton } from '@/components/account/signIn/GoogleButton';
 import { google } from '@/services/google';
 import { useAccount } from '@/stores/account';
 import { googleSignIn } from './doubles/googleSignIn';

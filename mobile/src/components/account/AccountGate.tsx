@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Screen } from '@/components/common/Screen';
-import { DeletionElsewhere } from '@/components/deletion/DeletionElsewhere';
-import { DeletionUnfinished } from '@/components/deletion/DeletionUnfinished';
-import { RestoreOffer } from '@/components/held/RestoreOffer';
+import { DeletionElsewhere } from './deletion/DeletionElsewhere';
+import { DeletionUnfinished } from './deletion/DeletionUnfinished';
+import { RestoreOffer } from './held/RestoreOffer';
 import { useRunningClock } from '@/hooks/clock';
 import { startApp, useAccount } from '@/stores/account';
 

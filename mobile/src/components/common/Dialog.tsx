@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
-import { CoverWhileAway } from '../frame/SwitcherCover';
+import { CoverWhileAway } from './SwitcherCover';
 import { Stack } from './Stack';
 import { Text } from './Text';
 

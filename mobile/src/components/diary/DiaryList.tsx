@@ -4,9 +4,9 @@ import { formatNearDay } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { usePagedTimeline } from '@/hooks/timeline';
-import { EmptyPrompt } from '../common/EmptyPrompt';
-import { EntryList } from '../entries/EntryList';
-import { addEntry, ENTRY_KINDS } from '../entries/kinds';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { EntryList } from './entries/EntryList';
+import { addEntry, ENTRY_KINDS } from './entries/kinds';
 
 function NoEntries({ filter }: { filter?: EntryCollection }): ReactElement {
   const first = filter ?? 'platelets';

@@ -2,10 +2,10 @@ import { ENTRY_COLLECTIONS, type EntryCollection } from '@symptom-diary/core/ent
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '@/constants/layout';
-import { Pill } from '../common/Pill';
-import { Screen } from '../common/Screen';
-import { AddButton } from '../entries/AddButton';
-import { ENTRY_KINDS } from '../entries/kinds';
+import { Pill } from '@/components/common/Pill';
+import { Screen } from '@/components/common/Screen';
+import { AddButton } from './entries/AddButton';
+import { ENTRY_KINDS } from './entries/kinds';
 import { DiaryList } from './DiaryList';
 
 export function DiaryScreen(): ReactElement {

@@ -3,13 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAccount } from '@/stores/account';
-import { AccountGate } from '../account/AccountGate';
-import { QuestionHost } from '../common/questions';
-import { ToastHost } from '../common/toast';
+import { AccountGate } from '@/components/account/AccountGate';
+import { QuestionHost } from '@/components/common/questions';
+import { ToastHost } from '@/components/common/toast';
 import { BackgroundWork } from './BackgroundWork';
 import { Navigator } from './Navigator';
 import { StatusFrame } from './StatusFrame';
-import { SwitcherCover } from './SwitcherCover';
+import { SwitcherCover } from '@/components/common/SwitcherCover';
 import { Theme } from './Theme';
 
 void preventAutoHideAsync();

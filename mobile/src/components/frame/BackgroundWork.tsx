@@ -1,7 +1,7 @@
 import { RECORD_TYPES } from '@symptom-diary/core/records';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivitySync } from '../activity/ActivitySync';
-import { ReminderScheduler } from '../reminders/ReminderScheduler';
+import { ActivitySync } from '@/components/trends/activity/ActivitySync';
+import { ReminderScheduler } from '@/components/treatments/reminders/ReminderScheduler';
 
 const AFTER_FIRST_SCREEN_MS = 300;
 

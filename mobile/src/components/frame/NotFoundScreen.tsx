@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { goHome } from '@/hooks/navigation';
-import { EmptyPrompt } from '../common/EmptyPrompt';
-import { Screen } from '../common/Screen';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { Screen } from '@/components/common/Screen';
 
 export function NotFoundScreen(): ReactElement {
   return (

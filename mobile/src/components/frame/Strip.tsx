@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '@/constants/layout';
-import { Button, IconButton } from '../common/Button';
-import { Icon, type IconName } from '../common/Icon';
-import { Text } from '../common/Text';
-import { showFailure } from '../common/toast';
+import { Button, IconButton } from '@/components/common/Button';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { showFailure } from '@/components/common/toast';
 
 export interface StripProps {
   /** Each kind of strip has its own. */

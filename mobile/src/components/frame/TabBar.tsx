@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 
 const TABS = [
   { route: 'index', label: 'Today', icon: 'home' },

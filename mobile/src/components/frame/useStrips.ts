@@ -10,7 +10,7 @@ import type { SyncStatus } from '@/stores/diary';
 import { useNewVersion } from '@/stores/newVersion';
 import { useFailingReads } from '@/stores/reading';
 import { fetchNewVersion } from '@/web/offline';
-import { releaseForms } from '../common/form/useLeaveGuard';
+import { releaseForms } from '@/components/common/form/useLeaveGuard';
 import type { StripProps } from './Strip';
 
 /** A tunnel or a lift is not worth a strip. */

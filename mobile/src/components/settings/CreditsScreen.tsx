@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Card } from '../common/Card';
-import { Row } from '../common/Row';
-import { Screen } from '../common/Screen';
-import { Text } from '../common/Text';
+import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
 import { INTER_LICENCE, IONICONS_LICENCE } from './licenceTexts';
 
 const CREDITS: Record<string, Record<string, string>> = {

@@ -6,15 +6,15 @@ import { APP_VERSION } from '@/constants/version';
 import { files } from '@/services/files';
 import type { OutgoingFile } from '@/services/files/types';
 import { loggedFailures, onFailuresChange, type Failure } from '@/stores/failures';
-import { Button } from '../common/Button';
-import { EmptyPrompt } from '../common/EmptyPrompt';
-import { Notice } from '../common/Notice';
-import { Row } from '../common/Row';
-import { Screen } from '../common/Screen';
-import { Stack } from '../common/Stack';
-import { Text } from '../common/Text';
-import { HandOverStatus } from '../export/HandOverStatus';
-import { useHandOver } from '../export/useHandOver';
+import { Button } from '@/components/common/Button';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { HandOverStatus } from '@/components/share/HandOverStatus';
+import { useHandOver } from '@/components/share/useHandOver';
 
 function fileOf(failures: Failure[]): OutgoingFile {
   const report = { version: APP_VERSION, schemaVersion: SCHEMA_VERSION, platform: Platform.OS, failures };

@@ -5,17 +5,17 @@ import { APP_VERSION } from '@/constants/version';
 import { NO_ADVICE_NOTICE } from '@/constants/wording';
 import { useProfile } from '@/hooks/profile';
 import { setPreferences, usePreferences } from '@/stores/preferences';
-import { ActivitySettings } from '../activity/ActivitySettings';
-import { Notice } from '../common/Notice';
-import { Row } from '../common/Row';
-import { Screen } from '../common/Screen';
-import { Section } from '../common/Section';
-import { Segmented } from '../common/Segmented';
-import { showFailure } from '../common/toast';
-import { DataExport } from '../export/DataExport';
-import { HeldSettings } from '../held/HeldSettings';
-import { ReminderSettings } from '../reminders/ReminderSettings';
-import { askToSignOut } from './askToSignOut';
+import { ActivitySettings } from '@/components/trends/activity/ActivitySettings';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { Segmented } from '@/components/common/Segmented';
+import { showFailure } from '@/components/common/toast';
+import { DataExport } from '@/components/share/DataExport';
+import { HeldSettings } from '@/components/account/held/HeldSettings';
+import { ReminderSettings } from '@/components/treatments/reminders/ReminderSettings';
+import { askToSignOut } from '@/components/account/askToSignOut';
 
 const APPEARANCES = { dark: 'Dark', light: 'Light', system: 'System' } as const;
 

@@ -1,7 +1,7 @@
 import type { Figure, Summary, SummaryBlock } from '@symptom-diary/core/summary';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChartCanvas } from '@/components/charts/ChartCanvas';
+import { ChartCanvas } from '@/components/trends/charts/ChartCanvas';
 import { Card } from '@/components/common/Card';
 import { Inline, Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useNow, useToday } from '@/hooks/clock';
 import { useProfile } from '@/hooks/profile';
-import { Stack } from '../common/Stack';
-import { Text } from '../common/Text';
+import { Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
 
 function greetingAt(hour: number): string {
   if (hour < 5 || hour >= 18) return 'Good evening';

@@ -6,9 +6,9 @@ import { useToday } from '@/hooks/clock';
 import { usePlans } from '@/hooks/records';
 import { isSyncing, useSyncStatus } from '@/hooks/sync';
 import type { SyncStatus } from '@/stores/diary';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 
 function describeSync(status: SyncStatus, today: string, saidElsewhere: boolean): string {
   const { lastSyncAt, complete, progress, unsent, failed } = status;

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/clock';
 import { useLatest, type Entry } from '@/hooks/records';
 import { useIsArriving } from '@/hooks/timeline';
-import { SyncBadge } from '../common/Badge';
-import { Card } from '../common/Card';
-import { EmptyPrompt } from '../common/EmptyPrompt';
-import { Icon } from '../common/Icon';
-import { Skeleton } from '../common/Skeleton';
-import { Inline } from '../common/Stack';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
-import { addEntry, ENTRY_KINDS, openEntry } from '../entries/kinds';
+import { SyncBadge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { Icon } from '@/components/common/Icon';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Inline } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { addEntry, ENTRY_KINDS, openEntry } from '@/components/diary/entries/kinds';
 
 function Count({ count }: { count: Entry<'platelets'> }): ReactElement {
   const today = useToday();

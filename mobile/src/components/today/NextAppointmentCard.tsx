@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useToday } from '@/hooks/clock';
 import { useIsArriving, useUpcomingAppointments } from '@/hooks/timeline';
-import { appointmentTime } from '../appointments/when';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { EmptyPrompt } from '../common/EmptyPrompt';
-import { Skeleton } from '../common/Skeleton';
-import { EntryRow } from '../entries/EntryRow';
-import { addEntry, ENTRY_KINDS } from '../entries/kinds';
+import { appointmentTime } from '@/components/diary/appointments/when';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { Skeleton } from '@/components/common/Skeleton';
+import { EntryRow } from '@/components/diary/entries/EntryRow';
+import { addEntry, ENTRY_KINDS } from '@/components/diary/entries/kinds';
 
 export function NextAppointmentCard(): ReactElement {
   const today = useToday();

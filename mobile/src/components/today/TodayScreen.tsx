@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { whyNotSynced } from '@/hooks/sync';
 import { pullNow } from '@/stores/diary';
-import { Screen } from '../common/Screen';
-import { showToast } from '../common/toast';
-import { Unhurried } from '../common/Unhurried';
-import { FirstConflict } from '../conflicts/FirstConflict';
-import { DueDosesCard } from '../doses/DueDosesCard';
-import { AddButton } from '../entries/AddButton';
+import { Screen } from '@/components/common/Screen';
+import { showToast } from '@/components/common/toast';
+import { Unhurried } from '@/components/common/Unhurried';
+import { FirstConflict } from '@/components/sync/FirstConflict';
+import { DueDosesCard } from '@/components/treatments/doses/DueDosesCard';
+import { AddButton } from '@/components/diary/entries/AddButton';
 import { Greeting } from './Greeting';
 import { LastSynced } from './LastSynced';
 import { LatestCountCard } from './LatestCountCard';
 import { NextAppointmentCard } from './NextAppointmentCard';
-import { NotSyncedNotice } from './NotSyncedNotice';
+import { NotSyncedNotice } from '@/components/sync/NotSyncedNotice';
 import { TodaysEntriesCard } from './TodaysEntriesCard';
 
 export function TodayScreen(): ReactElement {

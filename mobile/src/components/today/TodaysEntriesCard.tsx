@@ -2,11 +2,11 @@ import { ENTRY_COLLECTIONS } from '@symptom-diary/core/entries';
 import type { ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useIsArriving, useTimeline } from '@/hooks/timeline';
-import { Card } from '../common/Card';
-import { EmptyPrompt } from '../common/EmptyPrompt';
-import { Skeleton } from '../common/Skeleton';
-import { EntryRow } from '../entries/EntryRow';
-import { addEntry } from '../entries/kinds';
+import { Card } from '@/components/common/Card';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { Skeleton } from '@/components/common/Skeleton';
+import { EntryRow } from '@/components/diary/entries/EntryRow';
+import { addEntry } from '@/components/diary/entries/kinds';
 
 export function TodaysEntriesCard(): ReactElement {
   const today = useToday();

@@ -1,5 +1,5 @@
 import { planForm, type Medicine, type MedicineForm } from '@symptom-diary/core/medications';
-import type { IconName } from '../common/Icon';
+import type { IconName } from '@/components/common/Icon';
 
 const ICONS: Record<MedicineForm, IconName> = {
   oral: 'medical-outline',

@@ -1,8 +1,8 @@
 import type { DayRange } from '@symptom-diary/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ActivityConnect } from '@/components/activity/ActivityConnect';
-import { ChartCard } from '@/components/charts/ChartCard';
+import { ActivityConnect } from './activity/ActivityConnect';
+import { ChartCard } from './charts/ChartCard';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { choose } from '@/components/common/questions';
 import { useActivityConnected } from '@/hooks/activity';

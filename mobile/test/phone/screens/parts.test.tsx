@@ -1,7 +1,7 @@
 import { act, fireEvent, render } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CrashScreen } from '@/components/common/CrashScreen';
-import { RiseIn } from '@/components/entries/RiseIn';
+import { RiseIn } from '@/components/diary/entries/RiseIn';
 
 test('the Add menu’s entrance ends fully shown', async () => {
   jest.useFakeTimers();

@@ -1,10 +1,10 @@
 import { BLANK_EXCEPTION } from '@symptom-diary/core/dosing';
 import type { ReactElement } from 'react';
-import { Card } from '../../common/Card';
-import { ChoiceField } from '../../common/fields/ChoiceField';
-import { NumberField } from '../../common/fields/TextField';
-import { Stack } from '../../common/Stack';
-import { Text } from '../../common/Text';
+import { Card } from '@/components/common/Card';
+import { ChoiceField } from '@/components/common/fields/ChoiceField';
+import { NumberField } from '@/components/common/fields/TextField';
+import { Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
 import { AddRow, FieldRow, SHARE_OF_ROW, without } from './FieldRow';
 import type { PlanFormProps } from './types';
 import { WeekdayField } from './WeekdayField';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { TYPE } from '@/constants/typography';
 import { SPACE } from '@/constants/layout';
-import { Button, IconButton } from '../../common/Button';
-import { Inline } from '../../common/Stack';
+import { Button, IconButton } from '@/components/common/Button';
+import { Inline } from '@/components/common/Stack';
 
 interface FieldRowProps {
   /** Fields styled with `SHARE_OF_ROW`. */

@@ -1,9 +1,9 @@
 import { LATER_STEP_CHOICES, type LaterStep, type LaterStepsDraft } from '@symptom-diary/core/dosing';
 import { formatDay } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
-import { ChoiceField } from '../../common/fields/ChoiceField';
-import { DateField } from '../../common/fields/DateFields';
-import type { FieldProps } from '../../common/fields/Field';
+import { ChoiceField } from '@/components/common/fields/ChoiceField';
+import { DateField } from '@/components/common/fields/DateFields';
+import type { FieldProps } from '@/components/common/fields/Field';
 
 interface LaterStepsFieldProps {
   later: LaterStep;

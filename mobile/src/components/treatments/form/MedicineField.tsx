@@ -7,9 +7,9 @@ import {
 } from '@symptom-diary/core/medications';
 import { MEDICINE_FORMS } from '@symptom-diary/core/records';
 import type { ReactElement } from 'react';
-import { IconButton } from '../../common/Button';
-import { ChoiceField } from '../../common/fields/ChoiceField';
-import { Row } from '../../common/Row';
+import { IconButton } from '@/components/common/Button';
+import { ChoiceField } from '@/components/common/fields/ChoiceField';
+import { Row } from '@/components/common/Row';
 import { medicineIcon } from '../medicineIcon';
 import type { PlanFormProps } from './types';
 

@@ -1,9 +1,9 @@
 import { searchMedications, type Medicine } from '@symptom-diary/core/medications';
 import { MEDICINE_FORMS } from '@symptom-diary/core/records';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { TextField } from '../../common/fields/TextField';
-import { Row } from '../../common/Row';
-import { Stack } from '../../common/Stack';
+import { TextField } from '@/components/common/fields/TextField';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
 import { medicineIcon } from '../medicineIcon';
 import { OnlineLookup } from './OnlineLookup';
 

@@ -3,11 +3,11 @@ import type { Medicine } from '@symptom-diary/core/medications';
 import { useState, type ReactElement } from 'react';
 import { lookupMedication } from '@/stores/diary';
 import { logFailure } from '@/stores/failures';
-import { Button } from '../../common/Button';
-import { Notice } from '../../common/Notice';
-import { Row } from '../../common/Row';
-import { Section } from '../../common/Section';
-import { Text } from '../../common/Text';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
 
 const FEWEST_LETTERS = 3;
 const MOST_OTHER_NAMES = 4;

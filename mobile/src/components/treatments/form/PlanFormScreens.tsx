@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useDoseLogs, useRecord, type Entry } from '@/hooks/records';
-import { Screen } from '../../common/Screen';
-import { Skeleton } from '../../common/Skeleton';
+import { Screen } from '@/components/common/Screen';
+import { Skeleton } from '@/components/common/Skeleton';
 import { PlanForm } from './PlanForm';
 
 export function NewPlanScreen(): ReactElement {

@@ -10,9 +10,9 @@ import {
 import { formatDay } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../common/Card';
-import { Inline, Stack } from '../../common/Stack';
-import { Text } from '../../common/Text';
+import { Card } from '@/components/common/Card';
+import { Inline, Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
 
 const NEXT_DOSES = 4;
 

@@ -1,10 +1,10 @@
 import { MOST_TIMES, SCHEDULE_TYPES } from '@symptom-diary/core/records';
 import { isDay, weekdayOf } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
-import { ChoiceField } from '../../common/fields/ChoiceField';
-import { TimeField } from '../../common/fields/DateFields';
-import { NumberField } from '../../common/fields/TextField';
-import { Stack } from '../../common/Stack';
+import { ChoiceField } from '@/components/common/fields/ChoiceField';
+import { TimeField } from '@/components/common/fields/DateFields';
+import { NumberField } from '@/components/common/fields/TextField';
+import { Stack } from '@/components/common/Stack';
 import { AddRow, FieldRow, SHARE_OF_ROW, without } from './FieldRow';
 import type { PlanFormProps } from './types';
 import { WeekdayField } from './WeekdayField';

@@ -1,8 +1,8 @@
 import { BLANK_TAPER_ROW } from '@symptom-diary/core/dosing';
 import type { ReactElement } from 'react';
-import { NumberField } from '../../common/fields/TextField';
-import { Stack } from '../../common/Stack';
-import { Text } from '../../common/Text';
+import { NumberField } from '@/components/common/fields/TextField';
+import { Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
 import { AddRow, FieldRow, SHARE_OF_ROW, without } from './FieldRow';
 import type { PlanFormProps } from './types';
 

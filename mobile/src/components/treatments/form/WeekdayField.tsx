@@ -1,7 +1,7 @@
 import { weekdayName } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
-import { MultiChoiceField } from '../../common/fields/ChoiceField';
-import type { FieldProps } from '../../common/fields/Field';
+import { MultiChoiceField } from '@/components/common/fields/ChoiceField';
+import type { FieldProps } from '@/components/common/fields/Field';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => [weekday, weekdayName(weekday).slice(0, 3)] as const);
 

@@ -7,8 +7,8 @@ import {
 import { planName } from '@symptom-diary/core/medications';
 import { localDay } from '@symptom-diary/core/time';
 import { readRecords, saveRecord, type Entry } from '@/stores/diary';
-import { confirm } from '../../common/questions';
-import { showSaved } from '../../common/toast';
+import { confirm } from '@/components/common/questions';
+import { showSaved } from '@/components/common/toast';
 
 interface PlanSave {
   id: string;

@@ -1,5 +1,5 @@
 import type { PlanDraft } from '@symptom-diary/core/dosing';
-import type { CheckedForm } from '../../common/form/useCheckedForm';
+import type { CheckedForm } from '@/components/common/form/useCheckedForm';
 
 export interface PlanFormProps {
   form: CheckedForm<PlanDraft>;

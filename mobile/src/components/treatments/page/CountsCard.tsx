@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { useSyncCaveat, useSyncStatus } from '@/hooks/sync';
-import { Card } from '../../common/Card';
-import { Skeleton } from '../../common/Skeleton';
-import { Inline } from '../../common/Stack';
-import { Text } from '../../common/Text';
+import { Card } from '@/components/common/Card';
+import { Skeleton } from '@/components/common/Skeleton';
+import { Inline } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
 
 const COUNTED = ['taken', 'missed', 'skipped', 'notLogged'] as const;
 

@@ -2,13 +2,13 @@ import { describeDoseLog, occasionOf, type CalendarDay } from '@symptom-diary/co
 import { formatLongDay, timeOf } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
-import { SyncBadge } from '../../common/Badge';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Row } from '../../common/Row';
-import { Text } from '../../common/Text';
-import { DoseRow } from '../../doses/DoseRow';
-import { openExtraDose, openLog } from '../../doses/links';
+import { SyncBadge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
+import { DoseRow } from '../doses/DoseRow';
+import { openExtraDose, openLog } from '../doses/links';
 
 interface DayDosesProps {
   plan: Entry<'plans'>;

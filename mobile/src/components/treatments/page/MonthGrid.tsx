@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
-import { Inline } from '../../common/Stack';
-import { Text } from '../../common/Text';
-import { Touchable } from '../../common/Touchable';
-import { DoseMark } from '../../doses/DoseMark';
+import { Inline } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { DoseMark } from '../doses/DoseMark';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
 const MOST_MARKS = 3;

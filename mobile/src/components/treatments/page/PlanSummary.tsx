@@ -9,13 +9,13 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Entry } from '@/hooks/records';
-import { Badge, SyncBadge } from '../../common/Badge';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Inline, Stack } from '../../common/Stack';
-import { Text } from '../../common/Text';
-import { showFailure } from '../../common/toast';
-import { LastTaken } from '../../doses/LastTaken';
+import { Badge, SyncBadge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Inline, Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { showFailure } from '@/components/common/toast';
+import { LastTaken } from '../doses/LastTaken';
 import { openCorrection, openDates, openNewPlan } from '../links';
 import { askHowToEdit, askToEnd } from './planActions';
 

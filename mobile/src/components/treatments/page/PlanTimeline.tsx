@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import type { Entry } from '@/hooks/records';
 import { themedStyles } from '@/hooks/theme';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Icon } from '../../common/Icon';
-import { Text } from '../../common/Text';
-import { showFailure } from '../../common/toast';
-import { Touchable } from '../../common/Touchable';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { showFailure } from '@/components/common/toast';
+import { Touchable } from '@/components/common/Touchable';
 import { openCorrection } from '../links';
 import { askToRemovePause } from './planActions';
 

@@ -8,8 +8,8 @@ import { useLiveRead } from '@/hooks/liveRead';
 import type { Entry } from '@/hooks/records';
 import { isSyncing, useSyncStatus } from '@/hooks/sync';
 import { deleteRecord, pullNow, readRecords, saveRecord } from '@/stores/diary';
-import { choose, confirm, type Confirmation } from '../../common/questions';
-import { showFailure, showSaved } from '../../common/toast';
+import { choose, confirm, type Confirmation } from '@/components/common/questions';
+import { showFailure, showSaved } from '@/components/common/toast';
 import { openChange, openCorrection, openDates } from '../links';
 
 type Plan = Entry<'plans'>;

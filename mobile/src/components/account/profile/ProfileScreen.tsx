@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { saveProfile } from '@/stores/diary';
+import { FormScreen } from '@/components/common/form/FormScreen';
+import { showSaved } from '@/components/common/toast';
+import { ProfileFields, useProfileForm } from './ProfileFields';
+
+export function ProfileScreen(): ReactElement {
+  const form = useProfileForm(async (fields, base) => {
+    await saveProfile(fields, base);
+    showSaved('Profile saved');
+  });
+  return (
+    <FormScreen title="Profile" form={form}>
+      <ProfileFields form={form} />
+    </FormScreen>
+  );
+}

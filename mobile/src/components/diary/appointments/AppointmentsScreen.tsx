@@ -1,0 +1,43 @@
+import { useMemo, type ReactElement } from 'react';
+import { useNow, useToday } from '@/hooks/clock';
+import { usePagedTimeline, useUpcomingAppointments } from '@/hooks/timeline';
+import { Button } from '@/components/common/Button';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { Screen } from '@/components/common/Screen';
+import { EntryList } from '../entries/EntryList';
+import { addEntry } from '../entries/kinds';
+import { appointmentTime } from './when';
+
+export function AppointmentsScreen(): ReactElement {
+  const today = useToday();
+  const now = useNow().getTime();
+  const upcoming = useUpcomingAppointments();
+  const { items: all, hasMore, showMore } = usePagedTimeline(['appointments']);
+  const items = useMemo(
+    () => upcoming && all && [...upcoming, ...all.filter(({ order }) => order < now)],
+    [upcoming, all, now],
+  );
+
+  return (
+    <Screen
+      title="Appointments"
+      scroll={false}
+      footer={<Button icon="add" label="Add an appointment" onPress={() => addEntry('appointments')} />}
+    >
+      <EntryList
+        items={items}
+        hasMore={hasMore}
+        onEndReached={showMore}
+        groupOf={({ order }) => (order < now ? 'Past' : 'Upcoming')}
+        whenOf={(item) => appointmentTime(item, today)}
+        empty={
+          <EmptyPrompt
+            icon="calendar-outline"
+            title="No appointments yet"
+            message="Add your first one, and Today will show what is next."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET } from '@/constants/layout';
+import { useColors } from '@/hooks/theme';
+import { IconButton } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Field, type FieldProps } from '@/components/common/fields/Field';
+import { Text } from '@/components/common/Text';
+
+const MOST = 10;
+
+/** The buttons give an exact step to unsteady hands and to a keyboard. */
+export function FatigueField({ value, onChange, ...frame }: FieldProps<number>): ReactElement {
+  const colors = useColors();
+  return (
+    <Field {...frame}>
+      <Card style={styles.card}>
+        <View style={styles.line}>
+          <IconButton
+            icon="remove"
+            tone="gold"
+            label="Less fatigue"
+            disabled={value === 0}
+            onPress={() => onChange(value - 1)}
+          />
+          <Text variant="figure" aria-live="polite" style={styles.words}>
+            {value}
+            <Text tone="quiet" style={styles.scale}>{` of ${MOST}`}</Text>
+          </Text>
+          <IconButton
+            icon="add"
+            tone="gold"
+            label="More fatigue"
+            disabled={value === MOST}
+            onPress={() => onChange(value + 1)}
+          />
+        </View>
+        <Slider
+          // The phone's slider does not read aria-label.
+          accessibilityLabel={frame.label}
+          aria-valuemin={0}
+          aria-valuemax={MOST}
+          aria-valuenow={value}
+          minimumValue={0}
+          maximumValue={MOST}
+          step={1}
+          tapToSeek
+          value={value}
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.gold}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.gold}
+          style={styles.slider}
+        />
+        <View style={styles.line}>
+          <Text variant="caption" tone="quiet">
+            None
+          </Text>
+          <Text variant="caption" tone="quiet">
+            Exhausted
+          </Text>
+        </View>
+      </Card>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  words: { flexShrink: 1, textAlign: 'center' },
+  scale: { letterSpacing: 0 },
+  slider: { height: TOUCH_TARGET },
+});

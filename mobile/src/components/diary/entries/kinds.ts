@@ -1,0 +1,31 @@
+import type { EntryCollection } from '@symptom-diary/core/entries';
+import { router } from 'expo-router';
+import type { IconName } from '@/components/common/Icon';
+
+interface EntryKind {
+  /** In the Add menu, and as its form's title. */
+  name: string;
+  /** On the Diary's filter chip. */
+  plural: string;
+  icon: IconName;
+  path: string;
+}
+
+// prettier-ignore
+export const ENTRY_KINDS: Record<EntryCollection, EntryKind> = {
+  platelets:    { name: 'Platelet count',  plural: 'Platelets',      icon: 'flask-outline',    path: '/log/platelets' },
+  bruises:      { name: 'Bruise',          plural: 'Bruises',        icon: 'bandage-outline',  path: '/log/bruise' },
+  petechiae:    { name: 'Petechiae',       plural: 'Petechiae',      icon: 'keypad-outline',   path: '/log/petechiae' },
+  bleeds:       { name: 'Bleed',           plural: 'Bleeds',         icon: 'water-outline',    path: '/log/bleed' },
+  wellbeing:    { name: 'Fatigue & mood',  plural: 'Fatigue & mood', icon: 'happy-outline',    path: '/log/wellbeing' },
+  doses:        { name: 'Medication dose', plural: 'Doses',          icon: 'medkit-outline',   path: '/log/dose' },
+  appointments: { name: 'Appointment',     plural: 'Appointments',   icon: 'calendar-outline', path: '/log/appointment' },
+};
+
+export function addEntry(collection: EntryCollection): void {
+  router.navigate(ENTRY_KINDS[collection].path);
+}
+
+export function openEntry(collection: EntryCollection, id: string, day: string): void {
+  router.navigate({ pathname: ENTRY_KINDS[collection].path, params: { id, day } });
+}

@@ -1,0 +1,55 @@
+import { RECORD_TYPES, recordDay } from '@symptom-diary/core/records';
+import { formatDay, isDay } from '@symptom-diary/core/time';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFailedWrites } from '@/hooks/sync';
+import type { Write } from '@/stores/diary';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { EmptyPrompt } from '@/components/common/EmptyPrompt';
+import { FailedNotice } from '@/components/common/form/FailedNotice';
+import { Screen } from '@/components/common/Screen';
+import { openEntry } from '@/components/diary/entries/kinds';
+
+function titleOf({ collection, fields }: Write): string {
+  if (collection === 'profile') return 'Your profile';
+  const { one } = RECORD_TYPES[collection];
+  if (!fields) return `Deleted ${one}`;
+  const day = recordDay(collection, fields);
+  return isDay(day) ? `${one} · ${formatDay(day)}` : one;
+}
+
+/** Undefined for a write that has no form. */
+function editorOf({ collection, id, fields }: Write): (() => void) | undefined {
+  if (!fields || collection === 'activity' || collection === 'exports') return undefined;
+  if (collection === 'profile') return () => router.navigate('/settings/profile');
+  if (collection === 'plans') return () => router.navigate(`/treatments/${id}`);
+  return () => openEntry(collection, id, recordDay(collection, fields));
+}
+
+export function NotSyncedScreen(): ReactElement {
+  const writes = useFailedWrites();
+  return (
+    <Screen title="Not synced">
+      {writes.length === 0 && (
+        <EmptyPrompt
+          icon="checkmark"
+          title="Nothing needs your attention"
+          message="Any change that the server refuses is listed here."
+        />
+      )}
+      {writes.map((write) => {
+        const edit = editorOf(write);
+        return (
+          <Card key={`${write.collection}/${write.id}`} title={titleOf(write)}>
+            <FailedNotice
+              collection={write.collection}
+              entry={{ id: write.id, sync: 'failed', syncMessage: write.refusal }}
+            />
+            {edit && <Button compact label="Open and fix" onPress={edit} />}
+          </Card>
+        );
+      })}
+    </Screen>
+  );
+}

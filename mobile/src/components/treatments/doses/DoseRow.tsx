@@ -1,0 +1,151 @@
+import {
+  describeDoseState,
+  describeLoggedAmount,
+  describeOccasionOf,
+  describePlannedAmount,
+  logsOfDose,
+} from '@symptom-diary/core/dosing';
+import { planName } from '@symptom-diary/core/medications';
+import { memo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { textSize } from '@/constants/fonts';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import type { Entry } from '@/hooks/records';
+import { themedStyles } from '@/hooks/theme';
+import { Badge, SyncBadge } from '@/components/common/Badge';
+import { IconButton } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { Inline } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { showFailure } from '@/components/common/toast';
+import { Touchable } from '@/components/common/Touchable';
+import { passOverDose, takeDose, type Dose } from './answerDose';
+import { DoseMark, markTone } from './DoseMark';
+import { LastTaken } from './LastTaken';
+import { openDose, openLog } from './links';
+import { undoDose } from './undoDose';
+
+interface DoseRowProps {
+  plan: Entry<'plans'>;
+  dose: Dose;
+  today: string;
+}
+
+function Row({ plan, dose, today }: DoseRowProps): ReactElement {
+  const styles = useStyles();
+  const { log, otherLogs, state } = dose;
+  const name = `${planName(plan)}, ${describeOccasionOf(dose, today)}`;
+  const amount = (log && describeLoggedAmount(log, plan)) ?? describePlannedAmount(dose);
+  // State would be too late for a second tap within the same frame.
+  const isBusy = useRef(false);
+
+  function run(action: typeof undoDose): void {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    action(plan, dose)
+      .catch(showFailure)
+      .finally(() => (isBusy.current = false));
+  }
+
+  return (
+    <Inline role="group" aria-label={name} style={styles.row}>
+      <Touchable style={styles.words} onPress={() => (log ? openLog(log) : openDose(plan.id, dose))}>
+        <Text variant="strong">
+          {planName(plan)} <Text tone="quiet">{amount.replace(/(\d) /, '$1\u00a0')}</Text>
+        </Text>
+        <Text variant="detail" tone={markTone(state)}>
+          {describeDoseState(dose, today)}
+        </Text>
+        {(otherLogs || log?.sync) && (
+          <Inline gap="xs">
+            {otherLogs && (
+              <Badge
+                tone="gold"
+                icon="copy-outline"
+                label={otherLogs.length === 1 ? 'Logged twice' : `Logged ${logsOfDose(dose).length} times`}
+              />
+            )}
+            <SyncBadge sync={log?.sync} />
+          </Inline>
+        )}
+      </Touchable>
+      {log ? (
+        // Undo takes the cross's place and not the tick's, so the second tap of a double tap lands on nothing.
+        <View key="answered" style={styles.actions}>
+          <IconButton
+            icon={otherLogs ? 'trash-outline' : 'arrow-undo-outline'}
+            tone="quiet"
+            label={`${otherLogs ? 'Remove a log' : 'Undo'}: ${name}`}
+            onPress={() => run(undoDose)}
+          />
+          <View style={[styles.disc, styles[log.status]]}>
+            {log.status === 'taken' ? (
+              <Icon name="checkmark" size={24} tone="onFill" />
+            ) : (
+              <DoseMark mark={state} size={20} />
+            )}
+          </View>
+        </View>
+      ) : (
+        state !== 'upcoming' && (
+          <View style={styles.actions}>
+            <IconButton
+              icon="close"
+              tone="quiet"
+              label={`Missed or skipped: ${name}`}
+              style={styles.cross}
+              onPress={() => run(passOverDose)}
+            />
+            <IconButton
+              icon="checkmark"
+              tone="done"
+              label={`Mark taken: ${name}`}
+              style={styles.tick}
+              onPress={() => run(takeDose)}
+            />
+          </View>
+        )
+      )}
+      {state === 'due' && <LastTaken plan={plan} style={styles.ownLine} />}
+    </Inline>
+  );
+}
+
+/** `dueDoses` makes new objects each time, and a tick should draw only its own row again. */
+function isAlike(a: DoseRowProps, b: DoseRowProps): boolean {
+  return (
+    a.plan === b.plan &&
+    a.today === b.today &&
+    a.dose.log === b.dose.log &&
+    !a.dose.otherLogs &&
+    !b.dose.otherLogs
+  );
+}
+
+/** Give it a key made of the plan, date and time. */
+export const DoseRow = memo(Row, isAlike);
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    justifyContent: 'flex-end',
+    rowGap: SPACE.xs,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140), gap: 2, justifyContent: 'center' },
+  ownLine: { width: '100%' },
+  actions: { flexDirection: 'row', gap: SPACE.sm },
+  disc: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  taken: { backgroundColor: colors.done },
+  missed: { backgroundColor: colors.dangerWash },
+  skipped: { backgroundColor: colors.goldWash },
+  cross: { borderWidth: 1, borderColor: colors.outline },
+  tick: { borderWidth: 1.5, borderColor: colors.done, backgroundColor: colors.doneWash },
+}));

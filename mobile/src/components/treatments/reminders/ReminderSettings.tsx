@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { reminders } from '@/services/reminders';
+import { setPreferences, usePreferences } from '@/stores/preferences';
+import { useReminderState } from '@/stores/reminders';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { showFailure } from '@/components/common/toast';
+import { useReminderAccess } from '../../../hooks/reminderAccess';
+
+const KINDS = {
+  doseReminders: { title: 'Dose reminders', detail: 'At each planned time', icon: 'notifications-outline' },
+  appointmentReminders: {
+    title: 'Appointment reminders',
+    detail: 'As set on each one',
+    icon: 'calendar-outline',
+  },
+} as const;
+
+export function ReminderSwitch({ kind }: { kind: keyof typeof KINDS }): ReactElement {
+  const { access, disabledReason, request } = useReminderAccess();
+  const isWanted = usePreferences((preferences) => preferences[kind]);
+
+  async function turn(on: boolean): Promise<void> {
+    if (!on || (await request())) await setPreferences({ [kind]: on });
+  }
+
+  return (
+    <SwitchRow
+      {...KINDS[kind]}
+      value={isWanted && access === 'granted'}
+      disabled={!!disabledReason}
+      onChange={(on) => void turn(on).catch(showFailure)}
+    />
+  );
+}
+
+/** Why reminders cannot ring, if they cannot. */
+export function ReminderTrouble(): ReactElement | null {
+  const { access, disabledReason } = useReminderAccess();
+  const hasFailed = useReminderState((state) => state.hasFailed);
+  if (disabledReason) {
+    return (
+      <Notice icon="notifications-off-outline" message={disabledReason}>
+        {access === 'denied' && (
+          <Button
+            compact
+            variant="secondary"
+            label="Open settings"
+            onPress={() => void Linking.openSettings().catch(showFailure)}
+          />
+        )}
+      </Notice>
+    );
+  }
+  if (!hasFailed) return null;
+  return (
+    <Notice
+      tone="danger"
+      message="Your phone would not set some reminders. The app tries again each time you open it."
+    />
+  );
+}
+
+/** Rows for a section of Settings. They apply to this device only. */
+export function ReminderSettings(): ReactElement {
+  const { access } = useReminderAccess();
+  const { openAlarmSettings } = reminders;
+  return (
+    <Stack gap="sm">
+      <ReminderSwitch kind="doseReminders" />
+      <ReminderSwitch kind="appointmentReminders" />
+      <ReminderTrouble />
+      {access === 'granted' && openAlarmSettings && (
+        <Row
+          icon="alarm-outline"
+          title="Alarms & reminders"
+          detail="Unless you allow this, Android can deliver a reminder an hour or more late."
+          onPress={() => void openAlarmSettings().catch(showFailure)}
+        />
+      )}
+    </Stack>
+  );
+}
