@@ -4,7 +4,7 @@ const COUNT = { takenAt: '2024-03-10T09:00:00+01:00', value: 25, source: 'lab', 
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const unfinished = (page) => page.getByRole('heading', { name: 'Deletion not finished' });
-const farewell = (page) => page.getByText('Your data is deleted');
+const signOutReason = (page) => page.getByText('Your data is deleted');
 const deleteRequests = (server) => server.requests.filter((line) => line === 'DELETE /account');
 
 async function openDeletion(page) {
@@ -31,7 +31,7 @@ async function expectStillAsking(page) {
 }
 
 async function expectForgotten(page) {
-  await expect(farewell(page)).toBeVisible();
+  await expect(signOutReason(page)).toBeVisible();
   const { cachedUrls, ...stored } = await readStorage(page);
   expect(stored).toEqual({ local: {}, session: {}, cookies: '', indexed: {} });
   expect(cachedUrls.filter((url) => !new URL(url).pathname.startsWith('/app/'))).toEqual([]);

@@ -2,17 +2,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startTestServer, type TestServerOptions } from '../../server/test/support/testServer';
-import { startSwitchboard } from './switchboard';
+import { startFaultProxy } from './faultProxy';
 
 const webDir = path.resolve(__dirname, '../../dist/app');
 
-/** The real server on a data folder of its own, behind a switchboard whose address outlasts a restart. */
+/** The real server on a data folder of its own, behind a fault proxy whose address outlasts a restart. */
 export async function startDiaryServer(options: TestServerOptions = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'symptom-diary-'));
   const launch = (changes = {}) => startTestServer({ dataDir, webDir, ...options, ...changes });
   let running = await launch();
   let isUp = true;
-  const switchboard = await startSwitchboard(() => (isUp ? running.url : undefined), options.now);
+  const proxy = await startFaultProxy(() => (isUp ? running.url : undefined), options.now);
 
   async function stop() {
     if (!isUp) return;
@@ -27,10 +27,10 @@ export async function startDiaryServer(options: TestServerOptions = {}) {
   }
 
   return {
-    url: switchboard.url,
-    faults: switchboard.faults,
-    requests: switchboard.requests,
-    openRequests: switchboard.openRequests,
+    url: proxy.url,
+    faults: proxy.faults,
+    requests: proxy.requests,
+    openRequests: proxy.openRequests,
     dataDir,
     /** The server now running, with no switches in front of it. */
     direct: () => running,
@@ -38,7 +38,7 @@ export async function startDiaryServer(options: TestServerOptions = {}) {
     start,
     restart: start,
     async close() {
-      await switchboard.close();
+      await proxy.close();
       await stop();
       await rm(dataDir, { recursive: true });
     },

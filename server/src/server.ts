@@ -10,7 +10,7 @@ import type { Log } from './log';
 import { createMailer } from './mail';
 import type { Settings } from './settings';
 import { Waiters } from './sync/waiters';
-import { startUpkeep } from './upkeep';
+import { startMaintenance } from './maintenance';
 
 /** How long requests under way get to finish before their connections are cut. */
 const DRAIN_MS = 10_000;
@@ -56,7 +56,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await database.close();
     throw error;
   }
-  const upkeep = startUpkeep(context, deletions);
+  const maintenance = startMaintenance(context, deletions);
 
   async function close(): Promise<void> {
     deletions.interrupt();
@@ -67,7 +67,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await app.close();
     clearInterval(sweep);
     clearTimeout(deadline);
-    await upkeep.stop();
+    await maintenance.stop();
     await deletions.idle();
     await database.close();
   }
@@ -79,7 +79,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     url: `${settings.tls ? 'https' : 'http'}://${host}:${port}`,
     app,
     context,
-    catchUp: () => upkeep.run().then(() => deletions.idle()),
+    catchUp: () => maintenance.run().then(() => deletions.idle()),
     close: () => (closing ??= close()),
   };
 }

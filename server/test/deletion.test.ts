@@ -65,14 +65,14 @@ test('case 2: the same address signs in again to a new, empty account', async ()
   ]);
 });
 
-test('case 10: a lapsed token deletes nothing, but is told once the account is gone', async () => {
-  const lapsed = await clientFor(server, EMAIL);
+test('case 10: a expired token deletes nothing, but is told once the account is gone', async () => {
+  const expired = await clientFor(server, EMAIL);
   aheadMs = 91 * 86_400_000;
-  expect((await lapsed.call('DELETE', '/account')).body.code).toBe('session_expired');
+  expect((await expired.call('DELETE', '/account')).body.code).toBe('session_expired');
   const fresh = await clientFor(server, EMAIL);
-  expect(fresh.profile).toEqual(lapsed.profile);
+  expect(fresh.profile).toEqual(expired.profile);
   expect((await fresh.call('DELETE', '/account')).status).toBe(204);
-  expect((await lapsed.call('GET', '/profile')).body.code).toBe('account_deleted');
+  expect((await expired.call('GET', '/profile')).body.code).toBe('account_deleted');
 });
 
 // A new table fails this test until it is listed here, given a row below, and emptied by the deletion.
@@ -94,7 +94,7 @@ test('every table in the catalogue is covered by deletion', async () => {
     records: [1, 0],
     sessions: [1, 0],
     sign_in_codes: [1, 0],
-    // The address's count goes. The network's two are tied to no account, and lapse within the hour.
+    // The address's count goes. The network's two are tied to no account, and expire within the hour.
     rate_counts: [3, 2],
     deleted_tokens: [0, 1],
     server_state: [1, 1],

@@ -37,7 +37,7 @@ async function deleteUntilKilled(step, env, headers) {
   return status;
 }
 
-/** What the crash left, seen through an API without the upkeep that would finish the deletion. */
+/** What the crash left, seen through an API without the maintenance that would finish the deletion. */
 async function inspect(closedContext, headers) {
   const database = await openDatabase(closedContext.settings, require.resolve('better-sqlite3'));
   const context = { ...closedContext, database };

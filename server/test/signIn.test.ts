@@ -22,7 +22,7 @@ afterAll(async () => {
 beforeEach(() => {
   mail.inbox = [];
   mail.isRefusing = false;
-  // Every hourly count lapses.
+  // Every hourly count expires.
   nowMs += DAY;
 });
 
@@ -157,7 +157,7 @@ test('signing out ends that session alone', async () => {
   expect((await withToken(browser.token)).status).toBe(200);
 });
 
-test('a session lapses after 90 days without use', async () => {
+test('a session expires after 90 days without use', async () => {
   const used = await signIn('lapse@example.com');
   const idle = await signIn('lapse@example.com');
   nowMs += 90 * DAY;

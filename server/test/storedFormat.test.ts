@@ -8,7 +8,7 @@ import { clientFor } from './support/client';
 import { samples } from './support/samples';
 import { startTestServer } from './support/testServer';
 
-// The fixture holds a profile, a record of each type and a deletion marker. Never regenerate it:
+// The fixture holds a profile, a record of each type and a tombstone. Never regenerate it:
 // it stands for the databases that people already have.
 test('a database of format 1 opens whole and takes new entries', async () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'diary-'));

@@ -1,5 +1,5 @@
 // What the app and the server say to each other, beyond the records themselves.
-import type { Collection, FieldMessages, Marker, Profile, RecordOf } from '../records';
+import type { Collection, FieldMessages, Tombstone, Profile, RecordOf } from '../records';
 
 export * from './sync';
 
@@ -58,7 +58,7 @@ export interface ListPage<C extends Collection = Collection> {
 }
 
 export type Change =
-  ({ collection: Collection } & (RecordOf | Marker)) | ({ collection: 'profile' } & Profile);
+  ({ collection: Collection } & (RecordOf | Tombstone)) | ({ collection: 'profile' } & Profile);
 
 export interface ChangesPage {
   items: Change[];

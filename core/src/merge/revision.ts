@@ -1,4 +1,4 @@
-import { CLOCK_GRACE_MS, isMarker, type ChangeTimes, type Stamps } from '../records';
+import { CLOCK_GRACE_MS, isTombstone, type ChangeTimes, type Stamps } from '../records';
 import { differingParts, toParts } from './parts';
 import type { Revision, Target } from './types';
 
@@ -20,7 +20,7 @@ const NOT_FIELDS = new Set([
 
 /** Takes a record, a tombstone, a profile or a screen's entry. */
 export function toRevision(target: Target, item: object): Revision {
-  if (isMarker(item)) return { createdAt: item.updatedAt, updatedAt: item.updatedAt };
+  if (isTombstone(item)) return { createdAt: item.updatedAt, updatedAt: item.updatedAt };
   const { createdAt, updatedAt, changedAt, version } = item as Stamps;
   const fields = Object.fromEntries(Object.entries(item).filter(([key]) => !NOT_FIELDS.has(key)));
   const revision = { fields, createdAt, updatedAt, ...(changedAt && { changedAt }) };

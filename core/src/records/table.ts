@@ -58,7 +58,7 @@ export interface Stamps {
 }
 
 /** What a deletion leaves. */
-export interface Marker {
+export interface Tombstone {
   id: string;
   deleted: true;
   updatedAt: string;
@@ -73,7 +73,7 @@ export type RecordOf<C extends Collection = Collection> = FieldsOf<C> & Stamps;
 /** Every record of every type. */
 export type RecordsByCollection = { [C in Collection]: RecordOf<C>[] };
 
-export function isMarker(answer: object): answer is Marker {
+export function isTombstone(answer: object): answer is Tombstone {
   return 'deleted' in answer;
 }
 

@@ -1,6 +1,6 @@
 // What went wrong on this device. An error's message can quote a note or an address, so none is ever kept.
 import type { KeyValueStore } from '../services/storage/types';
-import { createTurns } from './inTurn';
+import { createSerialQueue } from './serialQueue';
 import { parseStored } from './storedJson';
 
 export interface Failure {
@@ -19,7 +19,7 @@ const MOST_CAUSES = 3;
 const MOST_POSITIONS = 6;
 const KEY = 'failures';
 
-const inTurn = createTurns();
+const serially = createSerialQueue();
 const listeners = new Set<() => void>();
 let store: KeyValueStore | undefined;
 let stored: Failure[] = [];
@@ -101,7 +101,7 @@ export function logFailure(task: string, error: unknown): void {
 }
 
 export function failuresStored(): Promise<void> {
-  return inTurn(async () => {
+  return serially(async () => {
     if (unstored.length > 0) await save();
   });
 }
@@ -109,13 +109,13 @@ export function failuresStored(): Promise<void> {
 /** With no store, failures are kept in memory until there is one. */
 export function keepFailuresIn(next: KeyValueStore | undefined): Promise<void> {
   store = next;
-  return inTurn(save);
+  return serially(save);
 }
 
 /** Also lets go of the store, so that work which fails after a wipe cannot write there. */
 export function eraseFailures(disk: KeyValueStore): Promise<void> {
   store = undefined;
-  return inTurn(async () => {
+  return serially(async () => {
     [stored, unstored] = [[], []];
     publish();
     await disk.remove([KEY]);

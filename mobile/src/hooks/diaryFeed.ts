@@ -1,6 +1,6 @@
 // How soon a part of the screen hears that the diary has changed. Whenever it is drawn, it reads what is current.
 import { createContext, useContext, useRef, useSyncExternalStore } from 'react';
-import { useDiaryStore, type DiaryState } from '../stores/device';
+import { useDiaryStore, type DiaryState } from '../stores/accountManager';
 
 type Subscribe = (listener: () => void) => () => void;
 

@@ -1,5 +1,5 @@
 import { DEFAULT_PLATELET_REFERENCE, type Profile } from '@symptom-diary/core/records';
-import { useDiaryStore } from '../stores/device';
+import { useDiaryStore } from '../stores/accountManager';
 
 const NOBODY: Profile = {
   id: '',

@@ -2,7 +2,7 @@
 import type { Collection } from '@symptom-diary/core/records';
 import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
 import { useEffect } from 'react';
-import { useDiaryStore } from '../stores/device';
+import { useDiaryStore } from '../stores/accountManager';
 import type { DiaryView, Entry, LatestQuery, Lookup } from '../stores/diary';
 import { keepReading } from '../stores/reading';
 import { useDiary } from './diaryFeed';

@@ -1,5 +1,5 @@
 import { useAccount } from '@/stores/account';
-import { useDiaryStore } from '@/stores/device';
+import { useDiaryStore } from '@/stores/accountManager';
 
 /** Which set of screens the person may see. */
 export type Stage = 'welcome' | 'onboarding' | 'diary';

@@ -2,7 +2,7 @@ import { COLLECTIONS } from '@symptom-diary/core/records';
 import type { SummaryRequest } from '@symptom-diary/core/summary';
 import type { DayRange } from '@symptom-diary/core/time';
 import { useMemo } from 'react';
-import { currentSession } from '../stores/device';
+import { currentSession } from '../stores/accountManager';
 import { pullNow, readDoseLogs, readEverything, readRecords } from '../stores/diary';
 import { useLiveRead } from './liveRead';
 import { usePullOnOpening } from './sync';

@@ -1,6 +1,6 @@
 import { formatInstant } from '@symptom-diary/core/time';
 import { useEffect } from 'react';
-import { useAccount, useDiaryStore } from '../stores/device';
+import { useAccount, useDiaryStore } from '../stores/accountManager';
 import { pullNow, type SyncStatus, type Write } from '../stores/diary';
 import { useDiary } from './diaryFeed';
 

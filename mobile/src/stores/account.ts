@@ -6,9 +6,9 @@ import { serverAddress, thisPlatform } from '../data/thisPlatform';
 import { files } from '../services/files';
 import { network } from '../services/network';
 import { tabLock } from '../services/tabLock';
-import { device, useAccount } from './device';
+import { accountManager, useAccount } from './accountManager';
 
-export { useAccount } from './device';
+export { useAccount } from './accountManager';
 
 export interface SignInOptions {
   /** False on the page for deleting an account, which must not make one. */
@@ -34,13 +34,13 @@ async function learnAboutServer(): Promise<void> {
 }
 
 function contactServer(): void {
-  void device.contactServer();
+  void accountManager.contactServer();
   void learnAboutServer();
 }
 
 /** A hidden browser tab counts as the background. */
 function tellWhetherInFront(): void {
-  toldSession = device.session;
+  toldSession = accountManager.session;
   toldSession?.sync.setInFront(AppState.currentState !== 'background');
 }
 
@@ -55,19 +55,19 @@ function watchDevice(): void {
   });
   useAccount.subscribe(({ phase }, previous) => {
     if (phase !== previous.phase) void learnAboutServer();
-    if (hasDrawn && device.session !== toldSession) tellWhetherInFront();
+    if (hasDrawn && accountManager.session !== toldSession) tellWhetherInFront();
   });
 }
 
 export async function startApp({ takeOver = false } = {}): Promise<void> {
   if (!isWatching) watchDevice();
   isWatching = true;
-  const hasDiary = await tabLock.claim({ takeOver, onLost: () => void device.standDown() });
-  if (!hasDiary) return device.standDown();
-  await device.start();
+  const hasDiary = await tabLock.claim({ takeOver, onLost: () => void accountManager.standDown() });
+  if (!hasDiary) return accountManager.standDown();
+  await accountManager.start();
   setTimeout(() => {
     hasDrawn = true;
-    void device.contactServer();
+    void accountManager.contactServer();
     tellWhetherInFront();
     // Files exported in the last run. If they cannot go now, the next launch or a wipe tries again.
     files.erase().catch((error) => logFailure('Removing exported files', error));
@@ -80,7 +80,7 @@ export async function requestEmailCode(email: string): Promise<void> {
 
 async function signIn(path: string, body: object): Promise<void> {
   const { data } = await thisPlatform.api<SignInAnswer>({ method: 'POST', path, body });
-  await device.signIn(data);
+  await accountManager.signIn(data);
 }
 
 export function signInWithCode(email: string, code: string, options?: SignInOptions): Promise<void> {
@@ -92,13 +92,13 @@ export function signInWithGoogle(idToken: string, options?: SignInOptions): Prom
 }
 
 export function signOut(): Promise<void> {
-  return device.signOut();
+  return accountManager.signOut();
 }
 
 export function requestDeletion(): Promise<void> {
-  return device.requestDeletion();
+  return accountManager.requestDeletion();
 }
 
 export function retryDeletion(): Promise<void> {
-  return device.retryDeletion();
+  return accountManager.retryDeletion();
 }

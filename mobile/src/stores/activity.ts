@@ -4,7 +4,7 @@ import { activity } from '../services/activity';
 import { FIGURES } from '../services/activity/readings';
 import type { ActivityReading } from '../services/activity/types';
 import { accountStore } from './accountStore';
-import { currentSession, useDiaryStore } from './device';
+import { currentSession, useDiaryStore } from './accountManager';
 import { readRecords, saveRecord } from './diary';
 import { logFailure } from './failures';
 import { setPreferences, usePreferences } from './preferences';

@@ -14,7 +14,7 @@ import type { Target } from '../data/diary/write';
 import type { Entry } from '../data/diary/view';
 import { dismissNotices } from '../data/sync/status';
 import { thisPlatform } from '../data/thisPlatform';
-import { currentSession, device, useDiaryStore } from './device';
+import { currentSession, accountManager, useDiaryStore } from './accountManager';
 
 export { InvalidRecord } from '../data/diary/diary';
 export type { Entry, LatestQuery, Lookup, DiaryView } from '../data/diary/view';
@@ -85,7 +85,7 @@ export async function readEverything(range: DayRange = ALL_DAYS): Promise<Record
 
 /** False when the server was not reached. */
 export async function pullNow(): Promise<boolean> {
-  return device.session?.sync.run({ pull: true }) ?? false;
+  return accountManager.session?.sync.run({ pull: true }) ?? false;
 }
 
 export async function dismissNotice(): Promise<void> {

@@ -1,6 +1,6 @@
 import { keepFailuresIn } from '../data/failureLog';
 import { thisPlatform } from '../data/thisPlatform';
-import { useAccount } from './device';
+import { useAccount } from './accountManager';
 
 export { logFailure, loggedFailures, onFailuresChange, type Failure } from '../data/failureLog';
 

@@ -1,5 +1,5 @@
 import type { HeldCopy, HeldCounts } from '../data/account/heldCopies';
-import { device, useAccount } from './device';
+import { accountManager, useAccount } from './accountManager';
 
 export type { HeldCopy, HeldCounts };
 
@@ -8,17 +8,17 @@ export function useHeldCopies(): HeldCopy[] {
 }
 
 export function countHeldCopy(id: string): Promise<HeldCounts | undefined> {
-  return device.held.count(id);
+  return accountManager.held.count(id);
 }
 
 export function restoreHeldCopy(id: string): Promise<boolean> {
-  return device.held.restore(id);
+  return accountManager.held.restore(id);
 }
 
 export function putOffHeldCopy(id: string): Promise<void> {
-  return device.held.putOff(id);
+  return accountManager.held.putOff(id);
 }
 
 export function removeHeldCopy(id: string): Promise<void> {
-  return device.held.remove(id);
+  return accountManager.held.remove(id);
 }

@@ -1,10 +1,10 @@
 import type { Preferences } from '../data/account/registry';
-import { device } from './device';
+import { accountManager } from './accountManager';
 
-export { usePreferences } from './device';
+export { usePreferences } from './accountManager';
 export type { Preferences };
 
 /** Settings of this account on this device alone. */
 export function setPreferences(change: Partial<Preferences>): Promise<void> {
-  return device.setPreferences(change);
+  return accountManager.setPreferences(change);
 }

@@ -1,7 +1,7 @@
 import { Backoff } from '../data/backoff';
 import { logFailure } from '../data/failureLog';
 import { accountStore } from './accountStore';
-import { device } from './device';
+import { accountManager } from './accountManager';
 
 /** A long read may give up once `signal` is aborted. */
 export type Read<T> = (signal: AbortSignal) => Promise<T>;
@@ -11,7 +11,7 @@ export const useFailingReads = accountStore<{ reads: AbortSignal[] }>(() => ({ r
 
 /** Tries until there is an answer or the diary is closed. Returns how to stop it. */
 export function keepReading<T>(read: Read<T>, onAnswer?: (answer: T) => void): () => void {
-  const { session } = device;
+  const { session } = accountManager;
   const backoff = new Backoff();
   const control = new AbortController();
   const { signal } = control;
@@ -30,7 +30,7 @@ export function keepReading<T>(read: Read<T>, onAnswer?: (answer: T) => void): (
       markFailing(false);
       if (!signal.aborted) onAnswer?.(answer);
     } catch (error) {
-      if (signal.aborted || !session || device.session !== session) return;
+      if (signal.aborted || !session || accountManager.session !== session) return;
       logFailure('Reading for a screen', error);
       markFailing(true);
       backoff.schedule(() => void attempt());

@@ -80,7 +80,7 @@ async function perform(phone, action, step, saved) {
       if (!phone.disk.isKilled) throw error;
     });
   }
-  await phone.device.session.sync.run({ pull: act === 'sync' });
+  await phone.accountManager.session.sync.run({ pull: act === 'sync' });
 }
 
 /** The step of a record's last write. Undefined is a deletion. */

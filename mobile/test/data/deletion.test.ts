@@ -7,19 +7,19 @@ const world = setUpWorld();
 async function phoneInUse() {
   const phone = await world.phone();
   await phone.save('platelets', count(25));
-  await phone.device.setPreferences({ appearance: 'light' });
+  await phone.accountManager.setPreferences({ appearance: 'light' });
   await phone.sync();
   phone.traces = new Set(['reminder', 'exported file']);
   phone.disk.values.set('kept-by-a-later-feature', 'private');
   return phone;
 }
 
-const claimedDeletion = (phone) => phone.states.some(({ farewell }) => farewell === 'deleted');
+const claimedDeletion = (phone) => phone.states.some(({ signOutReason }) => signOutReason === 'deleted');
 const deleteRequests = (phone) => phone.requests.filter((request) => request === 'DELETE /account');
 
 async function expectForgotten(phone) {
   await until(() => phone.state.phase === 'signedOut');
-  expect(phone.state.farewell).toBe('deleted');
+  expect(phone.state.signOutReason).toBe('deleted');
   expect(phone.leftovers).toEqual([]);
   expect(await world.onServer('platelets')).toEqual([]);
 }
@@ -31,7 +31,7 @@ test('a double tap sends one request, after the request is on disk and the remin
     seen.push({ stored: phone.disk.values.get('accounts'), traces: [...phone.traces] });
     return send();
   };
-  await Promise.all([phone.device.requestDeletion(), phone.device.requestDeletion()]);
+  await Promise.all([phone.accountManager.requestDeletion(), phone.accountManager.requestDeletion()]);
   expect(seen).toEqual([{ stored: expect.stringContaining('deletionTyped'), traces: ['exported file'] }]);
   await expectForgotten(phone);
 });
@@ -44,16 +44,16 @@ test.each([
   async (_name, response) => {
     const phone = await phoneInUse();
     phone.intercept = () => ({ ...response });
-    await phone.device.requestDeletion();
+    await phone.accountManager.requestDeletion();
     expect(phone.state).toEqual({ phase: 'deleting', problem: expect.any(String) });
     await phone.launch();
     expect(phone.state.phase).toBe('deleting');
-    expect(phone.device.account.deletionRequestedAt).toEqual(expect.any(String));
+    expect(phone.accountManager.account.deletionRequestedAt).toEqual(expect.any(String));
     expect(await phone.list('platelets')).toHaveLength(1);
     expect(claimedDeletion(phone)).toBe(false);
 
     phone.intercept = undefined;
-    await phone.device.retryDeletion();
+    await phone.accountManager.retryDeletion();
     await expectForgotten(phone);
   },
 );
@@ -62,7 +62,7 @@ test('deletion case 4: a request made offline finishes by itself, and unsent ent
   const phone = await phoneInUse();
   phone.isOffline = true;
   await phone.save('platelets', count(30));
-  await phone.device.requestDeletion();
+  await phone.accountManager.requestDeletion();
   phone.requests = [];
   phone.isOffline = false;
   await expectForgotten(phone);
@@ -72,7 +72,7 @@ test('deletion case 4: a request made offline finishes by itself, and unsent ent
 test('deletion case 5: the answer is lost, and the retry is told the truth', async () => {
   const phone = await phoneInUse();
   phone.losesAnswers = true;
-  await phone.device.requestDeletion();
+  await phone.accountManager.requestDeletion();
   expect(claimedDeletion(phone)).toBe(false);
   phone.losesAnswers = false;
   await expectForgotten(phone);
@@ -80,8 +80,8 @@ test('deletion case 5: the answer is lost, and the retry is told the truth', asy
 });
 
 describe.each([
-  ['deletion case 7: a deletion', (device) => device.requestDeletion(), 0],
-  ['a sign-out', (device) => device.signOut(), 1],
+  ['deletion case 7: a deletion', (accountManager) => accountManager.requestDeletion(), 0],
+  ['a sign-out', (accountManager) => accountManager.signOut(), 1],
 ])('%s', (_name, begin, leftOnServer) => {
   test('killed after any change to the disk is finished by the next launch', async () => {
     let changes = 0;
@@ -89,7 +89,7 @@ describe.each([
       await world.reset();
       const phone = await phoneInUse();
       phone.disk.changesLeft = ++changes;
-      await begin(phone.device);
+      await begin(phone.accountManager);
       wasKilled = phone.disk.isKilled;
       await phone.launch();
       await phone.sync();
@@ -114,7 +114,7 @@ test.each(['live', 'lapsed'])(
     await until(() => token === 'live' || second.state.phase === 'signedOut');
 
     const first = await world.phone();
-    await first.device.requestDeletion();
+    await first.accountManager.requestDeletion();
     await first.signIn(world.email);
     second.isOffline = false;
     await second.launch();
@@ -134,23 +134,23 @@ test('deletion case 9: an answer that comes after the wipe refills nothing', asy
   await phone.save('platelets', count(30));
   const syncing = phone.sync();
   await until(() => deliver);
-  await phone.device.requestDeletion();
+  await phone.accountManager.requestDeletion();
   deliver();
   await syncing;
   await expectForgotten(phone);
 });
 
-test('deletion case 10: a lapsed token proves nothing, and the request resumes for that account alone', async () => {
+test('deletion case 10: a expired token proves nothing, and the request resumes for that account alone', async () => {
   const phone = await phoneInUse();
   world.serverAheadMs = 91 * DAY_MS;
-  await phone.device.requestDeletion();
-  expect(phone.state).toEqual({ phase: 'signedOut', farewell: 'deletionUnconfirmed' });
+  await phone.accountManager.requestDeletion();
+  expect(phone.state).toEqual({ phase: 'signedOut', signOutReason: 'deletionUnconfirmed' });
 
   await phone.signIn(`other-${world.email}`);
   await phone.save('platelets', count(40));
   await phone.sync();
   expect(phone.state.phase).toBe('signedIn');
-  await phone.device.signOut();
+  await phone.accountManager.signOut();
   expect(claimedDeletion(phone)).toBe(false);
   expect(await world.onServer('platelets')).toHaveLength(1);
 
@@ -161,10 +161,10 @@ test('deletion case 10: a lapsed token proves nothing, and the request resumes f
 
 test('a token that the server does not know deletes nothing and claims nothing', async () => {
   const phone = await phoneInUse();
-  phone.disk.secret = JSON.stringify({ [phone.device.account.id]: 'not-a-token' });
+  phone.disk.secret = JSON.stringify({ [phone.accountManager.account.id]: 'not-a-token' });
   await phone.launch();
-  await phone.device.requestDeletion();
-  expect(phone.state.farewell).toBe('deletionUnconfirmed');
+  await phone.accountManager.requestDeletion();
+  expect(phone.state.signOutReason).toBe('deletionUnconfirmed');
   expect(await world.onServer('platelets')).toHaveLength(1);
 });
 
@@ -190,11 +190,11 @@ describe('a device that hears of a deletion', () => {
   test('only asks, also after a restart, until the server says that it is done', async () => {
     const phone = await hearingPhone();
     await phone.launch();
-    await phone.device.retryDeletion();
+    await phone.accountManager.retryDeletion();
     expect(phone.state).toEqual({ phase: 'deleting' });
     expect(await world.onServer('platelets')).toHaveLength(1);
 
-    await (await world.phone()).device.requestDeletion();
+    await (await world.phone()).accountManager.requestDeletion();
     await expectForgotten(phone);
     expect(deleteRequests(phone)).toEqual([]);
   });

@@ -47,7 +47,7 @@ test('a page that fails leaves the sync unfinished, and the next try goes on fro
     pages = number;
     if (number === 3) throw new Error('Network Error');
   });
-  await phone.device.signIn(await world.server.signIn(world.email));
+  await phone.accountManager.signIn(await world.server.signIn(world.email));
   await until(() => !phone.status.online);
   expect(phone.status.complete).toBe(false);
 
@@ -64,7 +64,7 @@ test('killed at any write of a first sync, the phone finishes it after a launch 
   for (let wasKilled = true; wasKilled; kills++) {
     const phone = await newPhone();
     phone.isOffline = true;
-    await phone.device.signIn(signedIn);
+    await phone.accountManager.signIn(signedIn);
     phone.disk.changesLeft = kills;
     phone.disk.writeMs = 20;
     phone.isOffline = false;

@@ -17,8 +17,8 @@ test('a store of format 1 opens whole, unsent writes and settings too', async ()
   }
   expect(phone.status).toMatchObject({ complete: true, unsent: 2, notice: undefined });
   expect(phone.diary.profile).toMatchObject({ displayName: 'Zoë', plateletReference: 50 });
-  expect(phone.device.account.preferences).toEqual({ appearance: 'light' });
-  await phone.device.standDown();
+  expect(phone.accountManager.account.preferences).toEqual({ appearance: 'light' });
+  await phone.accountManager.standDown();
 });
 
 describe('what format 1 left unfinished', () => {
@@ -46,7 +46,10 @@ describe('what format 1 left unfinished', () => {
       order: 1,
       refusal: 'No.',
     };
-    phone.disk.values.set(`diary/${phone.device.account.id}/outbox/platelets/${id}`, JSON.stringify(write));
+    phone.disk.values.set(
+      `diary/${phone.accountManager.account.id}/outbox/platelets/${id}`,
+      JSON.stringify(write),
+    );
     backToFormat1(phone);
     await (await phone.launch()).sync();
     expect(await world.onServer('platelets')).toMatchObject([{ value: 2, note: 'Fasting' }]);

@@ -29,9 +29,9 @@ async function moveTo(server, phone) {
 async function holdingPhone() {
   world.server = home;
   const phone = await world.phone();
-  const { id } = phone.device.account;
+  const { id } = phone.accountManager.account;
   await phone.diary.saveProfile({ plateletReference: 50 });
-  await phone.device.setPreferences({ appearance: 'light' });
+  await phone.accountManager.setPreferences({ appearance: 'light' });
   await phone.save('platelets', count(1));
   await phone.sync();
   phone.isOffline = true;
@@ -42,27 +42,29 @@ async function holdingPhone() {
 }
 
 async function deleteElsewhere() {
-  await (await world.phone()).device.requestDeletion();
+  await (await world.phone()).accountManager.requestDeletion();
 }
 
 describe('a 401', () => {
   test('holds the whole copy unseen, with its reminders, and shows only part of the address', async () => {
     const { phone, id } = await holdingPhone();
     await phone.launch();
-    expect(phone.state).toEqual({ phase: 'signedOut', farewell: 'expired' });
-    expect(phone.device.session).toBeUndefined();
-    expect(phone.device.held.list()).toEqual([{ id, address: `${world.email.slice(0, 2)}•••@example.org` }]);
-    expect(await phone.device.held.count(id)).toBeUndefined();
+    expect(phone.state).toEqual({ phase: 'signedOut', signOutReason: 'expired' });
+    expect(phone.accountManager.session).toBeUndefined();
+    expect(phone.accountManager.held.list()).toEqual([
+      { id, address: `${world.email.slice(0, 2)}•••@example.org` },
+    ]);
+    expect(await phone.accountManager.held.count(id)).toBeUndefined();
 
     phone.isOffline = true;
-    await phone.device.signIn(await home.signIn(world.email));
+    await phone.accountManager.signIn(await home.signIn(world.email));
     expect(phone.state.phase).toBe('signedIn');
     expect(values(await phone.list('platelets'))).toEqual([1, 2]);
-    expect(phone.device.account.preferences).toEqual({ appearance: 'light' });
+    expect(phone.accountManager.account.preferences).toEqual({ appearance: 'light' });
     expect([...phone.traces]).toEqual(['reminder']);
   });
 
-  test('for a lapsed token holds unsent writes until that account signs in again', async () => {
+  test('for a expired token holds unsent writes until that account signs in again', async () => {
     const phone = await world.phone();
     world.serverAheadMs = 91 * DAY_MS;
     await phone.save('platelets', count(2));
@@ -79,19 +81,19 @@ test('another address cannot see, restore or remove the copy, and does not get i
   for (const leave of ['signOut', 'requestDeletion']) {
     await phone.signIn(`other-${world.email}`);
     expect(phone.state.phase).toBe('signedIn');
-    expect([...phone.device.held.list(), ...phone.traces]).toEqual([]);
-    expect(await phone.device.held.restore(id)).toBe(false);
-    await phone.device.held.remove(id);
+    expect([...phone.accountManager.held.list(), ...phone.traces]).toEqual([]);
+    expect(await phone.accountManager.held.restore(id)).toBe(false);
+    await phone.accountManager.held.remove(id);
     expect(await phone.list('platelets')).toEqual([]);
     expect(await onServer(`other-${world.email}`)).toEqual([]);
-    await phone.device[leave]();
+    await phone.accountManager[leave]();
     expect(keysOf(phone, id)).toEqual(kept);
   }
 });
 
 test('removing the copy leaves nothing', async () => {
   const { phone, id } = await holdingPhone();
-  await phone.device.held.remove(id);
+  await phone.accountManager.held.remove(id);
   expect(phone.state).toEqual({ phase: 'signedOut' });
   expect(phone.leftovers).toEqual([]);
 });
@@ -101,15 +103,15 @@ describe('the same address with another account', () => {
     const { phone, id } = await holdingPhone();
     await phone.signIn(world.email);
     expect(phone.state).toEqual({ phase: 'offering', offeredId: id });
-    expect(await phone.device.held.count(id)).toMatchObject({ platelets: 2, doses: 0 });
+    expect(await phone.accountManager.held.count(id)).toMatchObject({ platelets: 2, doses: 0 });
     expect(await onServer()).toEqual([]);
 
-    await Promise.all([phone.device.held.restore(id), phone.device.held.restore(id)]);
+    await Promise.all([phone.accountManager.held.restore(id), phone.accountManager.held.restore(id)]);
     await phone.sync();
     expect(phone.state.phase).toBe('signedIn');
     expect(await onServer()).toEqual([1, 2]);
     expect((await world.phone()).diary.profile.plateletReference).toBe(50);
-    expect(phone.device.account.preferences).toEqual({ appearance: 'light' });
+    expect(phone.accountManager.account.preferences).toEqual({ appearance: 'light' });
     expect([...keysOf(phone, id), ...phone.traces]).toEqual(['reminder']);
   });
 
@@ -120,10 +122,10 @@ describe('the same address with another account', () => {
       const { phone, id } = await holdingPhone();
       await phone.signIn(world.email);
       phone.disk.changesLeft = changes;
-      await phone.device.held.restore(id).catch(() => {});
+      await phone.accountManager.held.restore(id).catch(() => {});
       wasOffered = phone.disk.values.get('accounts').includes(id);
       await phone.launch();
-      if (phone.state.phase === 'offering') await phone.device.held.restore(id);
+      if (phone.state.phase === 'offering') await phone.accountManager.held.restore(id);
       await phone.sync();
       expect({ changes, sent: await onServer(), left: keysOf(phone, id) }).toEqual({
         changes,
@@ -131,7 +133,7 @@ describe('the same address with another account', () => {
         left: [],
       });
       expect(phone.diary.profile.plateletReference).toBe(50);
-      expect(phone.device.account.preferences).toEqual({ appearance: 'light' });
+      expect(phone.accountManager.account.preferences).toEqual({ appearance: 'light' });
     }
     expect(changes).toBeGreaterThan(5);
   });
@@ -140,10 +142,10 @@ describe('the same address with another account', () => {
     const { phone, id } = await holdingPhone();
     await phone.signIn(world.email);
     phone.disk.isFull = true;
-    await expect(phone.device.held.restore(id)).rejects.toThrow('may be full');
+    await expect(phone.accountManager.held.restore(id)).rejects.toThrow('may be full');
     phone.disk.isFull = false;
     await phone.launch();
-    expect(await phone.device.held.count(id)).toMatchObject({ platelets: 2 });
+    expect(await phone.accountManager.held.count(id)).toMatchObject({ platelets: 2 });
   });
 
   test.each(['restore', 'putOff'])(
@@ -151,21 +153,21 @@ describe('the same address with another account', () => {
     async (choice) => {
       const { phone, id } = await holdingPhone();
       await phone.signIn(world.email);
-      const second = phone.device.account.id;
-      await phone.device.held[choice](id);
+      const second = phone.accountManager.account.id;
+      await phone.accountManager.held[choice](id);
       expect((await phone.launch()).state.phase).toBe('signedIn');
       await phone.save('platelets', count(3));
       await phone.sync();
 
       await moveTo(home, phone);
       await phone.signIn(world.email);
-      expect(phone.device.account.id).toBe(id);
+      expect(phone.accountManager.account.id).toBe(id);
       expect(phone.state.offeredId).toBe(second);
-      await phone.device.held.restore(second);
+      await phone.accountManager.held.restore(second);
       await phone.sync();
       expect(await onServer()).toEqual([1, 2, 3]);
       expect(phone.diary.profile.plateletReference).toBe(50);
-      expect(phone.device.held.list()).toEqual([]);
+      expect(phone.accountManager.held.list()).toEqual([]);
     },
   );
 
@@ -176,13 +178,13 @@ describe('the same address with another account', () => {
     phone.intercept = (request, send) =>
       request.url === '/profile' ? answer(401, { code: 'Unauthorized', message: 'Log in.' }) : send();
     await phone.signIn(world.email);
-    await expect(phone.device.held.count(id)).rejects.toThrow();
-    await expect(phone.device.held.restore(id)).rejects.toThrow();
-    await phone.device.held.putOff(id);
+    await expect(phone.accountManager.held.count(id)).rejects.toThrow();
+    await expect(phone.accountManager.held.restore(id)).rejects.toThrow();
+    await phone.accountManager.held.putOff(id);
     await phone.save('platelets', count(3));
 
     phone.intercept = undefined;
-    expect(await phone.device.held.restore(id)).toBe(false);
+    expect(await phone.accountManager.held.restore(id)).toBe(false);
     await phone.sync();
     expect(phone.state).toEqual({ phase: 'signedIn' });
     expect([...keysOf(phone, id), ...phone.traces]).toEqual(['reminder']);
@@ -194,10 +196,10 @@ describe('the same address with another account', () => {
     async (where) => {
       const { phone, id } = await holdingPhone();
       await phone.signIn(world.email);
-      await phone.device.held.putOff(id);
-      await (where === 'here' ? phone.device.requestDeletion() : deleteElsewhere());
+      await phone.accountManager.held.putOff(id);
+      await (where === 'here' ? phone.accountManager.requestDeletion() : deleteElsewhere());
       await phone.sync();
-      await until(() => phone.state.farewell === 'deleted');
+      await until(() => phone.state.signOutReason === 'deleted');
       expect(phone.leftovers).toEqual([]);
     },
   );
@@ -205,25 +207,25 @@ describe('the same address with another account', () => {
   test('stays held when the older account turns out to be deleted', async () => {
     const { phone, id } = await holdingPhone();
     await phone.signIn(world.email);
-    const second = phone.device.account.id;
+    const second = phone.accountManager.account.id;
     await moveTo(home, phone);
     await deleteElsewhere();
     await phone.sync();
-    expect(phone.device.held.list()).toMatchObject([{ id: second }]);
-    expect(phone.state.farewell).toBe('expired');
+    expect(phone.accountManager.held.list()).toMatchObject([{ id: second }]);
+    expect(phone.state.signOutReason).toBe('expired');
     expect([...keysOf(phone, id), ...phone.traces]).toEqual(['reminder']);
   });
 
   test('is neither deleted nor offered the copy if deletion was typed for that', async () => {
     const phone = await world.phone();
-    const { id } = phone.device.account;
+    const { id } = phone.accountManager.account;
     await phone.save('platelets', count(1));
     phone.isOffline = true;
-    await phone.device.requestDeletion();
+    await phone.accountManager.requestDeletion();
     await moveTo(empty, phone);
     await phone.signIn(world.email);
-    expect(phone.device.held.list()).toEqual([]);
-    expect(await phone.device.held.restore(id)).toBe(false);
+    expect(phone.accountManager.held.list()).toEqual([]);
+    expect(await phone.accountManager.held.restore(id)).toBe(false);
     expect(phone.state.phase).toBe('signedIn');
   });
 });
@@ -239,10 +241,10 @@ test('writes held by format 1, with no address, are offered to nobody and can be
   phone.disk.values.set('diary/old/outbox/platelets/one', JSON.stringify(write));
   await phone.launch();
   await phone.signIn(world.email);
-  expect(phone.device.held.list()).toEqual([]);
-  await phone.device.requestDeletion();
-  expect(phone.device.held.list()).toEqual([{ id: 'old' }]);
-  await phone.device.held.remove('old');
+  expect(phone.accountManager.held.list()).toEqual([]);
+  await phone.accountManager.requestDeletion();
+  expect(phone.accountManager.held.list()).toEqual([{ id: 'old' }]);
+  await phone.accountManager.held.remove('old');
   expect(phone.leftovers).toEqual([]);
 });
 
@@ -251,7 +253,7 @@ test('a failure that is not the storage’s is logged, and not blamed on it', as
   jest.spyOn(phone.traces, 'clear').mockImplementationOnce(() => {
     throw new TypeError('A fault');
   });
-  await phone.device.signOut();
+  await phone.accountManager.signOut();
   expect(phone.state.problem).toContain('fault in the app');
   expect(loggedFailures()).toContainEqual(expect.objectContaining({ kinds: ['TypeError'] }));
   phone.disk.isLocked = true;

@@ -41,11 +41,17 @@ const actions = fc.record({
 
 /** Does what its user would to get back to the diary: opens the app, signs in, and restores the entries. */
 async function open(phone) {
-  while (phone.disk.isKilled || phone.state.phase !== 'signedIn' || phone.device.held.list().length > 0) {
+  while (
+    phone.disk.isKilled ||
+    phone.state.phase !== 'signedIn' ||
+    phone.accountManager.held.list().length > 0
+  ) {
     if (!phone.disk.isKilled) setLine(phone, 'online');
     await phone.launch();
-    if (phone.state.phase === 'signedOut') await phone.device.signIn(await world.server.signIn(world.email));
-    for (const { id } of phone.device.held.list()) await setLine(phone, 'online').device.held.restore(id);
+    if (phone.state.phase === 'signedOut')
+      await phone.accountManager.signIn(await world.server.signIn(world.email));
+    for (const { id } of phone.accountManager.held.list())
+      await setLine(phone, 'online').accountManager.held.restore(id);
   }
 }
 
@@ -104,7 +110,7 @@ async function perform(phone, action, mark, run) {
 }
 
 async function syncOnce(phone, pull) {
-  await phone.device.session?.sync.run({ pull });
+  await phone.accountManager.session?.sync.run({ pull });
   // Lets a sign-out that the answer began come to its end.
   await new Promise(setImmediate);
 }

@@ -3,7 +3,7 @@ import { addDays } from '@symptom-diary/core/time';
 import { createApi } from '@/data/api';
 import { loggedFailures } from '@/data/failureLog';
 import { answer, until } from './support/phone';
-import { count, DAY_MS, log, plan, setUpWorld, values } from './support/world';
+import { count, log, plan, setUpWorld, values } from './support/world';
 
 const world = setUpWorld();
 /** Spoils each write to a collection on its way, so that the server refuses it. */
@@ -70,7 +70,7 @@ describe('the outbox', () => {
   test('5,000 writes go in batches, cost the disk little, and do not hold up a pull', async () => {
     const [phone, other] = [await world.phone(), await world.phone()];
     phone.isOffline = true;
-    phone.device.session.sync.stop();
+    phone.accountManager.session.sync.stop();
     for (let at = 0; at < 5000; at++)
       await phone.save('platelets', count(at % 999, addDays('2020-01-01', at >> 4)));
     const { id } = await other.save('plans', plan());

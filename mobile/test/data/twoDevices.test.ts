@@ -123,11 +123,11 @@ describe('two carers', () => {
       if (request.url === '/changes/wait') held.push(request.signal);
       return send();
     };
-    second.device.session.sync.setInFront(true);
+    second.accountManager.session.sync.setInFront(true);
     await first.save('platelets', count(25));
     await until(() => held.length === 2);
     expect(values(await second.list('platelets'))).toEqual([25]);
-    second.device.session.sync.setInFront(false);
+    second.accountManager.session.sync.setInFront(false);
     expect(held.at(-1).aborted).toBe(true);
   });
 

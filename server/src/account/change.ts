@@ -16,9 +16,9 @@ export interface AccountChange {
 }
 
 /** Whether a write was stored, and what stands after it. */
-export interface Written<Standing> {
+export interface Written<ServerStatus> {
   outcome: 'stored' | 'stale';
-  standing: Standing;
+  standing: ServerStatus;
 }
 
 /** Every write to a diary goes through here. */

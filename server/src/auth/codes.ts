@@ -30,7 +30,7 @@ const deleteCode = query((db, { addressHash }: { addressHash: string }) =>
   db.deleteFrom('sign_in_codes').where('address_hash', '=', addressHash),
 );
 
-export const deleteLapsedCodes = query((db, { nowMs }: { nowMs: number }) =>
+export const deleteExpiredCodes = query((db, { nowMs }: { nowMs: number }) =>
   db.deleteFrom('sign_in_codes').where('expires_ms', '<=', nowMs),
 );
 

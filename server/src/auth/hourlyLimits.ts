@@ -19,13 +19,13 @@ const raiseCount = query((db, values: { hash: string; nowMs: number; expiresMs: 
     .values({ subject_hash: values.hash, expires_ms: values.expiresMs, count: 1 })
     .onConflict((conflict) =>
       conflict.column('subject_hash').doUpdateSet((eb) => {
-        const ifLapsed = eb.case().when('rate_counts.expires_ms', '<=', values.nowMs);
+        const ifExpired = eb.case().when('rate_counts.expires_ms', '<=', values.nowMs);
         return {
-          count: ifLapsed
+          count: ifExpired
             .then(eb.ref('excluded.count'))
             .else(eb('rate_counts.count', '+', 1))
             .end(),
-          expires_ms: ifLapsed
+          expires_ms: ifExpired
             .then(eb.ref('excluded.expires_ms'))
             .else(eb.ref('rate_counts.expires_ms'))
             .end(),
@@ -46,7 +46,7 @@ const deleteCount = query((db, { hash }: { hash: string }) =>
   db.deleteFrom('rate_counts').where('subject_hash', '=', hash),
 );
 
-export const deleteLapsedCounts = query((db, { nowMs }: { nowMs: number }) =>
+export const deleteExpiredCounts = query((db, { nowMs }: { nowMs: number }) =>
   db.deleteFrom('rate_counts').where('expires_ms', '<=', nowMs),
 );
 

@@ -17,7 +17,7 @@ declare module 'fastify' {
   }
 }
 
-const LAPSE_MS = 90 * 86_400_000;
+const EXPIRY_MS = 90 * 86_400_000;
 /** Use is noted this seldom so that reading does not cost a write. */
 const NOTE_USE_MS = 3_600_000;
 
@@ -76,7 +76,7 @@ export async function endSession({ database }: Context, request: FastifyRequest)
   await database.write((db) => deleteSession(db, { tokenHash: presentedTokenHash(request) }));
 }
 
-/** Keeps the hashes alone, lapsed ones too, so that each device can later be told that its account is gone. */
+/** Keeps the hashes alone, expired ones too, so that each device can later be told that its account is gone. */
 export async function retireSessions(db: Db, accountId: string): Promise<void> {
   await keepTokenHashes(db, { accountId });
   await deleteSessions(db, { accountId });
@@ -93,7 +93,7 @@ export async function authenticate(context: Context, request: FastifyRequest): P
   }
   const nowMs = context.now().getTime();
   const idleMs = nowMs - session.used_ms;
-  if (idleMs > LAPSE_MS) throw new ApiError('session_expired', 'Your sign-in has lapsed. Sign in again.');
+  if (idleMs > EXPIRY_MS) throw new ApiError('session_expired', 'Your sign-in has expired. Sign in again.');
   if (session.deletion_requested_at && !request.routeOptions.config.duringDeletion) throw deletionPending();
   if (idleMs > NOTE_USE_MS) {
     // Not awaited: reads go on while writes wait for a scrub, or fail on a full disk.

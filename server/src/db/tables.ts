@@ -14,7 +14,7 @@ export interface AccountRow {
   changed_at: string | null;
   /** The version of the account's last write. */
   counter: number;
-  /** Records and deletion markers. */
+  /** Records and tombstones. */
   row_count: number;
   deletion_requested_at: string | null;
 }
@@ -27,11 +27,11 @@ export interface RecordRow {
   created_at: string;
   updated_at: string;
   changed_at: string | null;
-  /** The record's own fields, as JSON. Null in a deletion marker, as are `day` and `at_ms`. */
+  /** The record's own fields, as JSON. Null in a tombstone, as are `day` and `at_ms`. */
   fields: string | null;
   day: string | null;
   at_ms: number | null;
-  /** A dose log's plan. A marker keeps it only if the log went with its plan. */
+  /** A dose log's plan. A tombstone keeps it only if the log went with its plan. */
   plan_id: string | null;
 }
 

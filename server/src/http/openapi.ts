@@ -43,7 +43,7 @@ export function stored({ shape }: z.ZodMiniObject): z.ZodMiniObject {
   return z.object({ ...shape, ...stamps, createdAt: instant, changedAt });
 }
 
-export const markerSchema = z.object({ ...stamps, deleted: z.literal(true) });
+export const tombstoneSchema = z.object({ ...stamps, deleted: z.literal(true) });
 
 export const profileAnswerSchema = z.extend(stored(profileSchema), {
   email: z.string(),

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { field, RECORD_TYPES, type Collection } from '@symptom-diary/core/records';
-import { markerSchema, stamped, stored, type RouteDoc } from '../http/openapi';
+import { tombstoneSchema, stamped, stored, type RouteDoc } from '../http/openapi';
 import { listQuerySchema } from './lists';
 import { stampSchema } from './stamps';
 
@@ -11,7 +11,7 @@ export function describeCollection(collection: Collection, params: z.ZodMiniType
   const { schema, addressedBy, one, many } = RECORD_TYPES[collection];
   const body = stamped(schema());
   const record = stored(schema());
-  const standing = z.union([record, markerSchema]);
+  const standing = z.union([record, tombstoneSchema]);
   return {
     create: {
       summary: `Add one ${one}`,

@@ -25,7 +25,7 @@ export async function readPlan(
   return plan;
 }
 
-/** Turns the plan's logs into markers, with one version each after `lastVersion`. Gives a row for each. */
+/** Turns the plan's logs into tombstones, with one version each after `lastVersion`. Gives a row for each. */
 export const deleteLogs = query(
   (db, values: { accountId: string; planId: string; updatedAt: string; lastVersion: number }) => {
     const logs = db

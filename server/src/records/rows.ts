@@ -56,7 +56,7 @@ export function contentOf(collection: Collection, fields: FieldsOf<Collection>, 
 }
 
 /**
- * The record or marker as the API shows it, spliced so that the stored JSON is never parsed.
+ * The record or tombstone as the API shows it, spliced so that the stored JSON is never parsed.
  * Ids and stamps have been checked, and hold nothing that needs escaping.
  */
 export function rowJson(row: ShownRow, collection?: string): string {

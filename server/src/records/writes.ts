@@ -55,7 +55,7 @@ export async function putRecord(
   });
 }
 
-/** Leaves a marker even for an id never seen, so that an older write still on its way loses. */
+/** Leaves a tombstone even for an id never seen, so that an older write still on its way loses. */
 export async function deleteRecord(
   change: AccountChange,
   key: RecordKey,

@@ -168,9 +168,9 @@ test("a plan's deletion needs its base, takes its logs along, and is final withi
   expect(results.map(verdict).join()).toBe(
     'stale,stored,stored,plan_deleted,plan_deleted,stale,stale,stored',
   );
-  const marker = results[2].standing;
-  expect(results[5].standing).toEqual(marker);
-  expect(verdict(await one({ ...edit, base: baseOf(marker) }))).toBe('plan_deleted');
+  const tombstone = results[2].standing;
+  expect(results[5].standing).toEqual(tombstone);
+  expect(verdict(await one({ ...edit, base: baseOf(tombstone) }))).toBe('plan_deleted');
   expect(await records()).toMatchObject([
     ...[5, 6, 7].map((version) => ({ version, deleted: true })),
     { version: 8 },

@@ -13,8 +13,8 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { HandOverStatus } from '@/components/share/HandOverStatus';
-import { useHandOver } from '@/components/share/useHandOver';
+import { ExportJobStatus } from '@/components/share/ExportJobStatus';
+import { useExportJob } from '@/components/share/useExportJob';
 
 function fileOf(failures: Failure[]): OutgoingFile {
   const report = { version: APP_VERSION, schemaVersion: SCHEMA_VERSION, platform: Platform.OS, failures };
@@ -37,10 +37,10 @@ function FailureRow({ task, kinds, count, lastAt }: Failure): ReactElement {
 
 export function ProblemLogScreen(): ReactElement {
   const failures = useSyncExternalStore(onFailuresChange, loggedFailures);
-  const { job, run, ...status } = useHandOver<'log'>();
+  const { job, run, ...status } = useExportJob<'log'>();
   const footer = (
     <>
-      <HandOverStatus {...status} />
+      <ExportJobStatus {...status} />
       <Button
         icon={files.hasShareSheet ? 'share-outline' : 'download-outline'}
         label={files.hasShareSheet ? 'Share the log' : 'Download the log'}

@@ -11,8 +11,8 @@ import { useProfile } from '@/hooks/profile';
 import { useSyncCaveat } from '@/hooks/sync';
 import { files } from '@/services/files';
 import { pullNow, readEverything } from '@/stores/diary';
-import { HandOverStatus } from './HandOverStatus';
-import { useHandOver } from './useHandOver';
+import { ExportJobStatus } from './ExportJobStatus';
+import { useExportJob } from './useExportJob';
 
 const WRITERS = { json: diaryJson, csv: diaryCsv };
 type Format = keyof typeof WRITERS;
@@ -20,7 +20,7 @@ type Format = keyof typeof WRITERS;
 export function DataExport({ title = 'Export my data' }: { title?: string }): ReactElement {
   const profile = useProfile();
   const caveat = useSyncCaveat();
-  const { job, run, ...status } = useHandOver<Format>();
+  const { job, run, ...status } = useExportJob<Format>();
 
   // The pull that starts an export can change both.
   const latest = useRef({ profile, caveat });
@@ -62,7 +62,7 @@ export function DataExport({ title = 'Export my data' }: { title?: string }): Re
           />
         ))}
       </Inline>
-      <HandOverStatus {...status} />
+      <ExportJobStatus {...status} />
     </Card>
   );
 }

@@ -11,8 +11,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Inline } from '@/components/common/Stack';
 import { showFailure } from '@/components/common/toast';
-import { HandOverStatus } from './HandOverStatus';
-import { useHandOver } from './useHandOver';
+import { ExportJobStatus } from './ExportJobStatus';
+import { useExportJob } from './useExportJob';
 import { files } from '@/services/files';
 import type { OutgoingFile } from '@/services/files/types';
 import { saveRecord } from '@/stores/diary';
@@ -31,7 +31,7 @@ function fileOf(request: SummaryRequest, format: 'pdf' | 'csv'): OutgoingFile {
 }
 
 export function ShareActions({ choice, readRequest }: ShareActionsProps): ReactElement {
-  const { job, run, ...status } = useHandOver<Way>();
+  const { job, run, ...status } = useExportJob<Way>();
   const [canEmail, setCanEmail] = useState(false);
 
   useEffect(() => {
@@ -39,7 +39,7 @@ export function ShareActions({ choice, readRequest }: ShareActionsProps): ReactE
   }, []);
 
   async function share(way: Way): Promise<void> {
-    const handedOver = await run(way, async (beginStep) => {
+    const isDelivered = await run(way, async (beginStep) => {
       await beginStep('Checking for newer entries…');
       const request = await readRequest();
       await beginStep('Making the summary…');
@@ -49,7 +49,7 @@ export function ShareActions({ choice, readRequest }: ShareActionsProps): ReactE
         fileOf(request, 'csv'),
       ]);
     });
-    if (handedOver && choice) await saveRecord('exports', choice).catch(showFailure);
+    if (isDelivered && choice) await saveRecord('exports', choice).catch(showFailure);
   }
 
   const button = (way: Way, label: string, fullName: string): ReactElement => (
@@ -66,7 +66,7 @@ export function ShareActions({ choice, readRequest }: ShareActionsProps): ReactE
   const pdfLabel = files.hasShareSheet ? 'Share PDF' : 'Print or save PDF';
   return (
     <>
-      <HandOverStatus {...status} />
+      <ExportJobStatus {...status} />
       <Inline>
         {button('pdf', pdfLabel, pdfLabel)}
         {button('csv', 'CSV', files.hasShareSheet ? 'Share CSV' : 'Download CSV')}

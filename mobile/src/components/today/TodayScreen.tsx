@@ -8,7 +8,7 @@ import { FirstConflict } from '@/components/sync/FirstConflict';
 import { DueDosesCard } from '@/components/treatments/doses/DueDosesCard';
 import { AddButton } from '@/components/diary/entries/AddButton';
 import { Greeting } from './Greeting';
-import { LastSynced } from './LastSynced';
+import { SyncNowButton } from '@/components/sync/SyncNowButton';
 import { LatestCountCard } from './LatestCountCard';
 import { NextAppointmentCard } from './NextAppointmentCard';
 import { NotSyncedNotice } from '@/components/sync/NotSyncedNotice';
@@ -34,7 +34,7 @@ export function TodayScreen(): ReactElement {
       <Unhurried>
         <TodaysEntriesCard />
         <NextAppointmentCard />
-        <LastSynced refreshing={refreshing} onRefresh={() => void refresh()} />
+        <SyncNowButton refreshing={refreshing} onRefresh={() => void refresh()} />
       </Unhurried>
     </Screen>
   );

@@ -21,7 +21,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { Unhurried } from '@/components/common/Unhurried';
 import { ReminderSwitch, ReminderTrouble } from './reminders/ReminderSettings';
-import { useReminderAccess } from '../../hooks/reminderAccess';
+import { useReminderAccess } from '@/components/common/useReminderAccess';
 import { openNewPlan, openPlan } from './links';
 import { medicineIcon } from './medicineIcon';
 

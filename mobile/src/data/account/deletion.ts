@@ -3,8 +3,8 @@ import { toInstant } from '@symptom-diary/core/time';
 import { Backoff } from '../backoff';
 import type { Lifecycle } from './lifecycle';
 import type { Account } from './registry';
-import { askAfter } from './standing';
-import { markDeleted, markLapsed } from './wipe';
+import { askAfter } from './serverStatus';
+import { markDeleted, markExpired } from './wipe';
 
 // Most deletions end within seconds, and the other devices should show that at once.
 const PROMPT_TRIES = 20;
@@ -59,16 +59,19 @@ export class Deletion {
     const { session, account, registry, platform, state } = lifecycle;
     if (!session || !account || state.phase !== 'deleting') return;
     lifecycle.show({ ...state, isAsking: true });
-    const standing = await askAfter(platform.api, account, session.token);
+    const serverStatus = await askAfter(platform.api, account, session.token);
     if (lifecycle.session !== session) return;
 
-    if (standing.is === 'inUse') return this.backToDiary(account.id);
-    if (standing.is === 'deleted' || standing.is === 'signedOut') {
+    if (serverStatus.is === 'inUse') return this.backToDiary(account.id);
+    if (serverStatus.is === 'deleted' || serverStatus.is === 'signedOut') {
       this.stop();
-      const mark = standing.is === 'deleted' ? markDeleted : markLapsed;
+      const mark = serverStatus.is === 'deleted' ? markDeleted : markExpired;
       return lifecycle.transition(() => mark(registry, account.id));
     }
-    lifecycle.show({ phase: 'deleting', problem: standing.is === 'unknown' ? standing.reason : undefined });
+    lifecycle.show({
+      phase: 'deleting',
+      problem: serverStatus.is === 'unknown' ? serverStatus.reason : undefined,
+    });
     (account.deletionTyped ? this.requests : this.enquiries).schedule(() => void this.retry());
   }
 

@@ -8,7 +8,7 @@ import type { Lifecycle } from './lifecycle';
 import { problemOf } from './problems';
 import type { Account } from './registry';
 import { openDiary, type Session } from './session';
-import { askAfter, type Standing } from './standing';
+import { askAfter, type ServerStatus } from './serverStatus';
 import { markDeleted, markForWipe } from './wipe';
 
 /** All that a screen may know of a copy without opening it. */
@@ -86,9 +86,9 @@ export class HeldCopies {
     task: string,
     work: (held: Diary, copy: Account, session: Session) => Promise<T>,
   ): Promise<T | undefined> {
-    const standing = await this.askAfter(id);
-    if (standing.is === 'unknown') throw new Error(standing.reason);
-    return this.lifecycle.inTurn(async () => {
+    const serverStatus = await this.askAfter(id);
+    if (serverStatus.is === 'unknown') throw new Error(serverStatus.reason);
+    return this.lifecycle.serially(async () => {
       const { registry, account, session, platform } = this.lifecycle;
       const copy = registry.find(id);
       if (!copy || !account || !session || !isRestorable(copy, account)) return undefined;
@@ -101,17 +101,17 @@ export class HeldCopies {
     });
   }
 
-  private async askAfter(id: string): Promise<Standing> {
+  private async askAfter(id: string): Promise<ServerStatus> {
     const { lifecycle } = this;
     const [copy, token] = [lifecycle.registry.find(id), lifecycle.registry.tokenOf(id)];
     if (!copy || !token) return { is: 'signedOut' };
-    const standing = await askAfter(lifecycle.platform.api, copy, token);
-    if (standing.is === 'deleted') await lifecycle.transition(() => markDeleted(lifecycle.registry, id));
+    const serverStatus = await askAfter(lifecycle.platform.api, copy, token);
+    if (serverStatus.is === 'deleted') await lifecycle.transition(() => markDeleted(lifecycle.registry, id));
     // A token that works again tells whose a copy with no address is.
-    if (standing.is === 'inUse' && !copy.profile) await this.amend(id, { profile: standing.profile });
-    return standing.is === 'beingDeleted'
+    if (serverStatus.is === 'inUse' && !copy.profile) await this.amend(id, { profile: serverStatus.profile });
+    return serverStatus.is === 'beingDeleted'
       ? { is: 'unknown', reason: 'The account that it came from is being deleted.' }
-      : standing;
+      : serverStatus;
   }
 
   private amend(id: string, change: Partial<Account>): Promise<void> {

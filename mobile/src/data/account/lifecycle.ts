@@ -1,18 +1,18 @@
 // Brings the device into line with its registry: finishes wipes, opens or closes the diary, and sets the phase.
 import type { ApiError } from '../api';
 import { logFailure } from '../failureLog';
-import { createTurns } from '../inTurn';
+import { createSerialQueue } from '../serialQueue';
 import { isUndecided } from './held';
 import type { Platform } from './platform';
 import { problemOf } from './problems';
 import { Registry, type Account } from './registry';
 import { openSession, type Session } from './session';
-import { finishWipe, markLapsed } from './wipe';
+import { finishWipe, markExpired } from './wipe';
 
-export interface DeviceState {
+export interface AccountManagerState {
   phase: 'starting' | 'otherTab' | 'unreadable' | 'signedOut' | 'deleting' | 'offering' | 'signedIn';
   /** Why the user is signed out, when they did not choose it. */
-  farewell?: 'deleted' | 'expired' | 'deletionUnconfirmed';
+  signOutReason?: 'deleted' | 'expired' | 'deletionUnconfirmed';
   /** Why the store cannot be read, or why the deletion has not finished. */
   problem?: string;
   /** A request about the deletion is out. */
@@ -26,16 +26,16 @@ interface LifecycleEvents {
   onAccountError(accountId: string, error: ApiError): void;
 }
 
-function farewellOf(accounts: Account[]): DeviceState['farewell'] {
+function signOutReasonOf(accounts: Account[]): AccountManagerState['signOutReason'] {
   if (accounts.some(({ deletionTyped }) => deletionTyped)) return 'deletionUnconfirmed';
   return accounts.length > 0 ? 'expired' : undefined;
 }
 
 export class Lifecycle {
-  state: DeviceState = { phase: 'starting' };
+  state: AccountManagerState = { phase: 'starting' };
   session?: Session;
   registry!: Registry;
-  readonly inTurn = createTurns();
+  readonly serially = createSerialQueue();
 
   constructor(
     readonly platform: Platform,
@@ -52,7 +52,7 @@ export class Lifecycle {
   }
 
   start(): Promise<void> {
-    return this.inTurn(() =>
+    return this.serially(() =>
       this.carryOut(async () => {
         await this.closeSession();
         this.registry = await Registry.open(this.platform.store, this.platform.secrets);
@@ -61,7 +61,7 @@ export class Lifecycle {
   }
 
   standDown(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       this.show({ phase: 'otherTab' });
       await this.closeSession();
     });
@@ -69,7 +69,7 @@ export class Lifecycle {
 
   /** Every change is stored first and then acted on from the registry, just as a launch after a crash would. */
   transition(record: () => Promise<void>): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       if (this.state.phase !== 'otherTab') await this.carryOut(record);
     });
   }
@@ -83,7 +83,7 @@ export class Lifecycle {
     await session.close();
   }
 
-  show(state: DeviceState): void {
+  show(state: AccountManagerState): void {
     this.state = state;
     this.events.onChange();
   }
@@ -103,18 +103,21 @@ export class Lifecycle {
     const { platform, registry } = this;
     for (const { id, status, profile } of registry.accounts) {
       // Android drops a secret that it can no longer decrypt.
-      if (status === 'signedIn' && !(profile && registry.tokenOf(id))) await markLapsed(registry, id);
+      if (status === 'signedIn' && !(profile && registry.tokenOf(id))) await markExpired(registry, id);
     }
     if (this.account?.status !== 'signedIn') await this.closeSession();
 
-    const wasDeleted = registry.latest?.isDeleted || this.state.farewell === 'deleted';
+    const wasDeleted = registry.latest?.isDeleted || this.state.signOutReason === 'deleted';
     for (const { id, status } of registry.accounts) {
       if (status === 'wiping') await finishWipe(platform, registry, id);
     }
 
     const current = registry.accounts.find(({ status }) => status === 'signedIn');
     if (current) return this.enter(current);
-    this.show({ phase: 'signedOut', farewell: wasDeleted ? 'deleted' : farewellOf(registry.accounts) });
+    this.show({
+      phase: 'signedOut',
+      signOutReason: wasDeleted ? 'deleted' : signOutReasonOf(registry.accounts),
+    });
   }
 
   private async enter(account: Account): Promise<void> {

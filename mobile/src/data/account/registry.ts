@@ -2,7 +2,7 @@
 import type { Profile } from '@symptom-diary/core/records';
 import type { SecretStore } from '../../services/secrets/types';
 import type { KeyValueStore } from '../../services/storage/types';
-import { createTurns } from '../inTurn';
+import { createSerialQueue } from '../serialQueue';
 import { parseStored } from '../storedJson';
 import { MIGRATIONS, type Migration } from './migrations';
 
@@ -24,9 +24,9 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 export interface Account {
   id: string;
-  /** A lapsed account was signed out by the server, and its whole copy is held unseen, with its old token. */
+  /** A expired account was signed out by the server, and its whole copy is held unseen, with its old token. */
   status: 'signedIn' | 'lapsed' | 'wiping';
-  /** As at sign-in. Absent while wiping, and in an account that lapsed under format 1. */
+  /** As at sign-in. Absent while wiping, and in an account that expired under format 1. */
   profile?: Profile;
   preferences?: Partial<Preferences>;
   /** Of a held copy: the account in which the user put off restoring it. */
@@ -48,7 +48,7 @@ interface Stored {
 export class NewerFormat extends Error {}
 
 export class Registry {
-  private readonly inTurn = createTurns();
+  private readonly serially = createSerialQueue();
 
   private constructor(
     private readonly store: KeyValueStore,
@@ -107,7 +107,7 @@ export class Registry {
 
   /** Takes up whatever an earlier sign-in to the same account left. */
   signIn(profile: Profile, token: string): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const { id } = profile;
       await this.writeTokens({ ...this.tokensOfOthers(id), [id]: token });
       await this.write({
@@ -119,7 +119,7 @@ export class Registry {
 
   /** Does nothing once the account has been forgotten. */
   update(id: string, change: (account: Account) => Account): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       if (this.find(id))
         await this.write({
           ...this.stored,
@@ -129,12 +129,12 @@ export class Registry {
   }
 
   updateAll(change: (accounts: Account[]) => Account[]): Promise<void> {
-    return this.inTurn(() => this.write({ ...this.stored, accounts: change(this.accounts) }));
+    return this.serially(() => this.write({ ...this.stored, accounts: change(this.accounts) }));
   }
 
   /** The entry goes after the token, since it is what makes the next launch finish a wipe. */
   forget(id: string): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       await this.writeTokens(this.tokensOfOthers(id));
       await this.write({ ...this.stored, accounts: this.others(id) });
     });

@@ -6,7 +6,7 @@ import type { Platform } from './platform';
 import { REGISTRY_KEY, type Registry } from './registry';
 
 /** Signs out and removes nothing: the server may have lost the diary, and this copy be the only one. */
-export function markLapsed(registry: Registry, id: string): Promise<void> {
+export function markExpired(registry: Registry, id: string): Promise<void> {
   return registry.update(id, (account) =>
     account.status === 'signedIn' ? { ...account, status: 'lapsed' } : account,
   );

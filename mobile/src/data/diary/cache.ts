@@ -3,10 +3,10 @@ import { groupBy } from '@symptom-diary/core/groupBy';
 import type { Change } from '@symptom-diary/core/api';
 import {
   COLLECTIONS,
-  isMarker,
+  isTombstone,
   RECORD_TYPES,
   type Collection,
-  type Marker,
+  type Tombstone,
   type Profile,
   type RecordOf,
 } from '@symptom-diary/core/records';
@@ -28,7 +28,7 @@ export interface CacheEvents {
   onDamage(): void;
 }
 
-type Item = RecordOf | Marker;
+type Item = RecordOf | Tombstone;
 
 export class Cache {
   /** Lets a pull see that the cursor was reset while its request was out. */
@@ -79,7 +79,7 @@ export class Cache {
   }
 
   /** Knows only the deletions heard of since launch. */
-  findTombstone(collection: Collection, id: string): Marker | undefined {
+  findTombstone(collection: Collection, id: string): Tombstone | undefined {
     return this.collections[collection].tombstones.get(id);
   }
 
@@ -188,7 +188,7 @@ export class Cache {
   private async applyTo(cached: CollectionCache, items: Item[]): Promise<void> {
     const { collection } = cached;
     await this.loadAffected(cached, items);
-    for (const item of items) if (isMarker(item)) this.unsavedDeletions.push({ ...item, collection });
+    for (const item of items) if (isTombstone(item)) this.unsavedDeletions.push({ ...item, collection });
     if (!items.reduce((changed, item) => cached.set(item) || changed, false)) return;
     this.index.months[collection] = [
       ...new Set([...this.months(collection), ...cached.buckets.keys()]),
@@ -207,12 +207,14 @@ export class Cache {
       );
     await this.load(
       collection,
-      items.flatMap((item) => (isMarker(item) ? [] : monthsOf(collection, item))),
+      items.flatMap((item) => (isTombstone(item) ? [] : monthsOf(collection, item))),
     );
 
     // An edit or a deletion does not say which month the record was in. A first version was in none.
     const mayBeElsewhere = (item: Item): boolean =>
-      !byId.has(item.id) && !tombstones.has(item.id) && (isMarker(item) || item.createdAt !== item.updatedAt);
+      !byId.has(item.id) &&
+      !tombstones.has(item.id) &&
+      (isTombstone(item) || item.createdAt !== item.updatedAt);
     if (items.some(mayBeElsewhere)) return this.load(collection);
     await this.load(
       collection,

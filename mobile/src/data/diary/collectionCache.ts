@@ -1,4 +1,4 @@
-import { isMarker, type Collection, type Marker, type RecordOf } from '@symptom-diary/core/records';
+import { isTombstone, type Collection, type Tombstone, type RecordOf } from '@symptom-diary/core/records';
 import { bucketKey, monthsOf, place, type Placed } from './monthBuckets';
 import { isSameVersion } from './write';
 
@@ -17,7 +17,7 @@ export class CollectionCache {
   readonly byId = new Map<string, RecordOf>();
   readonly buckets = new Map<string, Map<string, RecordOf>>();
   /** Deletions heard of since launch, so that hearing one again starts no search. */
-  readonly tombstones = new Map<string, Marker>();
+  readonly tombstones = new Map<string, Tombstone>();
   private readonly unsavedMonths = new Set<string>();
   private unsavedMoves: { id: string; from: string }[] = [];
   private readonly placedByMonth = new Map<string, Placed[]>();
@@ -48,12 +48,12 @@ export class CollectionCache {
   }
 
   /** The months concerned must be in memory. Returns whether anything changed. */
-  set(item: RecordOf | Marker): boolean {
+  set(item: RecordOf | Tombstone): boolean {
     const { id } = item;
-    const months = isMarker(item) ? [] : monthsOf(this.collection, item);
+    const months = isTombstone(item) ? [] : monthsOf(this.collection, item);
     const left = this.monthsHolding(id).filter((month) => !months.includes(month));
     for (const month of left) if (this.buckets.get(month)?.delete(id)) this.noteChange(month);
-    if (isMarker(item)) {
+    if (isTombstone(item)) {
       this.tombstones.set(id, item);
       return this.byId.delete(id);
     }

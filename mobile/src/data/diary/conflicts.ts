@@ -2,7 +2,7 @@
 import { sameFields } from '@symptom-diary/core/merge';
 import { toStamp } from '@symptom-diary/core/time';
 import type { KeyValueStore } from '../../services/storage/types';
-import { createTurns } from '../inTurn';
+import { createSerialQueue } from '../serialQueue';
 import { parseStored } from '../storedJson';
 import { addressOf, idOf, type Address } from './write';
 
@@ -27,7 +27,7 @@ const PREFIX = 'conflicts/';
 
 export class Conflicts {
   private readonly unsaved = new Set<Conflict>();
-  private readonly inTurn = createTurns();
+  private readonly serially = createSerialQueue();
 
   private constructor(
     private readonly store: KeyValueStore,
@@ -77,7 +77,7 @@ export class Conflicts {
   }
 
   save(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const changed = [...this.unsaved];
       const standing = new Set(this.conflicts);
       this.unsaved.clear();

@@ -17,7 +17,7 @@ import {
 import { addMonths, localDay, monthOf } from '@symptom-diary/core/time';
 import type { KeyValueStore } from '../../services/storage/types';
 import { logFailure } from '../failureLog';
-import { createTurns } from '../inTurn';
+import { createSerialQueue } from '../serialQueue';
 import { Cache } from './cache';
 import { Conflicts, type Conflict } from './conflicts';
 import { noteLogRemoval } from './duplicateLogs';
@@ -69,7 +69,7 @@ function monthsForToday(collection: Collection, months: string[], lastMonth: str
 export class Diary {
   readonly view: DiaryView;
   readonly clock: StampClock;
-  private readonly inTurn = createTurns();
+  private readonly serially = createSerialQueue();
 
   private constructor(
     readonly cache: Cache,
@@ -201,7 +201,7 @@ export class Diary {
   persist(): Promise<void> {
     const { cache, conflicts, outbox } = this;
     const saveOwn = (): Promise<void> => conflicts.save().then(() => outbox.save());
-    return this.inTurn(() => outbox.removeFinished(() => cache.save(saveOwn)));
+    return this.serially(() => outbox.removeFinished(() => cache.save(saveOwn)));
   }
 
   private versionsOf({ collection, id }: Address): { unsent?: Write; cached?: Base } {

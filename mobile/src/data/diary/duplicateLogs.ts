@@ -2,7 +2,7 @@
 import type { Change } from '@symptom-diary/core/api';
 import { doseLogDay, dueDoses, logsOfDose } from '@symptom-diary/core/dosing';
 import { toRevision } from '@symptom-diary/core/merge';
-import { isMarker, type DoseLogFields } from '@symptom-diary/core/records';
+import { isTombstone, type DoseLogFields } from '@symptom-diary/core/records';
 import type { Diary } from './diary';
 import type { Entry } from './view';
 
@@ -52,7 +52,7 @@ export function watchRemovedDuplicates({ cache, conflicts }: Diary, changes: Cha
     if (isLoggedAgain) conflicts.remove(conflict);
   }
 
-  const deletedIds = new Set(changes.filter(isMarker).map(({ id }) => id));
+  const deletedIds = new Set(changes.filter(isTombstone).map(({ id }) => id));
   const watched = (cache.progress.removedDuplicates ?? [])
     .filter(({ fields }) => !deletedIds.has(fields.planId))
     .map((removed) => ({ ...removed, keptIds: removed.keptIds.filter((id) => !deletedIds.has(id)) }));

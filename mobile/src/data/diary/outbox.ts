@@ -1,6 +1,6 @@
 // Writes that the server has not yet taken. Each is a stored value of its own, so one cannot damage another.
 import type { KeyValueStore } from '../../services/storage/types';
-import { createTurns } from '../inTurn';
+import { createSerialQueue } from '../serialQueue';
 import { parseStored } from '../storedJson';
 import {
   addressOf,
@@ -29,7 +29,7 @@ export class Outbox {
   private readonly unreadable = new Map<string, string>();
   private readonly unsaved = new Set<string>();
   private readonly finished = new Set<string>();
-  private readonly inTurn = createTurns();
+  private readonly serially = createSerialQueue();
   private lastOrder = 0;
 
   private constructor(
@@ -79,7 +79,7 @@ export class Outbox {
 
   /** `compose` runs once every earlier `put` shows. */
   put(address: Address, compose: () => Promise<WriteContent>): Promise<Write> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const write = this.queued(address, await compose());
       await this.store.write([[keyOf(write), JSON.stringify(write)]]);
       return this.show(write);
@@ -87,7 +87,7 @@ export class Outbox {
   }
 
   discard(addresses: Address[]): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       await this.store.remove(addresses.map(keyOf));
       for (const address of addresses) this.hide(address);
     });
@@ -105,7 +105,7 @@ export class Outbox {
 
   /** Stores what `set` changed. */
   save(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const writes = [...this.unsaved].flatMap((key) => this.writes.get(key) ?? []);
       await this.store.write(writes.map((write) => [keyOf(write), JSON.stringify(write)]));
       for (const write of writes)
@@ -117,7 +117,7 @@ export class Outbox {
   async removeFinished(storeAnswers: () => Promise<void>): Promise<void> {
     const answered = [...this.finished];
     await storeAnswers();
-    await this.inTurn(async () => {
+    await this.serially(async () => {
       await this.store.remove(answered.filter((key) => !this.writes.has(key)));
       for (const key of answered) this.finished.delete(key);
     });
@@ -125,7 +125,7 @@ export class Outbox {
 
   /** For when the user has been told. The text is kept, in case it can be recovered by hand. */
   setDamagedAside(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.serially(async () => {
       const damaged = [...this.unreadable];
       await this.store.write(damaged.map(([key, text]) => [SET_ASIDE_PREFIX + key, text]));
       await this.store.remove(damaged.map(([key]) => key).filter((key) => !this.writes.has(key)));

@@ -1,12 +1,12 @@
 // The deletions that this device has heard of, kept for a server that loses them. No screen reads them.
 import { groupBy } from '@symptom-diary/core/groupBy';
-import type { Collection, Marker } from '@symptom-diary/core/records';
+import type { Collection, Tombstone } from '@symptom-diary/core/records';
 import { monthOf } from '@symptom-diary/core/time';
 import type { KeyValueStore } from '../../services/storage/types';
 import { parseStored } from '../storedJson';
 import { addressOf } from './write';
 
-export type Deletion = Marker & { collection: Collection };
+export type Deletion = Tombstone & { collection: Collection };
 
 const PREFIX = 'tombstones/';
 

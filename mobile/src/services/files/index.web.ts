@@ -1,4 +1,4 @@
-import { MEDIA_TYPES, type FileService, type HandOver, type OutgoingFile } from './types';
+import { MEDIA_TYPES, type FileService, type DeliverFiles, type OutgoingFile } from './types';
 
 // The browser reads these after the click, with no word of when it is done, so the latest of each is kept.
 let downloadUrl: string | undefined;
@@ -14,7 +14,7 @@ function releasePrint(): void {
   printFrame = undefined;
 }
 
-function prepareDownload({ name, format, text }: OutgoingFile): HandOver {
+function prepareDownload({ name, format, text }: OutgoingFile): DeliverFiles {
   releaseDownload();
   downloadUrl = URL.createObjectURL(new Blob([text], { type: `${MEDIA_TYPES[format]};charset=utf-8` }));
   const link = Object.assign(document.createElement('a'), {
@@ -25,7 +25,7 @@ function prepareDownload({ name, format, text }: OutgoingFile): HandOver {
 }
 
 /** expo-print would print the app's own page, so the summary gets a frame of its own, where no script can run. */
-async function preparePrint({ text }: OutgoingFile): Promise<HandOver> {
+async function preparePrint({ text }: OutgoingFile): Promise<DeliverFiles> {
   releasePrint();
   const frame = Object.assign(document.createElement('iframe'), {
     title: 'Summary to print',

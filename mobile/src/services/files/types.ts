@@ -12,13 +12,13 @@ export const MEDIA_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'ap
  * Opens the share sheet, mail app, download or print dialog. It rejects if that cannot open. It never says
  * whether anything was sent, and on iOS it may never settle, so nothing may wait on it.
  */
-export type HandOver = () => Promise<void>;
+export type DeliverFiles = () => Promise<void>;
 
 export interface FileService {
   /** A phone has a share sheet; a browser downloads and prints. */
   hasShareSheet: boolean;
   canEmail(): Promise<boolean>;
-  prepareShare(file: OutgoingFile): Promise<HandOver>;
-  prepareEmail(subject: string, attachments: OutgoingFile[]): Promise<HandOver>;
+  prepareShare(file: OutgoingFile): Promise<DeliverFiles>;
+  prepareEmail(subject: string, attachments: OutgoingFile[]): Promise<DeliverFiles>;
   erase(): Promise<void>;
 }

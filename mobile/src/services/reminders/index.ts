@@ -2,7 +2,7 @@ import type { Reminder, ReminderTarget } from '@symptom-diary/core/reminders';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { logFailure } from '../../data/failureLog';
-import { createTurns } from '../../data/inTurn';
+import { createSerialQueue } from '../../data/serialQueue';
 import { storage } from '../storage';
 import type { ReminderAccess, ReminderService } from './types';
 
@@ -10,7 +10,7 @@ const CHANNEL = 'reminders';
 const LAUNCH_TAP_KEY = 'reminder-launch-tap';
 const FIRST_ANDROID_WITH_ALARM_SETTING = 31;
 
-const inTurn = createTurns();
+const serially = createSerialQueue();
 let erasures = 0;
 /** What this run of the app has set. Android's own list is no proof: it outlives alarms lost to a force stop. */
 const armed = new Map<string, string>();
@@ -105,7 +105,7 @@ export const reminders: ReminderService = {
       }),
     });
     return {
-      replace: (wanted, afresh) => inTurn(() => replace(wanted, afresh, () => erasures !== openedAt)),
+      replace: (wanted, afresh) => serially(() => replace(wanted, afresh, () => erasures !== openedAt)),
     };
   },
 
@@ -117,7 +117,7 @@ export const reminders: ReminderService = {
     }
     const launchTap = Notifications.getLastNotificationResponse();
     if (launchTap) {
-      void inTurn(() => isNewLaunchTap(launchTap))
+      void serially(() => isNewLaunchTap(launchTap))
         // A full disk must not keep a reminder from opening.
         .catch((error) => {
           logFailure('Opening a reminder', error);
@@ -138,7 +138,7 @@ export const reminders: ReminderService = {
 
   erase() {
     erasures++;
-    return inTurn(async () => {
+    return serially(async () => {
       armed.clear();
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();

@@ -1,7 +1,7 @@
 import { ALL_DAYS } from '@symptom-diary/core/time';
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
-import { Device } from '@/data/account/device';
+import { AccountManager } from '@/data/account/accountManager';
 import { createApi } from '@/data/api';
 import { syncStatusOf } from '@/data/sync/status';
 import { Disk } from './disk';
@@ -11,7 +11,7 @@ const http = axios.getAdapter('http');
 /** The app's whole data layer on a disk, a clock and a line to the real server that a test controls. */
 export class Phone {
   disk = new Disk();
-  device;
+  accountManager;
   isOffline = false;
   losesAnswers = false;
   /** Stands between the app and the server: `(request, send) => response`. */
@@ -25,15 +25,15 @@ export class Phone {
   constructor(public server) {}
 
   get diary() {
-    return this.device.session.diary;
+    return this.accountManager.session.diary;
   }
 
   get state() {
-    return this.device.state;
+    return this.accountManager.state;
   }
 
   get status() {
-    return syncStatusOf(this.diary, this.device.session.sync.activity);
+    return syncStatusOf(this.diary, this.accountManager.session.sync.activity);
   }
 
   /** Everything of the user's that is left on the phone. */
@@ -43,7 +43,7 @@ export class Phone {
 
   async launch() {
     const { store, secrets, change, alive } = this.disk.mount();
-    await this.device?.standDown();
+    await this.accountManager?.standDown();
     const adapter = async (request) => {
       await alive();
       if (this.isOffline) throw new Error('Network Error');
@@ -61,22 +61,22 @@ export class Phone {
       cancelReminders: () => change(() => this.traces.delete('reminder')),
       eraseServices: () => change(() => this.traces.clear()),
     };
-    const device = new Device(platform, () => this.states.push(device.state));
-    this.device = device;
-    await device.start();
+    const accountManager = new AccountManager(platform, () => this.states.push(accountManager.state));
+    this.accountManager = accountManager;
+    await accountManager.start();
     return this;
   }
 
   async signIn(email) {
-    await this.device.signIn(await this.server.signIn(email));
+    await this.accountManager.signIn(await this.server.signIn(email));
     await this.sync();
     return this;
   }
 
   /** Twice, because the first may only join a try that began before the test changed the line. */
   async sync() {
-    await this.device.contactServer();
-    await this.device.contactServer();
+    await this.accountManager.contactServer();
+    await this.accountManager.contactServer();
   }
 
   save(collection, fields, id = randomUUID()) {

@@ -23,7 +23,7 @@ export function setUpWorld(startServer = startTestServer) {
       return (await createApi(world.server.url)(request)).data.items;
     },
     async reset() {
-      await Promise.all(phones.map((phone) => phone.device.standDown()));
+      await Promise.all(phones.map((phone) => phone.accountManager.standDown()));
       phones = [];
       world.serverAheadMs = 0;
       world.email = `${randomUUID()}@example.org`;

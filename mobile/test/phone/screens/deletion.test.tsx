@@ -5,7 +5,7 @@ import path from 'node:path';
 import { Platform } from 'react-native';
 import { erasableServices } from '@/services/erasers';
 import { files } from '@/services/files';
-import { useDiaryStore } from '@/stores/device';
+import { useDiaryStore } from '@/stores/accountManager';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { disk } from '../doubles/fileSystem';
 import { googleSignIn } from '../doubles/googleSignIn';

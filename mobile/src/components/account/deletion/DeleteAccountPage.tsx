@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FarewellNotice } from '../FarewellNotice';
+import { SignOutNotice } from '../SignOutNotice';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { SignInForm } from '../signIn/SignInForm';
@@ -8,12 +8,12 @@ import { DeleteMyData } from './DeleteMyData';
 
 /** For someone without the app. It asks for no onboarding, and makes no account for an address that has none. */
 export function DeleteAccountPage(): ReactElement {
-  const { phase, farewell } = useAccount();
+  const { phase, signOutReason } = useAccount();
   if (phase === 'signedIn') return <DeleteMyData />;
   return (
     <Screen title="Delete an account">
-      <FarewellNotice />
-      {farewell !== 'deleted' && (
+      <SignOutNotice />
+      {signOutReason !== 'deleted' && (
         <>
           <Text>
             Sign in to show that the account is yours. You will then see what it holds, and can export it

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { APP_NAME, NO_ADVICE_NOTICE } from '@/constants/wording';
-import { FarewellNotice } from '../FarewellNotice';
+import { SignOutNotice } from '../SignOutNotice';
 import { Button } from '@/components/common/Button';
 import { Mark } from '@/components/common/Mark';
 import { Notice } from '@/components/common/Notice';
@@ -26,7 +26,7 @@ export function WelcomeScreen(): ReactElement {
             Your counts, symptoms and treatment for immune thrombocytopenia (ITP), kept in one place.
           </Text>
         </Stack>
-        <FarewellNotice />
+        <SignOutNotice />
         <HeldNotices />
         <SignInForm />
         <Stack gap="xs">

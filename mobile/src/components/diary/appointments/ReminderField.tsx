@@ -4,7 +4,7 @@ import { usePreferences } from '@/stores/preferences';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
 import type { FieldProps } from '@/components/common/fields/Field';
 import { showFailure } from '@/components/common/toast';
-import { useReminderAccess } from '../../../hooks/reminderAccess';
+import { useReminderAccess } from '@/components/common/useReminderAccess';
 
 type Reminder = keyof typeof APPOINTMENT_REMINDERS;
 

@@ -37,7 +37,7 @@ function WordedRow({ item, words, bare, when }: EntryRowProps & { words: EntryWo
   );
 }
 
-function DoseRow(props: EntryRowProps<DiaryItem & { collection: 'doses' }>): ReactElement {
+function DoseLogRow(props: EntryRowProps<DiaryItem & { collection: 'doses' }>): ReactElement {
   const log = props.item.record;
   const plan = usePlans().find(({ id }) => id === log.planId);
   const day = doseLogDay(log);
@@ -46,7 +46,7 @@ function DoseRow(props: EntryRowProps<DiaryItem & { collection: 'doses' }>): Rea
 }
 
 function AnyRow({ item, ...rest }: EntryRowProps): ReactElement {
-  if (item.collection === 'doses') return <DoseRow item={item} {...rest} />;
+  if (item.collection === 'doses') return <DoseLogRow item={item} {...rest} />;
   return <WordedRow item={item} words={describeEntry(item.collection, item.record)} {...rest} />;
 }
 

@@ -14,7 +14,7 @@ import { usePreferences } from '@/stores/preferences';
 import { checkReminderAccess, noteRebuild } from '@/stores/reminders';
 import { showFailure } from '@/components/common/toast';
 import { doseHref } from '../doses/links';
-import { useReminderAccess } from '../../../hooks/reminderAccess';
+import { useReminderAccess } from '@/components/common/useReminderAccess';
 
 function openTarget(target: ReminderTarget): void {
   // Another phone may have logged the dose since this one last synced.

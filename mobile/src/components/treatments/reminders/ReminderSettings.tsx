@@ -9,7 +9,7 @@ import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { showFailure } from '@/components/common/toast';
-import { useReminderAccess } from '../../../hooks/reminderAccess';
+import { useReminderAccess } from '@/components/common/useReminderAccess';
 
 const KINDS = {
   doseReminders: { title: 'Dose reminders', detail: 'At each planned time', icon: 'notifications-outline' },

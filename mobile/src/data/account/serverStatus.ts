@@ -5,14 +5,14 @@ import { logFailure } from '../failureLog';
 import type { Account } from './registry';
 import { APP_FAULT } from './problems';
 
-export type Standing =
+export type ServerStatus =
   | { is: 'deleted' }
   | { is: 'beingDeleted' }
   | { is: 'signedOut' }
   | { is: 'inUse'; profile: Profile }
   | { is: 'unknown'; reason: string };
 
-export function standingAfter(error: ApiError): Standing {
+export function serverStatusAfter(error: ApiError): ServerStatus {
   if (error.code === 'account_deleted') return { is: 'deleted' };
   if (error.code === 'deletion_pending') return { is: 'beingDeleted' };
   if (error.code === 'unauthorized' || error.code === 'session_expired') return { is: 'signedOut' };
@@ -20,7 +20,7 @@ export function standingAfter(error: ApiError): Standing {
 }
 
 /** The one place that sends `DELETE /account`, and only for an account whose deletion was typed here. */
-export async function askAfter(api: Api, { deletionTyped }: Account, token: string): Promise<Standing> {
+export async function askAfter(api: Api, { deletionTyped }: Account, token: string): Promise<ServerStatus> {
   try {
     if (deletionTyped) {
       const { status } = await api({ method: 'DELETE', path: '/account', token });
@@ -29,10 +29,10 @@ export async function askAfter(api: Api, { deletionTyped }: Account, token: stri
     const { data: profile } = await api<Profile>({ method: 'GET', path: '/profile', token });
     return profile.deletionRequestedAt ? { is: 'beingDeleted' } : { is: 'inUse', profile };
   } catch (error) {
-    const standing: Standing =
-      error instanceof ApiError ? standingAfter(error) : { is: 'unknown', reason: APP_FAULT };
-    if (standing.is === 'unknown')
+    const serverStatus: ServerStatus =
+      error instanceof ApiError ? serverStatusAfter(error) : { is: 'unknown', reason: APP_FAULT };
+    if (serverStatus.is === 'unknown')
       logFailure(deletionTyped ? 'Deleting the account' : 'Asking after an account', error);
-    return standing;
+    return serverStatus;
   }
 }

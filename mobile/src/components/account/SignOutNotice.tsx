@@ -22,7 +22,7 @@ const NOTICES = {
 } as const;
 
 /** Says why the user is signed out, when they did not simply choose to be. */
-export function FarewellNotice(): ReactNode {
-  const farewell = useAccount((account) => account.farewell);
-  return farewell && <Notice {...NOTICES[farewell]} />;
+export function SignOutNotice(): ReactNode {
+  const signOutReason = useAccount((account) => account.signOutReason);
+  return signOutReason && <Notice {...NOTICES[signOutReason]} />;
 }

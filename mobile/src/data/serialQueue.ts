@@ -1,7 +1,7 @@
-export type InTurn = <T>(task: () => Promise<T>) => Promise<T>;
+export type SerialQueue = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one after another, so that each sees what the one before it stored. */
-export function createTurns(): InTurn {
+export function createSerialQueue(): SerialQueue {
   let last: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = last.then(task);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ReminderAccess } from '@/services/reminders/types';
 import { checkReminderAccess, requestReminderAccess, useReminderState } from '@/stores/reminders';
-import { showFailure } from '../components/common/toast';
+import { showFailure } from './toast';
 
 const REASONS: Partial<Record<ReminderAccess, string>> = {
   unsupported: 'Reminders ring in the phone app. A browser cannot show them.',

@@ -1,8 +1,8 @@
-// The one running Device, and the stores through which screens watch it.
+// The one running AccountManager, and the stores through which screens watch it.
 import type { Profile } from '@symptom-diary/core/records';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { Device, type DeviceState } from '../data/account/device';
+import { AccountManager, type AccountManagerState } from '../data/account/accountManager';
 import type { HeldCopy } from '../data/account/heldCopies';
 import { DEFAULT_PREFERENCES, type Preferences } from '../data/account/registry';
 import type { Session } from '../data/account/session';
@@ -11,7 +11,7 @@ import { syncStatusOf, type SyncStatus } from '../data/sync/status';
 import { thisPlatform } from '../data/thisPlatform';
 import { accountStore, resetAccountStores } from './accountStore';
 
-interface AccountState extends DeviceState {
+interface AccountState extends AccountManagerState {
   googleClientId?: string;
   deletionRequestedAt?: string;
   deletionReceived?: boolean;
@@ -50,7 +50,7 @@ function keepIfAlike<T>(previous: T, next: T): T {
 }
 
 function publish(): void {
-  const { session, account, state } = device;
+  const { session, account, state } = accountManager;
   if (session) {
     const { diary, sync } = session;
     useDiaryStore.setState(({ profile, status }) => ({
@@ -66,7 +66,7 @@ function publish(): void {
     resetAccountStores();
   }
   const { deletionRequestedAt, deletionReceived, deletionTyped } = account ?? {};
-  const held = device.held.list();
+  const held = accountManager.held.list();
   useAccount.setState(
     (previous) =>
       keepIfAlike(previous, {
@@ -84,9 +84,9 @@ function publish(): void {
   );
 }
 
-export const device = new Device(thisPlatform, publish);
+export const accountManager = new AccountManager(thisPlatform, publish);
 
 export function currentSession(): Session {
-  if (!device.session) throw new Error('You are signed out. Sign in and try again.');
-  return device.session;
+  if (!accountManager.session) throw new Error('You are signed out. Sign in and try again.');
+  return accountManager.session;
 }

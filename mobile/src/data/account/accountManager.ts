@@ -4,17 +4,17 @@ import type { ApiError } from '../api';
 import { logFailure } from '../failureLog';
 import { Deletion, withDeletionNews } from './deletion';
 import { HeldCopies } from './heldCopies';
-import { Lifecycle, type DeviceState } from './lifecycle';
+import { Lifecycle, type AccountManagerState } from './lifecycle';
 import type { Platform } from './platform';
 import { namingStorageFailures } from './problems';
 import type { Account, Preferences } from './registry';
 import type { Session } from './session';
-import { standingAfter } from './standing';
-import { markDeleted, markForWipe, markLapsed } from './wipe';
+import { serverStatusAfter } from './serverStatus';
+import { markDeleted, markForWipe, markExpired } from './wipe';
 
-export type { DeviceState };
+export type { AccountManagerState };
 
-export class Device {
+export class AccountManager {
   readonly held: HeldCopies;
   private readonly lifecycle: Lifecycle;
   private readonly deletion: Deletion;
@@ -31,7 +31,7 @@ export class Device {
     this.held = new HeldCopies(this.lifecycle);
   }
 
-  get state(): DeviceState {
+  get state(): AccountManagerState {
     return this.lifecycle.state;
   }
 
@@ -83,7 +83,7 @@ export class Device {
     const { session, registry, platform } = this.lifecycle;
     if (!session) return;
     await this.lifecycle.transition(() => markForWipe(registry, session.accountId));
-    // Offline, the token is simply forgotten, and lapses on the server.
+    // Offline, the token is simply forgotten, and expires on the server.
     platform
       .api({ method: 'POST', path: '/auth/sign-out', token: session.token })
       .catch((error) => logFailure('Signing out on the server', error));
@@ -110,9 +110,9 @@ export class Device {
 
   private async onAccountError(accountId: string, error: ApiError): Promise<void> {
     const { lifecycle } = this;
-    const { is } = standingAfter(error);
+    const { is } = serverStatusAfter(error);
     if (is === 'beingDeleted') await this.deletion.hear(accountId);
     if (is === 'deleted') await lifecycle.transition(() => markDeleted(lifecycle.registry, accountId));
-    if (is === 'signedOut') await lifecycle.transition(() => markLapsed(lifecycle.registry, accountId));
+    if (is === 'signedOut') await lifecycle.transition(() => markExpired(lifecycle.registry, accountId));
   }
 }

@@ -19,7 +19,7 @@ function describeSync(status: SyncStatus, today: string, saidElsewhere: boolean)
 }
 
 /** Also the way to sync for anyone who cannot pull the page down: a browser, or a screen reader. */
-export function LastSynced({
+export function SyncNowButton({
   refreshing,
   onRefresh,
 }: {

@@ -1,25 +1,25 @@
 import { useEffect, useRef, useState } from 'react';
 import { messageOf } from '@/components/common/toast';
-import type { HandOver } from '@/services/files/types';
+import type { DeliverFiles } from '@/services/files/types';
 import { logFailure } from '@/stores/failures';
 
 /** Shows a step and lets the screen draw it. It rejects once the screen has gone, as it does at sign-out. */
 export type BeginStep = (words: string) => Promise<void>;
 
-interface HandOverState<Job> {
+interface ExportJobState<Job> {
   job?: Job;
   step?: string;
   failure?: string;
 }
 
-interface HandOverControl<Job> extends HandOverState<Job> {
+interface ExportJobControl<Job> extends ExportJobState<Job> {
   /** Resolves true once the files are made and the system has been asked to take them. */
-  run: (job: Job, prepare: (beginStep: BeginStep) => Promise<HandOver>) => Promise<boolean>;
+  run: (job: Job, prepare: (beginStep: BeginStep) => Promise<DeliverFiles>) => Promise<boolean>;
 }
 
 /** Runs one export at a time, with its progress and its failure. */
-export function useHandOver<Job extends string>(): HandOverControl<Job> {
-  const [state, setState] = useState<HandOverState<Job>>({});
+export function useExportJob<Job extends string>(): ExportJobControl<Job> {
+  const [state, setState] = useState<ExportJobState<Job>>({});
   const running = useRef(false);
   const onScreen = useRef(true);
 
@@ -30,21 +30,21 @@ export function useHandOver<Job extends string>(): HandOverControl<Job> {
     };
   }, []);
 
-  const run: HandOverControl<Job>['run'] = async (job, prepare) => {
+  const run: ExportJobControl<Job>['run'] = async (job, prepare) => {
     if (running.current) return false;
     running.current = true;
     const assertOnScreen = (): void => {
       if (!onScreen.current) throw new Error('The screen was closed.');
     };
     try {
-      const handOver = await prepare(async (step) => {
+      const deliver = await prepare(async (step) => {
         setState({ job, step });
         await new Promise((drawn) => setTimeout(drawn, 20));
         assertOnScreen();
       });
       assertOnScreen();
       setState({});
-      handOver().catch((error) => {
+      deliver().catch((error) => {
         logFailure('Opening a file', error);
         setState({ failure: `The file could not be opened. ${messageOf(error)}` });
       });

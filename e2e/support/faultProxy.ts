@@ -1,4 +1,4 @@
-// A relay between the browser and the real server, with switches for what a network and a server can do wrong.
+// A relay between the browser and the real server, with faults for what a network and a server can do wrong.
 import { once } from 'node:events';
 import { createServer, request as send, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -10,7 +10,7 @@ import { CHECKPOINT_HEADER, SERVER_TIME_HEADER, type Batch } from '@symptom-diar
 /** Tested against a line such as `GET /changes?cursor=4`. A string matches its beginning. */
 type Match = string | RegExp;
 
-interface Switch {
+interface Fault {
   match: Match;
   times: number;
   act(relay: (deliver?: boolean) => void, response: ServerResponse): unknown;
@@ -21,8 +21,8 @@ function breakOff(response: ServerResponse) {
   response.writeHead(200, { 'content-length': 2 }).write('{', () => response.destroy());
 }
 
-export async function startSwitchboard(serverUrl: () => string | undefined, now = () => new Date()) {
-  const switches = new Set<Switch>();
+export async function startFaultProxy(serverUrl: () => string | undefined, now = () => new Date()) {
+  const activeFaults = new Set<Fault>();
   /** Every API request that a page has made, as `METHOD /path?query`. */
   const requests: string[] = [];
   const open = new Map<ServerResponse, string>();
@@ -50,22 +50,22 @@ export async function startSwitchboard(serverUrl: () => string | undefined, now 
     requests.push(line);
     open.set(response, line);
     response.on('close', () => open.delete(response));
-    const thrown = [...switches].find(({ match }) =>
+    const fault = [...activeFaults].find(({ match }) =>
       typeof match === 'string' ? line.startsWith(match) : match.test(line),
     );
-    if (!thrown) return relay(request, response);
-    if (--thrown.times === 0) switches.delete(thrown);
-    thrown.act((deliver) => relay(request, response, deliver), response);
+    if (!fault) return relay(request, response);
+    if (--fault.times === 0) activeFaults.delete(fault);
+    fault.act((deliver) => relay(request, response, deliver), response);
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
 
-  function add(match: Match, times: number, act: Switch['act']) {
+  function add(match: Match, times: number, act: Fault['act']) {
     const added = { match, times, act };
-    switches.add(added);
-    return () => void switches.delete(added);
+    activeFaults.add(added);
+    return () => void activeFaults.delete(added);
   }
 
-  // Each switch touches API requests only, and returns the function that turns it off.
+  // Each fault touches API requests only, and returns the function that turns it off.
   const faults = {
     /** Answers in the server's place, which never sees the request. */
     fail: (
@@ -85,7 +85,7 @@ export async function startSwitchboard(serverUrl: () => string | undefined, now 
     silence: (match: Match = '', { times = Infinity } = {}) => add(match, times, () => {}),
     /** The server does the work, and the connection drops before its answer arrives. */
     loseAnswer: (match: Match = '', { times = Infinity } = {}) => add(match, times, (relay) => relay(false)),
-    clear: () => switches.clear(),
+    clear: () => activeFaults.clear(),
   };
 
   return {

@@ -1,19 +1,19 @@
 import type { Deletions } from './account/deletions';
-import { deleteLapsedCodes } from './auth/codes';
-import { deleteLapsedCounts } from './auth/hourlyLimits';
+import { deleteExpiredCodes } from './auth/codes';
+import { deleteExpiredCounts } from './auth/hourlyLimits';
 import type { Context } from './context';
 import { logFailure } from './log';
 
-const UPKEEP_MS = 30_000;
+const MAINTENANCE_MS = 30_000;
 
-export interface Upkeep {
+export interface Maintenance {
   /** Runs a round now, after any that is under way. Never rejects: what fails is tried again next time. */
   run(): Promise<void>;
   stop(): Promise<void>;
 }
 
 /** The work that no request asks for: at start-up, and then on a timer. */
-export function startUpkeep(context: Context, deletions: Deletions): Upkeep {
+export function startMaintenance(context: Context, deletions: Deletions): Maintenance {
   let round = runRound(true);
   let timer: NodeJS.Timeout | undefined;
 
@@ -23,12 +23,12 @@ export function startUpkeep(context: Context, deletions: Deletions): Upkeep {
     await context.database
       .write(async (db) => {
         const nowMs = context.now().getTime();
-        await deleteLapsedCounts(db, { nowMs });
-        await deleteLapsedCodes(db, { nowMs });
+        await deleteExpiredCounts(db, { nowMs });
+        await deleteExpiredCodes(db, { nowMs });
       })
-      .catch(report('Removing lapsed codes'));
+      .catch(report('Removing expired codes'));
     clearTimeout(timer);
-    timer = setTimeout(() => void run(), UPKEEP_MS).unref();
+    timer = setTimeout(() => void run(), MAINTENANCE_MS).unref();
   }
 
   function run(): Promise<void> {
