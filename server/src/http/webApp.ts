@@ -51,10 +51,9 @@ export async function serveWebApp(app: FastifyInstance, root: string, settings: 
       root,
       preCompressed: true,
       cacheControl: false,
-      setHeaders(response, path) {
+      setHeaders(reply, path) {
         const isHashed = HASHED_NAME.test(path);
-        response.setHeader('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
-        response.setHeader('vary', 'accept-encoding');
+        reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
       },
     });
     // A screen's address has no file of its own. A missing script or picture must not come back as the page.
