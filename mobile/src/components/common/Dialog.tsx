@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { CoverWhileAway } from './SwitcherCover';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -22,6 +23,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >
@@ -50,7 +52,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.centre, { marginTop: insets.top }]}>
+      <AboveKeyboard style={[styles.centre, { marginTop: insets.top }]}>
         <View style={styles.panel} onAccessibilityEscape={onClose}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Stack gap="sm" style={styles.words}>
@@ -62,7 +64,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Overlay>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { themedStyles, useColors } from '@/hooks/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { InnerHeader, TabHeader } from './ScreenHeader';
 
 export interface ScreenProps {
@@ -51,11 +52,7 @@ export function Screen(props: ScreenProps): ReactElement {
   };
   return (
     // Android draws edge to edge, so it needs the padding too: its window no longer shrinks for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-safeArea.paddingBottom}
-      style={styles.page}
-    >
+    <AboveKeyboard spare={safeArea.paddingBottom} style={styles.page}>
       <View style={[styles.fill, safeArea]}>
         {variant === 'inner' && <InnerHeader title={title ?? ''} action={action} onBack={props.onBack} />}
         {scroll ? (
@@ -87,7 +84,7 @@ export function Screen(props: ScreenProps): ReactElement {
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
