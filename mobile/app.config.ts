@@ -11,6 +11,19 @@ const FONT_FILES = [
   '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
 ].map((file) => `../node_modules/${file}`);
 
+const ANDROID_BUILD = {
+  // Health Connect needs Android 8.
+  minSdkVersion: 26,
+  usesCleartextTraffic: false,
+  enableMinifyInReleaseBuilds: true,
+  extraProguardRules: [
+    // Scheduled reminders are stored under their class names. The library has this rule but does not export it.
+    '-keep class expo.modules.notifications.** { *; }',
+    // These are made by reflection, so R8 sees no use of their constructors.
+    '-keep class dev.matinzd.healthconnect.records.** { <init>(); }',
+  ].join('\n'),
+};
+
 const appId = process.env.APP_ID ?? 'org.example.symptomdiary';
 
 const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
@@ -75,6 +88,7 @@ const config: ExpoConfig = {
     './plugins/withoutPush',
     './plugins/withDiaryStorage',
     './plugins/withoutRecentsPicture',
+    './plugins/withHealthPrivacyLink',
     ['expo-router', { sitemap: false }],
     ['expo-font', { fonts: FONT_FILES }],
     'expo-mail-composer',
@@ -83,8 +97,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GOLD }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE_COLOUR }],
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+    ['expo-build-properties', { android: ANDROID_BUILD }],
     'react-native-health-connect',
     [
       'react-native-health',

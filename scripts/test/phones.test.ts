@@ -88,6 +88,7 @@ describe('expo export', () => {
 
 describe('expo prebuild', () => {
   const read = (file) => readFileSync(path.join(scratch, 'mobile', file), 'utf8');
+  const mainActivity = () => read('android/app/src/main/java/org/example/symptomdiary/MainActivity.kt');
   let manifest, application, info, entitlements;
 
   beforeAll(async () => {
@@ -156,10 +157,27 @@ describe('expo prebuild', () => {
   });
 
   test('Android takes no picture for the app switcher', () => {
-    const folder = path.join(scratch, 'mobile/android/app/src/main/java/org/example/symptomdiary');
-    expect(readFileSync(path.join(folder, 'MainActivity.kt'), 'utf8')).toContain(
-      'setRecentsScreenshotEnabled(false)',
-    );
+    expect(mainActivity()).toContain('setRecentsScreenshotEnabled(false)');
+  });
+
+  test('Health Connect’s privacy link becomes a link to the privacy page, with the app closed or running', () => {
+    const actions = [...application.activity, ...application['activity-alias']]
+      .flatMap((activity) => activity['intent-filter'] ?? [])
+      .flatMap(({ action }) => action.map(({ $ }) => $['android:name']))
+      .filter((name) => name.includes('PERMISSION'));
+    expect(actions).toHaveLength(2);
+    for (const action of actions) expect(mainActivity()).toContain(`"${action}"`);
+    expect(mainActivity()).toContain('Uri.parse("symptomdiary://privacy")');
+    expect(mainActivity()).toMatch(/fun onCreate\(.*\s+pointAtPrivacyPage\(intent\)/);
+    expect(mainActivity()).toMatch(/pointAtPrivacyPage\(intent\)\s+super\.onNewIntent\(intent\)/);
+  });
+
+  test('an Android release is shrunk by R8, which keeps what reminders and Health Connect find by name', () => {
+    expect(read('android/gradle.properties')).toMatch(/^android\.enableMinifyInReleaseBuilds=true$/m);
+    expect(read('android/app/build.gradle')).toContain('android.enableMinifyInReleaseBuilds');
+    const rules = read('android/app/proguard-rules.pro');
+    expect(rules).toContain('-keep class expo.modules.notifications.** { *; }');
+    expect(rules).toContain('-keep class dev.matinzd.healthconnect.records.**');
   });
 
   test('Android keeps the diary out of backups and phone-to-phone transfer', () => {
