@@ -19,6 +19,7 @@ beforeEach(() => {
   requests = [];
   answerWith();
 });
+afterEach(() => jest.restoreAllMocks());
 
 function answerWith(...molecules) {
   respond = (response) =>
@@ -99,7 +100,6 @@ test.each([
   ['HTML with a 200', (response) => response.end('<p>private-medicine')],
   ['JSON of another shape', (response) => response.end('{}')],
   ['a dropped connection', (response) => response.destroy()],
-  ['an answer that never ends', (response) => response.write('{"molecules":[')],
 ])('%s is a 502 that offers free text, and the search is not logged', async (_, failure) => {
   respond = failure;
   expect(await lookUp('private-medicine')).toMatchObject({
@@ -107,4 +107,36 @@ test.each([
     body: { code: 'lookup_failed', message: expect.stringContaining('type the name') },
   });
   expect(server.output.join()).not.toContain('private-medicine');
+});
+
+function failOnceThen(next) {
+  respond = (response) => (requests.length === 1 ? response.writeHead(503).end('Busy') : next(response));
+}
+
+test('a quick server error is tried again', async () => {
+  answerWith(molecule(25, 'ASPIRIN'));
+  failOnceThen(respond);
+  expect(await lookUp('aspirin')).toMatchObject({ status: 200, body: { items: [{ name: 'Aspirin' }] } });
+});
+
+test.each([
+  ['a server error that lasts', 500, 0, 2],
+  ['a slow server error', 504, 8000, 1],
+  ['a refusal', 429, 0, 1],
+])('%s is not asked over and over', async (_, status, tookMs, tries) => {
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  respond = (response) => {
+    clock.mockReturnValue(tookMs);
+    response.writeHead(status).end();
+  };
+  expect(await lookUp('aspirin')).toMatchObject({ status: 502 });
+  expect(requests).toHaveLength(tries);
+});
+
+test('both tries share 12 seconds, which also end an answer that never does', async () => {
+  const deadline = new AbortController();
+  const timeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(deadline.signal);
+  failOnceThen((response) => response.write('{"molecules":[', () => deadline.abort()));
+  expect(await lookUp('aspirin')).toMatchObject({ status: 502, body: { code: 'lookup_failed' } });
+  expect(timeout.mock.calls).toEqual([[12_000]]);
 });

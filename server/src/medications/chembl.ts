@@ -2,7 +2,10 @@ import * as z from 'zod/mini';
 import type { LookupHit } from '@symptom-diary/core/api';
 import { field } from '@symptom-diary/core/records';
 
-const TIMEOUT_MS = 5000;
+/** For both tries together, inside the 15 seconds after which the app gives up. */
+const TIMEOUT_MS = 12_000;
+/** A server error later than this leaves too little time for a second try. */
+const QUICK_FAILURE_MS = 3000;
 const MOLECULES_ASKED = 50;
 const MOST_HITS = 20;
 const MOST_OTHER_NAMES = 8;
@@ -85,11 +88,20 @@ export function toHits(answer: unknown, text: string): LookupHit[] {
     .map(({ hit }) => hit);
 }
 
+async function fetchWithOneRetry(url: URL): Promise<Response> {
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  const started = performance.now();
+  const response = await fetch(url, { signal });
+  if (response.status < 500 || performance.now() - started > QUICK_FAILURE_MS) return response;
+  await response.body?.cancel();
+  return fetch(url, { signal });
+}
+
 /** Sends ChEMBL the text and nothing about who asked. */
 export async function searchChembl(baseUrl: string, text: string): Promise<LookupHit[]> {
   const url = new URL(`${baseUrl.replace(/\/+$/, '')}/molecule/search.json`);
   url.search = new URLSearchParams({ q: text, limit: String(MOLECULES_ASKED) }).toString();
-  const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+  const response = await fetchWithOneRetry(url);
   const body = await response.text();
   if (!response.ok) throw Object.assign(new Error('ChEMBL refused.'), { code: `HTTP_${response.status}` });
   return toHits(JSON.parse(body), text);
