@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { expect, test } from './support';
+import { expect, keptForOffline, test } from './support';
 
 const GOOGLE = 'https://accounts.google.com';
 const SCRIPT = `${GOOGLE}/gsi/client`;
@@ -22,6 +22,31 @@ test('without a client id there is no button, and Google is not called', async (
   await Promise.all([page.waitForResponse(`${server.url}/health`), page.goto('/app/')]);
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Google/ })).toHaveCount(0);
+});
+
+test.describe('with a client id that was set after the first visit', () => {
+  test.use({ standInOrigins: [GOOGLE] });
+
+  test('the kept page is replaced as in any upgrade, with no hard reload', async ({
+    page,
+    context,
+    server,
+    problems,
+  }) => {
+    await context.route(SCRIPT, (route) =>
+      route.fulfill({ contentType: 'text/javascript', body: scriptGiving('') }),
+    );
+    await page.goto('/app/');
+    await keptForOffline(page);
+    await server.restart({ env: { GOOGLE_CLIENT_IDS: CLIENT_ID } });
+
+    await page.goto('/app/');
+    await expect(page.getByText('A new version of the app is ready.')).toBeVisible();
+    // The earlier policy, which refuses Google's script, holds until the page is replaced.
+    expect(problems.splice(0).filter((problem) => !problem.includes(GOOGLE))).toEqual([]);
+    await page.getByRole('button', { name: 'Reload' }).click();
+    await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
+  });
 });
 
 test.describe('with a client id', () => {

@@ -1,5 +1,8 @@
 // The browser build, under /app/ so that screens and API paths never collide.
-import helmet from '@fastify/helmet';
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
@@ -33,19 +36,33 @@ function contentPolicy(hasGoogle: boolean): Record<string, string[]> {
   };
 }
 
+function securityHeaders(hasGoogle: boolean): FastifyHelmetOptions {
+  return {
+    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(hasGoogle) },
+    strictTransportSecurity: false,
+    // Google's button answers from a pop-up, and checks which site it is on.
+    crossOriginOpenerPolicy: { policy: hasGoogle ? 'same-origin-allow-popups' : 'same-origin' },
+    referrerPolicy: { policy: hasGoogle ? 'strict-origin' : 'no-referrer' },
+  };
+}
+
+/** The service worker keeps the page with its headers, so a change in them must count as a new version of it. */
+function withPageRevision(worker: string, headers: FastifyHelmetOptions): string {
+  const digest = createHash('sha256').update(JSON.stringify(headers)).digest('hex').slice(0, 8);
+  return worker.replace('url:"index.html",revision:"', (entry) => entry + digest);
+}
+
 export async function serveWebApp(app: FastifyInstance, root: string, settings: Settings): Promise<void> {
-  const hasGoogle = settings.googleClientIds.length > 0;
+  const headers = securityHeaders(settings.googleClientIds.length > 0);
   for (const [path, target] of Object.entries(SHORT_LINKS)) {
     app.get(path, (_, reply) => reply.redirect(target));
   }
 
   async function pages(scope: FastifyInstance): Promise<void> {
-    await scope.register(helmet, {
-      contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(hasGoogle) },
-      strictTransportSecurity: false,
-      // Google's button answers from a pop-up, and checks which site it is on.
-      crossOriginOpenerPolicy: { policy: hasGoogle ? 'same-origin-allow-popups' : 'same-origin' },
-      referrerPolicy: { policy: hasGoogle ? 'strict-origin' : 'no-referrer' },
+    await scope.register(helmet, headers);
+    scope.get('/sw.js', async (_, reply) => {
+      const worker = withPageRevision(await readFile(join(root, 'sw.js'), 'utf8'), headers);
+      return reply.type('text/javascript; charset=utf-8').header('cache-control', 'no-cache').send(worker);
     });
     await scope.register(fastifyStatic, {
       root,
