@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { announce, fromRoot, npm, run } from './run.mjs';
 
 /** Set during our own install, so that the `prepare` script which it triggers does nothing. */
@@ -6,6 +6,12 @@ export const INSTALLING = 'SYMPTOM_DIARY_INSTALLING';
 
 // npm writes this last, so an interrupted install does not count.
 const RECORD = 'node_modules/.package-lock.json';
+
+// The SQLite driver is compiled for one Node ABI, which changes with each major version.
+const ABI_STAMP = fromRoot('node_modules/.node-abi');
+
+const builtForAnotherNode = () =>
+  existsSync(ABI_STAMP) && readFileSync(ABI_STAMP, 'utf8') !== process.versions.modules;
 
 const packagesIn = (lockFile) => JSON.parse(readFileSync(fromRoot(lockFile), 'utf8')).packages;
 
@@ -20,10 +26,7 @@ function matchesLock() {
   );
 }
 
-export async function ensureInstalled() {
-  const fresh = !existsSync(fromRoot(RECORD));
-  if (!fresh && matchesLock()) return;
-  const command = fresh ? ['ci'] : ['install', '--no-save'];
+async function install(...command) {
   announce('Installing packages (a few minutes the first time: SQLite may have to be compiled)');
   const started = Date.now();
   const heartbeat = setInterval(
@@ -41,4 +44,11 @@ export async function ensureInstalled() {
   } finally {
     clearInterval(heartbeat);
   }
+}
+
+export async function ensureInstalled() {
+  if (!existsSync(fromRoot(RECORD)) || builtForAnotherNode()) await install('ci');
+  else if (!matchesLock()) await install('install', '--no-save');
+  // Not rewritten each time: another command could read it half-written, and reinstall.
+  if (!existsSync(ABI_STAMP) || builtForAnotherNode()) writeFileSync(ABI_STAMP, process.versions.modules);
 }

@@ -88,5 +88,5 @@ export const STAGES = {
   components: () => jest(['ios', 'android']),
   browser,
   phones: () => jest(['phones']),
-  install: () => jest(['install']),
+  install: () => jest(['packages', 'install']),
 };
