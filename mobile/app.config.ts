@@ -82,7 +82,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'en-GB', themeColor: PAGE_COLOUR, favicon: './assets/favicon.png' },
   // Only the browser build has a base path; on a phone it would move the bundled assets.
-  experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
     // Changes to a native file run in reverse order, so this one has the last word.
     './plugins/withoutPush',

@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { buildAll } from './build.mjs';
+import { writeRouteTypes } from './routeTypes.mjs';
 import { EXPO_ENV, fromRoot, succeeds, tool } from './run.mjs';
 
 const ZONES = ['America/New_York', 'Europe/Berlin', 'Pacific/Auckland', 'Asia/Kathmandu', 'America/Santiago'];
@@ -46,6 +47,13 @@ function jest(projects, env = {}) {
   );
 }
 
+async function types() {
+  writeRouteTypes();
+  return inTurn(['core', 'server', 'mobile', 'bench'], (project) =>
+    check([...tool('typescript', 'tsc'), '-p', project]),
+  );
+}
+
 async function postgres() {
   const { TEST_DATABASE_URL } = process.env;
   if (!TEST_DATABASE_URL) {
@@ -74,10 +82,7 @@ async function browser() {
 export const STAGES = {
   lint: () => check([...tool('eslint'), '--max-warnings=0', '.']),
   format: () => check([...tool('prettier'), '--check', '.']),
-  types: () =>
-    inTurn(['core', 'server', 'mobile', 'bench'], (project) =>
-      check([...tool('typescript', 'tsc'), '-p', project]),
-    ),
+  types,
   unit: () => jest(['core', 'server', 'device']),
   zones: () =>
     inTurn(ZONES, (TZ) => {

@@ -18,7 +18,7 @@ export function useTimeZoneChanged(): boolean {
 
 /** Keeps the clock running, and restarts into a new time zone as soon as no form could lose its text. */
 export function useRunningClock(): void {
-  const isOnTab = useSegments()[0] === '(tabs)';
+  const isOnTab = useSegments().some((segment) => segment === '(tabs)');
   const isZoneStale = useTimeZoneChanged();
   useEffect(() => runClock(), []);
   useEffect(() => {

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { currentStage, type Stage } from './stage';
 
-const HOMES: Record<Stage, string> = { welcome: '/welcome', onboarding: '/onboarding', diary: '/' };
+const HOMES: Record<Stage, Href> = { welcome: '/welcome', onboarding: '/onboarding', diary: '/' };
 
 export function goHome(): void {
   router.replace(HOMES[currentStage()]);

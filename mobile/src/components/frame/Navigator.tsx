@@ -2,37 +2,15 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStage } from '@/hooks/stage';
 
-/** Any route left out of this list and the ones below is open to all: Privacy, the problem log and the deletion page. */
-const DIARY_ROUTES = [
-  '(tabs)',
-  'conflicts',
-  'not-synced',
-  'log/appointment',
-  'log/bleed',
-  'log/bruise',
-  'log/dose',
-  'log/petechiae',
-  'log/platelets',
-  'log/wellbeing',
-  'settings/credits',
-  'settings/delete',
-  'settings/profile',
-  'share',
-  'treatments/[id]',
-  'treatments/dates',
-  'treatments/edit',
-  'treatments/new',
-  'visits',
-];
+const SCREEN_OPTIONS = { headerShown: false };
 
+/** Every route in `app/(diary)` needs a sign-in. ESLint lists the few that may lie outside it. */
 export function Navigator(): ReactElement {
   const stage = useStage();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={SCREEN_OPTIONS}>
       <Stack.Protected guard={stage === 'diary'}>
-        {DIARY_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
+        <Stack.Screen name="(diary)" />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'onboarding'}>
         <Stack.Screen name="onboarding" />
@@ -40,6 +18,15 @@ export function Navigator(): ReactElement {
       <Stack.Protected guard={stage === 'welcome'}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function DiaryNavigator(): ReactElement {
+  return (
+    <Stack screenOptions={SCREEN_OPTIONS}>
+      {/* Named so that it comes first, and a sign-in lands on Today. */}
+      <Stack.Screen name="(tabs)" />
     </Stack>
   );
 }

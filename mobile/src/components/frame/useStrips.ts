@@ -1,6 +1,6 @@
 // What the strips above every screen say.
 import { countOf } from '@symptom-diary/core/time';
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useTimeZoneChanged } from '@/hooks/clock';
@@ -84,7 +84,7 @@ export function useStrips(): StripProps[] {
   const notice = useSyncStatus((status) => status.notice);
   const clock = useSyncStatus(describeClock);
   const isReadFailing = useFailingReads(({ reads }) => reads.length > 0);
-  const linkTo = (to: string, label: string): StripProps['action'] =>
+  const linkTo = (to: Href, label: string): StripProps['action'] =>
     path === to ? undefined : { label, run: async () => router.push(to) };
   const seeLog = linkTo('/problem-log', 'See log');
 

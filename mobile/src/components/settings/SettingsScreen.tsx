@@ -1,5 +1,5 @@
 import { PLATELET_UNIT } from '@symptom-diary/core/records';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { APP_VERSION } from '@/constants/version';
 import { NO_ADVICE_NOTICE } from '@/constants/wording';
@@ -19,7 +19,7 @@ import { askToSignOut } from '@/components/account/askToSignOut';
 
 const APPEARANCES = { dark: 'Dark', light: 'Light', system: 'System' } as const;
 
-const open = (path: string) => () => router.navigate(path);
+const open = (path: Href) => () => router.navigate(path);
 
 export function SettingsScreen(): ReactElement {
   const { displayName, diagnosisYear, plateletReference, email } = useProfile();

@@ -32,7 +32,7 @@ test('a newcomer signs in, is onboarded and reaches an empty Today', async () =>
 const OPEN_TO_ALL = ['/privacy', '/problem-log', '/delete-account', '/welcome'];
 const paths = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' })
   .filter((file) => /(^|\/)[^_+/][^/]*\.tsx$/.test(file))
-  .map((file) => `/${file}`.replace(/\/\(tabs\)|(\/index)?\.tsx$/g, '') || '/');
+  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
 
 test.each(paths)('signed out, %s is open only if it is meant for everyone', async (path) => {
   await launch(path);

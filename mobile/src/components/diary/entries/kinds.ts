@@ -1,5 +1,5 @@
 import type { EntryCollection } from '@symptom-diary/core/entries';
-import { router } from 'expo-router';
+import { router, type Route } from 'expo-router';
 import type { IconName } from '@/components/common/Icon';
 
 interface EntryKind {
@@ -8,7 +8,8 @@ interface EntryKind {
   /** On the Diary's filter chip. */
   plural: string;
   icon: IconName;
-  path: string;
+  /** Compiles only if the form's route exists. */
+  path: Extract<Route, `/log/${string}`>;
 }
 
 // prettier-ignore

@@ -1,0 +1,1 @@
+export { DiaryNavigator as default } from '@/components/frame/Navigator';
