@@ -1,5 +1,6 @@
 // All that a person entered in a record, as labelled lines.
 import { describeStep, formatAmount, stepsOf, type TreatmentPlan } from '../dosing';
+import { RECORD_COLUMNS, type Columns } from '../export/columns';
 import { planName } from '../medications';
 import type { Target } from '../merge';
 import {
@@ -7,31 +8,42 @@ import {
   APPOINTMENT_TYPES,
   BLEED_SEVERITIES,
   BLEED_TYPES,
-  BODY_AREAS,
-  BRUISE_SIZES,
   DOSE_STATUSES,
   INFUSION_LOCATIONS,
   MEDICINE_FORMS,
   MOODS,
-  PETECHIAE_EXTENTS,
   PLAN_STATUSES,
   PLATELET_SOURCES,
   PLATELET_UNIT,
+  whenOf,
   type Collection,
   type DoseLogFields,
   type FieldsOf,
   type PlanFields,
   type ProfileFields,
 } from '../records';
-import { formatDay, formatInstant } from '../time';
+import { formatDay, formatInstant, isDay } from '../time';
 
 /** Text by label, in the order to show. */
 export type Facts = Record<string, string | undefined>;
 
 type Describer<Fields> = (fields: Fields, plans: readonly TreatmentPlan[]) => Facts;
 
-function areaNames(areas: (keyof typeof BODY_AREAS)[]): string | undefined {
-  return areas.map((area) => BODY_AREAS[area]).join(', ') || undefined;
+function exportedFacts(collection: Collection, fields: object): Facts {
+  const columns = Object.entries(RECORD_COLUMNS[collection] as Columns<object>);
+  const { Note, ...facts } = Object.fromEntries(
+    columns.map(([heading, cell]) => [heading, String(cell(fields) ?? '') || undefined]),
+  );
+  const when = whenOf(collection, fields);
+  return { ...facts, When: isDay(when) ? formatDay(when) : formatInstant(when), Note };
+}
+
+function profileFacts({ displayName, diagnosisYear, plateletReference }: ProfileFields): Facts {
+  return {
+    Name: displayName,
+    'Year of diagnosis': diagnosisYear?.toString(),
+    'Reference value': `${plateletReference} ${PLATELET_UNIT}`,
+  };
 }
 
 function planFacts(plan: PlanFields): Facts {
@@ -70,24 +82,12 @@ function doseFacts(log: DoseLogFields, plans: readonly TreatmentPlan[]): Facts {
   };
 }
 
-const DESCRIBERS: { [C in Collection]: Describer<FieldsOf<C>> } & { profile: Describer<ProfileFields> } = {
+/** A type that is not listed is described by its columns in the CSV. */
+const DESCRIBERS: { [C in Collection]?: Describer<FieldsOf<C>> } = {
   platelets: ({ value, takenAt, source, note }) => ({
     Count: `${value} ${PLATELET_UNIT}`,
     When: formatInstant(takenAt),
     Source: PLATELET_SOURCES[source],
-    Note: note,
-  }),
-  bruises: ({ count, size, areas, occurredAt, note }) => ({
-    'Number of bruises': String(count),
-    'Largest size': BRUISE_SIZES[size],
-    'Body areas': areaNames(areas),
-    When: formatInstant(occurredAt),
-    Note: note,
-  }),
-  petechiae: ({ extent, areas, occurredAt, note }) => ({
-    Extent: PETECHIAE_EXTENTS[extent],
-    'Body areas': areaNames(areas),
-    When: formatInstant(occurredAt),
     Note: note,
   }),
   bleeds: ({ severity, type, durationMin, occurredAt, note }) => ({
@@ -111,16 +111,13 @@ const DESCRIBERS: { [C in Collection]: Describer<FieldsOf<C>> } & { profile: Des
     Reminder: APPOINTMENT_REMINDERS[reminder],
     Notes: notes,
   }),
-  profile: ({ displayName, diagnosisYear, plateletReference }) => ({
-    Name: displayName,
-    'Year of diagnosis': diagnosisYear?.toString(),
-    'Reference value': `${plateletReference} ${PLATELET_UNIT}`,
-  }),
   // Nobody types these, so they never clash.
   activity: () => ({}),
   exports: () => ({}),
 };
 
 export function factsOf(target: Target, fields: object, plans: readonly TreatmentPlan[]): Facts {
-  return (DESCRIBERS[target] as Describer<object>)(fields, plans);
+  if (target === 'profile') return profileFacts(fields as ProfileFields);
+  const describe = DESCRIBERS[target] as Describer<object> | undefined;
+  return describe ? describe(fields, plans) : exportedFacts(target, fields);
 }

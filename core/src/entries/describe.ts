@@ -11,6 +11,7 @@ import {
   type FieldsOf,
 } from '../records';
 import { countOf } from '../time';
+import type { EntryCollection } from './timeline';
 
 export interface EntryWords {
   title: string;
@@ -19,8 +20,7 @@ export interface EntryWords {
 }
 
 /** Dose logs are described by `describeDoseLog`, which needs their plan. */
-export type DescribedCollection =
-  'platelets' | 'bruises' | 'petechiae' | 'bleeds' | 'wellbeing' | 'appointments';
+type DescribedCollection = Exclude<EntryCollection, 'doses'>;
 
 function joined(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -1,18 +1,14 @@
-import { whenOf, type RecordOf } from '../records';
+import { COLLECTIONS, RECORD_TYPES, whenOf, type Collection, type RecordOf } from '../records';
 import { dayOf, timeOf } from '../time';
 
-/** What a person enters and finds in the Diary, in the order of the Add menu. */
-export const ENTRY_COLLECTIONS = [
-  'platelets',
-  'bruises',
-  'petechiae',
-  'bleeds',
-  'wellbeing',
-  'doses',
-  'appointments',
-] as const;
+export type EntryCollection = {
+  [C in Collection]: (typeof RECORD_TYPES)[C]['isEntry'] extends true ? C : never;
+}[Collection];
 
-export type EntryCollection = (typeof ENTRY_COLLECTIONS)[number];
+/** What a person enters and finds in the Diary, in the order of the Add menu. */
+export const ENTRY_COLLECTIONS: readonly EntryCollection[] = COLLECTIONS.filter(
+  (collection): collection is EntryCollection => RECORD_TYPES[collection].isEntry,
+);
 
 export type TimelineItem<Extra = unknown> = {
   [C in EntryCollection]: {

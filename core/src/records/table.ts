@@ -22,22 +22,24 @@ interface RecordType {
   addressedBy: 'id' | 'date';
   /** A thing that happened cannot be dated in the future. */
   happened: boolean;
+  /** An entry has a form, a place in the Add menu (in this table's order) and a row in the Diary. */
+  isEntry: boolean;
   one: string;
   many: string;
 }
 
 // prettier-ignore
 export const RECORD_TYPES = {
-  platelets:    { schema: () => plateletSchema,    datedBy: 'takenAt',    addressedBy: 'id',   happened: true,  one: 'platelet count',       many: 'platelet counts' },
-  bruises:      { schema: () => bruiseSchema,      datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bruise entry',         many: 'bruise entries' },
-  petechiae:    { schema: () => petechiaeSchema,   datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'petechiae entry',      many: 'petechiae entries' },
-  bleeds:       { schema: () => bleedSchema,       datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  one: 'bleed',                many: 'bleeds' },
-  wellbeing:    { schema: () => wellbeingSchema,   datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'fatigue & mood entry', many: 'fatigue & mood entries' },
-  plans:        { schema: () => planSchema,        datedBy: 'startDate',  addressedBy: 'id',   happened: false, one: 'treatment plan',       many: 'treatment plans' },
-  doses:        { schema: () => doseSchema,        datedBy: 'at',         addressedBy: 'id',   happened: true,  one: 'dose log',             many: 'dose logs' },
-  appointments: { schema: () => appointmentSchema, datedBy: 'at',         addressedBy: 'id',   happened: false, one: 'appointment',          many: 'appointments' },
-  activity:     { schema: () => activitySchema,    datedBy: 'date',       addressedBy: 'date', happened: true,  one: 'activity day',         many: 'activity days' },
-  exports:      { schema: () => shareExportSchema, datedBy: 'createdAt',  addressedBy: 'id',   happened: false, one: 'shared summary',       many: 'shared summaries' },
+  platelets:    { schema: () => plateletSchema,    datedBy: 'takenAt',    addressedBy: 'id',   happened: true,  isEntry: true,  one: 'platelet count',       many: 'platelet counts' },
+  bruises:      { schema: () => bruiseSchema,      datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  isEntry: true,  one: 'bruise entry',         many: 'bruise entries' },
+  petechiae:    { schema: () => petechiaeSchema,   datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  isEntry: true,  one: 'petechiae entry',      many: 'petechiae entries' },
+  bleeds:       { schema: () => bleedSchema,       datedBy: 'occurredAt', addressedBy: 'id',   happened: true,  isEntry: true,  one: 'bleed',                many: 'bleeds' },
+  wellbeing:    { schema: () => wellbeingSchema,   datedBy: 'date',       addressedBy: 'date', happened: true,  isEntry: true,  one: 'fatigue & mood entry', many: 'fatigue & mood entries' },
+  plans:        { schema: () => planSchema,        datedBy: 'startDate',  addressedBy: 'id',   happened: false, isEntry: false, one: 'treatment plan',       many: 'treatment plans' },
+  doses:        { schema: () => doseSchema,        datedBy: 'at',         addressedBy: 'id',   happened: true,  isEntry: true,  one: 'dose log',             many: 'dose logs' },
+  appointments: { schema: () => appointmentSchema, datedBy: 'at',         addressedBy: 'id',   happened: false, isEntry: true,  one: 'appointment',          many: 'appointments' },
+  activity:     { schema: () => activitySchema,    datedBy: 'date',       addressedBy: 'date', happened: true,  isEntry: false, one: 'activity day',         many: 'activity days' },
+  exports:      { schema: () => shareExportSchema, datedBy: 'createdAt',  addressedBy: 'id',   happened: false, isEntry: false, one: 'shared summary',       many: 'shared summaries' },
 } as const satisfies Record<string, RecordType>;
 
 export type Collection = keyof typeof RECORD_TYPES;

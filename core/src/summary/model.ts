@@ -15,7 +15,7 @@ import {
 } from '../trends';
 import { keyFigures, type Figure } from './figures';
 import { SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
-import { entryTable, withWellbeingNotes } from './tables';
+import { entryTable, LISTED_SECTIONS, withWellbeingNotes, type ListedSection } from './tables';
 import { doseTable, treatmentTable } from './treatments';
 
 export type SummaryBlock = { title: string; caption?: string } & ({ chart: Chart } | { table: Table });
@@ -68,7 +68,7 @@ function blocksOf(request: SummaryRequest): SummaryBlock[] {
   const { sections, records, range } = request;
   const when = (section: SummarySection, make: () => SummaryBlock | SummaryBlock[]): SummaryBlock[] =>
     sections.includes(section) ? [make()].flat() : [];
-  const entries = (section: Parameters<typeof entryTable>[1]): SummaryBlock[] =>
+  const entries = (section: ListedSection): SummaryBlock[] =>
     when(section, () => tableBlock(SUMMARY_SECTIONS[section], entryTable(request, section)));
 
   const symptoms = (['bruises', 'petechiae', 'bleeds'] as const).filter((symptom) =>
@@ -97,10 +97,7 @@ function blocksOf(request: SummaryRequest): SummaryBlock[] {
     ),
     ...when('wellbeing', () => chartBlocks(wellbeing)),
     ...when('activity', () => chartBlocks(activity, 'Read from the phone’s health data.')),
-    ...entries('platelets'),
-    ...entries('bruises'),
-    ...entries('petechiae'),
-    ...entries('appointments'),
+    ...LISTED_SECTIONS.filter((section) => section !== 'bleeds').flatMap(entries),
     ...when('treatments', () => tableBlock('Dose log', doseTable(request))),
     ...when('wellbeing', () =>
       tableBlock('Fatigue & mood by day', withWellbeingNotes(request, wellbeing.table)),

@@ -14,7 +14,10 @@ import {
 } from '../records';
 import { addDays, isWithin, type DayRange } from '../time';
 
-export const SUMMARY_SECTIONS = {
+/** Plans and their dose logs share one section. */
+export type SummarySection = Exclude<Collection, 'plans' | 'doses' | 'exports'> | 'treatments';
+
+export const SUMMARY_SECTIONS: Record<SummarySection, string> = {
   platelets: 'Platelet counts',
   treatments: 'Treatments',
   bleeds: 'Bleeds',
@@ -23,9 +26,7 @@ export const SUMMARY_SECTIONS = {
   wellbeing: 'Fatigue & mood',
   appointments: 'Appointments',
   activity: 'Activity',
-} as const;
-
-export type SummarySection = keyof typeof SUMMARY_SECTIONS;
+};
 
 export interface SummaryRequest {
   range: DayRange;

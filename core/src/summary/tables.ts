@@ -2,15 +2,22 @@ import { RECORD_COLUMNS } from '../export/columns';
 import { PLATELET_UNIT, whenOf } from '../records';
 import { formatInstant } from '../time';
 import type { Table } from '../trends';
-import { entriesOf, type SummaryRequest } from './request';
+import { entriesOf, SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
 
-type Timed = 'platelets' | 'bleeds' | 'bruises' | 'petechiae' | 'appointments';
+const WITH_OWN_TABLE = ['treatments', 'wellbeing', 'activity'] as const;
+
+export type ListedSection = Exclude<SummarySection, (typeof WITH_OWN_TABLE)[number]>;
+
+/** The sections that are printed as a plain list of their entries. */
+export const LISTED_SECTIONS = Object.keys(SUMMARY_SECTIONS).filter((section): section is ListedSection =>
+  WITH_OWN_TABLE.every((other) => other !== section),
+);
 
 const NOT_ON_PAPER = ['Platelet unit', 'Reminder'];
 const PAPER_HEADINGS: Record<string, string> = { 'Platelet count': `Count, ${PLATELET_UNIT}` };
 
 /** The CSV's columns, less those that would only fill the page. */
-export function entryTable<C extends Timed>(request: SummaryRequest, collection: C): Table {
+export function entryTable<C extends ListedSection>(request: SummaryRequest, collection: C): Table {
   const columns = Object.entries(RECORD_COLUMNS[collection]).filter(
     ([heading]) => !NOT_ON_PAPER.includes(heading),
   );

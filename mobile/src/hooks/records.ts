@@ -1,13 +1,15 @@
 // Reading the diary from a screen. Undefined means that a month is still being read from the disk.
 import type { Collection } from '@symptom-diary/core/records';
 import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDiaryStore } from '../stores/accountManager';
 import type { DiaryView, Entry, LatestQuery, Lookup } from '../stores/diary';
 import { keepReading } from '../stores/reading';
 import { useDiary } from './diaryFeed';
 
 export type { Entry };
+
+type EntriesByCollection = { [C in Collection]?: Entry<C>[] };
 
 const NO_PLANS: Entry<'plans'>[] = [];
 
@@ -23,6 +25,28 @@ function useLookup<T>(collection: Collection, look: (view: DiaryView) => Lookup<
 /** By each record's own day, oldest first. */
 export function useRecords<C extends Collection>(collection: C, range: DayRange): Entry<C>[] | undefined {
   return useLookup(collection, (view) => view.within(collection, range));
+}
+
+/** `useRecords` for each of the collections. */
+export function useRecordsOfEach(
+  collections: readonly Collection[],
+  range: DayRange,
+): EntriesByCollection | undefined {
+  const lists = useDiary(({ diary }) => collections.map((each) => diary?.view.within(each, range).found));
+  const isRead = lists.every((list) => list !== undefined);
+  useEffect(() => {
+    const { diary } = useDiaryStore.getState();
+    if (!diary || isRead) return undefined;
+    return keepReading(() =>
+      Promise.all(collections.map((each) => diary.read(each, (view) => view.within(each, range)))),
+    );
+  });
+  // Callers write the list in place, so it is new at each render.
+  const names = collections.join();
+  return useMemo(
+    () => (isRead ? Object.fromEntries(names.split(',').map((name, at) => [name, lists[at]])) : undefined),
+    [names, lists, isRead],
+  );
 }
 
 /** By the day of the due dose that each answers, which is how `dueDoses` wants them. */

@@ -2,12 +2,11 @@ import { timeline, type EntryCollection, type TimelineItem } from '@symptom-diar
 import { addDays, FIRST_DAY, LAST_DAY, type DayRange } from '@symptom-diary/core/time';
 import { useMemo, useState } from 'react';
 import { useNow, useToday } from './clock';
-import { useMonths, useRecords, type Entry } from './records';
+import { useMonths, useRecordsOfEach, type Entry } from './records';
 import { isSyncing, useSyncStatus } from './sync';
 
 export type DiaryItem = TimelineItem<Pick<Entry<EntryCollection>, 'sync' | 'syncMessage'>>;
 
-const NO_DAYS: DayRange = { from: LAST_DAY, to: FIRST_DAY };
 const PAGE_ROWS = 20;
 
 /** The entries of those kinds within the range, newest first. Undefined while any are being read. */
@@ -15,20 +14,8 @@ export function useTimeline(
   collections: readonly EntryCollection[],
   range: DayRange,
 ): DiaryItem[] | undefined {
-  const rangeFor = (collection: EntryCollection): DayRange =>
-    collections.includes(collection) ? range : NO_DAYS;
-  const platelets = useRecords('platelets', rangeFor('platelets'));
-  const bruises = useRecords('bruises', rangeFor('bruises'));
-  const petechiae = useRecords('petechiae', rangeFor('petechiae'));
-  const bleeds = useRecords('bleeds', rangeFor('bleeds'));
-  const wellbeing = useRecords('wellbeing', rangeFor('wellbeing'));
-  const doses = useRecords('doses', rangeFor('doses'));
-  const appointments = useRecords('appointments', rangeFor('appointments'));
-
-  return useMemo(() => {
-    const records = { platelets, bruises, petechiae, bleeds, wellbeing, doses, appointments };
-    return Object.values(records).every(Boolean) ? timeline(records) : undefined;
-  }, [platelets, bruises, petechiae, bleeds, wellbeing, doses, appointments]);
+  const records = useRecordsOfEach(collections, range);
+  return useMemo(() => records && timeline(records), [records]);
 }
 
 interface PagedTimeline {
