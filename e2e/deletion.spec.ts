@@ -149,7 +149,7 @@ test.describe('in the app', () => {
   });
 });
 
-for (const token of ['live', 'lapsed']) {
+for (const token of ['live', 'expired']) {
   test(`deletion case 8: a second device with a ${token} token and an unsent entry wipes itself`, async ({
     diary,
     server,
@@ -159,7 +159,7 @@ for (const token of ['live', 'lapsed']) {
     await diary.getByRole('textbox', { name: /Platelet count/ }).fill('31');
     await button(diary, 'Save').click();
     await expect(diary.getByText('Pending').first()).toBeVisible();
-    if (token === 'lapsed') {
+    if (token === 'expired') {
       await server.restart({ now: () => new Date(Date.now() + 91 * 86_400_000) });
       mend();
       await diary.reload();

@@ -65,7 +65,7 @@ test('case 2: the same address signs in again to a new, empty account', async ()
   ]);
 });
 
-test('case 10: a expired token deletes nothing, but is told once the account is gone', async () => {
+test('case 10: an expired token deletes nothing, but is told once the account is gone', async () => {
   const expired = await clientFor(server, EMAIL);
   aheadMs = 91 * 86_400_000;
   expect((await expired.call('DELETE', '/account')).body.code).toBe('session_expired');

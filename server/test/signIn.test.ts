@@ -158,8 +158,8 @@ test('signing out ends that session alone', async () => {
 });
 
 test('a session expires after 90 days without use', async () => {
-  const used = await signIn('lapse@example.com');
-  const idle = await signIn('lapse@example.com');
+  const used = await signIn('expiry@example.com');
+  const idle = await signIn('expiry@example.com');
   nowMs += 90 * DAY;
   // Use is noted in the background, so watch for that write.
   const writes = jest.spyOn(server.context.database, 'write');

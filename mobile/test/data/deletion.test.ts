@@ -104,11 +104,11 @@ describe.each([
   });
 });
 
-test.each(['live', 'lapsed'])(
+test.each(['live', 'expired'])(
   'deletion case 8: a second phone with a %s token and unsent writes wipes itself, and the new account stays empty',
   async (token) => {
     const second = await phoneInUse();
-    if (token === 'lapsed') world.serverAheadMs = 91 * DAY_MS;
+    if (token === 'expired') world.serverAheadMs = 91 * DAY_MS;
     else second.isOffline = true;
     await second.save('platelets', count(30));
     await until(() => token === 'live' || second.state.phase === 'signedOut');
@@ -140,7 +140,7 @@ test('deletion case 9: an answer that comes after the wipe refills nothing', asy
   await expectForgotten(phone);
 });
 
-test('deletion case 10: a expired token proves nothing, and the request resumes for that account alone', async () => {
+test('deletion case 10: an expired token proves nothing, and the request resumes for that account alone', async () => {
   const phone = await phoneInUse();
   world.serverAheadMs = 91 * DAY_MS;
   await phone.accountManager.requestDeletion();

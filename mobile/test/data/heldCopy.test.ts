@@ -64,7 +64,7 @@ describe('a 401', () => {
     expect([...phone.traces]).toEqual(['reminder']);
   });
 
-  test('for a expired token holds unsent writes until that account signs in again', async () => {
+  test('for an expired token holds unsent writes until that account signs in again', async () => {
     const phone = await world.phone();
     world.serverAheadMs = 91 * DAY_MS;
     await phone.save('platelets', count(2));

@@ -2,7 +2,7 @@ import { logFailure } from '../../data/failureLog';
 import type { TabLock } from './types';
 
 // After a reload, the page that was here can hold the lock a moment longer.
-const HANDOVER_MS = 1500;
+const LOCK_WAIT_MS = 1500;
 
 let isHeld = false;
 
@@ -10,7 +10,7 @@ export const tabLock: TabLock = {
   claim: ({ takeOver, onLost }) =>
     new Promise((resolve) => {
       if (isHeld) return resolve(true);
-      const options = takeOver ? { steal: true } : { signal: AbortSignal.timeout(HANDOVER_MS) };
+      const options = takeOver ? { steal: true } : { signal: AbortSignal.timeout(LOCK_WAIT_MS) };
       navigator.locks
         .request('diary', options, () => {
           isHeld = true;
