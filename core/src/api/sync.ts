@@ -1,6 +1,6 @@
 // What a syncing device and the server say to each other.
 import type { ChangeTimes, Collection } from '../records';
-import type { Change, ErrorBody } from '.';
+import type { Change, ErrorBody } from './answers';
 
 /** Goes up with each new record type or field. A caller that states none is treated as the docs say. */
 export const SCHEMA_VERSION = 2;

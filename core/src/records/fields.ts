@@ -53,7 +53,7 @@ export function wholeNumber(label: string, least: number, most: number): z.ZodMi
   return z.int(refusal).check(z.gte(least, refusal), z.lte(most, refusal));
 }
 
-export const AMOUNT_LIMIT = 10_000_000;
+const AMOUNT_LIMIT = 10_000_000;
 
 export function amount(label: string): z.ZodMiniType<number, number> {
   return z

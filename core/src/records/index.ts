@@ -5,5 +5,6 @@ export * from './table';
 // By name, because `export *` would build every schema as soon as anything here is used.
 export { shareExportSchema } from './entries';
 export { profileSchema, type Profile, type ProfileFields } from './profile';
-export { MOST_TIMES, planSchema, sharesRhythm } from './treatments';
+export { planSchema, sharesRhythm } from './treatmentRules';
+export { MOST_TIMES } from './treatments';
 export type * from './treatments';

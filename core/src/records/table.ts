@@ -11,7 +11,7 @@ import {
   shareExportSchema,
   wellbeingSchema,
 } from './entries';
-import { doseSchema, planSchema } from './treatments';
+import { doseSchema, planSchema } from './treatmentRules';
 
 interface RecordType {
   /** A function, so that the app can draw its first screen before any schema is built. */

@@ -1,9 +1,10 @@
 // What must hold between the fields of a plan, and of a dose log.
+import * as z from 'zod/mini';
 import { findMedication } from '../medications/list';
 import { LAST_DAY } from '../time';
-import type { DoseLogFields, PlanFields, Regimen } from './treatments';
+import { doseShape, planShape, type DoseLogFields, type PlanFields, type Regimen } from './treatments';
 
-export type Problem = [path: string, message: string];
+type Problem = [path: string, message: string];
 type Rule = [isBroken: boolean, path: string, message: string];
 
 function broken(rules: Rule[], pathPrefix = ''): Problem[] {
@@ -74,7 +75,7 @@ function changeProblems(plan: PlanFields): Problem[] {
 }
 
 // prettier-ignore
-export function planProblems(plan: PlanFields): Problem[] {
+function planProblems(plan: PlanFields): Problem[] {
   return [
     ...broken([
       ...medicineRules(plan),
@@ -88,9 +89,22 @@ export function planProblems(plan: PlanFields): Problem[] {
   ];
 }
 
-export function doseLogProblems({ scheduledDate, scheduledTime }: DoseLogFields): Problem[] {
+function doseLogProblems({ scheduledDate, scheduledTime }: DoseLogFields): Problem[] {
   return broken([
     [!!scheduledDate && !scheduledTime, 'scheduledTime', 'Scheduled time is required with a scheduled date.'],
     [!scheduledDate && !!scheduledTime, 'scheduledDate', 'Scheduled date is required with a scheduled time.'],
   ]);
 }
+
+/** Rules that span fields. They run once every field is sound by itself. */
+function obeying<T>(problemsOf: (value: T) => Problem[]): z.core.$ZodCheck<T> {
+  return z.check<T>(({ value, issues }) => {
+    if (issues.length > 0) return;
+    for (const [path, message] of problemsOf(value)) {
+      issues.push({ code: 'custom', input: value, path: path.split('.'), message });
+    }
+  });
+}
+
+export const planSchema = planShape.check(obeying(planProblems));
+export const doseSchema = doseShape.check(obeying(doseLogProblems));

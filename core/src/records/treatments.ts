@@ -1,3 +1,4 @@
+// The fields of a plan and of a dose log. Their schemas, which add the rules between fields, are in treatmentRules.
 import * as z from 'zod/mini';
 import { DOSE_STATUSES, INFUSION_LOCATIONS, MEDICINE_FORMS, PLAN_STATUSES, SCHEDULE_TYPES } from './choices';
 import {
@@ -15,9 +16,6 @@ import {
   uuid,
   wholeNumber,
 } from './fields';
-import { doseLogProblems, planProblems, type Problem } from './treatmentRules';
-
-export { sharesRhythm } from './treatmentRules';
 
 export const MOST_TIMES = 12;
 
@@ -25,16 +23,6 @@ const weekday = wholeNumber('Weekday', 1, 7);
 
 function sorted<T>(): z.core.$ZodCheck<T[]> {
   return z.overwrite<T[]>((items) => (Array.isArray(items) ? [...items].sort() : items));
-}
-
-/** Rules that span fields. They run once every field is sound by itself. */
-function obeying<T>(problemsOf: (value: T) => Problem[]): z.core.$ZodCheck<T> {
-  return z.check<T>(({ value, issues }) => {
-    if (issues.length > 0) return;
-    for (const [path, message] of problemsOf(value)) {
-      issues.push({ code: 'custom', input: value, path: path.split('.'), message });
-    }
-  });
 }
 
 const regimenFields = {
@@ -65,7 +53,7 @@ const regimenFields = {
   ),
 };
 
-const planShape = group('A treatment plan', {
+export const planShape = group('A treatment plan', {
   ...regimenFields,
   medicationCode: optionalText('Medication code'),
   customName: optionalText('Medicine name'),
@@ -95,7 +83,7 @@ const planShape = group('A treatment plan', {
   ),
 });
 
-const doseShape = group('A dose log', {
+export const doseShape = group('A dose log', {
   planId: uuid('Treatment'),
   at: instant(),
   status: choice('Status', DOSE_STATUSES),
@@ -110,9 +98,5 @@ const doseShape = group('A dose log', {
 
 export type Regimen = z.output<z.ZodMiniObject<typeof regimenFields>>;
 export type PlanFields = z.output<typeof planShape>;
-export type PlanChange = NonNullable<PlanFields['changes']>[number];
 export type PlanPause = NonNullable<PlanFields['pauses']>[number];
 export type DoseLogFields = z.output<typeof doseShape>;
-
-export const planSchema = planShape.check(obeying(planProblems));
-export const doseSchema = doseShape.check(obeying(doseLogProblems));

@@ -5,7 +5,7 @@ export function isHeld({ status }: Account): boolean {
   return status === 'lapsed';
 }
 
-export function shareAddress(one: Account, other: Account): boolean {
+function shareAddress(one: Account, other: Account): boolean {
   return !!one.profile && one.profile.email === other.profile?.email;
 }
 

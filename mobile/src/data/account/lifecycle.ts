@@ -5,6 +5,7 @@ import { createSerialQueue } from '../serialQueue';
 import { isUndecided } from './held';
 import type { Platform } from './platform';
 import { problemOf } from './problems';
+import { MIGRATIONS } from './migrations';
 import { Registry, type Account } from './registry';
 import { openSession, type Session } from './session';
 import { finishWipe, markExpired } from './wipe';
@@ -55,7 +56,7 @@ export class Lifecycle {
     return this.serially(() =>
       this.carryOut(async () => {
         await this.closeSession();
-        this.registry = await Registry.open(this.platform.store, this.platform.secrets);
+        this.registry = await Registry.open(this.platform.store, this.platform.secrets, MIGRATIONS);
       }),
     );
   }

@@ -5,13 +5,7 @@ import { AccountStorage } from '../accountStorage';
 import { bucketKey, parseBucket } from '../diary/monthBuckets';
 import { Outbox } from '../diary/outbox';
 import { addressOf, toBase, type Target, type Write } from '../diary/write';
-import type { Account } from './registry';
-
-/**
- * Gives the account as the new format has it. Must be safe to repeat, since the app can be killed before the new
- * format number is stored.
- */
-export type Migration = (store: KeyValueStore, account: Account) => Promise<Account>;
+import type { Account, Migration } from './registry';
 
 async function readCached(store: KeyValueStore, { profile }: Account, collection: Target): Promise<Change[]> {
   if (collection === 'profile') return profile ? [{ ...profile, collection }] : [];

@@ -4,7 +4,6 @@ import type { SecretStore } from '../../services/secrets/types';
 import type { KeyValueStore } from '../../services/storage/types';
 import { createSerialQueue } from '../serialQueue';
 import { parseStored } from '../storedJson';
-import { MIGRATIONS, type Migration } from './migrations';
 
 export const REGISTRY_KEY = 'accounts';
 
@@ -24,7 +23,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 export interface Account {
   id: string;
-  /** A expired account was signed out by the server, and its whole copy is held unseen, with its old token. */
+  /** `lapsed` is the stored word for expired: the server signed it out, and its copy and old token are held unseen. */
   status: 'signedIn' | 'lapsed' | 'wiping';
   /** As at sign-in. Absent while wiping, and in an account that expired under format 1. */
   profile?: Profile;
@@ -39,6 +38,12 @@ export interface Account {
   /** Set with `wiping` when the server has confirmed the deletion. */
   isDeleted?: boolean;
 }
+
+/**
+ * Gives the account as the new format has it. Must be safe to repeat, since the app can be killed before the new
+ * format number is stored.
+ */
+export type Migration = (store: KeyValueStore, account: Account) => Promise<Account>;
 
 interface Stored {
   format: number;
@@ -57,11 +62,7 @@ export class Registry {
     private tokens: Record<string, string>,
   ) {}
 
-  static async open(
-    store: KeyValueStore,
-    secrets: SecretStore,
-    migrations: Migration[] = MIGRATIONS,
-  ): Promise<Registry> {
+  static async open(store: KeyValueStore, secrets: SecretStore, migrations: Migration[]): Promise<Registry> {
     const format = migrations.length + 1;
     const [[text], secret] = await Promise.all([store.read([REGISTRY_KEY]), secrets.read()]);
     const stored = parseStored<Stored>(text, (value) => value.format >= 1 && Array.isArray(value.accounts));

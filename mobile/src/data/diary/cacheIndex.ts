@@ -1,12 +1,18 @@
 import { SCHEMA_VERSION } from '@symptom-diary/core/api';
-import type { Collection, Profile } from '@symptom-diary/core/records';
+import type { Collection, DoseLogFields, Profile } from '@symptom-diary/core/records';
 import type { KeyValueStore } from '../../services/storage/types';
 import { parseStored } from '../storedJson';
-import type { RemovedDuplicate } from './duplicateLogs';
 import { CACHE_PREFIX } from './monthBuckets';
 import type { ClockState } from './stampClock';
 
 export const INDEX_KEY = `${CACHE_PREFIX}index`;
+
+/** A dose log that was removed here because its dose had others. */
+interface RemovedDuplicate {
+  id: string;
+  fields: DoseLogFields;
+  keptIds: string[];
+}
 
 /** How far the cache has caught up with the server, and what else syncing has to remember. */
 export interface CacheProgress extends ClockState {

@@ -37,7 +37,7 @@ import {
   type Write,
 } from './write';
 
-export class InvalidRecord extends Error {
+class InvalidRecord extends Error {
   constructor(
     message: string,
     readonly fields: FieldMessages,

@@ -2,20 +2,22 @@
 import type { Change } from '@symptom-diary/core/api';
 import { doseLogDay, dueDoses, logsOfDose } from '@symptom-diary/core/dosing';
 import { toRevision } from '@symptom-diary/core/merge';
-import { isTombstone, type DoseLogFields } from '@symptom-diary/core/records';
-import type { Diary } from './diary';
-import type { Entry } from './view';
+import { isTombstone, type Collection, type DoseLogFields } from '@symptom-diary/core/records';
+import type { Cache } from './cache';
+import type { Conflicts } from './conflicts';
+import type { DiaryView, Entry, Lookup } from './view';
 
-/** A log that was removed here because its dose had others. */
-export interface RemovedDuplicate {
-  id: string;
-  fields: DoseLogFields;
-  keptIds: string[];
+/** What is needed of `Diary`, which imports this file. */
+interface DiaryAccess {
+  cache: Cache;
+  conflicts: Conflicts;
+  read<T>(collection: Collection, look: (view: DiaryView) => Lookup<T>): Promise<T>;
+  persist(): Promise<unknown>;
 }
 
 const MOST_REMEMBERED = 30;
 
-async function otherLogIds(diary: Diary, log: Entry<'doses'>): Promise<string[]> {
+async function otherLogIds(diary: DiaryAccess, log: Entry<'doses'>): Promise<string[]> {
   const day = doseLogDay(log);
   const range = { from: day, to: day };
   const plan = await diary.read('plans', (view) => view.one('plans', log.planId));
@@ -27,7 +29,7 @@ async function otherLogIds(diary: Diary, log: Entry<'doses'>): Promise<string[]>
 }
 
 /** Call before the user's removal of a log is queued. */
-export async function noteLogRemoval(diary: Diary, log: Entry<'doses'>): Promise<void> {
+export async function noteLogRemoval(diary: DiaryAccess, log: Entry<'doses'>): Promise<void> {
   const keptIds = await otherLogIds(diary, log);
   const known = diary.cache.progress.removedDuplicates ?? [];
   // Whoever removes a log that they had kept knows what they are doing.
@@ -44,7 +46,7 @@ function answersSameDose(a: DoseLogFields, b: DoseLogFields): boolean {
 }
 
 /** Call before the changes reach the cache, so that the user is told before the dose reads as due. */
-export function watchRemovedDuplicates({ cache, conflicts }: Diary, changes: Change[]): void {
+export function watchRemovedDuplicates({ cache, conflicts }: DiaryAccess, changes: Change[]): void {
   for (const conflict of conflicts.all().filter(({ kind }) => kind === 'bothRemoved')) {
     const isLoggedAgain = changes.some(
       (change) => 'planId' in change && answersSameDose(change, conflict.other as DoseLogFields),

@@ -13,7 +13,7 @@ import {
   type WriteContent,
 } from './write';
 
-export const OUTBOX_PREFIX = 'outbox/';
+const OUTBOX_PREFIX = 'outbox/';
 const SET_ASIDE_PREFIX = 'damaged/';
 
 function keyOf(address: Address): string {
