@@ -41,6 +41,47 @@ const forbid = (files, ...patterns) => ({
 const forbidInApp = (folder, ...patterns) =>
   forbid(`mobile/${folder}/**`, otherWorkspaces('server'), ...patterns);
 
+/** Each may import only those before it, so there is no cycle between them. */
+const COMPONENT_FOLDERS = [
+  'common',
+  'diary',
+  'treatments',
+  'trends',
+  'share',
+  'sync',
+  'today',
+  'account',
+  'settings',
+  'frame',
+];
+
+const forbidInComponents = (folder, position) =>
+  forbidInApp(
+    `src/components/${folder}`,
+    deviceStorage,
+    zustandStores,
+    layersAbove('app'),
+    ...COMPONENT_FOLDERS.slice(position + 1).map((later) => ({
+      regex: `^(@/components/|(\\.\\./)+(components/)?)${later}/`,
+      message: `${folder} comes before ${later} in COMPONENT_FOLDERS. Move what they share to an earlier folder.`,
+    })),
+  );
+
+const onlyFiles = (folder, allowed, message) => ({
+  files: [`${folder}/**`],
+  ignores: allowed.map((name) => `${folder}/${name}`),
+  rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message }] },
+});
+
+const UNPROTECTED_ROUTES = [
+  '+not-found',
+  'delete-account',
+  'onboarding',
+  'privacy',
+  'problem-log',
+  'welcome',
+];
+
 const BROWSER_STORAGE = ['localStorage', 'sessionStorage', 'indexedDB'];
 
 export default defineConfig(
@@ -84,7 +125,17 @@ export default defineConfig(
   }),
   forbid('server/src/**', otherWorkspaces('mobile')),
   forbidInApp('{app,src}', deviceStorage, zustandStores),
-  forbidInApp('src/components', deviceStorage, zustandStores, layersAbove('app')),
+  ...COMPONENT_FOLDERS.map(forbidInComponents),
+  onlyFiles(
+    'mobile/src/components',
+    COMPONENT_FOLDERS.map((folder) => `${folder}/**`),
+    'Give this folder a place in COMPONENT_FOLDERS.',
+  ),
+  onlyFiles(
+    'mobile/app',
+    ['[(]diary[)]/**', '_layout.tsx', '+native-intent.*', ...UNPROTECTED_ROUTES.map((name) => `${name}.tsx`)],
+    'This route opens while signed out. Move it into app/(diary), or add it to UNPROTECTED_ROUTES.',
+  ),
   forbidInApp('src/hooks', deviceStorage, zustandStores, layersAbove('app', 'components')),
   forbidInApp('src/stores', deviceStorage, layersAbove('app', 'components', 'hooks')),
   forbidInApp('src/data', deviceStorage, zustandStores, layersAbove('app', 'components', 'hooks', 'stores')),

@@ -9,7 +9,7 @@ const FOLDERS = ['core/src', 'server/src', 'mobile/app', 'mobile/src'];
 const FILES = ['mobile/app.config.ts'];
 
 /** Stands for whatever is filled in at run time, which may be a medicine's name or an amount. */
-export const FILLED_IN = '{}';
+const FILLED_IN = '{}';
 
 /** A sentence is read whole, although the source may build it from a template, a sum or nested elements. */
 function textOf(node: ts.Node): string | undefined {

@@ -14,14 +14,14 @@ export const sum = (results) => ({
   failed: results.reduce((total, { failed = 0 }) => total + failed, 0),
 });
 
-async function inTurn(items, stageFor) {
+async function runEach(items, stageFor) {
   const results = [];
   for (const item of items) results.push(await stageFor(item));
   return sum(results);
 }
 
-async function check(commandLine) {
-  return (await succeeds(commandLine)) ? { passed: 1, failed: 0 } : { passed: 0, failed: 1 };
+async function check(commandLine, env) {
+  return (await succeeds(commandLine, { env })) ? { passed: 1, failed: 0 } : { passed: 0, failed: 1 };
 }
 
 async function counted(commandLine, env, countsIn) {
@@ -47,9 +47,18 @@ function jest(projects, env = {}) {
   );
 }
 
+async function lint() {
+  const findCycles = [...tool('dependency-cruiser', 'depcruise'), 'core/src', 'server/src', 'mobile/src'];
+  return sum([
+    await check([...tool('eslint'), '--max-warnings=0', '.']),
+    await check(tool('knip')),
+    await runEach(['web', 'ios', 'android'], (PLATFORM) => check(findCycles, { PLATFORM })),
+  ]);
+}
+
 async function types() {
   writeRouteTypes();
-  return inTurn(['core', 'server', 'mobile', 'bench'], (project) =>
+  return runEach(['core', 'server', 'mobile', 'bench'], (project) =>
     check([...tool('typescript', 'tsc'), '-p', project]),
   );
 }
@@ -80,12 +89,12 @@ async function browser() {
 }
 
 export const STAGES = {
-  lint: () => check([...tool('eslint'), '--max-warnings=0', '.']),
+  lint,
   format: () => check([...tool('prettier'), '--check', '.']),
   types,
   unit: () => jest(['core', 'server', 'device']),
   zones: () =>
-    inTurn(ZONES, (TZ) => {
+    runEach(ZONES, (TZ) => {
       console.log(`In ${TZ}`);
       return jest(['core'], { TZ });
     }),

@@ -4,7 +4,7 @@ import type { FieldsOf } from '../records';
 import { addDays, dayOf, formatNearDay, localDay, localMoment, timeOf, toInstant } from '../time';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 // Without places of their own, a few days of frequent doses would crowd out next week's appointment.
 const PLACES_FOR_APPOINTMENTS = 10;
 // iOS rejects a moment that has passed by the time it is scheduled.

@@ -34,7 +34,7 @@ export interface Summary extends SummaryNames {
   blocks: SummaryBlock[];
 }
 
-export const NOTHING_RECORDED = 'Nothing recorded in this range.';
+const NOTHING_RECORDED = 'Nothing recorded in this range.';
 
 function tableBlock(title: string, table: Table, caption?: string): SummaryBlock {
   return {

@@ -22,7 +22,7 @@ export const PROFILE = {
   plateletReference: 30,
   ...STAMPS,
 };
-export const PLAN_ID = '00000000-0000-4000-8000-000000000001';
+const PLAN_ID = '00000000-0000-4000-8000-000000000001';
 
 export const daily = (dose) => ({ dose, unit: 'mg', route: 'oral', scheduleType: 'daily', times: ['08:00'] });
 export const plan = (fields = {}) => ({

@@ -16,7 +16,6 @@ import { dismissNotices } from '../data/sync/status';
 import { thisPlatform } from '../data/thisPlatform';
 import { currentSession, accountManager, useDiaryStore } from './accountManager';
 
-export { InvalidRecord } from '../data/diary/diary';
 export type { Entry, LatestQuery, Lookup, DiaryView } from '../data/diary/view';
 export type { SyncStatus } from '../data/sync/status';
 export type { Write } from '../data/diary/write';

@@ -80,7 +80,7 @@ function rank(chemblId: string, family: Molecule[], sought: string): RankedHit {
 }
 
 /** Exact matches first, then approved medicines; otherwise in ChEMBL's order. */
-export function toHits(answer: unknown, text: string): LookupHit[] {
+function toHits(answer: unknown, text: string): LookupHit[] {
   return [...groupByParent(answerSchema.parse(answer).molecules)]
     .map(([parentId, family]) => rank(parentId, family, text.toLowerCase()))
     .sort((a, b) => b.exactness - a.exactness || b.phase - a.phase)

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { confirm } from '../questions';
 
-export function confirmDiscard(): Promise<boolean> {
+function confirmDiscard(): Promise<boolean> {
   return confirm({
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
