@@ -1,7 +1,9 @@
+import { execFileSync } from 'node:child_process';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { ensureInstalled } from './install.mjs';
+import { APP_CONFIG_FILE, PHONE_API_URL, PHONE_BUNDLES } from './phoneBundles.cjs';
 import { EXPO_ENV, fromRoot, run, tool } from './run.mjs';
 import { filesUnder, whenStale } from './stale.mjs';
 
@@ -19,7 +21,7 @@ const APP_INPUTS = [
   'babel.config.js',
   'metro.config.js',
   'metro',
-];
+].map((name) => `mobile/${name}`);
 
 async function precompress(file) {
   const bytes = await readFile(file);
@@ -62,6 +64,17 @@ async function exportApp() {
   await Promise.all(compressible.map((file) => precompress(fromRoot(file))));
 }
 
+/** The JavaScript that a release build hands to Hermes's compiler, which is not minified. */
+async function exportPhones() {
+  const cwd = fromRoot('mobile');
+  const env = { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_API_URL: PHONE_API_URL, EXPO_NO_DOTENV: '1' };
+  const [node, expo] = tool('expo');
+  const flags = ['--no-bytecode', '--no-minify', '--source-maps', '--output-dir', PHONE_BUNDLES];
+  await run([node, expo, 'export', '-p', 'ios', '-p', 'android', ...flags], { cwd, env });
+  const config = execFileSync(node, [expo, 'config', '--json', '--type', 'public'], { cwd, env });
+  await writeFile(APP_CONFIG_FILE, config);
+}
+
 async function bundleServer() {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(await readFile(fromRoot('package.json'), 'utf8'));
@@ -84,10 +97,22 @@ export function buildApp() {
     {
       name: 'app',
       title: 'Building the app for the browser (about a minute the first time)',
-      inputs: [...SHARED_INPUTS, ...APP_INPUTS.map((name) => `mobile/${name}`)],
+      inputs: [...SHARED_INPUTS, ...APP_INPUTS],
       output: 'dist/app/sw.js',
     },
     exportApp,
+  );
+}
+
+export function buildPhones() {
+  return whenStale(
+    {
+      name: 'phones',
+      title: 'Bundling the app for both phones',
+      inputs: [...SHARED_INPUTS, ...APP_INPUTS, 'scripts/lib/phoneBundles.cjs'],
+      output: '.cache/phone-bundles',
+    },
+    exportPhones,
   );
 }
 

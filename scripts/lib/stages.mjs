@@ -1,7 +1,7 @@
 // What `npm test` runs. Each stage resolves to { passed, failed } or to { skipped: reason }.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { buildAll } from './build.mjs';
+import { buildAll, buildPhones } from './build.mjs';
 import { writeRouteTypes } from './routeTypes.mjs';
 import { EXPO_ENV, fromRoot, succeeds, tool } from './run.mjs';
 
@@ -101,6 +101,6 @@ export const STAGES = {
   postgres,
   components: () => jest(['ios', 'android']),
   browser,
-  phones: () => jest(['phones']),
+  phones: () => buildPhones().then(() => jest(['phones'])),
   install: () => jest(['packages', 'install']),
 };

@@ -1,5 +1,5 @@
 // The one check that forms and the server both run.
-import type * as z from 'zod/mini';
+import type * as z from './zod';
 import { isDay, localDay } from '../time';
 import { profileSchema, type ProfileFields } from './profile';
 import { RECORD_TYPES, whenOf, type Collection, type FieldsOf } from './table';

@@ -1,5 +1,5 @@
 // The kinds of field that schemas are built from. Every message names the field and the cause.
-import * as z from 'zod/mini';
+import * as z from './zod';
 import { FIRST_DAY, isClockTime, isDay, isInstant } from '../time';
 
 export const NOTE_LIMIT = 500;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 import { DEFAULT_PLATELET_REFERENCE, PLATELET_LIMIT } from './choices';
 import { group, instant, optional, optionalText, wholeNumber } from './fields';
 import type { Stamps } from './table';

@@ -1,5 +1,5 @@
 // Every record type, declared once. Routes, storage, sync, export and deletion are driven from this table.
-import type * as z from 'zod/mini';
+import type * as z from './zod';
 import { dayOf } from '../time';
 import {
   activitySchema,

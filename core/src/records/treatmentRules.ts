@@ -1,5 +1,5 @@
 // What must hold between the fields of a plan, and of a dose log.
-import * as z from 'zod/mini';
+import * as z from './zod';
 import { findMedication } from '../medications/list';
 import { LAST_DAY } from '../time';
 import { doseShape, planShape, type DoseLogFields, type PlanFields, type Regimen } from './treatments';

@@ -1,5 +1,5 @@
 // The fields of a plan and of a dose log. Their schemas, which add the rules between fields, are in treatmentRules.
-import * as z from 'zod/mini';
+import * as z from './zod';
 import { DOSE_STATUSES, INFUSION_LOCATIONS, MEDICINE_FORMS, PLAN_STATUSES, SCHEDULE_TYPES } from './choices';
 import {
   amount,

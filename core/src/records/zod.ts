@@ -1,0 +1,27 @@
+// The parts of zod that core uses. The app's bundles hold only these, so add a name here before calling it.
+export {
+  _default,
+  array,
+  check,
+  enum,
+  gt,
+  gte,
+  guid,
+  int,
+  lte,
+  maxLength,
+  meta,
+  minLength,
+  nullable,
+  number,
+  object,
+  optional,
+  overwrite,
+  pipe,
+  refine,
+  string,
+  toLowerCase,
+  transform,
+  trim,
+} from 'zod/mini';
+export type { core, output, ZodMiniObject, ZodMiniOptional, ZodMiniString, ZodMiniType } from 'zod/mini';
