@@ -38,7 +38,7 @@ test('acceptance 12: no screen or dialog shows advice', async ({ page, tour }) =
   expect(findAdvice(await page.evaluate(shownTexts))).toEqual(['Take your dose now']);
 });
 
-test('acceptance 12: the search fails when advice is planted in the source', () => {
+test('acceptance 12: the search for treatment advice finds some that is planted in the source', () => {
   const sources = readSources();
   const plants = {
     'mobile/src/components/today/TodayScreen.tsx': (source) =>
@@ -53,7 +53,7 @@ test('acceptance 12: the search fails when advice is planted in the source', () 
   }
 });
 
-test('acceptance 12: advice is told from record-keeping', () => {
+test('acceptance 12: the search for treatment advice tells it from words that only keep a record', () => {
   const advice = [
     'Your count is low, so you may need a higher dose.',
     'Ask your doctor about switching treatment.',

@@ -44,7 +44,7 @@ test.describe('in the app', () => {
     await openDeletion(page);
   });
 
-  test('acceptance 11: deleting by typing signs out, and signing in again shows an empty app', async ({
+  test('acceptance 11: typing DELETE deletes the account and signs out, and signing in again shows an empty app', async ({
     page,
     server,
     signIn,
@@ -64,7 +64,7 @@ test.describe('in the app', () => {
     await expect(page.getByText('No count yet')).toBeVisible();
   });
 
-  test('deletion case 3: after a 500, Retry is offered, also after a restart', async ({ page, server }) => {
+  test('after a 500, Retry is offered, also after a restart', async ({ page, server }) => {
     const mend = server.faults.fail('DELETE /account', {
       status: 500,
       code: 'internal',
@@ -89,10 +89,7 @@ test.describe('in the app', () => {
     await expectForgotten(page);
   });
 
-  test('deletion case 3: a silent server is given up on after 15 s, and asked again', async ({
-    page,
-    server,
-  }) => {
+  test('a silent server is given up on after 15 s, and asked again', async ({ page, server }) => {
     const mend = server.faults.silence('DELETE /account');
     await confirm(page);
     await expect(page.getByText('did not answer within 15 seconds')).toBeVisible({ timeout: 40_000 });
@@ -102,10 +99,7 @@ test.describe('in the app', () => {
     await expectForgotten(page);
   });
 
-  test('deletion case 4: asked in airplane mode, it finishes by itself on reconnection', async ({
-    page,
-    api,
-  }) => {
+  test('asked in airplane mode, it finishes by itself on reconnection', async ({ page, api }) => {
     await keptForOffline(page);
     await page.context().setOffline(true);
     await confirm(page);
@@ -141,7 +135,7 @@ test.describe('in the app', () => {
     expect(deleteRequests(server)).toEqual([]);
   });
 
-  test('deletion case 5: the answer is lost, and the retry wipes the device', async ({ page, server }) => {
+  test('the answer is lost, and the retry wipes the device', async ({ page, server }) => {
     server.faults.loseAnswer('DELETE /account', { times: 1 });
     await confirm(page);
     await expectForgotten(page);
@@ -150,7 +144,7 @@ test.describe('in the app', () => {
 });
 
 for (const token of ['live', 'expired']) {
-  test(`deletion case 8: a second device with a ${token} token and an unsent entry wipes itself`, async ({
+  test(`a second device with a ${token} token and an unsent entry wipes itself`, async ({
     diary,
     server,
   }) => {

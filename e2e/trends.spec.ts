@@ -42,7 +42,7 @@ test.describe('with entries', () => {
   });
 
   // A browser has no health platform, which the app treats as it does a refusal. The phone tests refuse for real.
-  test('acceptance 9: without activity access that chart says so, and the others are drawn', async ({
+  test('acceptance 9: with no access to health data, the activity chart says so and the other charts are drawn', async ({
     page,
   }) => {
     const activity = card(page, 'Activity');

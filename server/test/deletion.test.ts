@@ -21,7 +21,7 @@ afterEach(async () => {
   rmSync(dataDir, { recursive: true });
 });
 
-test('case 1: no table or file holds anything of a deleted account, and another account is unchanged', async () => {
+test('no table or file holds anything of a deleted account, and another account is unchanged', async () => {
   const leaver = await clientFor(server, EMAIL);
   const stayer = await clientFor(server, 'stayer@example.com');
   async function fill({ call }, mark) {
@@ -53,7 +53,7 @@ test('case 1: no table or file holds anything of a deleted account, and another 
   expect(await stayer.call('GET', '/changes')).toEqual(kept);
 });
 
-test('case 2: the same address signs in again to a new, empty account', async () => {
+test('the same address signs in again to a new, empty account', async () => {
   const first = await clientFor(server, EMAIL);
   await first.call('POST', '/platelets', samples().platelets);
   await first.call('DELETE', '/account');
@@ -65,7 +65,7 @@ test('case 2: the same address signs in again to a new, empty account', async ()
   ]);
 });
 
-test('case 10: an expired token deletes nothing, but is told once the account is gone', async () => {
+test('an expired token deletes nothing, but is told once the account is gone', async () => {
   const expired = await clientFor(server, EMAIL);
   aheadMs = 91 * 86_400_000;
   expect((await expired.call('DELETE', '/account')).body.code).toBe('session_expired');

@@ -57,7 +57,7 @@ test.each([
   ['after the mark', 'deletion_pending', 'all'],
   ['during the erase', 'deletion_pending', 'some'],
   ['before the scrub', 'account_deleted', 'none'],
-])('case 6: killed %s, the account stays locked and the next start finishes', async (step, code, left) => {
+])('killed %s, the account stays locked and the next start finishes', async (step, code, left) => {
   const DATABASE_URL = await freshDatabaseUrl();
   const dataDir = DATABASE_URL ? undefined : mkdtempSync(join(tmpdir(), 'diary-'));
   if (dataDir) cleanUps.push(() => rmSync(dataDir, { recursive: true }));

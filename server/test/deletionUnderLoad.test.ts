@@ -55,7 +55,7 @@ async function holdCalls({ call }) {
   };
 }
 
-test('case 9: calls already past the token check are refused, during the erase and after it', async () => {
+test('calls already past the token check are refused, during the erase and after it', async () => {
   const leaver = await clientFor(server, EMAIL);
   await storeDiary(server.context, leaver.profile.id, 180);
   const releaseDuring = await holdCalls(leaver);
@@ -70,7 +70,7 @@ test('case 9: calls already past the token check are refused, during the erase a
   expect(await tablesHolding(server.context, [EMAIL, leaver.profile.id])).toEqual([]);
 });
 
-test('case 9: no row survives writers that race the deletion', async () => {
+test('no row survives writers that race the deletion', async () => {
   const leaver = await clientFor(server, EMAIL);
   const write = () => leaver.call('POST', '/platelets', samples().platelets);
   async function writeUntilRefused() {
@@ -85,7 +85,7 @@ test('case 9: no row survives writers that race the deletion', async () => {
   expect(await tablesHolding(server.context, [EMAIL, leaver.profile.id])).toEqual([]);
 });
 
-test('case 11: ten years go in small steps, between which other people are answered', async () => {
+test('ten years go in small steps, between which other people are answered', async () => {
   const leaver = await clientFor(server, EMAIL);
   const stayer = await clientFor(server, 'stayer@example.com');
   const stored = await storeDiary(server.context, leaver.profile.id, 3653);

@@ -99,7 +99,7 @@ test.each([
   expect(answer).toMatchObject({ code, message: expect.stringContaining('emailed code') });
 });
 
-test('deletion case 2: the same Google account signs in again to a new id, not onboarded', async () => {
+test('the same Google account signs in again to a new id, not onboarded', async () => {
   const claims = { sub: 'leaver', email: 'leaver@gmail.com' };
   const { token, profile } = await present(tokenWith(claims));
   const headers = { authorization: `Bearer ${token}` };

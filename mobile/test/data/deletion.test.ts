@@ -39,26 +39,23 @@ test('a double tap sends one request, after the request is on disk and the remin
 test.each([
   ['a 500', answer(500, { code: 'internal', message: 'The server failed.' })],
   ['a 204 from something that is not the server', answer(204, '')],
-])(
-  'deletion case 3: after %s the request stands through a restart, and nothing says deleted',
-  async (_name, response) => {
-    const phone = await phoneInUse();
-    phone.intercept = () => ({ ...response });
-    await phone.accountManager.requestDeletion();
-    expect(phone.state).toEqual({ phase: 'deleting', problem: expect.any(String) });
-    await phone.launch();
-    expect(phone.state.phase).toBe('deleting');
-    expect(phone.accountManager.account.deletionRequestedAt).toEqual(expect.any(String));
-    expect(await phone.list('platelets')).toHaveLength(1);
-    expect(claimedDeletion(phone)).toBe(false);
+])('after %s the request stands through a restart, and nothing says deleted', async (_name, response) => {
+  const phone = await phoneInUse();
+  phone.intercept = () => ({ ...response });
+  await phone.accountManager.requestDeletion();
+  expect(phone.state).toEqual({ phase: 'deleting', problem: expect.any(String) });
+  await phone.launch();
+  expect(phone.state.phase).toBe('deleting');
+  expect(phone.accountManager.account.deletionRequestedAt).toEqual(expect.any(String));
+  expect(await phone.list('platelets')).toHaveLength(1);
+  expect(claimedDeletion(phone)).toBe(false);
 
-    phone.intercept = undefined;
-    await phone.accountManager.retryDeletion();
-    await expectForgotten(phone);
-  },
-);
+  phone.intercept = undefined;
+  await phone.accountManager.retryDeletion();
+  await expectForgotten(phone);
+});
 
-test('deletion case 4: a request made offline finishes by itself, and unsent entries are never sent', async () => {
+test('a request made offline finishes by itself, and unsent entries are never sent', async () => {
   const phone = await phoneInUse();
   phone.isOffline = true;
   await phone.save('platelets', count(30));
@@ -69,7 +66,7 @@ test('deletion case 4: a request made offline finishes by itself, and unsent ent
   expect(phone.requests).toEqual(['DELETE /account']);
 });
 
-test('deletion case 5: the answer is lost, and the retry is told the truth', async () => {
+test('the answer is lost, and the retry is told the truth', async () => {
   const phone = await phoneInUse();
   phone.losesAnswers = true;
   await phone.accountManager.requestDeletion();
@@ -80,7 +77,7 @@ test('deletion case 5: the answer is lost, and the retry is told the truth', asy
 });
 
 describe.each([
-  ['deletion case 7: a deletion', (accountManager) => accountManager.requestDeletion(), 0],
+  ['a deletion', (accountManager) => accountManager.requestDeletion(), 0],
   ['a sign-out', (accountManager) => accountManager.signOut(), 1],
 ])('%s', (_name, begin, leftOnServer) => {
   test('killed after any change to the disk is finished by the next launch', async () => {
@@ -105,7 +102,7 @@ describe.each([
 });
 
 test.each(['live', 'expired'])(
-  'deletion case 8: a second phone with a %s token and unsent writes wipes itself, and the new account stays empty',
+  'a second phone with a %s token and unsent writes wipes itself, and the new account stays empty',
   async (token) => {
     const second = await phoneInUse();
     if (token === 'expired') world.serverAheadMs = 91 * DAY_MS;
@@ -123,7 +120,7 @@ test.each(['live', 'expired'])(
   },
 );
 
-test('deletion case 9: an answer that comes after the wipe refills nothing', async () => {
+test('an answer that comes after the wipe refills nothing', async () => {
   const phone = await phoneInUse();
   let deliver;
   phone.intercept = async (request, send) => {
@@ -140,7 +137,7 @@ test('deletion case 9: an answer that comes after the wipe refills nothing', asy
   await expectForgotten(phone);
 });
 
-test('deletion case 10: an expired token proves nothing, and the request resumes for that account alone', async () => {
+test('an expired token proves nothing, and the request resumes for that account alone', async () => {
   const phone = await phoneInUse();
   world.serverAheadMs = 91 * DAY_MS;
   await phone.accountManager.requestDeletion();

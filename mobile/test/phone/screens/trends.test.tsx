@@ -30,7 +30,7 @@ test('a tap on the chart gives the nearest count, and the table has both', async
 });
 
 // The health doubles allow nothing unless told to.
-test('acceptance 9: with activity access refused that chart says so, and the others are drawn', async () => {
+test('acceptance 9: with access to health data refused, the activity chart says so and the other charts are drawn', async () => {
   await launchSignedIn('/trends');
   await press('Connect');
   expect(await screen.findByText('Activity not connected')).toBeOnTheScreen();
