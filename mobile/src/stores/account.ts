@@ -4,6 +4,7 @@ import type { Session } from '../data/account/session';
 import { logFailure } from '../data/failureLog';
 import { serverAddress, thisPlatform } from '../data/thisPlatform';
 import { files } from '../services/files';
+import { whenIdle } from '../services/idle';
 import { network } from '../services/network';
 import { tabLock } from '../services/tabLock';
 import { accountManager, useAccount } from './accountManager';
@@ -14,9 +15,6 @@ export interface SignInOptions {
   /** False on the page for deleting an account, which must not make one. */
   createAccount?: boolean;
 }
-
-// Long enough for the first screen to be drawn from the cache before the network is stirred.
-const FIRST_CONTACT_DELAY_MS = 150;
 
 export const deletionPageAddress = `${serverAddress.replace(/\/$/, '')}/delete-account`;
 
@@ -65,13 +63,14 @@ export async function startApp({ takeOver = false } = {}): Promise<void> {
   const hasDiary = await tabLock.claim({ takeOver, onLost: () => void accountManager.standDown() });
   if (!hasDiary) return accountManager.standDown();
   await accountManager.start();
-  setTimeout(() => {
+  // The first screen is drawn from the cache before the network is stirred.
+  void whenIdle().then(() => {
     hasDrawn = true;
     void accountManager.contactServer();
     tellWhetherInFront();
     // Files exported in the last run. If they cannot go now, the next launch or a wipe tries again.
     files.erase().catch((error) => logFailure('Removing exported files', error));
-  }, FIRST_CONTACT_DELAY_MS);
+  });
 }
 
 export async function requestEmailCode(email: string): Promise<void> {

@@ -1,9 +1,8 @@
 // The service worker, which keeps the app's files and fetches those of a new version.
+import { whenIdle } from '../services/idle';
 import { logFailure } from '../stores/failures';
 import { useNewVersion } from '../stores/newVersion';
 
-/** Long enough for the first screen to be drawn before the worker starts to fill its cache. */
-const REGISTER_AFTER_MS = 1000;
 const CHECK_EVERY_MS = 30 * 60_000;
 
 let registration: ServiceWorkerRegistration | undefined;
@@ -38,7 +37,7 @@ export function keepAppForOfflineUse(): void {
       logFailure('Keeping the app for offline use', error);
     }
   }
-  window.addEventListener('load', () => setTimeout(register, REGISTER_AFTER_MS));
+  window.addEventListener('load', () => void whenIdle().then(register));
 
   const checkIfInFront = (): void => void (document.hidden || fetchNewVersion());
   document.addEventListener('visibilitychange', checkIfInFront);

@@ -1,44 +1,47 @@
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
-import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useToday } from '@/hooks/clock';
-import { DiaryFeed, laggingFeed } from '@/hooks/diaryFeed';
+import { DiaryFeed } from '@/hooks/diaryFeed';
+import { useWhenIdle } from '@/hooks/idle';
 import { useSyncStatus } from '@/hooks/sync';
 import { readChartedYear } from '@/hooks/trends';
+import { useDiaryStore } from '@/stores/accountManager';
 import { TabBar } from './TabBar';
 
 const DRAWN_AHEAD = ['trends', 'diary'];
-const AFTER_FIRST_SCREEN_MS = 100;
 
 /** True once the first screen is up and the months that the other tabs show are in memory. */
 function useIsTimeToDrawAhead(): boolean {
-  const [isTime, setIsTime] = useState(false);
   const today = useToday();
-  // Tabs out of sight would be drawn again for each page of a first sync.
+  // During a first sync they would be drawn from part of the diary.
   const isComplete = useSyncStatus(({ complete }) => complete);
-  useEffect(() => {
-    if (!isComplete) return;
-    const timer = setTimeout(
-      () => void readChartedYear(today).then(() => startTransition(() => setIsTime(true))),
-      AFTER_FIRST_SCREEN_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isComplete, today]);
-  return isTime;
+  const readAhead = useCallback(() => readChartedYear(today).then(() => true), [today]);
+  return useWhenIdle(isComplete ? readAhead : undefined) ?? false;
 }
 
 interface TabContentProps {
-  navigation: Pick<NavigationProp<ParamListBase>, 'getState'>;
+  navigation: Pick<NavigationProp<ParamListBase>, 'getState' | 'addListener'>;
   routeKey: string;
   children: ReactNode;
 }
 
+/** A tab behind another is frozen: it hears of changes to the diary when it comes to the front. */
 function TabContent({ navigation, routeKey, children }: TabContentProps): ReactElement {
-  const [feed] = useState(() =>
-    laggingFeed(() => {
-      const { routes, index } = navigation.getState();
-      return routes[index]?.key === routeKey;
-    }),
+  const feed = useCallback(
+    (listener: () => void) => {
+      const stopOnFocus = navigation.addListener('focus', listener);
+      const stopOnChange = useDiaryStore.subscribe(() => {
+        // Not `isFocused`: the tab under a form shows as the form slides away, and must hold what was saved.
+        const { routes, index } = navigation.getState();
+        if (routes[index]?.key === routeKey) listener();
+      });
+      return () => {
+        stopOnFocus();
+        stopOnChange();
+      };
+    },
+    [navigation, routeKey],
   );
   return <DiaryFeed value={feed}>{children}</DiaryFeed>;
 }

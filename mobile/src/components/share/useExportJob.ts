@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { messageOf } from '@/components/common/toast';
 import type { DeliverFiles } from '@/services/files/types';
+import { whenIdle } from '@/services/idle';
 import { logFailure } from '@/stores/failures';
 
 /** Shows a step and lets the screen draw it. It rejects once the screen has gone, as it does at sign-out. */
@@ -39,7 +40,7 @@ export function useExportJob<Job extends string>(): ExportJobControl<Job> {
     try {
       const deliver = await prepare(async (step) => {
         setState({ job, step });
-        await new Promise((drawn) => setTimeout(drawn, 20));
+        await whenIdle();
         assertOnScreen();
       });
       assertOnScreen();

@@ -3,7 +3,7 @@ import { whyNotSynced } from '@/hooks/sync';
 import { pullNow } from '@/stores/diary';
 import { Screen } from '@/components/common/Screen';
 import { showToast } from '@/components/common/toast';
-import { Unhurried } from '@/components/common/Unhurried';
+import { Deferred } from '@/components/common/Deferred';
 import { FirstConflict } from '@/components/sync/FirstConflict';
 import { DueDosesCard } from '@/components/treatments/doses/DueDosesCard';
 import { AddButton } from '@/components/diary/entries/AddButton';
@@ -31,11 +31,11 @@ export function TodayScreen(): ReactElement {
       <FirstConflict />
       <LatestCountCard />
       <DueDosesCard />
-      <Unhurried>
+      <Deferred>
         <TodaysEntriesCard />
         <NextAppointmentCard />
         <SyncNowButton refreshing={refreshing} onRefresh={() => void refresh()} />
-      </Unhurried>
+      </Deferred>
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { Unhurried } from '@/components/common/Unhurried';
+import { Deferred } from '@/components/common/Deferred';
 import { ReminderSwitch, ReminderTrouble } from './reminders/ReminderSettings';
 import { useReminderAccess } from '@/components/common/useReminderAccess';
 import { openNewPlan, openPlan } from './links';
@@ -93,11 +93,11 @@ export function TreatmentsScreen(): ReactElement {
         </Section>
       )}
       {past.length > 0 && (
-        <Unhurried>
+        <Deferred>
           <PagedRows rows={past} firstPage={PAST_SHOWN_AT_FIRST}>
             {(shown) => <PlanList label="Past" plans={shown} today={today} />}
           </PagedRows>
-        </Unhurried>
+        </Deferred>
       )}
     </Screen>
   );

@@ -1,23 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/constants/layout';
+import { useWhenIdle } from '@/hooks/idle';
 import { useColors } from '@/hooks/theme';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { AddMenu } from './AddMenu';
-import { preloadEntrance } from './entrance';
-
-const PRELOAD_AFTER_MS = 1500;
+import { loadEntrance } from './entrance';
 
 export function AddButton(): ReactElement {
   const colors = useColors();
   const [open, setOpen] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(preloadEntrance, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const entrance = useWhenIdle(loadEntrance);
 
   return (
     <>
@@ -25,7 +20,7 @@ export function AddButton(): ReactElement {
         <LinearGradient colors={[colors.gold, colors.goldDeep]} style={styles.ground} />
         <Icon name="add" size={30} tone="onFill" />
       </Touchable>
-      {open && <AddMenu onClose={() => setOpen(false)} />}
+      {open && <AddMenu entrance={entrance} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -8,15 +8,22 @@ import { IconButton } from '@/components/common/Button';
 import { Overlay } from '@/components/common/Dialog';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
-import { currentEntrance } from './entrance';
 import { addEntry, ENTRY_KINDS } from './kinds';
+import type { Entrance } from './RiseIn';
 
 const TITLE = 'Add to your diary';
 
-export function AddMenu({ onClose }: { onClose: () => void }): ReactElement {
+interface AddMenuProps {
+  /** Without it the menu opens with no motion. */
+  entrance?: Entrance;
+  onClose: () => void;
+}
+
+export function AddMenu({ entrance = View, onClose }: AddMenuProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [Entrance] = useState(currentEntrance);
+  // Kept while the menu is open, since a new component would replace the row under a finger.
+  const [Entrance] = useState(() => entrance);
   return (
     <Overlay label={TITLE} onClose={onClose}>
       <View

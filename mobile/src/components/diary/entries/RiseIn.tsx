@@ -1,4 +1,5 @@
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, type ComponentProps, type ComponentType, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -7,7 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { MOTION_MS } from '@/constants/motion';
-import type { Entrance } from './entrance';
+
+export type Entrance = ComponentType<ViewProps & { step?: number }>;
 
 const STEP_MS = 14;
 const RISE = 24;

@@ -22,7 +22,7 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { Unhurried } from '@/components/common/Unhurried';
+import { Deferred } from '@/components/common/Deferred';
 import { openNewPlan } from '../links';
 import { DoseRow } from './DoseRow';
 import { LastTaken } from './LastTaken';
@@ -137,14 +137,14 @@ export function DueDosesCard(): ReactElement {
         </View>
       ))}
       {earlier.length > 0 && (
-        <Unhurried>
+        <Deferred>
           <View role="group" aria-label="Earlier, not logged" style={styles.earlier}>
             <Text role="heading" aria-level={3} variant="overline" tone="quiet">
               Earlier, not logged
             </Text>
             {rowsOf(earlier, today)}
           </View>
-        </Unhurried>
+        </Deferred>
       )}
       <LastSynced today={today} />
     </Card>

@@ -5,6 +5,7 @@ import { useCallback, useMemo } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useLiveRead } from '@/hooks/liveRead';
 import { useLatest, useMonths, usePlans, type Entry } from '@/hooks/records';
+import { whenIdle } from '@/services/idle';
 import { readRecords } from '@/stores/diary';
 
 type Log = Entry<'doses'>;
@@ -28,8 +29,8 @@ export function useLastTaken(plan: Entry<'plans'>): Log | undefined {
   const searchOlder = useCallback(
     async (signal: AbortSignal) => {
       for (const month of months.filter((held) => held < lastMonth && held >= firstMonth)) {
-        // A breath before each month, so that a walk through years of logs never holds up a tick.
-        await new Promise((resolve) => setTimeout(resolve));
+        // A walk through years of logs must never hold up a tick.
+        await whenIdle();
         if (signal.aborted) break;
         const found = (await readRecords('doses', daysOfMonth(month))).filter(match).pop();
         if (found) return found;

@@ -8,7 +8,7 @@ import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { FailedNotice } from '@/components/common/form/FailedNotice';
 import { Screen } from '@/components/common/Screen';
 import { showFailure } from '@/components/common/toast';
-import { Unhurried } from '@/components/common/Unhurried';
+import { Deferred } from '@/components/common/Deferred';
 import { askToDelete } from './planActions';
 import { PlanCalendar } from './PlanCalendar';
 import { PlanSummary } from './PlanSummary';
@@ -52,10 +52,10 @@ export function PlanScreen(): ReactElement {
       <FailedNotice collection="plans" entry={plan} />
       <PlanSummary plan={plan} today={today} />
       <PlanCalendar key={plan.id} plan={plan} today={today} />
-      <Unhurried>
+      <Deferred>
         <PlanTimeline plan={plan} today={today} />
         <DeleteButton plan={plan} />
-      </Unhurried>
+      </Deferred>
     </Screen>
   );
 }

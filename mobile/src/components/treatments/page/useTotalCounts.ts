@@ -5,15 +5,14 @@ import { useCallback } from 'react';
 import { useLiveRead } from '@/hooks/liveRead';
 import { useMonths, type Entry } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
+import { whenIdle } from '@/services/idle';
 import { readDoseLogs } from '@/stores/diary';
 
 const DOSES = ['doses'] as const;
-// Lets the page, or the tick that caused a recount, be drawn first.
-const HEAD_START_MS = 100;
 const MONTHS_AT_A_TIME = 6;
 
 /**
- * Counts over the whole history, half a year at a time with a breath between, so that years of logs never hold up
+ * Counts over the whole history, half a year at a time while the device is idle, so that years of logs never hold up
  * a touch. It rests while the page is out of sight.
  */
 export function useTotalCounts(plan: Entry<'plans'>, today: string): DoseCounts | undefined {
@@ -21,13 +20,12 @@ export function useTotalCounts(plan: Entry<'plans'>, today: string): DoseCounts 
   const isComplete = useSyncStatus(({ complete }) => complete);
   const count = useCallback(
     async (signal: AbortSignal) => {
-      await wait(HEAD_START_MS);
       const parts: DoseCounts[] = [];
       // Newest first, so that the months which the calendar turns to next are soon in memory.
       for (const range of rangesAround(months).reverse()) {
+        await whenIdle();
         if (signal.aborted) return undefined;
         parts.push(countDoses(plan, await readDoseLogs(range), range, today));
-        await wait(0);
       }
       return { counts: parts.reduce(addCounts), isComplete };
     },
@@ -36,10 +34,6 @@ export function useTotalCounts(plan: Entry<'plans'>, today: string): DoseCounts 
   const total = useLiveRead(DOSES, useIsFocused() ? count : undefined);
   // What was counted while logs were still arriving must not pass for the whole.
   return total?.isComplete === isComplete ? total.counts : undefined;
-}
-
-function wait(ms: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, ms));
 }
 
 /** Cuts all of time into ranges that each hold a few of the months. */

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { useTimeZoneChanged, useToday } from '@/hooks/clock';
 import { useDoseLogs, usePlans, useRecords } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
+import { whenIdle } from '@/services/idle';
 import { reminders } from '@/services/reminders';
 import { useAccount } from '@/stores/account';
 import { pullNow } from '@/stores/diary';
@@ -57,8 +58,9 @@ function Scheduler(): null {
 
   useEffect(() => {
     if (!access || !logs || !appointments || !dosesReady || isZoneStale) return;
-    // After the screen is drawn, but with no further wait: timers stop once the app is put away.
-    const timer = setTimeout(() => {
+    let isCurrent = true;
+    void whenIdle().then(() => {
+      if (!isCurrent) return;
       const sources = {
         logs,
         plans: forDoses ? plans : [],
@@ -75,7 +77,9 @@ function Scheduler(): null {
         },
       );
     });
-    return () => clearTimeout(timer);
+    return () => {
+      isCurrent = false;
+    };
   }, [
     schedule,
     access,
