@@ -1,23 +1,20 @@
 import { startTransition, useEffect, useState } from 'react';
 import { whenIdle } from '../services/idle';
 
-/**
- * Runs `prepare` once the device is idle, and gives its result, which is undefined until then. What that causes to be
- * drawn gives way to a touch.
- */
-export function useWhenIdle<T>(prepare: (() => T | Promise<T>) | undefined): T | undefined {
-  const [prepared, setPrepared] = useState<T>();
+/** Runs `prepare` once the device is idle, and is true from then on. What that draws gives way to a touch. */
+export function useWhenIdle(prepare: (() => unknown) | undefined): boolean {
+  const [isPrepared, setIsPrepared] = useState(false);
   useEffect(() => {
     if (!prepare) return;
     let isWanted = true;
     void whenIdle().then(async () => {
       if (!isWanted) return;
-      const result = await prepare();
-      if (isWanted) startTransition(() => setPrepared(() => result));
+      await prepare();
+      if (isWanted) startTransition(() => setIsPrepared(true));
     });
     return () => {
       isWanted = false;
     };
   }, [prepare]);
-  return prepared;
+  return isPrepared;
 }

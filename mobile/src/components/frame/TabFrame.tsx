@@ -16,8 +16,8 @@ function useIsTimeToDrawAhead(): boolean {
   const today = useToday();
   // During a first sync they would be drawn from part of the diary.
   const isComplete = useSyncStatus(({ complete }) => complete);
-  const readAhead = useCallback(() => readChartedYear(today).then(() => true), [today]);
-  return useWhenIdle(isComplete ? readAhead : undefined) ?? false;
+  const readAhead = useCallback(() => readChartedYear(today), [today]);
+  return useWhenIdle(isComplete ? readAhead : undefined);
 }
 
 interface TabContentProps {

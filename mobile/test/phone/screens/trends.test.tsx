@@ -1,6 +1,8 @@
 import { addDays, localDay } from '@symptom-diary/core/time';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { TrendsScreen } from '@/components/trends/TrendsScreen';
 import { signOut } from '@/stores/account';
+import { saveRecord } from '@/stores/diary';
 import { disk } from '../doubles/fileSystem';
 import { mail, print, sharing } from '../doubles/outgoing';
 import { launchSignedIn, press, sent } from './app';
@@ -27,6 +29,17 @@ test('a tap on the chart gives the nearest count, and the table has both', async
   expect(screen.getByText('12 ×10⁹/L')).toBeOnTheScreen();
   await press('View as table: Platelets');
   expect(screen.getAllByRole('row', { name: /Count \d+/ })).toHaveLength(2);
+});
+
+test('Trends rests behind another tab, and shows what was saved meanwhile on its return', async () => {
+  await launchSignedIn('/trends');
+  await screen.findByLabelText('Platelets chart');
+  await press('Settings', 'tab');
+  await act(() => saveRecord('platelets', { takenAt: `${daysAgo(1)}T09:00:00Z`, value: 77, source: 'lab' }));
+  const charts = () => within(screen.UNSAFE_getByType(TrendsScreen));
+  expect(charts().queryByText('77 ×10⁹/L', { includeHiddenElements: true })).toBeNull();
+  await press('Trends', 'tab');
+  expect(charts().getByText('77 ×10⁹/L')).toBeOnTheScreen();
 });
 
 // The health doubles allow nothing unless told to.

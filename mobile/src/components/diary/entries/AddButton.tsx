@@ -2,17 +2,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/constants/layout';
-import { useWhenIdle } from '@/hooks/idle';
 import { useColors } from '@/hooks/theme';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { AddMenu } from './AddMenu';
-import { loadEntrance } from './entrance';
 
 export function AddButton(): ReactElement {
   const colors = useColors();
   const [open, setOpen] = useState(false);
-  const entrance = useWhenIdle(loadEntrance);
 
   return (
     <>
@@ -20,7 +17,7 @@ export function AddButton(): ReactElement {
         <LinearGradient colors={[colors.gold, colors.goldDeep]} style={styles.ground} />
         <Icon name="add" size={30} tone="onFill" />
       </Touchable>
-      {open && <AddMenu entrance={entrance} onClose={() => setOpen(false)} />}
+      {open && <AddMenu onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { ENTRY_COLLECTIONS } from '@symptom-diary/core/entries';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '@/constants/layout';
@@ -9,27 +9,19 @@ import { Overlay } from '@/components/common/Dialog';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { addEntry, ENTRY_KINDS } from './kinds';
-import type { Entrance } from './RiseIn';
+import { RiseIn } from './RiseIn';
 
 const TITLE = 'Add to your diary';
 
-interface AddMenuProps {
-  /** Without it the menu opens with no motion. */
-  entrance?: Entrance;
-  onClose: () => void;
-}
-
-export function AddMenu({ entrance = View, onClose }: AddMenuProps): ReactElement {
+export function AddMenu({ onClose }: { onClose: () => void }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // Kept while the menu is open, since a new component would replace the row under a finger.
-  const [Entrance] = useState(() => entrance);
   return (
     <Overlay label={TITLE} onClose={onClose}>
       <View
         style={[styles.place, { paddingTop: insets.top + SPACE.md, paddingBottom: insets.bottom + SPACE.md }]}
       >
-        <Entrance style={styles.sheet} onAccessibilityEscape={onClose}>
+        <RiseIn style={styles.sheet} onAccessibilityEscape={onClose}>
           <View style={styles.head}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {TITLE}
@@ -38,7 +30,7 @@ export function AddMenu({ entrance = View, onClose }: AddMenuProps): ReactElemen
           </View>
           <ScrollView contentContainerStyle={styles.choices}>
             {ENTRY_COLLECTIONS.map((collection, index) => (
-              <Entrance key={collection} step={index + 1}>
+              <RiseIn key={collection} step={index + 1}>
                 <Row
                   bare
                   icon={ENTRY_KINDS[collection].icon}
@@ -48,10 +40,10 @@ export function AddMenu({ entrance = View, onClose }: AddMenuProps): ReactElemen
                     addEntry(collection);
                   }}
                 />
-              </Entrance>
+              </RiseIn>
             ))}
           </ScrollView>
-        </Entrance>
+        </RiseIn>
       </View>
     </Overlay>
   );

@@ -1,4 +1,4 @@
-import { useEffect, type ComponentProps, type ComponentType, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
@@ -7,24 +7,21 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import { MOTION_MS } from '@/constants/motion';
+import { MOTION_MS, RISE } from '@/constants/motion';
 
-export type Entrance = ComponentType<ViewProps & { step?: number }>;
-
-const STEP_MS = 14;
-const RISE = 24;
+export type RiseInProps = ViewProps & { step?: number };
 
 /** Fades in and rises, a little later for each `step`. Reanimated skips it under reduced motion. */
-export function RiseIn({ step = 0, style, ...rest }: ComponentProps<Entrance>): ReactElement {
+export function RiseIn({ step = 0, style, ...rest }: RiseInProps): ReactElement {
   const shown = useSharedValue(0);
   useEffect(() => {
     shown.set(
-      withDelay(step * STEP_MS, withTiming(1, { duration: MOTION_MS, easing: Easing.out(Easing.cubic) })),
+      withDelay(step * RISE.stepMs, withTiming(1, { duration: MOTION_MS, easing: Easing.out(Easing.cubic) })),
     );
   }, [shown, step]);
   const motion = useAnimatedStyle(() => ({
     opacity: shown.get(),
-    transform: [{ translateY: (1 - shown.get()) * RISE }],
+    transform: [{ translateY: (1 - shown.get()) * RISE.distance }],
   }));
   return <Animated.View {...rest} style={[style, motion]} />;
 }
