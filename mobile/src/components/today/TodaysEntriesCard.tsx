@@ -1,5 +1,5 @@
 import { ENTRY_COLLECTIONS } from '@symptom-diary/core/entries';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useIsArriving, useTimeline } from '@/hooks/timeline';
 import { Card } from '@/components/common/Card';
@@ -10,7 +10,8 @@ import { addEntry } from '@/components/diary/entries/kinds';
 
 export function TodaysEntriesCard(): ReactElement {
   const today = useToday();
-  const items = useTimeline(ENTRY_COLLECTIONS, { from: today, to: today });
+  // A tick shows in its own row first, and here next.
+  const items = useDeferredValue(useTimeline(ENTRY_COLLECTIONS, { from: today, to: today }));
   const loading = (useIsArriving() && !items?.length) || !items;
   return (
     <Card title="Today’s entries">
