@@ -20,7 +20,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // On phones, Switch ignores aria-label.
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -13,7 +13,13 @@ function SlowSpinner({ top }: { top: number }): ReactElement | null {
   const colors = useColors();
   const slow = useSyncStatus((status) => status.slow);
   if (!slow) return null;
-  return <ActivityIndicator aria-label="Syncing" color={colors.goldText} style={[styles.spinner, { top }]} />;
+  return (
+    <ActivityIndicator
+      accessibilityLabel="Syncing"
+      color={colors.goldText}
+      style={[styles.spinner, { top }]}
+    />
+  );
 }
 
 /** Puts the state of the connection, and anything that sync has to say, above every screen. */
