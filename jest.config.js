@@ -42,6 +42,7 @@ module.exports = {
     phone('ios'),
     phone('android'),
     release('phones'),
+    release('bundles'),
     release('packages'),
     release('install'),
   ],

@@ -102,5 +102,6 @@ export const STAGES = {
   components: () => jest(['ios', 'android']),
   browser,
   phones: () => buildPhones().then(() => jest(['phones'])),
+  bundles: () => buildPhones().then(() => jest(['bundles'])),
   install: () => jest(['packages', 'install']),
 };

@@ -1,0 +1,101 @@
+// What the release bundles are asked to open and save. A new route needs a row here, or a test that opens it.
+import { addDays, localDay } from '@symptom-diary/core/time';
+import type { Phone } from './phone';
+
+/** Each test's diary starts with this. In a link, PLAN stands for its id. */
+export const PLAN = {
+  customName: 'Prednisolone',
+  dose: 20,
+  unit: 'mg',
+  route: 'oral',
+  scheduleType: 'daily',
+  times: ['08:00'],
+  startDate: addDays(localDay(new Date()), -7),
+};
+
+/** A link, and words that its screen shows. */
+export const SCREENS = [
+  ['/diary', 'Platelets'],
+  ['/treatments', 'Prednisolone'],
+  ['/treatments/PLAN', 'Delete treatment'],
+  ['/visits', 'Appointments'],
+  ['/conflicts', 'Changes to check'],
+  ['/not-synced', 'Not synced'],
+  ['/settings/credits', 'Licences and credits'],
+  ['/privacy', 'Privacy'],
+  ['/problem-log', 'No problems logged'],
+  ['/delete-account', 'What goes'],
+  ['/no-such-screen', 'Not found'],
+];
+
+interface Form {
+  link: string;
+  fill(phone: Phone): Promise<void>;
+  /** Where the server has the result after Save, and some of its fields. */
+  saved: [collection: string, fields: object];
+}
+
+export const FORMS: Form[] = [
+  {
+    link: '/log/platelets',
+    fill: (phone) => phone.type('Platelet count', '45'),
+    saved: ['platelets', { value: 45 }],
+  },
+  {
+    link: '/log/bruise',
+    fill: (phone) => phone.press('Large', 'Arms'),
+    saved: ['bruises', { size: 'large', areas: ['arms'] }],
+  },
+  {
+    link: '/log/petechiae',
+    fill: (phone) => phone.press('Few', 'Legs'),
+    saved: ['petechiae', { extent: 'few', areas: ['legs'] }],
+  },
+  {
+    link: '/log/bleed',
+    async fill(phone) {
+      await phone.press('Severe', 'Nose');
+      await phone.type('Duration in minutes', '12');
+    },
+    saved: ['bleeds', { severity: 'severe', type: 'nose', durationMin: 12 }],
+  },
+  {
+    link: '/log/wellbeing',
+    fill: (phone) => phone.press('More fatigue', 'Good'),
+    saved: ['wellbeing', { fatigue: 1, mood: 4 }],
+  },
+  {
+    link: '/log/appointment',
+    fill: (phone) => phone.press('Lab draw'),
+    saved: ['appointments', { type: 'labDraw' }],
+  },
+  {
+    link: '/log/dose?planId=PLAN',
+    fill: (phone) => phone.type('Amount', '15'),
+    saved: ['doses', { status: 'taken', amount: 15 }],
+  },
+  {
+    link: '/treatments/new',
+    async fill(phone) {
+      await phone.type('Medicine', 'eltrom');
+      await phone.press(/^Eltrombopag/);
+      await phone.type('Amount', '50');
+    },
+    saved: ['plans', { dose: 50 }],
+  },
+  {
+    link: '/treatments/edit?id=PLAN',
+    fill: (phone) => phone.type('Amount', '10'),
+    saved: ['plans', { changes: [expect.objectContaining({ dose: 10 })] }],
+  },
+  {
+    link: '/treatments/dates?id=PLAN&action=end',
+    fill: (phone) => phone.sees('End treatment'),
+    saved: ['plans', { endDate: expect.any(String) }],
+  },
+  {
+    link: '/settings/profile',
+    fill: (phone) => phone.type('Year of diagnosis', '2019'),
+    saved: ['profile', { diagnosisYear: 2019 }],
+  },
+];
