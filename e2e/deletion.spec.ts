@@ -144,10 +144,7 @@ test.describe('in the app', () => {
 });
 
 for (const token of ['live', 'expired']) {
-  test(`a second device with a ${token} token and an unsent entry wipes itself`, async ({
-    diary,
-    server,
-  }) => {
+  test(`a second device with an unsent entry (${token} token) wipes itself`, async ({ diary, server }) => {
     const mend = server.faults.fail('POST /changes');
     await diary.getByRole('button', { name: /No count yet/ }).click();
     await diary.getByRole('textbox', { name: /Platelet count/ }).fill('31');

@@ -102,7 +102,7 @@ describe.each([
 });
 
 test.each(['live', 'expired'])(
-  'a second phone with a %s token and unsent writes wipes itself, and the new account stays empty',
+  'a second phone with unsent writes (%s token) wipes itself, and the new account stays empty',
   async (token) => {
     const second = await phoneInUse();
     if (token === 'expired') world.serverAheadMs = 91 * DAY_MS;
