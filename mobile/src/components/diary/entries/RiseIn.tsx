@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -8,8 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { MOTION_MS, RISE } from '@/constants/motion';
-
-export type RiseInProps = ViewProps & { step?: number };
+import type { RiseInProps } from './riseInProps';
 
 /** Fades in and rises, a little later for each `step`. Reanimated skips it under reduced motion. */
 export function RiseIn({ step = 0, style, ...rest }: RiseInProps): ReactElement {

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { MOTION_MS, RISE } from '@/constants/motion';
-import type { RiseInProps } from './RiseIn';
+import type { RiseInProps } from './riseInProps';
 
 export function RiseIn({ step = 0, style, ...rest }: RiseInProps): ReactElement {
   const mayMove = !matchMedia('(prefers-reduced-motion: reduce)').matches;
