@@ -12,6 +12,8 @@ const STEP_MS = 500;
 const PATIENCE_MS = 20_000;
 
 const WARNING_LEVEL = 2;
+/** In characters. React's component stacks run to pages. */
+const LONGEST_ERROR = 1000;
 
 type Name = string | RegExp;
 
@@ -185,7 +187,7 @@ export class Phone {
     const logged = JSON.parse(storage.get('failures') ?? '[]');
     storage.delete('failures');
     return [
-      ...errors.splice(0),
+      ...errors.splice(0).map((error) => error.slice(0, LONGEST_ERROR)),
       ...refusals.splice(0),
       ...logged
         .filter(({ kinds }) => !(this.hasBeenOffline && kinds[0] === 'ApiError no_answer'))
