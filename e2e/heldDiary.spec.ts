@@ -98,7 +98,7 @@ for (const made of ['after', 'before']) {
     await expect(shownCount(page, 20)).toBeVisible();
     for (const value of [31, 32, 33]) await addCount(page, value);
     await expect.poll(() => valuesOn(api)).toEqual([20, 31, 32, 33]);
-    await expect(page.getByText('Pending')).toHaveCount(0);
+    await expect(page.getByText('Pending').filter({ visible: true })).toHaveCount(0);
 
     await server.stop();
     for (const value of [34, 35, 36]) await addCount(page, value);

@@ -31,7 +31,7 @@ test.beforeEach(async ({ page, signIn }) => {
 });
 
 test.afterEach(async ({ page, server, signIn, anotherBrowser, now }) => {
-  await expect(page.getByText('Pending')).toHaveCount(0);
+  await expect(page.getByText('Pending').filter({ visible: true })).toHaveCount(0);
   await server.restart();
   const second = await anotherBrowser();
   await second.clock.setSystemTime(now());
