@@ -43,7 +43,7 @@ test('the worker keeps only the app’s own files', async ({ diary, server }) =>
   const { cachedUrls } = await readStorage(diary);
   expect(cachedUrls.length).toBeGreaterThan(2);
   expect(
-    cachedUrls.filter((url) => !/^\/app\/.+\.(html|js|css|ttf|png|ico)$/.test(new URL(url).pathname)),
+    cachedUrls.filter((url) => !/^\/app\/.+\.(html|js|css|ttf|png|ico|txt)$/.test(new URL(url).pathname)),
   ).toEqual([]);
 });
 
@@ -77,4 +77,11 @@ test('an open page offers an upgrade, asks before a form is lost, and stays sign
   await expect(diary.getByText('A new version')).toBeHidden();
   await press(diary, 'Back');
   await expect(diary.getByRole('button', { name: 'Add', exact: true })).toBeVisible();
+});
+
+test('the libraries’ licence notices open with no network', async ({ diary, context }) => {
+  await keptForOffline(diary);
+  await context.setOffline(true);
+  await diary.goto('/app/settings/credits');
+  await expect(diary.getByText(/^zustand\s+Copyright \(c\) 2019 Paul Henschel$/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { writeLazyWebIndex } = require('./metro/lazyWebIndex');
+const { writeNotices } = require('./metro/licenceNotices');
 const { writeTrimmedZod, ZOD_LIST } = require('./metro/trimmedZod');
 
 const config = getDefaultConfig(__dirname);
@@ -19,6 +20,9 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
     experimentalImportSupport: platform === 'web',
   },
 });
+
+writeNotices();
+config.resolver.assetExts.push('txt');
 
 const lazyWebIndex = writeLazyWebIndex();
 const trimmedZod = writeTrimmedZod();

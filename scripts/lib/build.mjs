@@ -35,7 +35,7 @@ async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: fromRoot('dist/app'),
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,txt}'],
     // The default would leave out fonts that come from packages.
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
@@ -60,7 +60,7 @@ async function exportApp() {
     env: { ...EXPO_ENV, WEB_BASE_PATH: '/app', EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' },
   });
   await writeServiceWorker();
-  const compressible = filesUnder('dist/app').filter((file) => /\.(js|css|html|ttf)$/.test(file));
+  const compressible = filesUnder('dist/app').filter((file) => /\.(js|css|html|ttf|txt)$/.test(file));
   await Promise.all(compressible.map((file) => precompress(fromRoot(file))));
 }
 

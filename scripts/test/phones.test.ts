@@ -3,6 +3,7 @@ import { readdirSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:f
 import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+import { gatherNotices } from '../../mobile/metro/licenceNotices';
 import { androidBytecodeMB, bundleFile, PHONE_API_URL } from '../lib/phoneBundles.cjs';
 import { MINUTES, output, ROOT, scratchFolder, snapshotInto } from './support';
 
@@ -28,6 +29,13 @@ describe('expo export', () => {
       );
     },
   );
+
+  test.each(['ios', 'android'])('has a licence notice for every package in the %s bundle', (platform) => {
+    const credited = gatherNotices().flatMap(({ holders }) => holders.flatMap(({ libraries }) => libraries));
+    const bundled = [...new Set(sourcesOf(platform).match(/(?<=node_modules\/)(@[^/]+\/)?[^/]+/g))];
+    expect(bundled).toContain('react-native');
+    expect(bundled.filter((name) => !credited.includes(name))).toEqual([]);
+  });
 
   test('leaves Android’s native libraries out of the iOS bundle', () => {
     expect(sourcesOf('ios')).not.toMatch(/react-native-health-connect|google-signin/);

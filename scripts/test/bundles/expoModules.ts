@@ -1,9 +1,12 @@
 // Stand-ins for the native halves of Expo's modules. A call to a method that is not here fails the test.
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import { PHONE_BUNDLES } from '../../lib/phoneBundles.cjs';
 import type { Device } from './device';
 
 /** These must exist, but the app calls nothing on them. */
-const UNCALLED = `ExpoAsset ExpoBackgroundNotificationTasksModule ExpoBadgeModule ExpoGlassEffect ExpoHead
+const UNCALLED = `ExpoBackgroundNotificationTasksModule ExpoBadgeModule ExpoGlassEffect ExpoHead
   ExpoNotificationCategoriesModule ExpoNotificationChannelGroupManager ExpoNotificationsHandlerModule
   ExpoPushTokenManager ExpoTopicSubscriptionModule`.split(/\s+/);
 
@@ -37,6 +40,9 @@ function fileModules({ files, shared, mailed }: Device) {
     write(bytes) {
       files.set(this.uri, Buffer.from(bytes).toString());
     }
+    async text() {
+      return files.get(this.uri) ?? readFileSync(new URL(this.uri), 'utf8');
+    }
     delete() {
       for (const file of within(this.uri)) files.delete(file);
     }
@@ -48,6 +54,8 @@ function fileModules({ files, shared, mailed }: Device) {
 
   return {
     FileSystem: { FileSystemFile: Path, FileSystemDirectory: Path, cacheDirectory: 'file:///cache/' },
+    // The export names each asset by its hash.
+    ExpoAsset: { downloadAsync: async (_uri, hash) => pathToFileURL(`${PHONE_BUNDLES}/assets/${hash}`).href },
     ExpoPrint: {
       async printToFileAsync({ html }) {
         const uri = `file:///cache/Print/${randomUUID()}.pdf`;

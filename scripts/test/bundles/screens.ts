@@ -21,7 +21,7 @@ export const SCREENS = [
   ['/visits', 'Appointments'],
   ['/conflicts', 'Changes to check'],
   ['/not-synced', 'Not synced'],
-  ['/settings/credits', 'Licences and credits'],
+  ['/settings/credits', 'Libraries under ISC'],
   ['/privacy', 'Privacy'],
   ['/problem-log', 'No problems logged'],
   ['/delete-account', 'What goes'],

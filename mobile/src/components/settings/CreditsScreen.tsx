@@ -3,6 +3,7 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { LibraryNotices } from './LibraryNotices';
 import { INTER_LICENCE, IONICONS_LICENCE } from './licenceTexts';
 
 const CREDITS: Record<string, Record<string, string>> = {
@@ -13,11 +14,6 @@ const CREDITS: Record<string, Record<string, string>> = {
   'Medicine data': {
     ChEMBL:
       'From the European Bioinformatics Institute (EMBL-EBI, https://www.ebi.ac.uk/chembl/), for the online look-up and the identifiers in the built-in list. Creative Commons Attribution-ShareAlike 3.0: https://creativecommons.org/licenses/by-sa/3.0/',
-  },
-  Libraries: {
-    'MIT License':
-      'React, React Native, React Native for Web, Expo and its modules, React Navigation, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, React Native SVG, Async Storage, NetInfo, DateTimePicker, Slider, Google Sign-In, React Native Health, React Native Health Connect, React Hook Form, Zustand, Zod, Day.js, Axios, Papa Parse, html-escaper and Workbox.',
-    'Apache License 2.0': 'idb-keyval.',
   },
 };
 
@@ -40,6 +36,7 @@ export function CreditsScreen(): ReactElement {
           </Text>
         </Card>
       ))}
+      <LibraryNotices />
     </Screen>
   );
 }

@@ -42,6 +42,10 @@ export class File extends Place {
   write(content) {
     this.put(Buffer.from(content), true);
   }
+  async text() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return disk.get(this.uri).toString();
+  }
   move(target) {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     target.put(disk.get(this.uri), false);
