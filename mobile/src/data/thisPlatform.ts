@@ -1,4 +1,5 @@
 import { erasableServices } from '../services/erasers';
+import { whenIdle } from '../services/idle';
 import { secrets } from '../services/secrets';
 import { storage } from '../services/storage';
 import type { Platform } from './account/platform';
@@ -13,6 +14,7 @@ export const thisPlatform: Platform = {
   secrets,
   api: createApi(serverAddress),
   now: () => new Date(),
+  afterDrawing: (work) => void whenIdle().then(work),
   cancelReminders: async () => erasableServices().reminders?.erase(),
   async eraseServices() {
     // All are tried, even if one fails.

@@ -8,6 +8,8 @@ export interface Platform {
   secrets: SecretStore;
   api: Api;
   now(): Date;
+  /** Runs `work` once the screen has been drawn. */
+  afterDrawing(work: () => void): void;
   cancelReminders(): Promise<void>;
   /** Removes what device services keep outside the store: reminders, files, connections. */
   eraseServices(): Promise<void>;

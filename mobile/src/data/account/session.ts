@@ -45,7 +45,8 @@ export async function openSession(
     now,
     profile,
     onChange: events.onChange,
-    onWork: (work) => void sync?.run(work),
+    // The write is already on disk, so sending it need not hold up the frame that shows it.
+    onWork: (work) => platform.afterDrawing(() => void sync?.run(work)),
   });
   sync = new Sync({ diary, api, token, now, ...events });
 

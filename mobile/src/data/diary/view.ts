@@ -97,7 +97,7 @@ export class DiaryView {
       if (best && month < monthOf(addDays(recordDay(collection, best), -2))) break;
       const { found } = this.within(collection, { from: `${month}-01`, to: `${month}-31` });
       if (!found) return { missing: months.slice(at, at + Math.min(at + 1, MOST_MONTHS_A_STEP)) };
-      const last = found.filter(match).at(-1);
+      const last = found.findLast(match);
       if (last && (!best || timeOf(last) > timeOf(best))) best = last;
     }
     return { found: best };

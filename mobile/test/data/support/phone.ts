@@ -58,6 +58,7 @@ export class Phone {
       secrets,
       api: createApi(this.server.url, adapter),
       now: () => new Date(Date.now() + this.clockAheadMs),
+      afterDrawing: (work) => work(),
       cancelReminders: () => change(() => this.traces.delete('reminder')),
       eraseServices: () => change(() => this.traces.clear()),
     };

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { AppState } from 'react-native';
 import { saveRecord } from '@/stores/diary';
@@ -26,7 +26,7 @@ test('a newcomer signs in, is onboarded and reaches an empty Today', async () =>
   await press('Start my diary');
   expect(await screen.findByText(/^Good \w+, Sam$/)).toBeOnTheScreen();
   expect(await screen.findByText('No count yet')).toBeOnTheScreen();
-  expect(server.profile).toMatchObject({ displayName: 'Sam', plateletReference: 30 });
+  await waitFor(() => expect(server.profile).toMatchObject({ displayName: 'Sam', plateletReference: 30 }));
 });
 
 const OPEN_TO_ALL = ['/privacy', '/problem-log', '/delete-account', '/welcome'];
