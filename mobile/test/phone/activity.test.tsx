@@ -22,8 +22,12 @@ jest.mock('@/data/api', () => {
     };
     if (path.startsWith('/auth')) return { token: 'token', profile: { id: body?.email, ...body, ...stamps } };
     if (method === 'GET') return { items: [], next: null, cursor: '0', more: false, progress: 1 };
-    mockWrites.push(path);
-    return { id: body.date, ...stamps, ...body, version };
+    const results = body.writes.map(({ collection, id, fields, updatedAt }) => {
+      mockWrites.push(`/${collection}/${id}`);
+      const record = { ...fields, ...stamps, id, updatedAt, version: ++version };
+      return { outcome: 'stored', standing: { collection, id, updatedAt, version, record } };
+    });
+    return { results };
   }
   return {
     ...jest.requireActual('@/data/api'),
