@@ -25,7 +25,7 @@ jest.mock('@/data/api', () => {
     const results = body.writes.map(({ collection, id, fields, updatedAt }) => {
       mockWrites.push(`/${collection}/${id}`);
       const record = { ...fields, ...stamps, id, updatedAt, version: ++version };
-      return { outcome: 'stored', standing: { collection, id, updatedAt, version, record } };
+      return { outcome: 'stored', standing: { collection, ...record } };
     });
     return { results };
   }
