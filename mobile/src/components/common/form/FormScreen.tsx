@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/hooks/navigation';
 import { Button } from '../Button';
@@ -15,12 +15,14 @@ export interface FormScreenProps extends Pick<
 > {
   form: FormStatus;
   saveLabel?: string;
+  /** Stays in view above the Save button, also with the keyboard open, so keep it to a few lines. */
+  besideSave?: ReactNode;
   /** Where to go once saved. Back, unless given. */
   onFinished?: () => void;
 }
 
 export function FormScreen(props: FormScreenProps): ReactElement {
-  const { form, saveLabel = 'Save', onFinished = goBack, children, ...screen } = props;
+  const { form, saveLabel = 'Save', besideSave, onFinished = goBack, children, ...screen } = props;
   const { scrollRef, contentRef, report, shownMessages } = useErrorsInView(form.attempts);
   useLeaveGuard(form.dirty && !form.finished);
 
@@ -40,6 +42,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
       scrollRef={scrollRef}
       footer={
         <>
+          {besideSave}
           {!!problem && <Notice tone="danger" message={problem} />}
           <Button label={saveLabel} busy={form.busy} onPress={form.submit} />
         </>

@@ -4,18 +4,22 @@ import {
   get,
   useForm,
   useWatch,
-  type DefaultValues,
   type FieldErrors,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
-  type UseFormReturn,
 } from 'react-hook-form';
 import { logFailure } from '@/stores/failures';
 import { messageOf } from '../toast';
 
+/**
+ * What the untouched fields hold. An object is read once, as the form opens. A function runs on every render, so that
+ * they follow what the user has chosen, such as a date. A touched field always wins over its result.
+ */
+export type Untouched<Values> = Values | ((touched: Partial<Values>) => Values);
+
 interface CheckedFormOptions<Values, Output> {
-  defaultValues: Values;
+  defaultValues: Untouched<Values>;
   /** One of core's checks, run on what was typed. */
   check: (values: Values) => Checked<Output>;
   /** Resolves false if the user backed out of a question, and rejects with a message fit to show. */
@@ -45,10 +49,13 @@ interface Binding<Value> {
 
 export interface CheckedForm<Values extends FieldValues> extends FormStatus {
   values: Values;
+  /** All that the form holds, as plain JSON. Setting part of a field, such as `times.0.time`, touches all of it. */
+  touched: Partial<Values>;
   /** Spread it on a field. */
   field: <Name extends FieldPath<Values>>(name: Name) => Binding<FieldPathValue<Values, Name>>;
   set: <Name extends FieldPath<Values>>(name: Name, value: FieldPathValue<Values, Name>) => void;
-  reset: UseFormReturn<Values>['reset'];
+  /** Makes fields untouched again, where an answer has no meaning for the new subject. */
+  forget: (...names: (keyof Values)[]) => void;
   /** Brings the errors up to date after a change to something that is kept outside the form. */
   recheck: () => void;
 }
@@ -59,19 +66,32 @@ const REFUSAL = 'refusal';
 export function useCheckedForm<Values extends FieldValues, Output>(
   options: CheckedFormOptions<Values, Output>,
 ): CheckedForm<Values> {
-  const { control, formState, handleSubmit, reset, setValue, trigger } = useForm<Values, unknown, Output>({
-    defaultValues: options.defaultValues as DefaultValues<Values>,
+  const [opening] = useState(() => options.defaultValues);
+
+  function valuesFrom(touched: Partial<Values>): Values {
+    const { defaultValues } = options;
+    return {
+      ...(typeof defaultValues === 'function' ? defaultValues(touched) : (opening as Values)),
+      ...touched,
+    };
+  }
+
+  const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm<
+    FieldValues,
+    unknown,
+    Output
+  >({
+    defaultValues: { touched: {} },
     shouldFocusError: false,
-    resolver: (typed) => {
-      const checked = options.check(typed);
+    resolver: (held) => {
+      const checked = options.check(valuesFrom(held.touched));
       if (checked.ok) return { values: checked.value, errors: {} };
-      return {
-        values: {},
-        errors: { [REFUSAL]: { type: 'check', types: checked.fields } } as unknown as FieldErrors<Values>,
-      };
+      return { values: {}, errors: { [REFUSAL]: { type: 'check', types: checked.fields } } as FieldErrors };
     },
   });
-  const values = useWatch({ control }) as Values;
+  const touched: Partial<Values> = useWatch({ control }).touched;
+  const values = valuesFrom(touched);
+  const pristine = valuesFrom({});
   const [outcome, setOutcome] = useState<{ busy?: boolean; finished?: boolean; failure?: string }>({});
   // State would be too late for a second tap within the same frame.
   const locked = useRef(false);
@@ -105,15 +125,25 @@ export function useCheckedForm<Values extends FieldValues, Output>(
   }
 
   const set: CheckedForm<Values>['set'] = (name, value) => {
-    setValue(name, value, { shouldDirty: true });
+    const before = getValues('touched');
+    const [field = name] = name.split('.');
+    setValue('touched', { ...before, [field]: valuesFrom(before)[field] });
+    setValue<string>(`touched.${name}`, value);
     recheck();
   };
 
+  function forget(...names: (keyof Values)[]): void {
+    const kept = Object.entries(getValues('touched')).filter(([name]) => !names.includes(name));
+    setValue('touched', Object.fromEntries(kept));
+    recheck();
+  }
+
   return {
     values,
+    touched,
     messages,
     set,
-    reset,
+    forget,
     recheck,
     field: (name) => ({
       value: get(values, name),
@@ -121,7 +151,9 @@ export function useCheckedForm<Values extends FieldValues, Output>(
       error: Object.entries(messages).find(([path]) => `${path}.`.startsWith(`${name}.`))?.[1],
     }),
     failure: outcome.failure,
-    dirty: formState.isDirty,
+    dirty: Object.keys(touched).some(
+      (name) => JSON.stringify(values[name]) !== JSON.stringify(pristine[name]),
+    ),
     busy: outcome.busy ?? false,
     finished: outcome.finished ?? false,
     attempts: formState.submitCount,

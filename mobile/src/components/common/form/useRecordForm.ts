@@ -13,7 +13,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { Entry } from '@/hooks/records';
 import { newId, saveRecord } from '@/stores/diary';
 import { showSaved } from '../toast';
-import { useCheckedForm, type CheckedForm } from './useCheckedForm';
+import { useCheckedForm, type CheckedForm, type Untouched } from './useCheckedForm';
 
 interface RecordFormOptions<C extends Collection, Values> {
   collection: C;
@@ -21,7 +21,7 @@ interface RecordFormOptions<C extends Collection, Values> {
   entry?: Entry<C>;
   /** What the values were filled from, for a form that can move to another record. Null: from none. */
   base?: Entry<C> | null;
-  defaultValues: Values;
+  defaultValues: Untouched<Values>;
   /** From what was typed to the record's fields. A field left as empty text counts as absent. */
   toFields?: (values: Values) => object;
   /** Messages about the typed text itself. They take the place of the schema's for the same field. */

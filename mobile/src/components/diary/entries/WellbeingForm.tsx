@@ -25,7 +25,7 @@ export function WellbeingForm({ entry: opened }: { entry?: Entry<'wellbeing'> })
     collection: 'wellbeing',
     entry,
     base: seen.found ?? null,
-    defaultValues: valuesOf(entry),
+    defaultValues: () => valuesOf(seen.found ?? undefined),
     toFields: (values) => ({ ...values, date }),
     savedMessage: 'Fatigue & mood saved',
   });
@@ -34,10 +34,6 @@ export function WellbeingForm({ entry: opened }: { entry?: Entry<'wellbeing'> })
   const follows = seen.found === undefined || !form.dirty;
   if (date !== seen.date || (follows && found !== seen.found)) setSeen({ date, found });
 
-  const showEntry = useEffectEvent(() => {
-    if (!form.dirty) form.reset(valuesOf(entry));
-  });
-  useEffect(() => showEntry(), [entry]);
   const recheck = useEffectEvent(form.recheck);
   useEffect(() => recheck(), [date]);
 
