@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import type { TestServerOptions } from '../../server/test/support/testServer';
 import { apiFor, type Api } from './api';
 import { startDiaryServer, type DiaryServer } from './server';
+import { paceClicks } from './taps';
 import { watch } from './watch';
 
 export { expect };
@@ -48,6 +49,7 @@ export const test = base.extend<Fixtures>({
 
   async context({ context, server, standInOrigins, problems }, use) {
     await watch(context, [server.url, ...standInOrigins], problems);
+    await paceClicks(context);
     await use(context);
   },
 
@@ -77,6 +79,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ baseURL, ...options });
       contexts.push(context);
       await watch(context, [server.url, ...standInOrigins], problems);
+      await paceClicks(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -39,6 +39,7 @@ export class Phone {
   /** What the app gave Hermes to call on an unhandled rejection. A real one fails the test through Jest. */
   rejectionTracker: { onUnhandled(id: number, error: unknown): void };
   private readonly measured = new Set<number>();
+  private presses = 0;
   private hasBeenOffline = false;
 
   constructor(
@@ -132,7 +133,8 @@ export class Phone {
   async press(...names: Name[]) {
     for (const name of names) {
       const view = await this.find(/^RCTView$/, name, ({ props }) => props.accessible);
-      const touch = { identifier: 0, pageX: 1, pageY: 1, timestamp: 1, target: view.tag };
+      // Every touch is at one point, so they are a second apart, or the app would take them for a double tap.
+      const touch = { identifier: 0, pageX: 1, pageY: 1, timestamp: ++this.presses * 1000, target: view.tag };
       this.views.send(view, 'topTouchStart', { ...touch, touches: [touch], changedTouches: [touch] });
       this.views.send(view, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
       await this.settle();

@@ -40,7 +40,7 @@ export function Privacy(): ReactElement {
         danger
         icon="trash-outline"
         title="Delete an account"
-        onPress={() => router.push('/delete-account')}
+        onPress={() => router.navigate('/delete-account')}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { CoverWhileAway } from './SwitcherCover';
+import { useSlipCheck } from './slips';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ interface OverlayProps {
 /** A modal layer over the dimmed app. It is open for as long as it is mounted. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const isSlip = useSlipCheck();
   return (
     <Modal
       transparent
@@ -31,7 +33,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
         aria-hidden
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(event) => !isSlip(event) && onClose()}
       />
       {children}
       <CoverWhileAway />

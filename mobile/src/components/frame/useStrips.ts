@@ -85,7 +85,7 @@ export function useStrips(): StripProps[] {
   const clock = useSyncStatus(describeClock);
   const isReadFailing = useFailingReads(({ reads }) => reads.length > 0);
   const linkTo = (to: Href, label: string): StripProps['action'] =>
-    path === to ? undefined : { label, run: async () => router.push(to) };
+    path === to ? undefined : { label, run: async () => router.navigate(to) };
   const seeLog = linkTo('/problem-log', 'See log');
 
   const strips: (StripProps | false)[] = [

@@ -23,7 +23,7 @@ export function TrendsScreen(): ReactElement {
           variant="secondary"
           icon="share-outline"
           label="Share summary"
-          onPress={() => router.push({ pathname: '/share', params: { span } })}
+          onPress={() => router.navigate({ pathname: '/share', params: { span } })}
         />
       }
     >

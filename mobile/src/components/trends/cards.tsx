@@ -22,7 +22,7 @@ export function PlateletCard({ range }: CardProps): ReactElement {
           compact
           icon="flask-outline"
           title="No counts in this range"
-          action={{ label: 'Add a platelet count', onPress: () => router.push('/log/platelets') }}
+          action={{ label: 'Add a platelet count', onPress: () => router.navigate('/log/platelets') }}
         />
       }
     />
@@ -55,7 +55,7 @@ async function addSymptom(): Promise<void> {
       { label: 'Bleed', value: '/log/bleed' },
     ],
   });
-  if (route) router.push(route);
+  if (route) router.navigate(route);
 }
 
 export function WellbeingCard({ range }: CardProps): ReactElement {
@@ -68,7 +68,7 @@ export function WellbeingCard({ range }: CardProps): ReactElement {
           compact
           icon="happy-outline"
           title="No fatigue or mood in this range"
-          action={{ label: 'Add today’s', onPress: () => router.push('/log/wellbeing') }}
+          action={{ label: 'Add today’s', onPress: () => router.navigate('/log/wellbeing') }}
         />
       }
     />
