@@ -89,7 +89,7 @@ test.describe('a dose logged twice', () => {
 
   test('the dialog offers no removal once the other has removed one', async ({ ann, ben }) => {
     await button(ann, /^Remove .*08:01/).click();
-    await expect(dialog(ben)).toContainText('One is left: “Taken today at 08:02”');
+    await expect(dialog(ben)).toContainText('One is left: “Taken today at 08:02 · Eltrombopag 50 mg”');
     await expect(dialog(ben).getByRole('button')).toHaveText(['Close']);
   });
 

@@ -2,6 +2,7 @@
 import { planForm, planName } from '../medications';
 import { DOSE_STATUSES } from '../records/choices';
 import { dayOf, formatNearDay, formatShortDay, timeOf } from '../time';
+import { isBeforeDiary } from './counts';
 import { doseInstant, dueDoses } from './dueDoses';
 import { earlierUnlogged, recentDays } from './nearby';
 import { lastDayOf, planPhase, stepOn } from './steps';
@@ -35,7 +36,9 @@ export function doseAgenda<Plan extends TreatmentPlan, Log extends DoseLog>(
   }
   return {
     due: gather((plan) => dueDoses(plan, logs, { from: today, to: today }, today)),
-    earlier: gather((plan) => earlierUnlogged(plan, logs, today)),
+    earlier: gather((plan) =>
+      earlierUnlogged(plan, logs, today).filter((dose) => !isBeforeDiary(plan, dose)),
+    ),
     asNeeded: recent.filter(
       (plan) =>
         planPhase(plan, today) === 'active' && stepOn(plan, today).regimen.scheduleType === 'asNeeded',
@@ -62,10 +65,11 @@ export function describeWhen(at: string, today: string): string {
 }
 
 /** `Due 08:00 · not logged`, `Taken 08:02 · due 08:00` */
-export function describeDoseState(dose: DueDose, today: string): string {
+export function describeDoseState(plan: TreatmentPlan, dose: DueDose, today: string): string {
   const { log, state, date, time } = dose;
   if (!log) {
     if (state === 'upcoming') return `Upcoming · ${time}`;
+    if (isBeforeDiary(plan, dose)) return `${describeOccasionOf(dose, today)} · before this diary`;
     return `${state === 'due' ? `Due ${time}` : describeOccasionOf(dose, today)} · not logged`;
   }
   if (log.status !== 'taken') return `${DOSE_STATUSES[log.status]} · due ${time}`;

@@ -1,6 +1,6 @@
-import { dayOf, isWithin, type DayRange } from '../time';
+import { ALL_DAYS, dayOf, isWithin, type DayRange } from '../time';
 import { doseLogDay, dueDoses, logsOfDose } from './dueDoses';
-import { earliestDay, latestDay } from './steps';
+import { earliestDay, lastDayOf, latestDay } from './steps';
 import type { DoseLog, DueDose, TreatmentPlan } from './types';
 
 export interface DoseCounts {
@@ -18,6 +18,12 @@ export interface DoseCounts {
 
 export function isBeforeDiary(plan: TreatmentPlan, dose: DueDose): boolean {
   return dose.state === 'notLogged' && !!plan.createdAt && dose.date < dayOf(plan.createdAt);
+}
+
+/** Whether the plan ran in the range before it was entered. If so, having no logs does not mean that none was taken. */
+export function ranBeforeDiary(plan: TreatmentPlan, range: DayRange = ALL_DAYS): boolean {
+  const first = latestDay(range.from, plan.startDate);
+  return !!plan.createdAt && first < dayOf(plan.createdAt) && first <= earliestDay(range.to, lastDayOf(plan));
 }
 
 /** A log counts on the day of the dose that it answers. The range may run past today. */

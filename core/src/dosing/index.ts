@@ -8,6 +8,7 @@ export * from './dueDoses';
 export * from './edits';
 export * from './drafts/laterSteps';
 export * from './lifecycle';
+export * from './logLabels';
 export * from './logs';
 export * from './nearby';
 export * from './periods';

@@ -54,7 +54,7 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
           {planName(plan)} <Text tone="quiet">{amount.replace(/(\d) /, '$1\u00a0')}</Text>
         </Text>
         <Text variant="detail" tone={markTone(state)}>
-          {describeDoseState(dose, today)}
+          {describeDoseState(plan, dose, today)}
         </Text>
         {(otherLogs || log?.sync) && (
           <Inline gap="xs">

@@ -1,4 +1,4 @@
-import { describeDoseLog, describeWhen, DOSE_STATES, logsOfDose } from '@symptom-diary/core/dosing';
+import { logLabel, logsOfDose, numberRepeats } from '@symptom-diary/core/dosing';
 import { localDay } from '@symptom-diary/core/time';
 import type { Entry } from '@/hooks/records';
 import { deleteRecord } from '@/stores/diary';
@@ -13,20 +13,21 @@ type Log = Entry<'doses'>;
 /** Past this, taking a log back is deleting history, and asks first. */
 const FRESH_MS = 5 * 60_000;
 
-function quote({ status, at }: Log): string {
-  return `“${DOSE_STATES[status]} ${describeWhen(at, localDay(new Date()))}”`;
+function quote(plan: Plan, log: Log): string {
+  return `“${logLabel(log, plan, localDay(new Date()))}”`;
 }
 
 /** `before` is what the dose had when the question was asked. */
 function removalQuestion(plan: Plan, logs: Log[], before: Log[]): Question<Log> {
   if (logs.length > 1) {
+    const labels = numberRepeats(logs.map((log) => quote(plan, log)));
     return {
       title: 'Remove a log?',
       message:
         'This dose has more than one log, perhaps from two devices. All are kept unless you remove one.',
-      choices: logs.map((value) => ({
+      choices: logs.map((value, index) => ({
         key: value.id,
-        label: `Remove ${quote(value)}`,
+        label: `Remove ${labels[index]}`,
         variant: 'danger',
         value,
       })),
@@ -37,15 +38,14 @@ function removalQuestion(plan: Plan, logs: Log[], before: Log[]): Question<Log> 
   if (!log || before.some(({ id }) => id !== log.id)) {
     return {
       title: 'Already removed',
-      message: `A log of this dose was removed on another device. ${log ? `One is left: ${quote(log)}.` : 'It now has none.'}`,
+      message: `A log of this dose was removed on another device. ${log ? `One is left: ${quote(plan, log)}.` : 'It now has none.'}`,
       choices: [],
       cancelLabel: 'Close',
     };
   }
-  const { title, detail } = describeDoseLog(log, plan);
   return {
     title: 'Remove this log?',
-    message: `${title}: ${detail}`,
+    message: quote(plan, log),
     choices: [{ label: 'Remove', variant: 'danger', value: log }],
   };
 }

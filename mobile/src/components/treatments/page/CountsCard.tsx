@@ -21,13 +21,33 @@ function remarks({ extra, loggedTwice, beforeDiary }: DoseCounts, isComplete: bo
     .join(' ');
 }
 
+interface CountsCardProps {
+  title: string;
+  counts?: DoseCounts;
+  /** The plan ran on some of these days before it was entered. */
+  ranEarlier: boolean;
+}
+
 /** Plain counts: no score, no streak and no colour. */
-export function CountsCard({ title, counts }: { title: string; counts?: DoseCounts }): ReactElement {
+export function CountsCard({ title, counts, ranEarlier }: CountsCardProps): ReactElement {
   const isComplete = useSyncStatus(({ complete }) => complete);
   const caveat = useSyncCaveat();
+  // A row of zeros would read as never given.
+  if (counts && ranEarlier && isComplete && COUNTED.every((state) => counts[state] === 0)) {
+    return (
+      <Card title={title}>
+        <Text variant="strong">
+          {counts.beforeDiary > 0 ? `${countOf(counts.beforeDiary, 'dose')} from` : 'From'} before this diary
+        </Text>
+        <Text variant="caption" tone="quiet">
+          The diary holds the plan for those days, but no record of what was taken.
+        </Text>
+      </Card>
+    );
+  }
   const note = counts && [remarks(counts, isComplete), caveat].filter(Boolean).join(' ');
   return (
-    <Card title={title}>
+    <Card title={title} aria-busy={!counts}>
       {counts ? (
         <Inline>
           {COUNTED.map((state) => {

@@ -4,6 +4,7 @@ import {
   earliestDay,
   lastDayOf,
   latestDay,
+  ranBeforeDiary,
   recentDays,
 } from '@symptom-diary/core/dosing';
 import { addMonths, daysOfMonth, FIRST_DAY, formatMonth, LAST_DAY, monthOf } from '@symptom-diary/core/time';
@@ -83,8 +84,12 @@ export function PlanCalendar({ plan, today }: { plan: Entry<'plans'>; today: str
         <MonthGrid days={days} today={today} selected={selected} onSelect={setSelected} />
       </Card>
       {day && <DayDoses plan={plan} day={day} today={today} />}
-      <CountsCard title={`In ${formatMonth(month)}`} counts={counts} />
-      <CountsCard title="Since the start" counts={totals} />
+      <CountsCard
+        title={`In ${formatMonth(month)}`}
+        counts={counts}
+        ranEarlier={ranBeforeDiary(plan, daysOfMonth(month))}
+      />
+      <CountsCard title="Since the start" counts={totals} ranEarlier={ranBeforeDiary(plan)} />
     </>
   );
 }
