@@ -9,6 +9,7 @@ import {
 } from '@symptom-diary/core/records';
 import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
 import { randomUUID } from 'expo-crypto';
+import type { AppliedEdit, RecordEdit, Reversal } from '../data/diary/batch';
 import type { Conflict } from '../data/diary/conflicts';
 import type { Target } from '../data/diary/write';
 import type { Entry } from '../data/diary/view';
@@ -19,7 +20,7 @@ import { currentSession, accountManager, useDiaryStore } from './accountManager'
 export type { Entry, LatestQuery, Lookup, DiaryView } from '../data/diary/view';
 export type { SyncStatus } from '../data/sync/status';
 export type { Write } from '../data/diary/write';
-export type { Conflict };
+export type { AppliedEdit, Conflict };
 
 export function newId(): string {
   return randomUUID();
@@ -40,6 +41,15 @@ export async function saveRecord<C extends Collection>(
 
 export async function deleteRecord(collection: Collection, id: string, base?: Entry): Promise<void> {
   await currentSession().diary.delete(collection, id, base);
+}
+
+/** Saves and deletes any number of records with one write to the disk and one redraw. `undoEdits` takes the result. */
+export async function applyEdits(edits: RecordEdit[]): Promise<AppliedEdit[]> {
+  return currentSession().diary.apply(edits);
+}
+
+export async function undoEdits(applied: AppliedEdit[]): Promise<Reversal> {
+  return currentSession().diary.undo(applied);
 }
 
 export async function saveProfile(change: Partial<ProfileFields>, base?: Profile): Promise<void> {

@@ -1,6 +1,6 @@
 // One account's diary on this device: reading, and saving to the outbox.
 import type { Change } from '@symptom-diary/core/api';
-import { merge } from '@symptom-diary/core/merge';
+import { merge, sameFields } from '@symptom-diary/core/merge';
 import {
   checkProfile,
   checkRecord,
@@ -18,14 +18,16 @@ import { addMonths, localDay, monthOf } from '@symptom-diary/core/time';
 import type { KeyValueStore } from '../../services/storage/types';
 import { logFailure } from '../failureLog';
 import { createSerialQueue } from '../serialQueue';
+import type { AppliedEdit, RecordEdit, Reversal } from './batch';
 import { Cache } from './cache';
 import { Conflicts, type Conflict } from './conflicts';
-import { noteLogRemoval } from './duplicateLogs';
+import { noteLogEdits } from './duplicateLogs';
 import { mergeForm } from './formMerge';
 import { Outbox } from './outbox';
 import { StampClock } from './stampClock';
 import { DiaryView, type Entry, type Lookup } from './view';
 import {
+  addressOf,
   edited,
   planIdOf,
   PROFILE_ID,
@@ -35,6 +37,7 @@ import {
   type Base,
   type Target,
   type Write,
+  type WriteContent,
 } from './write';
 
 class InvalidRecord extends Error {
@@ -54,6 +57,15 @@ export interface DiaryOptions {
   onChange(): void;
   /** There is something to send, or with `pull` something to fetch again. */
   onWork(work: { pull: boolean }): void;
+}
+
+interface CheckedEdit extends Address, Pick<RecordEdit, 'opened'> {
+  fields?: object;
+}
+
+interface Queued {
+  write: Write;
+  before?: object;
 }
 
 function valueOf<T>(checked: Checked<T>): T {
@@ -116,34 +128,50 @@ export class Diary {
     }
   }
 
-  /**
-   * `id` is ignored where the date is the id. `opened` is the record as the form found it, or null if it found none:
-   * only what differs from it is changed. Without it, whatever stands is replaced.
-   */
+  /** The arguments are those of a `RecordEdit`. */
   async save<C extends Collection>(
     collection: C,
     input: unknown,
     id: string,
     opened?: object | null,
   ): Promise<Entry<C>> {
-    const checked = valueOf(checkRecord(collection, input, presentOnDevice(this.options.now())));
-    const day = RECORD_TYPES[collection].addressedBy === 'date' ? recordDay(collection, checked) : undefined;
-    if (day) await this.cache.load(collection, [monthOf(day)]);
-    return this.view.entryOf(
-      await this.enqueue({ collection, id: day ?? id }, checked, opened),
-    ) as unknown as Entry<C>;
+    const [queued] = await this.edit([{ collection, id, fields: input ?? null, opened }]);
+    return this.view.entryOf(queued!.write) as unknown as Entry<C>;
   }
 
   async saveProfile(change: Partial<ProfileFields>, opened: object = this.profile): Promise<void> {
     const fields = valueOf(checkProfile({ ...opened, ...change }, presentOnDevice(this.options.now())));
-    await this.enqueue({ collection: 'profile', id: PROFILE_ID }, fields, opened);
+    await this.enqueue([{ collection: 'profile', id: PROFILE_ID, fields, opened }]);
   }
 
   async delete(collection: Collection, id: string, opened?: object): Promise<void> {
-    const entry = await this.read(collection, (view) => view.one(collection, id));
-    if (entry && 'planId' in entry) await noteLogRemoval(this, entry);
-    await this.enqueue({ collection, id }, undefined, opened);
-    if (collection === 'plans') await this.discardAll(this.unsentLogsOf(id));
+    await this.edit([{ collection, id, opened }]);
+  }
+
+  /** One write to the disk and one redraw. If any edit is refused, none is made. */
+  async apply(edits: RecordEdit[]): Promise<AppliedEdit[]> {
+    return (await this.edit(edits)).map(({ write: { collection, id, fields }, before }) => ({
+      collection: collection as Collection,
+      id,
+      before,
+      after: fields,
+    }));
+  }
+
+  /** Takes back what `apply` did, in one step too. */
+  async undo(applied: AppliedEdit[]): Promise<Reversal> {
+    const edits: RecordEdit[] = [];
+    const changedSince: AppliedEdit[] = [];
+    for (const edit of applied) {
+      const { collection, id, before, after } = edit;
+      if (collection === 'plans' && !after) throw new Error('A deleted treatment cannot be put back.');
+      await this.read(collection, (view) => view.one(collection, id));
+      const current = this.fieldsOf(edit);
+      if (sameFields(current, before)) continue;
+      if (sameFields(current, after)) edits.push({ collection, id, fields: before, opened: after ?? null });
+      else changedSince.push(edit);
+    }
+    return { undone: await this.apply(edits), changedSince };
   }
 
   /** Gives up an unsent write, so that the server's version shows again. */
@@ -164,7 +192,7 @@ export class Diary {
     const { collection, id, kept } = conflict;
     const isDeletedPlan = collection === 'plans' && !kept;
     if (collection !== 'profile') await this.read(collection, (view) => view.one(collection, id));
-    await this.enqueue({ collection, id: isDeletedPlan ? newId : id }, fields, kept ?? null);
+    await this.enqueue([{ collection, id: isDeletedPlan ? newId : id, fields, opened: kept ?? null }]);
     await this.dismissConflict(conflict);
   }
 
@@ -216,21 +244,57 @@ export class Diary {
     };
   }
 
-  private async enqueue(address: Address, saved: object | undefined, opened?: object | null): Promise<Write> {
-    const write = await this.outbox.put(address, async () => {
-      const versions = this.versionsOf(address);
-      const current = (versions.unsent ?? versions.cached)?.fields;
-      const { fields, clash } = mergeForm(address.collection, { opened, current, saved });
-      if (saved && !fields)
-        throw new InvalidRecord('This was not saved, because the treatment has been deleted.', {});
-      if (clash) {
-        this.conflicts.add(address, { ...clash, kind: 'clash' });
-        await this.conflicts.save();
+  private fieldsOf(address: Address): object | undefined {
+    const { unsent, cached } = this.versionsOf(address);
+    return (unsent ?? cached)?.fields;
+  }
+
+  private async edit(edits: RecordEdit[]): Promise<Queued[]> {
+    const present = presentOnDevice(this.options.now());
+    const checked: CheckedEdit[] = [];
+    const removedLogs: Entry<'doses'>[] = [];
+    for (const { collection, id, fields: input, opened } of edits) {
+      if (input === undefined) {
+        const entry = await this.read(collection, (view) => view.one(collection, id));
+        if (entry && 'planId' in entry) removedLogs.push(entry);
+        checked.push({ collection, id, opened });
+      } else {
+        const fields = valueOf(checkRecord(collection, input, present));
+        const day =
+          RECORD_TYPES[collection].addressedBy === 'date' ? recordDay(collection, fields) : undefined;
+        if (day) await this.cache.load(collection, [monthOf(day)]);
+        checked.push({ collection, id: day ?? id, fields, opened });
       }
-      return edited(address.collection, versions, fields, this.clock);
+    }
+    if (new Set(checked.map(addressOf)).size < checked.length)
+      throw new InvalidRecord('Nothing was saved, because one entry was given twice.', {});
+    await noteLogEdits(this, removedLogs, new Set(checked.flatMap(({ id, fields }) => (fields ? id : []))));
+    const queued = await this.enqueue(checked);
+    for (const { collection, id, fields } of checked)
+      if (collection === 'plans' && !fields) await this.discardAll(this.unsentLogsOf(id));
+    return queued;
+  }
+
+  private async enqueue(edits: CheckedEdit[]): Promise<Queued[]> {
+    let before: (object | undefined)[] = [];
+    const writes = await this.outbox.put(async () => {
+      before = edits.map((edit) => this.fieldsOf(edit));
+      const merged = edits.map((edit, at) => {
+        const { collection, opened, fields: saved } = edit;
+        const { fields, clash } = mergeForm(collection, { opened, current: before[at], saved });
+        if (saved && !fields)
+          throw new InvalidRecord('This was not saved, because the treatment has been deleted.', {});
+        return { edit, fields, clash, versions: this.versionsOf(edit) };
+      });
+      for (const { edit, clash } of merged) if (clash) this.conflicts.add(edit, { ...clash, kind: 'clash' });
+      if (merged.some(({ clash }) => clash)) await this.conflicts.save();
+      return merged.map(({ edit, versions, fields }): [Address, WriteContent] => [
+        edit,
+        edited(edit.collection, versions, fields, this.clock),
+      ]);
     });
     this.announce();
-    return write;
+    return writes.map((write, at) => ({ write, before: before[at] }));
   }
 
   private unsentLogsOf(planId: string): Write[] {

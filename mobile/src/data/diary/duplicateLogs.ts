@@ -28,15 +28,25 @@ async function otherLogIds(diary: DiaryAccess, log: Entry<'doses'>): Promise<str
   return idsByDose.find((ids) => ids.includes(log.id))?.filter((id) => id !== log.id) ?? [];
 }
 
-/** Call before the user's removal of a log is queued. */
-export async function noteLogRemoval(diary: DiaryAccess, log: Entry<'doses'>): Promise<void> {
-  const keptIds = await otherLogIds(diary, log);
+/** Call before the user's edits are queued. A saved log may be one that is being put back. */
+export async function noteLogEdits(
+  diary: DiaryAccess,
+  removed: Entry<'doses'>[],
+  savedIds: Set<string>,
+): Promise<void> {
+  const removedIds = new Set(removed.map(({ id }) => id));
+  const added = [];
+  for (const log of removed) {
+    const keptIds = (await otherLogIds(diary, log)).filter((id) => !removedIds.has(id));
+    if (keptIds.length > 0)
+      added.push({ id: log.id, fields: toRevision('doses', log).fields as DoseLogFields, keptIds });
+  }
   const known = diary.cache.progress.removedDuplicates ?? [];
   // Whoever removes a log that they had kept knows what they are doing.
-  const others = known.filter((removed) => removed.id !== log.id && !removed.keptIds.includes(log.id));
-  if (keptIds.length === 0 && others.length === known.length) return;
-  const fields = toRevision('doses', log).fields as DoseLogFields;
-  const added = keptIds.length > 0 ? [{ id: log.id, fields, keptIds }] : [];
+  const others = known.filter(
+    ({ id, keptIds }) => !savedIds.has(id) && ![id, ...keptIds].some((one) => removedIds.has(one)),
+  );
+  if (added.length === 0 && others.length === known.length) return;
   diary.cache.note({ removedDuplicates: [...others, ...added].slice(-MOST_REMEMBERED) });
   await diary.persist();
 }

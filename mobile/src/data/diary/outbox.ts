@@ -77,12 +77,12 @@ export class Outbox {
     return this.writes.get(keyOf({ collection, id }));
   }
 
-  /** `compose` runs once every earlier `put` shows. */
-  put(address: Address, compose: () => Promise<WriteContent>): Promise<Write> {
+  /** One write to the disk, however many records. `compose` runs once every earlier `put` shows. */
+  put(compose: () => Promise<[Address, WriteContent][]>): Promise<Write[]> {
     return this.serially(async () => {
-      const write = this.queued(address, await compose());
-      await this.store.write([[keyOf(write), JSON.stringify(write)]]);
-      return this.show(write);
+      const writes = (await compose()).map(([address, content]) => this.queued(address, content));
+      await this.store.write(writes.map((write) => [keyOf(write), JSON.stringify(write)]));
+      return writes.map((write) => this.show(write));
     });
   }
 

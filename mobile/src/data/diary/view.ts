@@ -1,4 +1,5 @@
 // What screens see: the cache with the outbox laid over it.
+import { groupBy } from '@symptom-diary/core/groupBy';
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
 import { addDays, ALL_DAYS, monthOf, type DayRange } from '@symptom-diary/core/time';
 import type { Cache } from './cache';
@@ -39,7 +40,7 @@ export class DiaryView {
   /** Oldest first. */
   months(collection: Collection): string[] {
     return this.remember(collection, 'months', () => {
-      const unsent = this.unsent(collection).flatMap((entry) => monthsOf(collection, entry));
+      const unsent = this.unsentByMonth(collection).keys();
       return [...new Set([...this.cache.months(collection), ...unsent])].sort();
     });
   }
@@ -117,9 +118,9 @@ export class DiaryView {
       () => new Set(this.writesTo(collection).map(({ id }) => id)),
     );
     const cached = this.cache.bucket(collection, month).filter(({ entry }) => !replaced.has(entry.id));
-    const unsent = this.unsent(collection).filter((entry) => monthsOf(collection, entry).includes(month));
+    const unsent = this.unsentByMonth(collection).get(month) ?? [];
     const isShown = this.isShownIn(collection);
-    return [...cached, ...unsent.map((entry) => place(collection, entry))].filter(({ entry }) =>
+    return [...cached, ...unsent.map(({ entry }) => place(collection, entry))].filter(({ entry }) =>
       isShown(entry),
     );
   }
@@ -139,10 +140,14 @@ export class DiaryView {
     return this.outbox.all().filter((write) => write.collection === collection);
   }
 
-  private unsent(collection: Collection): Entry[] {
-    return this.remember(collection, 'unsent', () =>
-      this.writesTo(collection).flatMap((write) => this.entryOf(write) ?? []),
-    );
+  private unsentByMonth(collection: Collection): Map<string, { entry: Entry }[]> {
+    return this.remember(collection, 'unsent', () => {
+      const entries = this.writesTo(collection).flatMap((write) => this.entryOf(write) ?? []);
+      const dated = entries.flatMap((entry) =>
+        monthsOf(collection, entry).map((month) => ({ month, entry })),
+      );
+      return groupBy(dated, ({ month }) => month);
+    });
   }
 
   entryOf(write: Write): Entry | undefined {
