@@ -19,6 +19,7 @@ export async function fillDiary(api: Api) {
     api.create('plans', { medicationCode, startDate: ago(began), updatedAt: at(began, '07:00'), ...fields });
   const oral = { unit: 'mg', route: 'oral', scheduleType: 'daily' };
   await plan('prednisolone-oral', 82, { ...oral, dose: 40, times: ['08:00'], endDate: ago(58) });
+  await plan('omeprazole-oral', 0, { ...oral, dose: 20, times: ['08:00'], updatedAt: undefined });
   const daily = await plan('eltrombopag-oral', 40, { ...oral, dose: 50, times: ['08:00'] });
   await plan('rituximab-infusion', 56, {
     dose: 700,

@@ -19,7 +19,28 @@ export interface DoseAgenda<Plan, Log extends DoseLog> {
   asNeeded: Plan[];
 }
 
-/** Needs the logs of `recentDays`. The order is by time and name, so a row stays put when it is answered. */
+/** The order is by time and name, so a row stays put when it is answered. */
+function gather<Plan extends TreatmentPlan, Log extends DoseLog>(
+  plans: readonly Plan[],
+  dosesOf: (plan: Plan) => DueDose<Log>[],
+): PlanDose<Plan, Log>[] {
+  const keyOf = ({ plan, dose }: PlanDose<Plan, Log>): string =>
+    `${occasionOf(dose)} ${planName(plan)} ${plan.id}`;
+  return plans
+    .flatMap((plan) => dosesOf(plan).map((dose) => ({ plan, dose })))
+    .sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+}
+
+export function dosesOn<Plan extends TreatmentPlan, Log extends DoseLog>(
+  plans: readonly Plan[],
+  logs: readonly Log[],
+  day: string,
+  today: string,
+): PlanDose<Plan, Log>[] {
+  return gather(plans, (plan) => dueDoses(plan, logs, { from: day, to: day }, today));
+}
+
+/** Needs the logs of `recentDays`. */
 export function doseAgenda<Plan extends TreatmentPlan, Log extends DoseLog>(
   plans: readonly Plan[],
   logs: readonly Log[],
@@ -27,16 +48,9 @@ export function doseAgenda<Plan extends TreatmentPlan, Log extends DoseLog>(
 ): DoseAgenda<Plan, Log> {
   const { from } = recentDays(today);
   const recent = plans.filter((plan) => (lastDayOf(plan) ?? today) >= from);
-  function gather(dosesOf: (plan: Plan) => DueDose<Log>[]): PlanDose<Plan, Log>[] {
-    const keyOf = ({ plan, dose }: PlanDose<Plan, Log>): string =>
-      `${occasionOf(dose)} ${planName(plan)} ${plan.id}`;
-    return recent
-      .flatMap((plan) => dosesOf(plan).map((dose) => ({ plan, dose })))
-      .sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
-  }
   return {
-    due: gather((plan) => dueDoses(plan, logs, { from: today, to: today }, today)),
-    earlier: gather((plan) =>
+    due: dosesOn(recent, logs, today, today),
+    earlier: gather(recent, (plan) =>
       earlierUnlogged(plan, logs, today).filter((dose) => !isBeforeDiary(plan, dose)),
     ),
     asNeeded: recent.filter(

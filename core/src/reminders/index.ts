@@ -1,18 +1,24 @@
 // Which reminders a phone should hold. Their words name no medicine and no condition: a lock screen is public.
-import { doseInstant, nextDoses, type DoseLog, type TreatmentPlan } from '../dosing';
-import type { FieldsOf } from '../records';
+import { doseInstant, nextDoses, occasionOf, type DoseLog, type TreatmentPlan } from '../dosing';
+import { groupBy } from '../groupBy';
+import { MOST_TIMES, type FieldsOf } from '../records';
 import { addDays, dayOf, formatNearDay, localDay, localMoment, timeOf, toInstant } from '../time';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
 const MOST_REMINDERS = 60;
 // Without places of their own, a few days of frequent doses would crowd out next week's appointment.
 const PLACES_FOR_APPOINTMENTS = 10;
+// Logging a dose rebuilds the reminders, so only the next few need a repeat. One for each would halve how long they last.
+const PLACES_FOR_REPEATS = 6;
+export const REPEAT_MINUTES = 30;
+const REPEAT_MS = REPEAT_MINUTES * 60_000;
 // iOS rejects a moment that has passed by the time it is scheduled.
 const LEAD_MS = 5_000;
 const HOUR_MS = 3_600_000;
 
+/** A dose's target names its plan only if no other is unlogged at that time. */
 export type ReminderTarget =
-  | { kind: 'dose'; planId: string; date: string; time: string }
+  | { kind: 'dose'; planId?: string; date: string; time: string }
   | { kind: 'appointment'; id: string; day: string };
 
 export interface Reminder {
@@ -29,29 +35,48 @@ type Appointment = FieldsOf<'appointments'> & { id: string };
 
 export interface ReminderSources {
   plans: readonly (TreatmentPlan & { id: string })[];
-  /** Those that answer doses from today on. */
+  /** Those that answer doses from yesterday on. */
   logs: readonly DoseLog[];
   appointments: readonly Appointment[];
+  /** Whether a time rings once more while one of its doses has no log. */
+  repeats?: boolean;
 }
 
-function doseReminders({ plans, logs }: ReminderSources, now: Date): Reminder[] {
-  const today = localDay(now);
-  const earliest = now.getTime() + LEAD_MS;
-  return plans.flatMap((plan) =>
+/** One for each time after `sinceMs` that has a dose with no log, soonest first. */
+function doseReminders({ plans, logs }: ReminderSources, sinceMs: number): Reminder[] {
+  const unlogged = plans.flatMap((plan) =>
     nextDoses(
       plan,
       logs,
-      today,
-      MOST_REMINDERS + 1,
-      (dose) => +doseInstant(dose.date, dose.time) > earliest,
-    ).map(({ date, time }): Reminder => ({
-      id: `dose-${plan.id}-${date}-${time}`,
+      localDay(new Date(sinceMs)),
+      // More than fit, even if the first few have rung already.
+      MOST_REMINDERS + MOST_TIMES + 1,
+      (dose) => +doseInstant(dose.date, dose.time) > sinceMs,
+    ).map(({ date, time }) => ({ planId: plan.id, date, time })),
+  );
+  return Array.from(groupBy(unlogged, occasionOf).values(), (doses): Reminder => {
+    const { planId, date, time } = doses[0]!;
+    return {
+      id: `dose-${date}-${time}`,
       at: doseInstant(date, time).getTime(),
       title: 'Diary reminder',
       body: `Check your diary for ${time}.`,
-      target: { kind: 'dose', planId: plan.id, date, time },
-    })),
-  );
+      target: { kind: 'dose', date, time, ...(doses.length === 1 && { planId }) },
+    };
+  }).sort(soonestFirst);
+}
+
+/** None falls on a moment that rings anyway. */
+function repeatsOf(doses: Reminder[]): Reminder[] {
+  const ringing = new Set(doses.map(({ at }) => at));
+  return doses
+    .map((first) => ({
+      ...first,
+      id: `${first.id}-repeat`,
+      at: first.at + REPEAT_MS,
+      title: 'Second diary reminder',
+    }))
+    .filter(({ at }) => !ringing.has(at));
 }
 
 function appointmentReminder({ id, at, reminder }: Appointment): Reminder {
@@ -77,15 +102,22 @@ function soonestFirst(a: Reminder, b: Reminder): number {
 
 /** Soonest first. When more are to come than a phone can hold, the last before the gap says so. */
 export function planReminders(sources: ReminderSources, now: Date): Reminder[] {
+  const earliest = now.getTime() + LEAD_MS;
+  const isAhead = ({ at }: Reminder): boolean => at > earliest;
   const appointments = sources.appointments
     .filter(({ reminder }) => reminder !== 'none')
     .map(appointmentReminder)
-    .filter(({ at }) => at > now.getTime() + LEAD_MS)
+    .filter(isAhead)
     .sort(soonestFirst);
   const assured = appointments.splice(0, PLACES_FOR_APPOINTMENTS);
-  const others = [...appointments, ...doseReminders(sources, now)].sort(soonestFirst);
-  const kept = others.slice(0, MOST_REMINDERS - assured.length);
+  const doses = doseReminders(sources, earliest - REPEAT_MS);
+  const others = [...appointments, ...doses.filter(isAhead)].sort(soonestFirst);
+  const places = MOST_REMINDERS - assured.length;
+  const repeats = sources.repeats
+    ? repeatsOf(doses).slice(0, Math.max(PLACES_FOR_REPEATS, places - others.length))
+    : [];
+  const kept = others.slice(0, places - repeats.length);
   const last = kept.at(-1);
   if (last && kept.length < others.length) last.body += ' Reminders stop here unless you open the app.';
-  return [...assured, ...kept].sort(soonestFirst);
+  return [...assured, ...kept, ...repeats].sort(soonestFirst);
 }

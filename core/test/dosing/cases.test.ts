@@ -281,7 +281,7 @@ test('case 18: the soonest 60 reminders at most are planned, appointments among 
   expect(reminders).toHaveLength(60);
   expect(reminders[0].at).toBe(+doseInstant('2026-06-09', '06:00'));
   expect(reminders[58]).toMatchObject({
-    at: +doseInstant('2026-06-12', '22:00'),
+    at: +doseInstant('2026-06-20', '18:00'),
     body: expect.stringContaining('unless you open the app'),
   });
   expect(reminders[59].id).toBe('appointment-clinic');

@@ -56,3 +56,32 @@ test('a day before keeps the clock time across a clock change', () => {
   });
   expect(at).toBe('2024-03-30T09:00:00.000Z');
 });
+
+describe('five medicines twice a day', () => {
+  const plans = [...'abcde'].map((id) => ({ ...makePlan({ times: ['08:00', '23:45'] }), id }));
+
+  test('ring once for each time, for 30 days', () => {
+    const reminders = planned({ plans });
+    expect(new Set(reminders.map(({ at }) => at)).size).toBe(60);
+    expect(reminders[0].target).toEqual({ kind: 'dose', date: '2026-06-10', time: '23:45' });
+    expect(reminders[59].at).toBe(+localMoment('2026-07-10', '08:00'));
+  });
+
+  test('last 27 days with repeats, and say when they stop', () => {
+    expect(planned({ plans, repeats: true }).slice(59)).toMatchObject([
+      { at: +localMoment('2026-07-07', '08:00'), body: expect.stringContaining('Reminders stop') },
+    ]);
+  });
+
+  test('keep a repeat across midnight until the last of them is logged', () => {
+    const nextWith = (logged) => {
+      const logs = [...logged].map((planId) => makeLog('2026-06-09', '23:45', { planId }));
+      return planReminders(
+        { plans, logs, appointments: [], repeats: true },
+        localMoment('2026-06-10', '00:05'),
+      )[0].at;
+    };
+    expect(nextWith('abcd')).toBe(+localMoment('2026-06-10', '00:15'));
+    expect(nextWith('abcde')).toBe(+localMoment('2026-06-10', '08:00'));
+  });
+});

@@ -18,6 +18,7 @@ export const SCREENS = [
   ['/diary', 'Platelets'],
   ['/treatments', 'Prednisolone'],
   ['/treatments/PLAN', 'Delete treatment'],
+  ['/doses?time=08:00', 'Doses'],
   ['/visits', 'Appointments'],
   ['/conflicts', 'Changes to check'],
   ['/not-synced', 'Not synced'],
@@ -73,6 +74,16 @@ export const FORMS: Form[] = [
     link: '/log/dose?planId=PLAN',
     fill: (phone) => phone.type('Amount', '15'),
     saved: ['doses', { status: 'taken', amount: 15 }],
+  },
+  {
+    link: `/log/dose-time?date=${PLAN.startDate}&time=08:00`,
+    fill: (phone) => phone.press('At the scheduled time'),
+    saved: ['doses', { status: 'taken', scheduledDate: PLAN.startDate }],
+  },
+  {
+    link: `/treatments/fill?id=PLAN&to=${PLAN.startDate}`,
+    fill: (phone) => phone.sees('1 dose on 1 day'),
+    saved: ['doses', { status: 'taken', scheduledDate: PLAN.startDate }],
   },
   {
     link: '/treatments/new',

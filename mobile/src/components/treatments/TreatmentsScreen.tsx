@@ -20,7 +20,7 @@ import { Section } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { Deferred } from '@/components/common/Deferred';
-import { ReminderSwitch, ReminderTrouble } from './reminders/ReminderSettings';
+import { DoseReminderSwitches, ReminderTrouble } from './reminders/ReminderSettings';
 import { useReminderAccess } from '@/components/common/useReminderAccess';
 import { openNewPlan, openPlan } from './links';
 import { medicineIcon } from './medicineIcon';
@@ -88,7 +88,7 @@ export function TreatmentsScreen(): ReactElement {
       <PlanList label="Active" plans={active} today={today} />
       {active.length > 0 && access !== 'unsupported' && (
         <Section label="On this phone">
-          <ReminderSwitch kind="doseReminders" />
+          <DoseReminderSwitches />
           <ReminderTrouble />
         </Section>
       )}

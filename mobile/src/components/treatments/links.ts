@@ -1,4 +1,5 @@
 import type { DateAction } from '@symptom-diary/core/dosing';
+import type { DayRange } from '@symptom-diary/core/time';
 import { router } from 'expo-router';
 
 /** With `again`, the form opens on that ended plan's medicine and schedule. */
@@ -8,6 +9,10 @@ export function openNewPlan(again?: string): void {
 
 export function openPlan(id: string): void {
   router.navigate({ pathname: '/treatments/[id]', params: { id } });
+}
+
+export function openFillDays(id: string, { from, to }: DayRange): void {
+  router.navigate({ pathname: '/treatments/fill', params: { id, from, to } });
 }
 
 export function openChange(id: string): void {

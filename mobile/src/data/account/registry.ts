@@ -10,6 +10,7 @@ export const REGISTRY_KEY = 'accounts';
 export interface Preferences {
   appearance: 'dark' | 'light' | 'system';
   doseReminders: boolean;
+  repeatReminders: boolean;
   appointmentReminders: boolean;
   activityConnected: boolean;
 }
@@ -17,6 +18,7 @@ export interface Preferences {
 export const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'dark',
   doseReminders: false,
+  repeatReminders: false,
   appointmentReminders: true,
   activityConnected: false,
 };

@@ -158,14 +158,13 @@ export class Diary {
     }));
   }
 
-  /** Takes back what `apply` did, in one step too. */
+  /** Takes back what `apply` did since the diary was opened, in one step too. */
   async undo(applied: AppliedEdit[]): Promise<Reversal> {
     const edits: RecordEdit[] = [];
     const changedSince: AppliedEdit[] = [];
     for (const edit of applied) {
       const { collection, id, before, after } = edit;
       if (collection === 'plans' && !after) throw new Error('A deleted treatment cannot be put back.');
-      await this.read(collection, (view) => view.one(collection, id));
       const current = this.fieldsOf(edit);
       if (sameFields(current, before)) continue;
       if (sameFields(current, after)) edits.push({ collection, id, fields: before, opened: after ?? null });

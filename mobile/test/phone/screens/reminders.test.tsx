@@ -14,7 +14,7 @@ import { server } from './server';
 
 jest.mock('@/data/api', () => require('./server'));
 
-const idOf = (date, time) => `dose-${PLAN_ID}-${date}-${time}`;
+const idOf = (date, time) => `dose-${date}-${time}`;
 const held = () => [...centre.scheduled.keys()];
 const settle = async () => {
   for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(400));
@@ -117,6 +117,21 @@ test('a tap opens that dose, and pulls, so that one taken on another phone says 
   expect(screen).toHavePathname('/log/dose');
   expect(screen.getByText('The 08:00 dose is already logged as taken today at 06:45.')).toBeOnTheScreen();
   expect(centre.lastResponse).toBeNull();
+});
+
+test('medicines that share a time ring once and open together, and logging them cancels the repeat', async () => {
+  for (const last of '123') putPlan({ endDate: TODAY }, PLAN_ID.replace(/1$/, last));
+  await launchRinging('/settings');
+  await act(async () => fireEvent(screen.getByLabelText('Remind once more'), 'valueChange', true));
+  await settle();
+  expect(held()).toEqual([idOf(TODAY, '08:00'), `${idOf(TODAY, '08:00')}-repeat`]);
+
+  await act(async () => centre.tap(centre.scheduled.get(held()[0])));
+  await settle();
+  expect(screen).toHavePathname('/doses');
+  await press(/^Mark all taken/);
+  await settle();
+  expect(held()).toEqual([]);
 });
 
 test('the tap that started the app opens its dose too', async () => {

@@ -31,6 +31,7 @@ import { Inline, Stack } from '@/components/common/Stack';
 import { showSaved } from '@/components/common/toast';
 import { medicineIcon } from '../medicineIcon';
 import { AmountFields } from './AmountFields';
+import { confirmIfEarly } from './confirmIfEarly';
 import { LastTaken } from './LastTaken';
 import { confirmSecondLog, describeLogged, rivalLog } from './loggedMeanwhile';
 import { PlaceFields } from './PlaceFields';
@@ -70,6 +71,7 @@ export function DoseForm({ draft, day, plans, logs: allLogs, entry }: DoseFormPr
         new Date(),
       ),
     async save(fields): Promise<boolean> {
+      if (!(await confirmIfEarly([{ fields, opened: opened.entry }]))) return false;
       if (rival && !(await confirmSecondLog(rival))) return false;
       await saveRecord('doses', fields, id, opened.entry ?? null);
       showSaved(entry ? 'Saved' : `Logged as ${fields.status}`);

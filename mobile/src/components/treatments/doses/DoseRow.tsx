@@ -6,24 +6,24 @@ import {
   logsOfDose,
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import type { Entry } from '@/hooks/records';
 import { themedStyles } from '@/hooks/theme';
 import { Badge, SyncBadge } from '@/components/common/Badge';
-import { IconButton } from '@/components/common/Button';
+import { Button, IconButton } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { showFailure } from '@/components/common/toast';
 import { Touchable } from '@/components/common/Touchable';
 import { passOverDose, takeDose, type Dose } from './answerDose';
 import { DoseMark, markTone } from './DoseMark';
 import { LastTaken } from './LastTaken';
 import { openDose, openLog } from './links';
 import { undoDose } from './undoDose';
+import { useOneAtATime } from './useOneAtATime';
 
 interface DoseRowProps {
   plan: Entry<'plans'>;
@@ -36,16 +36,7 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
   const { log, otherLogs, state } = dose;
   const name = `${planName(plan)}, ${describeOccasionOf(dose, today)}`;
   const amount = (log && describeLoggedAmount(log, plan)) ?? describePlannedAmount(dose);
-  // State would be too late for a second tap within the same frame.
-  const isBusy = useRef(false);
-
-  function run(action: typeof undoDose): void {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    action(plan, dose)
-      .catch(showFailure)
-      .finally(() => (isBusy.current = false));
-  }
+  const run = useOneAtATime();
 
   return (
     <Inline role="group" aria-label={name} style={styles.row}>
@@ -76,7 +67,7 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
             icon={otherLogs ? 'trash-outline' : 'arrow-undo-outline'}
             tone="quiet"
             label={`${otherLogs ? 'Remove a log' : 'Undo'}: ${name}`}
-            onPress={() => run(undoDose)}
+            onPress={() => run(() => undoDose(plan, dose))}
           />
           <View style={[styles.disc, styles[log.status]]}>
             {log.status === 'taken' ? (
@@ -94,14 +85,15 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
               tone="quiet"
               label={`Missed or skipped: ${name}`}
               style={styles.cross}
-              onPress={() => run(passOverDose)}
+              onPress={() => run(() => passOverDose(plan, dose))}
             />
-            <IconButton
-              icon="checkmark"
-              tone="done"
-              label={`Mark taken: ${name}`}
+            <Button
+              compact
+              variant="secondary"
+              label="Mark taken"
+              aria-label={`Mark taken: ${name}`}
               style={styles.tick}
-              onPress={() => run(takeDose)}
+              onPress={() => run(() => takeDose(plan, dose))}
             />
           </View>
         )
@@ -133,9 +125,18 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(140), gap: 2, justifyContent: 'center' },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: textSize(140), gap: 2, justifyContent: 'center' },
   ownLine: { width: '100%' },
-  actions: { flexDirection: 'row', gap: SPACE.sm },
+  // As wide with a log as without, and the whole width once large text puts it on a line of its own.
+  actions: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textSize(152),
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
   disc: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
@@ -147,5 +148,5 @@ const useStyles = themedStyles((colors) => ({
   missed: { backgroundColor: colors.dangerWash },
   skipped: { backgroundColor: colors.goldWash },
   cross: { borderWidth: 1, borderColor: colors.outline },
-  tick: { borderWidth: 1.5, borderColor: colors.done, backgroundColor: colors.doneWash },
+  tick: { flex: 1, paddingHorizontal: SPACE.xs },
 }));

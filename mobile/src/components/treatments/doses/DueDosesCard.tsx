@@ -1,7 +1,7 @@
 import {
   describeOccasionOf,
-  describeWhen,
   doseAgenda,
+  groupByTime,
   nextDoses,
   occasionOf,
   recentDays,
@@ -24,7 +24,8 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { Deferred } from '@/components/common/Deferred';
 import { openNewPlan } from '../links';
-import { DoseRow } from './DoseRow';
+import { DoseGroupRows } from './DoseGroupRows';
+import { LastSynced } from './LastSynced';
 import { LastTaken } from './LastTaken';
 import { openExtraDose } from './links';
 
@@ -34,8 +35,8 @@ type Line = PlanDose<Plan, Entry<'doses'>>;
 const TITLE = 'Doses today';
 
 function rowsOf(lines: Line[], today: string): ReactElement[] {
-  return lines.map(({ plan, dose }) => (
-    <DoseRow key={`${plan.id} ${occasionOf(dose)}`} plan={plan} dose={dose} today={today} />
+  return groupByTime(lines).map((group) => (
+    <DoseGroupRows key={occasionOf(group)} group={group} today={today} />
   ));
 }
 
@@ -63,16 +64,6 @@ function NothingDue({ plans, today }: { plans: Plan[]; today: string }): ReactEl
   }, [plans, logs, today]);
   const detail = next && `Next: ${planName(next.plan)} · ${describeOccasionOf(next.dose, today)}`;
   return <Row bare icon="medkit-outline" title="No doses due today" detail={detail} />;
-}
-
-function LastSynced({ today }: { today: string }): ReactElement | null {
-  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
-  if (!lastSyncAt) return null;
-  return (
-    <Text variant="caption" tone="quiet">
-      Last synced {describeWhen(lastSyncAt, today)}
-    </Text>
-  );
 }
 
 export function DueDosesCard(): ReactElement {

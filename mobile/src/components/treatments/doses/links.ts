@@ -14,6 +14,18 @@ export function openDose(planId: string, dose: PlannedDose): void {
   router.navigate(doseHref(planId, dose));
 }
 
+export function doseGroupHref({ date, time }: Pick<PlannedDose, 'date' | 'time'>): Href {
+  return { pathname: '/doses', params: { date, time } satisfies DoseLink };
+}
+
+/** `planIds` are the doses chosen at first. */
+export function openGroupTime({ date, time }: Pick<PlannedDose, 'date' | 'time'>, planIds?: string[]): void {
+  router.navigate({
+    pathname: '/log/dose-time',
+    params: { date, time, ...(planIds && { planIds: planIds.join() }) },
+  });
+}
+
 export function openExtraDose(planId: string, date: string): void {
   router.navigate({ pathname: '/log/dose', params: { planId, date } satisfies DoseLink });
 }

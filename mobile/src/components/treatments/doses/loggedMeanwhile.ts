@@ -7,6 +7,7 @@ import {
   type DoseLog,
   type PlannedDose,
 } from '@symptom-diary/core/dosing';
+import { planName } from '@symptom-diary/core/medications';
 import { localDay } from '@symptom-diary/core/time';
 import { useDoseLogs, type Entry } from '@/hooks/records';
 import { confirm } from '@/components/common/questions';
@@ -44,9 +45,16 @@ export function describeLogged({ scheduledTime, status, at }: DoseLog): string {
   return `${dose} is already logged as ${status}${when}.`;
 }
 
-export function useLoggedWarning(plan: Plan, dose: PlannedDose): string | undefined {
-  const log = useLogsAnswering(plan, dose)?.[0];
-  return log && describeLogged(log);
+export function useLoggedWarning(lines: { plan: Plan; dose: PlannedDose }[]): string {
+  const days = lines.map(({ dose }) => dose.date).sort();
+  const logs = useDoseLogs({ from: days[0]!, to: days.at(-1)! }) ?? [];
+  const isOnePlan = lines.every(({ plan }) => plan === lines[0]!.plan);
+  return lines
+    .flatMap(({ plan, dose }) => {
+      const [log] = logsAnswering(plan, dose, logs);
+      return log ? `${isOnePlan ? '' : `${planName(plan)}: `}${describeLogged(log)}` : [];
+    })
+    .join(' ');
 }
 
 export function confirmSecondLog(first: DoseLog): Promise<boolean> {

@@ -1,19 +1,18 @@
 import { logLabel, logsOfDose, numberRepeats } from '@symptom-diary/core/dosing';
-import { localDay } from '@symptom-diary/core/time';
-import type { Entry } from '@/hooks/records';
-import { deleteRecord } from '@/stores/diary';
+import { countOf, localDay } from '@symptom-diary/core/time';
+import { useDoseLogs, usePlans, type Entry } from '@/hooks/records';
+import { applyEdits, readDoseLogs } from '@/stores/diary';
 import { choose, type Question } from '@/components/common/questions';
-import { showSaved } from '@/components/common/toast';
+import { showUndoable } from '@/components/common/showUndoable';
+import { showToast } from '@/components/common/toast';
 import type { Dose } from './answerDose';
 import { useLogsAnswering } from './loggedMeanwhile';
+import { isOwnFreshTick } from './ownTicks';
 
 type Plan = Entry<'plans'>;
 type Log = Entry<'doses'>;
 
-/** Past this, taking a log back is deleting history, and asks first. */
-const FRESH_MS = 5 * 60_000;
-
-function quote(plan: Plan, log: Log): string {
+function quote(plan: Plan | undefined, log: Log): string {
   return `“${logLabel(log, plan, localDay(new Date()))}”`;
 }
 
@@ -50,15 +49,45 @@ function removalQuestion(plan: Plan, logs: Log[], before: Log[]): Question<Log> 
   };
 }
 
+async function remove(logs: Log[]): Promise<void> {
+  if (logs.length === 0) return showToast({ message: 'Already removed' });
+  const applied = await applyEdits(logs.map((log) => ({ collection: 'doses', id: log.id, opened: log })));
+  showUndoable(`${logs.length > 1 ? `${logs.length} logs` : 'Log'} removed`, applied, {
+    label: 'Put back',
+    done: 'Put back',
+  });
+}
+
 export async function undoDose(plan: Plan, dose: Dose): Promise<void> {
   const before = logsOfDose(dose);
-  const isFresh = dose.log && !dose.otherLogs && Date.now() - Date.parse(dose.log.createdAt) < FRESH_MS;
-  const log = isFresh
-    ? dose.log
-    : await choose(function useQuestion(): Question<Log> {
-        return removalQuestion(plan, useLogsAnswering(plan, dose) ?? before, before);
-      });
-  if (!log) return;
-  await deleteRecord('doses', log.id, log);
-  showSaved('Log removed');
+  if (before.length === 1 && before.every(isOwnFreshTick)) return remove(before);
+  const log = await choose(function useQuestion(): Question<Log> {
+    return removalQuestion(plan, useLogsAnswering(plan, dose) ?? before, before);
+  });
+  if (log) await remove([log]);
+}
+
+/** Takes back these logs of a day's doses together, as they now stand. */
+export async function undoLogs(date: string, ids: string[]): Promise<void> {
+  const day = { from: date, to: date };
+  const isMeant = ({ id }: Log): boolean => ids.includes(id);
+  const before = (await readDoseLogs(day)).filter(isMeant);
+  if (before.every(isOwnFreshTick)) return remove(before);
+  const chosen = await choose(function useQuestion(): Question<Log[]> {
+    const plans = usePlans();
+    const logs = useDoseLogs(day)?.filter(isMeant) ?? before;
+    return {
+      title: `Remove ${countOf(logs.length, 'log')}?`,
+      message: logs
+        .map((log) =>
+          quote(
+            plans.find(({ id }) => id === log.planId),
+            log,
+          ),
+        )
+        .join('\n'),
+      choices: [{ label: 'Remove', variant: 'danger', value: logs }],
+    };
+  });
+  if (chosen) await remove(chosen);
 }

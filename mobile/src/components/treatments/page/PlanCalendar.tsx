@@ -5,20 +5,20 @@ import {
   lastDayOf,
   latestDay,
   ranBeforeDiary,
-  recentDays,
 } from '@symptom-diary/core/dosing';
-import { addMonths, daysOfMonth, FIRST_DAY, formatMonth, LAST_DAY, monthOf } from '@symptom-diary/core/time';
+import { addMonths, daysOfMonth, FIRST_DAY, formatMonth, monthOf } from '@symptom-diary/core/time';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useDoseLogs, type Entry } from '@/hooks/records';
-import { useSyncStatus } from '@/hooks/sync';
-import { IconButton } from '@/components/common/Button';
+import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
+import { openFillDays } from '../links';
 import { CountsCard } from './CountsCard';
 import { DayDoses } from './DayDoses';
 import { MonthGrid } from './MonthGrid';
+import { useSyncedFrom } from './useSyncedFrom';
 import { useTotalCounts } from './useTotalCounts';
 
 function MonthTurner({ month, onTurn }: { month: string; onTurn: (month: string) => void }): ReactElement {
@@ -62,10 +62,7 @@ export function PlanCalendar({ plan, today }: { plan: Entry<'plans'>; today: str
   );
   const [month, setMonth] = useState(monthOf(selected));
   const logs = useDoseLogs(daysOfMonth(month));
-  const syncedFrom = useSyncStatus(({ complete, dosesReady }) => {
-    if (complete) return FIRST_DAY;
-    return dosesReady ? recentDays(today).from : LAST_DAY;
-  });
+  const syncedFrom = useSyncedFrom(today);
   const days = useMemo(
     () => calendarDays(plan, logs, daysOfMonth(month), today, syncedFrom),
     [plan, logs, month, today, syncedFrom],
@@ -76,12 +73,22 @@ export function PlanCalendar({ plan, today }: { plan: Entry<'plans'>; today: str
   );
   const totals = useTotalCounts(plan, today);
   const day = logs && days.find(({ date }) => date === selected);
+  const unlogged = days.filter(({ marks }) => marks.includes('notLogged') || marks.includes('beforeDiary'));
 
   return (
     <>
       <Card aria-label="Calendar" aria-busy={!logs}>
         <MonthTurner month={month} onTurn={(turned) => turned >= monthOf(FIRST_DAY) && setMonth(turned)} />
         <MonthGrid days={days} today={today} selected={selected} onSelect={setSelected} />
+        {unlogged.length > 0 && (
+          <Button
+            compact
+            variant="plain"
+            icon="calendar-outline"
+            label="Fill in several days"
+            onPress={() => openFillDays(plan.id, { from: unlogged[0]!.date, to: unlogged.at(-1)!.date })}
+          />
+        )}
       </Card>
       {day && <DayDoses plan={plan} day={day} today={today} />}
       <CountsCard

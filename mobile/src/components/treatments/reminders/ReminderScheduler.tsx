@@ -14,14 +14,15 @@ import { logFailure } from '@/stores/failures';
 import { usePreferences } from '@/stores/preferences';
 import { checkReminderAccess, noteRebuild } from '@/stores/reminders';
 import { showFailure } from '@/components/common/toast';
-import { doseHref } from '../doses/links';
+import { doseGroupHref, doseHref } from '../doses/links';
 import { useReminderAccess } from '@/components/common/useReminderAccess';
 
 function openTarget(target: ReminderTarget): void {
   // Another phone may have logged the dose since this one last synced.
   void pullNow();
   // Pushed, so that a form which is open for another dose keeps what was typed in it.
-  if (target.kind === 'dose') router.push(doseHref(target.planId, target));
+  if (target.kind === 'dose')
+    router.push(target.planId ? doseHref(target.planId, target) : doseGroupHref(target));
   else router.push({ pathname: '/log/appointment', params: { id: target.id, day: target.day } });
 }
 
@@ -46,10 +47,12 @@ function Scheduler(): null {
   const armedOnVisit = useRef<number>(undefined);
   const today = useToday();
   const plans = usePlans();
-  const logs = useDoseLogs({ from: today, to: LAST_DAY });
+  // A repeat can fall after midnight.
+  const logs = useDoseLogs({ from: addDays(today, -1), to: LAST_DAY });
   // An appointment's own day can be behind this phone's after a flight.
   const appointments = useRecords('appointments', { from: addDays(today, -1), to: LAST_DAY });
   const forDoses = usePreferences((preferences) => preferences.doseReminders);
+  const repeats = usePreferences((preferences) => preferences.repeatReminders);
   const forAppointments = usePreferences((preferences) => preferences.appointmentReminders);
   const dosesReady = useSyncStatus((status) => status.dosesReady);
   const isZoneStale = useTimeZoneChanged();
@@ -63,6 +66,7 @@ function Scheduler(): null {
       if (!isCurrent) return;
       const sources = {
         logs,
+        repeats,
         plans: forDoses ? plans : [],
         appointments: forAppointments ? appointments : [],
       };
@@ -89,6 +93,7 @@ function Scheduler(): null {
     logs,
     appointments,
     forDoses,
+    repeats,
     forAppointments,
     dosesReady,
     isZoneStale,

@@ -1,3 +1,4 @@
+import { REPEAT_MINUTES } from '@symptom-diary/core/reminders';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { reminders } from '@/services/reminders';
@@ -13,6 +14,11 @@ import { useReminderAccess } from '@/components/common/useReminderAccess';
 
 const KINDS = {
   doseReminders: { title: 'Dose reminders', detail: 'At each planned time', icon: 'notifications-outline' },
+  repeatReminders: {
+    title: 'Remind once more',
+    detail: `After ${REPEAT_MINUTES} minutes, if a dose is not logged`,
+    icon: 'time-outline',
+  },
   appointmentReminders: {
     title: 'Appointment reminders',
     detail: 'As set on each one',
@@ -20,7 +26,7 @@ const KINDS = {
   },
 } as const;
 
-export function ReminderSwitch({ kind }: { kind: keyof typeof KINDS }): ReactElement {
+function ReminderSwitch({ kind }: { kind: keyof typeof KINDS }): ReactElement {
   const { access, disabledReason, request } = useReminderAccess();
   const isWanted = usePreferences((preferences) => preferences[kind]);
 
@@ -35,6 +41,17 @@ export function ReminderSwitch({ kind }: { kind: keyof typeof KINDS }): ReactEle
       disabled={!!disabledReason}
       onChange={(on) => void turn(on).catch(showFailure)}
     />
+  );
+}
+
+export function DoseReminderSwitches(): ReactElement {
+  const { access } = useReminderAccess();
+  const isWanted = usePreferences((preferences) => preferences.doseReminders);
+  return (
+    <>
+      <ReminderSwitch kind="doseReminders" />
+      {isWanted && access === 'granted' && <ReminderSwitch kind="repeatReminders" />}
+    </>
   );
 }
 
@@ -71,7 +88,7 @@ export function ReminderSettings(): ReactElement {
   const { openAlarmSettings } = reminders;
   return (
     <Stack gap="sm">
-      <ReminderSwitch kind="doseReminders" />
+      <DoseReminderSwitches />
       <ReminderSwitch kind="appointmentReminders" />
       <ReminderTrouble />
       {access === 'granted' && openAlarmSettings && (

@@ -1,0 +1,1 @@
+export { DoseGroupScreen as default } from '@/components/treatments/doses/DoseGroupScreen';

@@ -1,0 +1,1 @@
+export { GroupTimeScreen as default } from '@/components/treatments/doses/GroupTimeScreen';
