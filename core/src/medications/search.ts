@@ -1,4 +1,4 @@
-import { MEDICATIONS, planName, type Medication, type Medicine } from './list';
+import { MEDICATIONS, planName, type Medication, type Medicine, type MedicineForm } from './list';
 
 export interface MedicationMatch {
   medication: Medication;
@@ -14,6 +14,19 @@ const START_OF_NAME = 1;
 const START_OF_WORD = 2;
 const ONE_SLIP = 3;
 const NO_MATCH = 4;
+
+// What a box or a prescription says beside the name.
+const FORM_WORDS: Record<MedicineForm, string[]> = {
+  oral: ['oral', 'tablets', 'tabs', 'capsules', 'caps', 'pills', 'sachets', 'syrup', 'suspension', 'drops'],
+  injection: ['injections', 'subcutaneous', 'sc', 'syringes', 'pens'],
+  infusion: ['infusions', 'intravenous', 'iv', 'drip'],
+};
+const UNIT_WORDS = 'mg mcg µg μg ug g kg m2 m² ml iu units milligrams micrograms grams'.split(' ');
+const UNIT_AND_FORM_WORDS = [
+  ...UNIT_WORDS,
+  ...Object.values(FORM_WORDS).flat(),
+  ...'film enteric coated gastro resistant soluble chewable liquid solution powder vials for'.split(' '),
+];
 
 function plainWords(text: string): string[] {
   return text
@@ -46,10 +59,7 @@ function closeness(name: string, typed: string): number {
   return slipped ? ONE_SLIP : NO_MATCH;
 }
 
-/** Best first. Slips are forgiven only when nothing matches as typed, since medicines' names lie close together. */
-export function searchMedications(query: string): MedicationMatch[] {
-  const typed = plainWords(query).join('');
-  if (!typed) return MEDICATIONS.map((medication) => ({ medication }));
+function matchesOf(typed: string, worstShown: number): MedicationMatch[] {
   const ranked = MEDICATIONS.map((medication) => {
     const ranks = [medication.name, ...medication.otherNames].map((name) => closeness(name, typed));
     const rank = Math.min(...ranks);
@@ -60,11 +70,44 @@ export function searchMedications(query: string): MedicationMatch[] {
       matchedName: isGeneric ? undefined : medication.otherNames[ranks.indexOf(rank) - 1],
     };
   });
-  const worstShown = ranked.some(({ rank }) => rank < ONE_SLIP) ? START_OF_WORD : ONE_SLIP;
   return ranked
     .filter(({ rank }) => rank <= worstShown)
     .sort((a, b) => a.rank - b.rank || Number(!!a.matchedName) - Number(!!b.matchedName))
     .map(({ medication, matchedName }) => ({ medication, matchedName }));
+}
+
+/** Joins the words, less figures and the `unwanted`, which may be singular or, at the end, half typed. */
+function nameWithout(unwanted: string[], words: string[]): string {
+  const isUnwanted = (word: string, at: number): boolean =>
+    at > 0 && at === words.length - 1
+      ? unwanted.some((known) => known.startsWith(word))
+      : unwanted.includes(word) || unwanted.includes(`${word}s`);
+  const kept = words.filter((word, at) => !/^\d/.test(word) && !isUnwanted(word, at));
+  // Cuts "promacta50mg", but not "d3".
+  return kept.map((word) => word.replace(/^(\D{4,})\d.*/, '$1')).join('');
+}
+
+/**
+ * Best first. A strength or form is set aside only when nothing matches with it, since some names hold one. Slips are
+ * forgiven last, since medicines' names lie close together.
+ */
+export function searchMedications(query: string): MedicationMatch[] {
+  const words = plainWords(query);
+  if (words.length === 0) return MEDICATIONS.map((medication) => ({ medication }));
+  const readings = new Set(
+    [words.join(''), nameWithout(UNIT_WORDS, words), nameWithout(UNIT_AND_FORM_WORDS, words)].filter(Boolean),
+  );
+  const isFormNamed = ({ medication }: MedicationMatch): boolean =>
+    words
+      .slice(1)
+      .some((word) => word.length > 1 && FORM_WORDS[medication.form].some((known) => known.startsWith(word)));
+  for (const worstShown of [START_OF_WORD, ONE_SLIP]) {
+    for (const typed of readings) {
+      const matches = matchesOf(typed, worstShown);
+      if (matches.length > 0) return matches.sort((a, b) => Number(isFormNamed(b)) - Number(isFormNamed(a)));
+    }
+  }
+  return [];
 }
 
 /** By name, so that a typed name meets the listed one, and tablets meet the same medicine's infusion. */

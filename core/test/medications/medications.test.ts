@@ -53,3 +53,34 @@ test('a plan takes its name and form from the list, or from what was typed', () 
     'Other oral',
   ]);
 });
+
+test.each([
+  ['Promacta 50mg', 'Promacta'],
+  ['promacta50mg', 'Promacta'],
+  ['12,5 MG Revolade film-coated tablets', 'Revolade'],
+  ['prednisolone tablets', 'prednisolone'],
+  ['prednisolone 5 m', 'prednisolone'],
+  ['prednisone tabl', 'prednisone'],
+  ['Nplate 250 µg injection', 'Nplate'],
+  ['IVIG 1 g/kg', 'IVIG'],
+  ['vitamin D3 800 IU capsule', 'vitamin D3'],
+  ['ritoximab 375 mg/m2', 'rituximab'],
+  ['iron infusion 500 mg', 'iron infusion'],
+])('"%s" finds what "%s" does', (query, name) => {
+  expect(found(name)).not.toEqual([]);
+  expect(searchMedications(query)).toEqual(searchMedications(name));
+});
+
+test('a form puts its own entry first, and a strength alone finds nothing', () => {
+  expect(found('dexamethasone IV')).toEqual(['dexamethasone-infusion', 'dexamethasone-oral']);
+  expect(found('dexamethasone 4mg tablets')).toEqual(['dexamethasone-oral', 'dexamethasone-infusion']);
+  expect(found('50 mg')).toEqual([]);
+});
+
+test('every listed name still finds its medicine, with or without a strength', () => {
+  for (const { code, name, otherNames } of MEDICATIONS)
+    for (const typed of [name, ...otherNames]) {
+      expect(found(typed)).toContain(code);
+      expect(found(`${typed} 50mg`)).toContain(code);
+    }
+});
