@@ -1,26 +1,15 @@
 import { describeConflict, stillStands, withBothNotes } from '@symptom-diary/core/conflicts';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useStanding } from '@/hooks/conflicts';
 import { usePlans } from '@/hooks/records';
 import { dismissConflict, takeOtherVersion, type Conflict } from '@/stores/diary';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { useIsArriving } from '@/components/common/slips';
 import { Inline, Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { showFailure, showSaved } from '@/components/common/toast';
 import { Version } from './Version';
-
-const ARRIVAL_MS = 600;
-
-/** A card can arrive under a finger that was meant for a dose, or for the card before it. */
-function useIsArriving(): boolean {
-  const [isArriving, setArriving] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setArriving(false), ARRIVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isArriving;
-}
 
 export function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement {
   const plans = usePlans();
