@@ -24,8 +24,8 @@ export interface CalendarDay<Log extends DoseLog = DoseLog> {
   extras: Log[];
   /** One for each dose, then one for each extra. */
   marks: CalendarMark[];
-  /** Figures only, as taken or else as planned: `50`, `40/20`. */
-  amounts: string;
+  /** Figures only, as taken or else as planned, each once. */
+  amounts: number[];
   /** `Taken 50 mg, Not logged 50 mg` */
   description: string;
 }
@@ -69,7 +69,7 @@ export function calendarDays<Log extends DoseLog>(
       doses,
       extras,
       marks: items.map(({ mark }) => mark),
-      amounts: [...new Set(items.flatMap(({ figure }) => figure ?? []))].join('/'),
+      amounts: [...new Set(items.flatMap(({ figure }) => figure ?? []))],
       description: described || (own ? (pauseOn(plan, date) ? 'Paused' : 'No doses') : 'Loading'),
     };
   }

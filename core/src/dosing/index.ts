@@ -2,6 +2,7 @@ export * from './agenda';
 export * from './amounts';
 export * from './calendar';
 export * from './counts';
+export * from './course';
 export * from './drafts/datesDraft';
 export * from './drafts/doseDraft';
 export * from './drafts/runDraft';

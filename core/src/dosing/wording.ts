@@ -15,11 +15,17 @@ export function describePlannedAmount({ dose, unit }: { dose?: number; unit: str
   return dose === undefined ? SET_ON_THE_DAY : formatAmount(dose, unit);
 }
 
+/** Each amount that the regimen names, once. */
+export function amountsOf({ dose, alternateDose, amounts = [] }: Regimen): number[] {
+  if (dose === undefined) return [];
+  return [...new Set([dose, alternateDose ?? dose, ...amounts.map((amount) => amount.dose)])];
+}
+
 /** Short enough for a chart: `50 mg`, `20–40 mg`, `500 mg as needed`. */
 export function amountLabel(regimen: Regimen): string {
-  const { dose, alternateDose, amounts = [], unit, scheduleType } = regimen;
+  const { dose, unit, scheduleType } = regimen;
   if (dose === undefined) return scheduleType === 'asNeeded' ? 'As needed' : SET_ON_THE_DAY;
-  const all = [dose, alternateDose ?? dose, ...amounts.map((amount) => amount.dose)];
+  const all = amountsOf(regimen);
   const [least, most] = [Math.min(...all), Math.max(...all)];
   const label = least === most ? formatAmount(dose, unit) : `${least}–${most} ${unit}`;
   return scheduleType === 'asNeeded' ? `${label} as needed` : label;

@@ -109,7 +109,8 @@ export const REGIMEN_COLUMNS: Columns<Step & { until?: string }> = {
   Unit: ({ regimen }) => regimen.unit,
   Route: ({ regimen }) => regimen.route,
   Schedule: ({ regimen }) => SCHEDULE_TYPES[regimen.scheduleType],
-  Regimen: describeStep,
+  Regimen: (step) =>
+    describeStep(step) + (step.until && step.until < step.from ? ' (the plan ended before this)' : ''),
   'Days counted from': ({ anchor }) => anchor,
   Until: ({ until }) => until,
 };

@@ -87,7 +87,7 @@ function blocksOf(request: SummaryRequest): SummaryBlock[] {
       tableBlock(
         'Treatments',
         treatmentTable(request),
-        'A dose counts on the day it was due. “Not logged” means that nothing was entered; it does not mean missed.',
+        'A dose counts on the day it was due. “Not logged” means that nothing was entered; it does not mean missed. Doses “before this diary” were due before the treatment was entered.',
       ),
     ),
     ...entries('bleeds'),

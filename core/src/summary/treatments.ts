@@ -6,6 +6,8 @@ import {
   doseLogDay,
   earliestDay,
   lastDayOf,
+  pauseOn,
+  ranBeforeDiary,
   type DoseLog,
   type TreatmentPlan,
 } from '../dosing';
@@ -49,9 +51,13 @@ function describeTreatment({ plan, steps }: PlanTimeline, range: DayRange): stri
     .join('\n');
 }
 
-function describeChanges({ steps, pauses }: PlanTimeline): string {
+function describeChanges({ plan, steps, pauses }: PlanTimeline): string {
   return [
-    ...steps.map((step) => ({ from: step.from, text: describeStep(step) })),
+    // Listed under a pause, a step would read as its end.
+    ...steps.map((step) => ({
+      from: step.from,
+      text: describeStep(step) + (pauseOn(plan, step.from) ? ' (paused on this day)' : ''),
+    })),
     ...pauses.map(({ from, until }) => ({
       from,
       text: until ? `Paused until ${formatDay(until)}` : 'Paused',
@@ -88,6 +94,8 @@ function describeCounts(plan: TreatmentPlan, logs: DoseLog[], { range, today }: 
     'logged twice': loggedTwice,
   };
   const rest = Object.entries(others).flatMap(([words, count]) => (count > 0 ? `${count} ${words}` : []));
+  // "0 taken" would read as never given.
+  if (taken === 0 && ranBeforeDiary(plan, range)) return rest.join('\n') || 'Began before this diary';
   return [`${taken} taken`, ...rest].join('\n');
 }
 

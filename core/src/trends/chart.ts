@@ -29,8 +29,8 @@ export interface Panel {
 export interface Lane {
   label: string;
   bars: (DayRange & { label: string })[];
-  /** Days of infusions and as-needed doses. An infusion that was due and has no log is not `taken`. */
-  marks: { day: string; taken: boolean; label: string }[];
+  /** Days of infusions and as-needed doses. Only an infusion is marked without a log. */
+  marks: { day: string; state: 'taken' | 'notLogged' | 'beforeDiary'; label: string }[];
 }
 
 export interface Chart {

@@ -3,7 +3,7 @@ import { dayNumber } from '../time';
 import { timeTicks } from './axes';
 import type { Chart, Lane } from './chart';
 import { drawPanel } from './panel';
-import { box, fitText, tenths, textWidth, type ChartLabel, type Frame, type Shapes } from './shapes';
+import { box, dot, fitText, tenths, textWidth, type ChartLabel, type Frame, type Shapes } from './shapes';
 
 export interface Drawing extends Shapes {
   width: number;
@@ -40,11 +40,11 @@ function drawLanes(lanes: Lane[], frame: Frame, top: number): Shapes {
   const labels: ChartLabel[] = [];
   let tracks = '';
   let bars = '';
-  const marks = { taken: '', notLogged: '' };
+  const marks = { taken: '', notLogged: '', beforeDiary: '' };
   lanes.forEach((lane, index) => {
     const y = top + (index + 1) * LANE_HEIGHT - BAR_HEIGHT - 2;
     const unit = sharedUnit(lane);
-    let heading = lane.label;
+    let headingUnit = '';
     tracks += `M${frame.left} ${y + BAR_HEIGHT / 2}H${frame.right}`;
     for (const bar of lane.bars) {
       const x = frame.x(dayNumber(bar.from));
@@ -53,15 +53,17 @@ function drawLanes(lanes: Lane[], frame: Frame, top: number): Shapes {
       bars += box(x, y, width, BAR_HEIGHT, width < 6 ? 0 : 3);
       const amount = unit ? bar.label.slice(0, -unit.length - 1) : bar.label;
       const fitting = [bar.label, amount].find((words) => textWidth(words) + 2 <= width);
-      if (fitting && fitting !== bar.label) heading = `${lane.label}, ${unit}`;
+      if (fitting && fitting !== bar.label) headingUnit = `, ${unit}`;
       if (fitting)
         labels.push({ text: fitting, x: tenths(x + width / 2), y: y + 12, ink: 'text', anchor: 'middle' });
     }
-    const text = fitText(heading, frame.right - frame.left);
+    // A long name gives way, since the bars' figures mean nothing without their unit.
+    const text = fitText(lane.label, frame.right - frame.left - textWidth(headingUnit)) + headingUnit;
     labels.push({ text, x: frame.left, y: y - 5, ink: 'text', anchor: 'start', strong: true });
-    for (const { day, taken } of lane.marks) {
-      marks[taken ? 'taken' : 'notLogged'] +=
-        `M${tenths(frame.x(dayNumber(day) + 0.5))} ${y + 2}l4 6l-4 6l-4 -6z`;
+    for (const { day, state } of lane.marks) {
+      const x = tenths(frame.x(dayNumber(day) + 0.5));
+      marks[state] +=
+        state === 'beforeDiary' ? dot(x, y + BAR_HEIGHT / 2, 3.5) : `M${x} ${y + 2}l4 6l-4 6l-4 -6z`;
     }
   });
   return {
@@ -70,6 +72,7 @@ function drawLanes(lanes: Lane[], frame: Frame, top: number): Shapes {
       { d: bars, ink: 'period' },
       { d: marks.taken, ink: 'text' },
       { d: marks.notLogged, ink: 'quiet', strokeWidth: 1 },
+      { d: marks.beforeDiary, ink: 'quiet' },
     ],
     labels,
   };

@@ -1,6 +1,7 @@
 import {
   describeLoggedAmount,
   dueDoses,
+  isBeforeDiary,
   stepOn,
   treatmentPeriods,
   type DoseLog,
@@ -10,6 +11,14 @@ import { groupBy } from '../groupBy';
 import { planForm, planName } from '../medications';
 import { dayOf, daysBetween, formatDay, isWithin, type DayRange } from '../time';
 import { formatRange, type Lane, type Table } from './chart';
+
+type Mark = Lane['marks'][number];
+
+const MARK_WORDS: Record<Mark['state'], { row: string; key: string }> = {
+  taken: { row: 'taken', key: 'A solid diamond is a dose taken.' },
+  notLogged: { row: 'not logged', key: 'An open diamond is an infusion not logged.' },
+  beforeDiary: { row: 'before this diary', key: 'A dot is an infusion from before this diary.' },
+};
 
 /** `logs` are the plan's own. */
 function laneOf(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRange, today: string): Lane {
@@ -26,15 +35,23 @@ function laneOf(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRange, 
     .filter(({ status, at }) => status === 'taken' && isWithin(dayOf(at), range))
     // With no period in the range, a mark is all that can show a dose taken outside the plan's dates.
     .filter(({ at }) => periods.length === 0 || isMarked(dayOf(at)))
-    .map((log) => ({ day: dayOf(log.at), taken: true, label: describeLoggedAmount(log, plan) ?? 'Dose' }));
-  const notLogged = periods
+    .map((log) => ({
+      day: dayOf(log.at),
+      state: 'taken' as const,
+      label: describeLoggedAmount(log, plan) ?? 'Dose',
+    }));
+  const planned = periods
     .filter(({ from }) => isInfusion(from))
     .flatMap((period) =>
       dueDoses(plan, own, period, today)
         .filter(({ state }) => state === 'notLogged' || state === 'due')
-        .map(({ date }) => ({ day: date, taken: false, label: period.label })),
+        .map((dose): Mark => ({
+          day: dose.date,
+          state: isBeforeDiary(plan, dose) ? 'beforeDiary' : 'notLogged',
+          label: period.label,
+        })),
     );
-  return { label: planName(plan), bars, marks: [...taken, ...notLogged] };
+  return { label: planName(plan), bars, marks: [...taken, ...planned] };
 }
 
 /**
@@ -68,8 +85,7 @@ export function laneKey(lanes: Lane[]): string {
   const marks = lanes.flatMap((lane) => lane.marks);
   return [
     lanes.some(({ bars }) => bars.length > 0) && 'Bars show treatment as planned.',
-    marks.some(({ taken }) => taken) && 'A solid diamond is a dose taken.',
-    marks.some(({ taken }) => !taken) && 'An open diamond is an infusion not logged.',
+    ...Object.entries(MARK_WORDS).map(([kind, { key }]) => marks.some(({ state }) => state === kind) && key),
   ]
     .filter(Boolean)
     .join(' ');
@@ -82,9 +98,9 @@ export function laneTable(lanes: Lane[]): Table {
       day: from,
       cells: [`${medicine}\n${label}`, formatRange({ from, to })],
     })),
-    ...marks.map(({ day, taken, label }) => ({
+    ...marks.map(({ day, state, label }) => ({
       day,
-      cells: [`${medicine}\n${label} ${taken ? 'taken' : 'not logged'}`, formatDay(day)],
+      cells: [`${medicine}\n${label} ${MARK_WORDS[state].row}`, formatDay(day)],
     })),
   ]);
   rows.sort((a, b) => daysBetween(b.day, a.day));

@@ -117,7 +117,7 @@ describe('treatment lanes', () => {
     const unscheduled = { scheduledDate: undefined, scheduledTime: undefined };
     const doses = [taken('2027-03-04', 500, unscheduled), taken('2027-04-01', 500, unscheduled)];
     expect(lanesOf({ plans: [plan({ scheduleType: 'asNeeded', times: [] })], doses })).toEqual([
-      { label: 'Eltrombopag', bars: [], marks: [{ day: '2027-03-04', taken: true, label: '500 mg' }] },
+      { label: 'Eltrombopag', bars: [], marks: [{ day: '2027-03-04', state: 'taken', label: '500 mg' }] },
     ]);
   });
 
@@ -129,16 +129,18 @@ describe('treatment lanes', () => {
     ];
     const [{ bars, marks }] = lanesOf({ plans: [infusions], doses });
     expect(bars).toEqual([]);
-    expect(marks.map(({ day, taken }) => [day, taken])).toEqual([
-      ['2027-03-02', true],
-      ['2027-03-08', false],
+    expect(marks.map(({ day, state }) => [day, state])).toEqual([
+      ['2027-03-02', 'taken'],
+      ['2027-03-08', 'notLogged'],
     ]);
   });
 
   test('a one-off infusion given on a later day than planned is still marked', () => {
     const oneOff = plan({ scheduleType: 'oneOffInfusion', startDate: '2027-02-28' });
     const doses = [taken('2027-02-28', 70, { at: '2027-03-01T10:00:00Z' })];
-    expect(lanesOf({ plans: [oneOff], doses })[0].marks).toMatchObject([{ day: '2027-03-01', taken: true }]);
+    expect(lanesOf({ plans: [oneOff], doses })[0].marks).toMatchObject([
+      { day: '2027-03-01', state: 'taken' },
+    ]);
   });
 
   test('courses of one medicine share a lane unless they overlap', () => {

@@ -2,6 +2,8 @@ import { RECORD_TYPES, recordDay } from '@symptom-diary/core/records';
 import { formatDay, isDay } from '@symptom-diary/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useToday } from '@/hooks/clock';
+import { usePlans } from '@/hooks/records';
 import { useFailedWrites } from '@/hooks/sync';
 import type { Write } from '@/stores/diary';
 import { Button } from '@/components/common/Button';
@@ -9,7 +11,9 @@ import { Card } from '@/components/common/Card';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { FailedNotice } from '@/components/common/form/FailedNotice';
 import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
 import { openEntry } from '@/components/diary/entries/kinds';
+import { describeWrite } from './describeWrite';
 
 function titleOf({ collection, fields }: Write): string {
   if (collection === 'profile') return 'Your profile';
@@ -29,6 +33,8 @@ function editorOf({ collection, id, fields }: Write): (() => void) | undefined {
 
 export function NotSyncedScreen(): ReactElement {
   const writes = useFailedWrites();
+  const plans = usePlans();
+  const today = useToday();
   return (
     <Screen title="Not synced">
       {writes.length === 0 && (
@@ -40,9 +46,12 @@ export function NotSyncedScreen(): ReactElement {
       )}
       {writes.map((write) => {
         const edit = editorOf(write);
+        const subject = describeWrite(write, plans, today);
         return (
           <Card key={`${write.collection}/${write.id}`} title={titleOf(write)}>
+            {!!subject && <Text variant="strong">{subject}</Text>}
             <FailedNotice
+              subject={subject}
               collection={write.collection}
               entry={{ id: write.id, sync: 'failed', syncMessage: write.refusal }}
             />

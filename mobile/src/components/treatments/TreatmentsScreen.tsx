@@ -1,6 +1,6 @@
 import {
+  describePlan,
   describePlanDates,
-  describeRegimen,
   lastDayOf,
   planPhase,
   planStatus,
@@ -46,7 +46,7 @@ function PlanList({
           key={plan.id}
           icon={medicineIcon(plan)}
           title={planName(plan)}
-          detail={describeRegimen(plan, today)}
+          detail={describePlan(plan, today)}
           onPress={() => openPlan(plan.id)}
         >
           <Text variant="caption" tone={planPhase(plan, today) === 'paused' ? 'gold' : 'quiet'}>

@@ -8,19 +8,21 @@ import { showFailure } from '../toast';
 interface FailedNoticeProps {
   collection: Write['collection'];
   entry?: { id: string; sync?: 'pending' | 'failed'; syncMessage?: string };
+  /** Names the entry in the question, where several are listed. */
+  subject?: string;
   /** Runs the discarding, for a screen that has to close after it. */
   run?: (discard: () => Promise<boolean>) => void;
 }
 
 /** Why the server refused an entry, with the ways out. Draws nothing for any other entry. */
-export function FailedNotice({ collection, entry, run }: FailedNoticeProps): ReactElement | null {
+export function FailedNotice({ collection, entry, subject, run }: FailedNoticeProps): ReactElement | null {
   if (entry?.sync !== 'failed') return null;
   const { id } = entry;
 
   async function discard(): Promise<boolean> {
     const sure = await confirm({
       title: 'Discard what was not synced?',
-      message: 'It is only on this device. Any earlier version that did sync is kept.',
+      message: `${subject ? `${subject}\n\n` : ''}It is only on this device. Any earlier version that did sync is kept.`,
       confirmLabel: 'Discard',
       destructive: true,
     });

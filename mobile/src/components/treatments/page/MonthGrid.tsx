@@ -13,12 +13,32 @@ const WEEK = [1, 2, 3, 4, 5, 6, 7];
 const MOST_MARKS = 3;
 // Seven columns cannot widen, so their text stops growing. The chosen day's doses are written out below.
 const MOST_TEXT_GROWTH = 1.3;
+// A column's width on the narrowest phone, and a figure's width as a share of its size.
+const AMOUNT_ROOM = 37;
+const FIGURE_WIDTH = 0.66;
+const AMOUNT_SIZE = 12;
 
 interface MonthGridProps {
   days: CalendarDay[];
   today: string;
   selected?: string;
   onSelect: (date: string) => void;
+}
+
+/** A long amount is set smaller, since one that is cut or wrapped reads as another amount. */
+function Amount({ figures }: { figures: string }): ReactElement {
+  const fitting = AMOUNT_ROOM / (figures.length * FIGURE_WIDTH);
+  const fontSize = Math.min(AMOUNT_SIZE, fitting);
+  return (
+    <Text
+      variant="caption"
+      tone="quiet"
+      style={{ fontSize }}
+      maxFontSizeMultiplier={Math.min(MOST_TEXT_GROWTH, fitting / fontSize)}
+    >
+      {figures}
+    </Text>
+  );
 }
 
 function DayCell({
@@ -49,9 +69,9 @@ function DayCell({
           <DoseMark key={index} mark={mark} size={shown.length === MOST_MARKS ? 12 : 16} />
         ))}
       </View>
-      <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_GROWTH}>
-        {amounts || ' '}
-      </Text>
+      {(amounts.length > 0 ? amounts.map(String) : [' ']).map((figures, line) => (
+        <Amount key={line} figures={figures} />
+      ))}
     </Touchable>
   );
 }

@@ -1,7 +1,10 @@
 import {
   canReopen,
+  describeComing,
   describePlanDates,
+  describePosition,
   describeRegimen,
+  describeVariation,
   planPhase,
   resumablePause,
   stepOn,
@@ -49,6 +52,7 @@ function actionsFor(plan: Entry<'plans'>, today: string): Action[] {
 }
 
 export function PlanSummary({ plan, today }: { plan: Entry<'plans'>; today: string }): ReactElement {
+  const variation = describeVariation(plan);
   const badges = (
     <Inline gap="xs">
       <SyncBadge sync={plan.sync} />
@@ -58,10 +62,20 @@ export function PlanSummary({ plan, today }: { plan: Entry<'plans'>; today: stri
   return (
     <Card title="Plan" aside={badges}>
       <Stack gap="xs">
-        <Text variant="heading">{describeRegimen(plan, today)}</Text>
+        <Text variant="heading">{variation ?? describeRegimen(plan, today)}</Text>
         <Text variant="detail" tone="quiet">
           {describePlanDates(plan, today)} · {stepOn(plan, today).regimen.route}
         </Text>
+        {variation && (
+          <Text variant="strong">
+            {describePosition(plan, today).replace(/^./, (first) => first.toUpperCase())}
+          </Text>
+        )}
+        {describeComing(plan, today).map((line) => (
+          <Text key={line} variant="detail" tone="gold">
+            {line}
+          </Text>
+        ))}
         <LastTaken plan={plan} />
       </Stack>
       <Inline>
