@@ -1,5 +1,5 @@
 // All that a person entered in a record, as labelled lines.
-import { describeStep, formatAmount, stepsOf, type TreatmentPlan } from '../dosing';
+import { describeStep, endOf, formatAmount, stepsOf, type TreatmentPlan } from '../dosing';
 import { RECORD_COLUMNS, type Columns } from '../export/columns';
 import { planName } from '../medications';
 import type { Target } from '../merge';
@@ -48,22 +48,23 @@ function profileFacts({ displayName, diagnosisYear, plateletReference }: Profile
 
 function planFacts(plan: PlanFields): Facts {
   const steps = stepsOf(plan).map((step) => {
-    const anchor = plan.changes?.[step.index - 1]?.anchor;
+    const anchor = plan.changes?.[step.index - 1]?.anchor && step.anchor;
     return [
       step.index === 0 ? 'From the start' : `From ${formatDay(step.from)}`,
       `${describeStep(step)} (${step.regimen.route})${anchor ? `, next dose on ${formatDay(anchor)}` : ''}`,
     ];
   });
-  const pauses = (plan.pauses ?? []).map(({ from, until }) => [
+  const pauses = (plan.pauses ?? []).map(({ from, until, shifts }) => [
     `Pause from ${formatDay(from)}`,
-    until ? `Until ${formatDay(until)}` : 'Until resumed',
+    `Until ${until ? formatDay(until) : 'resumed'}${shifts ? ', shifting what follows' : ''}`,
   ]);
+  const end = endOf({ ...plan, status: 'active' });
   return {
     Medicine: planName(plan),
     Form: plan.form && MEDICINE_FORMS[plan.form],
     'Start date': formatDay(plan.startDate),
     ...Object.fromEntries([...steps, ...pauses]),
-    'Last day': plan.endDate && formatDay(plan.endDate),
+    'Last day': end && formatDay(end),
     Status: plan.endedAt ? `Ended ${formatInstant(plan.endedAt)}` : PLAN_STATUSES[plan.status],
   };
 }

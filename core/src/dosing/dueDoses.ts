@@ -73,9 +73,9 @@ export function dueDoses<Log extends DoseLog>(
     const times = planned.map(({ time }) => time);
     const answers = matchLogs(times, logsByDate.get(date) ?? []);
     for (const dose of planned) {
-      // Dropped only after matching, or the log of a dose that the ending cut off would answer an earlier one.
-      if (isAfterEnding(plan, dose)) continue;
       const [log, ...otherLogs] = answers.get(dose.time) ?? [];
+      // A dose that was logged ahead of its time outlives "End now".
+      if (!log && isAfterEnding(plan, dose)) continue;
       if (!log) doses.push({ ...dose, state: stateWithoutLog(date, today) });
       else doses.push({ ...dose, state: log.status, log, ...(otherLogs.length > 0 && { otherLogs }) });
     }

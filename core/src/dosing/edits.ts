@@ -1,7 +1,7 @@
-// Edits to a plan's regimens. Each returns a new plan, and none touches a log.
+// Edits to a plan's regimens. Each returns a new plan, and none touches a log. All dates are stored ones (planClock).
 import { sharesRhythm, type PlanFields, type Regimen } from '../records';
 import { addDays, daysBetween } from '../time';
-import { stepsOf } from './steps';
+import { storedSteps } from './steps';
 
 /** What becomes of the steps and the end date that lie after an edit. A shift names where the first of them lands. */
 export type LaterSteps = { choice: 'keep' | 'drop' } | { choice: 'shift'; to: string };
@@ -34,7 +34,7 @@ function regimenOf({
 }
 
 function partsOf(plan: PlanFields): Part[] {
-  return stepsOf(plan).map(({ index, regimen, from, anchor }) => ({
+  return storedSteps(plan).map(({ index, regimen, from, anchor }) => ({
     regimen,
     from,
     anchor: plan.changes?.[index - 1]?.anchor,
@@ -59,24 +59,27 @@ function assemble(plan: PlanFields, parts: Part[]): PlanFields {
   };
 }
 
-/** The first change on or after a day that comes into force, or else the end date if that is so late. */
+/** The first change on or after a day that comes into force, or else the end date if that is so late. Steps up to `edited` are not later. */
 export function firstLaterStep(
   plan: PlanFields,
   since: string,
+  edited = 0,
 ): { kind: 'step' | 'end'; date: string } | undefined {
-  const change = plan.changes?.find(({ from }) => from >= since && from <= (plan.endDate ?? from));
+  const change = plan.changes
+    ?.slice(edited)
+    .find(({ from }) => from >= since && from <= (plan.endDate ?? from));
   if (change) return { kind: 'step', date: change.from };
   return plan.endDate && plan.endDate >= since ? { kind: 'end', date: plan.endDate } : undefined;
 }
 
-export function settleLaterSteps(plan: PlanFields, since: string, later: LaterSteps): PlanFields {
-  const first = firstLaterStep(plan, since);
+export function settleLaterSteps(plan: PlanFields, since: string, later: LaterSteps, edited = 0): PlanFields {
+  const first = firstLaterStep(plan, since, edited);
   if (!first || later.choice === 'keep') return plan;
   const days = later.choice === 'shift' ? daysBetween(first.date, later.to) : undefined;
   const move = (day: string | undefined): string | undefined =>
     day && days !== undefined ? addDays(day, days) : undefined;
-  const changes = plan.changes?.flatMap((change) => {
-    if (change.from < since) return [change];
+  const changes = plan.changes?.flatMap((change, at) => {
+    if (at < edited || change.from < since) return [change];
     const from = move(change.from);
     return from ? [{ ...change, from, anchor: move(change.anchor) }] : [];
   });
@@ -156,7 +159,10 @@ export function correctStep(plan: PlanFields, index: number, step: NewStep, carr
     plan,
     parts.map((part, at) => {
       if (at === index) return step;
-      return carry && before ? carryTo(part, before, step.regimen) : part;
+      if (!carry || !before) return part;
+      // Only a correction carries the unit: after a change, the later amounts are still in the old one.
+      const { unit } = part.regimen.unit === before.unit ? step.regimen : part.regimen;
+      return carryTo({ ...part, regimen: { ...part.regimen, unit } }, before, step.regimen);
     }),
   );
 }

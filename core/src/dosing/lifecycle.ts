@@ -1,62 +1,67 @@
 // Pausing, resuming, ending and reopening a plan.
 import { withSameMedicine } from '../medications';
 import type { PlanFields, PlanPause } from '../records';
-import { addDays, localDay, toInstant } from '../time';
-import { settleLaterSteps, type LaterSteps } from './edits';
+import { addDays, LAST_DAY, toInstant } from '../time';
+import { isHeld, joinPauses, storedDay } from './planClock';
 import { earliestDay, lastDayOf, latestDay } from './steps';
 import type { TreatmentPlan } from './types';
 
-const KEEP: LaterSteps = { choice: 'keep' };
-
-/** Sorts the pauses and joins those that overlap, so that one resume is enough. */
-export function joinPauses(pauses: PlanPause[]): PlanPause[] | undefined {
-  const joined: PlanPause[] = [];
-  for (const pause of [...pauses].sort((a, b) => (a.from < b.from ? -1 : 1))) {
-    const last = joined.at(-1);
-    if (!last || (last.until && last.until < pause.from)) joined.push({ ...pause });
-    else last.until = last.until && pause.until && latestDay(last.until, pause.until);
-  }
-  return joined.length > 0 ? joined : undefined;
-}
-
 function withPauses(plan: PlanFields, pauses: PlanPause[]): PlanFields {
-  return { ...plan, pauses: joinPauses(pauses) };
+  return { ...plan, pauses: joinPauses(pauses.filter(({ from, until = LAST_DAY }) => from <= until)) };
 }
 
-export function pausePlan(plan: PlanFields, pause: PlanPause, later = KEEP): PlanFields {
-  return withPauses(settleLaterSteps(plan, pause.from, later), [...(plan.pauses ?? []), pause]);
+/** A pause of no days is no pause. */
+export function pausePlan(plan: PlanFields, pause: PlanPause): PlanFields {
+  return withPauses(plan, [...(plan.pauses ?? []), pause]);
 }
 
 export function removePause(plan: PlanFields, pause: PlanPause): PlanFields {
   return withPauses(plan, plan.pauses?.filter(({ from }) => from !== pause.from) ?? []);
 }
 
-/** `day` is the first with doses again. Steps that fell within the pause count as later steps. */
-export function resumePlan(plan: PlanFields, pause: PlanPause, day: string, later = KEEP): PlanFields {
-  const unpaused = removePause(plan, pause);
-  return day <= pause.from
-    ? unpaused
-    : pausePlan(unpaused, { from: pause.from, until: addDays(day, -1) }, later);
+/** Doses later today are no longer due. The planned end stays, for a reopening. */
+export function endPlanNow(plan: PlanFields, now: Date): PlanFields {
+  return { ...plan, status: 'ended', endedAt: toInstant(now) };
 }
 
-/** Doses later today are no longer due. */
-export function endPlanNow(plan: PlanFields, now: Date): PlanFields {
-  const endDate = latestDay(plan.startDate, earliestDay(localDay(now), plan.endDate));
-  return { ...plan, status: 'ended', endDate, endedAt: toInstant(now) };
+/** Makes a calendar day the planned end, in place of any other ending. */
+export function withEnd(plan: PlanFields, day?: string): PlanFields {
+  return {
+    ...plan,
+    status: 'active',
+    endedAt: undefined,
+    endDate: day && storedDay(plan, day),
+    // The plan's clock has no date for a day on which it stands still.
+    stopDate: day && isHeld(plan, day) ? day : undefined,
+  };
+}
+
+/** A last day that cuts the plan short leaves the planned end, for a reopening. */
+export function endPlanOn(plan: PlanFields, day: string): PlanFields {
+  return plan.endDate && storedDay(plan, day) < plan.endDate
+    ? { ...plan, stopDate: day }
+    : withEnd(plan, day);
 }
 
 export function canReopen(plan: PlanFields): boolean {
   return (plan.changes?.at(-1) ?? plan).scheduleType !== 'oneOffInfusion';
 }
 
-/** The days since it ended become a pause, so that they do not turn into doses not logged. */
-export function reopenPlan(plan: TreatmentPlan, day: string, endDate?: string): PlanFields {
-  const from = latestDay(plan.startDate, addDays(lastDayOf(plan) ?? day, 1));
-  const gap = from < day ? [{ from, until: addDays(day, -1) }] : [];
-  const earlier = (plan.pauses ?? []).flatMap((pause) =>
-    pause.from < from ? [{ from: pause.from, until: earliestDay(pause.until, addDays(from, -1)) }] : [],
-  );
-  return withPauses({ ...plan, status: 'active', endedAt: undefined, endDate }, [...earlier, ...gap]);
+/** The days between a plan's end and its reopening. Paused, they do not turn into doses not logged. */
+export function gapBefore(plan: TreatmentPlan, day: string): PlanPause {
+  return { from: latestDay(plan.startDate, addDays(lastDayOf(plan) ?? day, 1)), until: addDays(day, -1) };
+}
+
+/** Takes the ending back and clears the gap of pauses. A pause that the plan ended in ends with it. */
+export function withoutEnding(plan: TreatmentPlan, day: string): PlanFields {
+  const gap = gapBefore(plan, day);
+  const pauses = (plan.pauses ?? []).map((pause) => {
+    if (day < gap.from) return pause;
+    return pause.from < gap.from
+      ? { ...pause, until: earliestDay(pause.until, addDays(gap.from, -1)) }
+      : { ...pause, from: latestDay(pause.from, day) };
+  });
+  return withPauses({ ...plan, status: 'active', endedAt: undefined, stopDate: undefined }, pauses);
 }
 
 /** Other plans for the same medicine that share a day with this one. */

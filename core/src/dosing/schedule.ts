@@ -1,6 +1,7 @@
 // What a plan prescribes, before any log is looked at.
 import type { PlanPause, Regimen } from '../records';
 import { addDays, daysIn, dayOf, daysBetween, LAST_DAY, timeOf, weekdayOf, type DayRange } from '../time';
+import { storedDay } from './planClock';
 import { earliestDay, lastDayOf, latestDay, stepsOf, type Step } from './steps';
 import type { PlannedDose, TreatmentPlan } from './types';
 
@@ -16,6 +17,14 @@ function withoutPause(stretch: Stretch, { from, until = LAST_DAY }: PlanPause): 
   ];
 }
 
+/** A rhythm takes up where a shifting pause stopped it, except that a weekly one keeps its weekdays. */
+function withHeldRhythm(plan: TreatmentPlan, stretch: Stretch): Stretch {
+  const { step, from } = stretch;
+  if (step.regimen.scheduleType === 'weekly') return stretch;
+  const counted = daysBetween(storedDay(plan, step.anchor), storedDay(plan, from));
+  return { ...stretch, step: { ...step, anchor: addDays(from, -counted) } };
+}
+
 /** The parts of the range in which the plan runs, in order: begun, not paused, not ended and not before its anchor. */
 export function runningStretches(plan: TreatmentPlan, range: DayRange): Stretch[] {
   const last = earliestDay(range.to, lastDayOf(plan));
@@ -28,10 +37,14 @@ export function runningStretches(plan: TreatmentPlan, range: DayRange): Stretch[
       to: earliestDay(last, step.nextFrom && addDays(step.nextFrom, -1)),
     }))
     .filter(({ from, to }) => from <= to);
-  return (plan.pauses ?? []).reduce(
+  const { pauses = [] } = plan;
+  const running = pauses.reduce(
     (left, pause) => left.flatMap((stretch) => withoutPause(stretch, pause)),
     stretches,
   );
+  return pauses.some(({ shifts }) => shifts)
+    ? running.map((stretch) => withHeldRhythm(plan, stretch))
+    : running;
 }
 
 export function isDoseDay({ regimen, anchor }: Step, day: string): boolean {
@@ -55,7 +68,7 @@ export function isEveryDay({ scheduleType, cycle }: Regimen): boolean {
   return scheduleType === 'daily' && !cycle;
 }
 
-function amountOn({ regimen, anchor }: Step, day: string, time: string): number | undefined {
+export function amountOn({ regimen, anchor }: Step, day: string, time: string): number | undefined {
   if (regimen.alternateDose !== undefined && daysBetween(anchor, day) % 2 === 1) return regimen.alternateDose;
   const exception = regimen.amounts?.find(
     (amount) => (amount.time ?? time) === time && (!amount.weekday || amount.weekday === weekdayOf(day)),

@@ -1,5 +1,5 @@
 // What each kind of row puts in which column. Kinds that use the same heading share a column.
-import { describeStep, doseLogDay, stepOn, type Step, type TreatmentPlan } from '../dosing';
+import { describeStep, doseLogDay, endOf, stepOn, type Step, type TreatmentPlan } from '../dosing';
 import { planName } from '../medications';
 import {
   APPOINTMENT_REMINDERS,
@@ -66,7 +66,7 @@ export const RECORD_COLUMNS: { [C in Collection]: Columns<FieldsOf<C>> } = {
   plans: {
     ...treatment,
     Status: ({ status }) => PLAN_STATUSES[status],
-    Until: ({ endDate }) => endDate,
+    Until: endOf,
     'Ended at': ({ endedAt }) => endedAt,
     Form: ({ form }) => form && MEDICINE_FORMS[form],
     'Medication code': ({ medicationCode }) => medicationCode,

@@ -1,5 +1,5 @@
 // A part is what merges as one: a field, fields that only make sense together, or one step or pause of a plan.
-import { joinPauses } from '../dosing/lifecycle';
+import { joinPauses } from '../dosing/planClock';
 import type { PlanFields, Regimen } from '../records';
 import { sameFields } from './sameFields';
 import type { Target } from './types';

@@ -81,6 +81,7 @@ function planProblems(plan: PlanFields): Problem[] {
       ...medicineRules(plan),
       ...regimenRules(plan),
       [(plan.endDate ?? LAST_DAY) < plan.startDate, 'endDate', 'End date cannot be before the start date.'],
+      [(plan.stopDate ?? LAST_DAY) < plan.startDate, 'stopDate', 'Last day cannot be before the start date.'],
       [!!plan.endedAt && plan.status !== 'ended', 'endedAt', 'Only an ended plan has a time ended.'],
       ...(plan.pauses ?? []).map(({ from, until = LAST_DAY }, index): Rule =>
         [until < from, `pauses.${index}.until`, 'Last paused day cannot be before the first.']),

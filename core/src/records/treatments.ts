@@ -61,6 +61,7 @@ export const planShape = group('A treatment plan', {
   chemblId: optionalText('ChEMBL id'),
   startDate: day('Start date'),
   endDate: optional(day('End date')),
+  stopDate: optional(day('Last day')),
   status: z._default(choice('Status', PLAN_STATUSES), 'active'),
   endedAt: optional(instant('Time ended')),
   changes: optional(
@@ -77,7 +78,11 @@ export const planShape = group('A treatment plan', {
   pauses: optional(
     list(
       'Pauses',
-      group('A pause', { from: day('First paused day'), until: optional(day('Last paused day')) }),
+      group('A pause', {
+        from: day('First paused day'),
+        until: optional(day('Last paused day')),
+        shifts: optional(z.boolean('Shifts must be true or false.')),
+      }),
       500,
     ),
   ),

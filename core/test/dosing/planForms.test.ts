@@ -6,7 +6,6 @@ import {
   newPlanDraft,
   endPlanNow,
   overlappingPlans,
-  planFromDates,
   planFromDraft,
   planQuestions,
   planStatus,
@@ -14,6 +13,7 @@ import {
   stepsOf,
   taperFrom,
 } from '../../src';
+import { submitDates } from './screens';
 import { daysOf, dosesOf, JUNE, makePlan, oneDay, regimen, valid } from './support';
 
 const TODAY = '2026-06-10';
@@ -39,8 +39,7 @@ const changed = (plan, typed): any =>
   planFromDraft({ ...changeDraft(plan, TODAY, false), ...typed }, { kind: 'change', plan });
 const corrected = (plan, index, typed): any =>
   planFromDraft({ ...correctionDraft(plan, index), ...typed }, { kind: 'correction', plan, index });
-const dated = (action, plan, typed, today = TODAY): any =>
-  planFromDates(action, { first: today, second: '', laterDate: '', ...typed }, plan, today);
+const dated = (action, plan, typed, today = TODAY): any => submitDates(action, plan, today, typed);
 const timesOf = (...times) => times.map((time, key) => ({ key, time }));
 
 describe('a new plan', () => {
@@ -205,7 +204,7 @@ describe('a correction', () => {
   });
 
   test('cannot put a step before the one that it follows', () => {
-    expect(corrected(taper, 2, { from: '2026-06-05' }).fields).toEqual({
+    expect(corrected(taper, 2, { from: '2026-06-05', laterChoice: 'keep' }).fields).toEqual({
       from: expect.stringMatching(/date order/),
     });
   });

@@ -9,7 +9,7 @@ function forms(letter) {
   const plan = makePlan({ changes: Array.from({ length: 400 }, step) });
   return [
     planFromDraft({ ...changeDraft(plan, '2028-01-01', false), dose: '5' }, { kind: 'change', plan }),
-    planFromDates('pause', PAUSE, plan, TODAY),
+    planFromDates(PAUSE, { action: 'pause', plan }),
   ];
 }
 

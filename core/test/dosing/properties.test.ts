@@ -21,12 +21,11 @@ import {
   pausePlan,
   planFromDraft,
   removeStep,
-  reopenPlan,
-  resumePlan,
   sharesRhythm,
   stepsOf,
   treatmentPeriods,
 } from '../../src';
+import { submitDates } from './screens';
 import { dosesOf, makeLog, makePlan, regimen, valid, YEAR } from './support';
 
 const holds = (property) => fc.assert(property, { seed: 20260601, numRuns: 150 });
@@ -170,9 +169,9 @@ test('no edit loses a log: each answers one dose or is an extra', () => {
     correct: (plan, regimen) => correctStep(plan, 0, { regimen, from: plan.startDate }, true),
     removeStep: (plan) => removeStep(plan, 1),
     pause: (plan, _, from) => pausePlan(plan, { from }),
-    resume: (plan, _, from) => (plan.pauses?.length ? resumePlan(plan, plan.pauses[0], from) : plan),
+    resume: (plan, _, from) => submitDates('resume', plan, from, { laterChoice: 'shift' }).value ?? plan,
     end: (plan, _, from) => endPlanNow(plan, localMoment(from, '10:00')),
-    reopen: (plan, _, from) => reopenPlan(plan, from),
+    reopen: (plan, _, from) => submitDates('reopen', plan, from, { laterChoice: 'shift' }).value ?? plan,
   };
   const edit = fc.tuple(fc.constantFrom(...Object.keys(edits)), anyRegimen, day);
   holds(

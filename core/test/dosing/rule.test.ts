@@ -81,13 +81,16 @@ describe('due doses', () => {
     expect([planStatus(plan, '2026-06-01'), planStatus(plan, '2026-06-02')]).toEqual(['active', 'ended']);
   });
 
-  test('after "End now" later doses that day are not due, and the log of one stays an extra', () => {
-    const plan = valid(endPlanNow(makePlan({ times: ['08:00', '20:00'] }), localMoment(TODAY, '13:00')));
+  test('after "End now" later doses that day are not due, unless they were logged ahead', () => {
+    const plan = valid(
+      endPlanNow(makePlan({ times: ['08:00', '20:00', '22:00'] }), localMoment(TODAY, '13:00')),
+    );
     const logs = [makeLog(TODAY, '20:00')];
     expect(dueDoses(plan, logs, { from: TODAY, to: JUNE.to }, TODAY)).toMatchObject([
       { time: '08:00', state: 'due' },
+      { time: '20:00', state: 'taken' },
     ]);
-    expect(extraLogs(plan, logs)).toEqual(logs);
+    expect(extraLogs(plan, logs)).toEqual([]);
     expect(planStatus(plan, TODAY)).toBe('ended');
   });
 

@@ -20,6 +20,7 @@ const SAMPLES = {
     plan({ id: 'd', scheduleType: 'weekly', weekdays: [2, 4], amounts: [{ weekday: 2, dose: 75 }] }),
     plan({
       id: 'e',
+      stopDate: '2027-05-01',
       cycle: { onDays: 4, offDays: 10 },
       changes: [{ ...daily(25), from: '2027-04-01', anchor: '2027-04-02' }],
     }),

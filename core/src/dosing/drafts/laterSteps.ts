@@ -8,11 +8,16 @@ export const LATER_STEP_CHOICES = { keep: 'Keep', shift: 'Shift', drop: 'Drop' }
 /** The first of the steps in question, which is the end date when no change comes before it. */
 export interface LaterStep {
   kind: 'step' | 'end';
-  date: string;
-  /** The day of the edit, which a shift must stay after. */
-  since: string;
-  /** Where a shift puts it until the user names another day. */
-  shifted: string;
+  /** Absent while it waits behind a pause with no end. */
+  date?: string;
+  /** Absent where a shift takes no date, because it is by the length of a pause. */
+  move?: {
+    /** The day of the edit, which a shift must stay after. */
+    since: string;
+    /** Where a shift puts it until the user names another day. */
+    to: string;
+  };
+  choices: LaterSteps['choice'][];
 }
 
 export interface LaterStepsDraft {
@@ -25,28 +30,24 @@ export function readLaterSteps(
   later?: LaterStep,
 ): LaterSteps {
   if (!later) return { choice: 'keep' };
-  return laterChoice === 'shift'
-    ? { choice: 'shift', to: laterDate || later.shifted }
-    : { choice: laterChoice };
+  if (laterChoice !== 'shift') return { choice: laterChoice };
+  return later.move ? { choice: 'shift', to: laterDate || later.move.to } : { choice: 'keep' };
 }
 
 export function laterStepsProblems(draft: LaterStepsDraft, later?: LaterStep): FieldMessages {
   if (!later) return {};
-  if (!draft.laterChoice) {
+  if (!draft.laterChoice || !later.choices.includes(draft.laterChoice)) {
     return {
       laterChoice: `Choose what happens to the ${later.kind === 'end' ? 'end date' : 'later steps'}.`,
     };
   }
   const read = readLaterSteps(draft, later);
-  if (read.choice !== 'shift') return {};
+  if (read.choice !== 'shift' || !later.move) return {};
+  const { since } = later.move;
   const checked = checkWith(field.day('The new date'), read.to);
   if (!checked.ok) return { laterDate: checked.message };
   if (later.kind === 'end') {
-    return read.to < later.since
-      ? { laterDate: `The last day cannot be before ${formatDay(later.since)}.` }
-      : {};
+    return read.to < since ? { laterDate: `The last day cannot be before ${formatDay(since)}.` } : {};
   }
-  return read.to <= later.since
-    ? { laterDate: `The next step must start after ${formatDay(later.since)}.` }
-    : {};
+  return read.to <= since ? { laterDate: `The next step must start after ${formatDay(since)}.` } : {};
 }

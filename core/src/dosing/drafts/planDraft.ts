@@ -1,199 +1,96 @@
-// The plan form's values, and the plan that they make. Refusals come from the schema that the server runs.
-import { findMedication, USUAL_ROUTES, type Medicine } from '../../medications';
+// The plan that the plan form's values make. Refusals come from the schema that the server runs.
 import {
   checkWith,
   field,
   planSchema,
   refusal,
-  sharesRhythm,
   type Checked,
   type FieldMessages,
   type PlanFields,
 } from '../../records';
-import { addDays, daysBetween, formatDay, isDay } from '../../time';
+import { daysBetween, formatDay, isDay, weekdayName, weekdayOf } from '../../time';
 import { checkPlan } from './checkPlan';
+import { changeFrom, correctStep, settleLaterSteps, taperFrom, type NewStep } from '../edits';
+import { laterStepsProblems, readLaterSteps } from './laterSteps';
+import { storedDay } from '../planClock';
+import { chosenMedicine, correctionDraft } from './planDefaults';
 import {
-  altersSchedule,
-  changeFrom,
-  correctStep,
-  firstLaterStep,
-  settleLaterSteps,
-  taperFrom,
-  withoutChangeOn,
-  type NewStep,
-} from '../edits';
-import { laterStepsProblems, readLaterSteps, type LaterStep, type LaterStepsDraft } from './laterSteps';
-import { patternOf, readRegimen, regimenDraft, type RegimenDraft } from './regimenDraft';
-import { isEveryDay } from '../schedule';
-import { lastDayOf, latestDay, stepOn, stepsOf, type Step } from '../steps';
-import type { TreatmentPlan } from '../types';
+  editInEffect,
+  planQuestions,
+  storedEdit,
+  type PlanDraft,
+  type PlanEdit,
+  type PlanQuestions,
+  type SavedPlanEdit,
+} from './planQuestions';
+import { readRegimen } from './regimenDraft';
+import { lastDayOf, storedSteps } from '../steps';
 
-export type PlanEdit =
-  | { kind: 'new' }
-  | { kind: 'change'; plan: TreatmentPlan }
-  | { kind: 'correction'; plan: TreatmentPlan; index: number };
-
-export interface PlanDraft extends RegimenDraft, LaterStepsDraft {
-  medicine?: Medicine;
-  /** The start of a new plan, or of the step that is being changed or corrected. */
-  from: string;
-  /** "Next dose on". Blank: the rhythm carries on, or a new one counts from `from`. */
-  anchor: string;
-  endDate: string;
-  /** Whether other steps take on this one's new schedule. */
-  carry: boolean;
+function anchorProblem(
+  { anchor, from, scheduleType, weekdays }: PlanDraft,
+  edit: PlanEdit,
+): string | undefined {
+  const checked = checkWith(field.day('Next dose on'), anchor);
+  if (!checked.ok) return checked.message;
+  if (edit.kind === 'change' && anchor < from)
+    return 'The next dose cannot be before the date of the change.';
+  const weekday = weekdayOf(anchor);
+  if (scheduleType !== 'weekly' || !weekdays || weekdays.includes(weekday)) return undefined;
+  // A saved step may count from any weekday, and a correction that leaves that alone is no place to object.
+  const saved = edit.kind === 'correction' && correctionDraft(edit.plan, edit.index);
+  if (saved && saved.anchor && daysBetween(saved.from, saved.anchor) === daysBetween(from, anchor))
+    return undefined;
+  return `${formatDay(anchor)} is a ${weekdayName(weekday)}. Tick that weekday, or choose another date.`;
 }
 
-const UNANSWERED = { anchor: '', endDate: '', carry: true, laterChoice: undefined, laterDate: '' };
-
-export function newPlanDraft(today: string): PlanDraft {
-  const blank = regimenDraft({ unit: '', route: '', scheduleType: 'daily', times: [] });
-  return { ...blank, ...UNANSWERED, pattern: 'same', from: today };
-}
-
-/** The unit and route that go with a medicine. The list holds no amounts. */
-export function medicineDefaults(medicine: Medicine): Pick<PlanDraft, 'medicine' | 'unit' | 'route'> {
-  const listed = findMedication(medicine.medicationCode);
-  return {
-    medicine,
-    unit: listed?.defaultUnit ?? 'mg',
-    route: listed?.defaultRoute ?? USUAL_ROUTES[medicine.form ?? 'oral'],
-  };
-}
-
-function medicineOf({ medicationCode, customName, form, chemblId }: Medicine = {}): Medicine {
-  return { medicationCode, customName, form, chemblId };
-}
-
-/** The same medicine and schedule from today. The amounts start empty, as in any new plan. */
-export function startAgainDraft(plan: TreatmentPlan, today: string): PlanDraft {
-  const draft = regimenDraft(stepOn(plan, today).regimen);
-  const exceptions = draft.exceptions.map((exception) => ({ ...exception, dose: '' }));
-  return {
-    ...draft,
-    ...UNANSWERED,
-    medicine: medicineOf(plan),
-    from: today,
-    dose: '',
-    alternateDose: '',
-    exceptions,
-  };
-}
-
-/** Today is offered unless it already has a log, which a change from today would seem to contradict. */
-export function changeDraft(plan: TreatmentPlan, today: string, hasLogToday: boolean): PlanDraft {
-  const from = latestDay(plan.startDate, hasLogToday ? addDays(today, 1) : today);
-  return { ...regimenDraft(stepOn(plan, from).regimen), ...UNANSWERED, medicine: medicineOf(plan), from };
-}
-
-function stepAt(plan: TreatmentPlan, index: number): Step {
-  const steps = stepsOf(plan);
-  return steps[index] ?? steps[0];
-}
-
-export function correctionDraft(plan: TreatmentPlan, index: number): PlanDraft {
-  const { regimen, from } = stepAt(plan, index);
-  return {
-    ...regimenDraft(regimen),
-    ...UNANSWERED,
-    medicine: medicineOf(plan),
-    from,
-    anchor: plan.changes?.[index - 1]?.anchor ?? '',
-    endDate: plan.endDate ?? '',
-  };
-}
-
-/** What the form must ask, given what has been entered so far. */
-export interface PlanQuestions {
-  /** `new`: the rhythm starts afresh. `same`: it carries on unless a date is given. */
-  rhythm?: 'new' | 'same';
-  /** The day whose weekday a weekly plan takes when none is chosen. */
-  firstDay: string;
-  endDate: boolean;
-  later?: LaterStep;
-  /** A taper is about to take the place of later steps. */
-  replacesLater: boolean;
-  carry: boolean;
-}
-
-export function planQuestions(draft: PlanDraft, edit: PlanEdit): PlanQuestions {
-  const { regimen } = readRegimen(draft);
-  const isTaper = patternOf(draft) === 'taper';
-  const endDate =
-    edit.kind !== 'change' && !isTaper && (draft.scheduleType !== 'oneOffInfusion' || !!draft.endDate);
-  if (edit.kind === 'new' || !isDay(draft.from)) {
-    return { firstDay: draft.from, endDate, replacesLater: false, carry: false };
-  }
+function fromProblem({ from }: PlanDraft, edit: SavedPlanEdit): string | undefined {
   const { plan } = edit;
-  const isChange = edit.kind === 'change';
-  const edited = isChange ? stepOn(plan, draft.from) : stepAt(plan, edit.index);
-  const isFirst = isChange ? draft.from <= plan.startDate : edit.index === 0;
-  const previous = isChange ? edited : stepAt(plan, edit.index - 1);
-  const carriesOn = !isFirst && sharesRhythm(previous.regimen, regimen);
-  const isPlain = carriesOn && isEveryDay(regimen) && !regimen.alternateDose && !draft.anchor;
-  const hasRhythm = regimen.scheduleType !== 'asNeeded' && !isPlain;
-  const movesNext = !isChange && draft.from !== edited.from && edited.nextFrom;
-  const since = isChange ? draft.from : movesNext;
-  const later = since ? firstLaterStep(isChange ? withoutChangeOn(plan, since) : plan, since) : undefined;
-  const hasOthers = isChange
-    ? later?.kind === 'step' && draft.laterChoice !== 'drop'
-    : !!plan.changes?.length;
-  return {
-    rhythm: isFirst || !hasRhythm ? undefined : carriesOn ? 'same' : 'new',
-    firstDay: draft.anchor || (carriesOn ? previous.anchor : draft.from),
-    endDate,
-    later:
-      later && !isTaper
-        ? {
-            ...later,
-            since: draft.from,
-            shifted: addDays(later.date, isChange ? 0 : daysBetween(edited.from, draft.from)),
-          }
-        : undefined,
-    replacesLater: !!later && isTaper,
-    carry: hasOthers && !isTaper && altersSchedule(edited.regimen, regimen),
-  };
+  if (edit.kind === 'correction') {
+    const passed =
+      edit.index === 0 &&
+      from > plan.startDate &&
+      plan.pauses?.find((pause) => pause.shifts && pause.from < from);
+    return passed
+      ? `A pause begins before this, on ${formatDay(passed.from)}. Edit or remove it first.`
+      : undefined;
+  }
+  if (from < plan.startDate) return `A change cannot be before the start, ${formatDay(plan.startDate)}.`;
+  const last = lastDayOf(plan);
+  return last && from > last ? `A change cannot be after the last day, ${formatDay(last)}.` : undefined;
 }
 
 function dateProblems(draft: PlanDraft, edit: PlanEdit, questions: PlanQuestions): FieldMessages {
-  const problems: FieldMessages = {};
-  if (questions.rhythm && draft.anchor) {
-    const checked = checkWith(field.day('Next dose on'), draft.anchor);
-    if (!checked.ok) problems.anchor = checked.message;
-    else if (edit.kind === 'change' && draft.anchor < draft.from)
-      problems.anchor = 'The next dose cannot be before the date of the change.';
-  }
-  if (edit.kind === 'change') {
-    const last = lastDayOf(edit.plan);
-    if (draft.from < edit.plan.startDate)
-      problems.from = `A change cannot be before the start, ${formatDay(edit.plan.startDate)}.`;
-    else if (last && draft.from > last)
-      problems.from = `A change cannot be after the last day, ${formatDay(last)}.`;
-  }
-  return { ...laterStepsProblems(draft, questions.later), ...problems };
+  const anchor = questions.rhythm && draft.anchor && anchorProblem(draft, edit);
+  const from = edit.kind !== 'new' && fromProblem(draft, edit);
+  return { ...laterStepsProblems(draft, questions.later), ...(anchor && { anchor }), ...(from && { from }) };
 }
 
-function applyEdit(
-  draft: PlanDraft,
-  edit: PlanEdit,
-  alone: PlanFields,
-  questions: PlanQuestions,
-): PlanFields {
+function newPlan(draft: PlanDraft, alone: PlanFields): PlanFields {
   const { regimen, taper } = readRegimen(draft);
-  const anchor = (questions.rhythm && draft.anchor) || undefined;
-  const step: NewStep = { regimen, from: draft.from, anchor };
-  const later = readLaterSteps(draft, questions.later);
+  return taper ? taperFrom(alone, { regimen, from: draft.from }, taper) : alone;
+}
+
+function editedPlan(draft: PlanDraft, edit: SavedPlanEdit, questions: PlanQuestions): PlanFields {
+  const { regimen, taper } = readRegimen(draft);
+  const { plan, ending, from, edited } = storedEdit(draft, edit);
+  const anchor = questions.rhythm && draft.anchor ? storedDay(plan, draft.anchor) : undefined;
+  const step: NewStep = { regimen, from, anchor };
+  const answer = readLaterSteps(draft, questions.later);
+  const later = answer.choice === 'shift' ? { ...answer, to: storedDay(plan, answer.to) } : answer;
   const carry = questions.carry && draft.carry;
-  if (edit.kind === 'new') return taper ? taperFrom(alone, step, taper) : alone;
-  if (edit.kind === 'change')
-    return taper ? taperFrom(edit.plan, step, taper) : changeFrom(edit.plan, step, later, carry);
-  const { endDate } = alone;
-  // With another end date, the moment of "End now" no longer says when it ended.
-  const ending =
-    endDate === edit.plan.endDate ? {} : { endDate, status: 'active' as const, endedAt: undefined };
-  const plan = { ...edit.plan, ...medicineOf(draft.medicine), ...ending };
-  const settled = questions.later ? settleLaterSteps(plan, questions.later.date, later) : plan;
-  return correctStep(settled, edit.index, step, carry);
+  let result: PlanFields;
+  if (edit.kind === 'correction') {
+    const settled = settleLaterSteps(plan, edited.from, later, edited.index);
+    result = correctStep({ ...settled, ...chosenMedicine(draft) }, edited.index, step, carry);
+  } else {
+    result = taper ? taperFrom(plan, step, taper) : changeFrom(plan, step, later, carry);
+  }
+  return result.endDate === plan.endDate && !taper ? { ...result, ...ending } : result;
+}
+
+function isReached(plan: PlanFields, index: number): boolean {
+  const { from = plan.startDate } = storedSteps(plan)[index] ?? {};
+  return from <= (plan.endDate ?? from);
 }
 
 /** From the schema's paths to the form's fields. */
@@ -208,19 +105,33 @@ function byFormField(checked: Checked<unknown>): FieldMessages {
   return Object.fromEntries(Object.entries(checked.fields).map(([path, text]) => [formField(path), text]));
 }
 
-export function planFromDraft(draft: PlanDraft, edit: PlanEdit): Checked<PlanFields> {
+export function planFromDraft(draft: PlanDraft, opened: PlanEdit): Checked<PlanFields> {
+  const edit = editInEffect(opened);
   const questions = planQuestions(draft, edit);
   const { regimen, problems } = readRegimen(draft);
   const isLaterStep = edit.kind === 'correction' && edit.index > 0;
   // Checked first as a plan by itself, so that each message names a field of the form.
   const alone = checkWith(planSchema, {
     ...regimen,
-    ...medicineOf(draft.medicine),
-    startDate: isLaterStep && isDay(draft.from) ? edit.plan.startDate : draft.from,
+    ...chosenMedicine(draft),
+    startDate:
+      edit.kind === 'correction' && (isLaterStep || questions.later) && isDay(draft.from)
+        ? edit.plan.startDate
+        : draft.from,
     endDate: (questions.endDate && draft.endDate) || undefined,
   });
+  if (!chosenMedicine(draft))
+    problems.medicine = 'Choose a medicine from the list, or type its name and tap “Use”.';
   const found = { ...dateProblems(draft, edit, questions), ...byFormField(alone), ...problems };
   if (!alone.ok || Object.keys(found).length > 0) return refusal(found);
-  const checked = checkPlan(applyEdit(draft, edit, alone.value, questions));
-  return checked.ok ? checked : refusal(byFormField(checked));
+  const checked = checkPlan(
+    edit.kind === 'new' ? newPlan(draft, alone.value) : editedPlan(draft, edit, questions),
+  );
+  if (!checked.ok) return refusal(byFormField(checked));
+  if (isLaterStep && questions.later && !isReached(checked.value, edit.index)) {
+    return refusal({
+      from: 'This step would start after the last day. Shift the end date, or choose an earlier day.',
+    });
+  }
+  return checked;
 }

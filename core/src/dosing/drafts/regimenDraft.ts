@@ -22,8 +22,8 @@ export interface RegimenDraft {
   /** A different amount names its time by `key`, and so follows it when the time is edited. */
   times: { key: number; time: string }[];
   intervalDays: string;
-  /** Empty: the weekday of the first dose. */
-  weekdays: number[];
+  /** Absent: the weekday of the first dose. */
+  weekdays?: number[];
   hasCycle: boolean;
   onDays: string;
   offDays: string;
@@ -52,7 +52,7 @@ export function regimenDraft(regimen: Regimen): RegimenDraft {
     scheduleType: regimen.scheduleType,
     times: (regimen.times.length > 0 ? regimen.times : ['08:00']).map((time, key) => ({ key, time })),
     intervalDays: String(regimen.intervalDays ?? ''),
-    weekdays: regimen.weekdays ?? [],
+    weekdays: regimen.weekdays,
     hasCycle: !!regimen.cycle,
     onDays: String(regimen.cycle?.onDays ?? ''),
     offDays: String(regimen.cycle?.offDays ?? ''),
@@ -140,7 +140,7 @@ export function readRegimen(draft: RegimenDraft): ReadRegimen {
     scheduleType: type,
     times: type === 'asNeeded' ? [] : draft.times.map(({ time }) => time).sort(),
     intervalDays: type === 'everyNDays' ? wholeOrNaN(draft.intervalDays) : undefined,
-    weekdays: type === 'weekly' && draft.weekdays.length > 0 ? [...draft.weekdays].sort() : undefined,
+    weekdays: type === 'weekly' && draft.weekdays ? [...draft.weekdays].sort() : undefined,
     cycle:
       type === 'daily' && draft.hasCycle
         ? { onDays: wholeOrNaN(draft.onDays), offDays: wholeOrNaN(draft.offDays) }

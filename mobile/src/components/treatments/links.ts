@@ -26,3 +26,13 @@ export function openCorrection(id: string, step: number): void {
 export function openDates(id: string, action: DateAction): void {
   router.navigate({ pathname: '/treatments/dates', params: { id, action } });
 }
+
+/** A saved pause is known by its first day. */
+export function openPause(id: string, from: string): void {
+  router.navigate({ pathname: '/treatments/dates', params: { id, action: 'pause', from } });
+}
+
+/** Leaves a form that was opened from one plan's page for the page of another. */
+export function returnToPlan(id: string): void {
+  router.dismissTo({ pathname: '/treatments/[id]', params: { id } });
+}

@@ -20,23 +20,25 @@ const HINTS = {
   end: { keep: 'It stays as it is.', shift: undefined, drop: 'The plan carries on with no end date.' },
 };
 
+const SHIFT_BY_PAUSE = 'The plan takes up where it stopped, so each amount keeps its number of days.';
+
 export function LaterStepsField({ later, choice, date }: LaterStepsFieldProps): ReactElement {
   const isEnd = later.kind === 'end';
+  const when = later.date ? `${isEnd ? '' : 'from '}${formatDay(later.date)}` : 'after the pause';
+  const isByPause = choice.value === 'shift' && !later.move;
   return (
     <>
       <ChoiceField
-        label={
-          isEnd ? `The end date, ${formatDay(later.date)}` : `Later steps, from ${formatDay(later.date)}`
-        }
-        options={LATER_STEP_CHOICES}
-        hint={choice.value && HINTS[later.kind][choice.value]}
+        label={`${isEnd ? 'The end date' : 'Later steps'}, ${when}`}
+        options={later.choices.map((key) => [key, LATER_STEP_CHOICES[key]] as const)}
+        hint={isByPause ? SHIFT_BY_PAUSE : choice.value && HINTS[later.kind][choice.value]}
         {...choice}
       />
-      {choice.value === 'shift' && (
+      {choice.value === 'shift' && later.move && (
         <DateField
           label={isEnd ? 'New end date' : 'Next step starts on'}
           {...date}
-          value={date.value || later.shifted}
+          value={date.value || later.move.to}
         />
       )}
     </>

@@ -1,10 +1,4 @@
-import {
-  findMedication,
-  planForm,
-  planName,
-  USUAL_ROUTES,
-  type Medicine,
-} from '@symptom-diary/core/medications';
+import { findMedication, planForm, planName, type Medicine } from '@symptom-diary/core/medications';
 import { MEDICINE_FORMS } from '@symptom-diary/core/records';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/common/Button';
@@ -39,10 +33,7 @@ export function MedicineField({ form, medicine, onSearch }: MedicineFieldProps):
           options={MEDICINE_FORMS}
           value={planForm(medicine)}
           error={form.messages.medicine}
-          onChange={(chosen) => {
-            form.set('medicine', { ...medicine, form: chosen });
-            form.set('route', USUAL_ROUTES[chosen]);
-          }}
+          onChange={(chosen) => form.set('form', chosen)}
         />
       )}
     </>

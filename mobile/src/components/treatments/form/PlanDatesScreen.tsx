@@ -1,32 +1,38 @@
 import {
   DATE_ACTIONS,
+  datesDraft,
   describeRegimen,
   laterStepFor,
   planFromDates,
+  removePause,
+  resumablePause,
+  secondDateLabel,
   type DateAction,
   type DatesDraft,
+  type DatesEdit,
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
-import { addDays } from '@symptom-diary/core/time';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useDoseLogs, type Entry } from '@/hooks/records';
+import { Button } from '@/components/common/Button';
 import { DateField } from '@/components/common/fields/DateFields';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useCheckedForm } from '@/components/common/form/useCheckedForm';
 import { Row } from '@/components/common/Row';
 import { medicineIcon } from '../medicineIcon';
+import { EditEffects } from './EditEffects';
 import { LaterStepsField } from './LaterStepsField';
 import { PlanPreview } from './PlanPreview';
-import { savePlan } from './savePlan';
+import { removeFromPlan, savePlan } from './savePlan';
 
 const WORDS: Record<DateAction, { title: string; done: string; firstHint: string; secondHint?: string }> = {
   pause: {
     title: 'Pause',
     done: 'Pause saved',
     firstHint: 'No doses are due while it is paused.',
-    secondHint: 'Leave it empty if you do not know yet.',
+    secondHint: 'Leave it empty if you do not know yet. Any later steps then wait until you resume.',
   },
   resume: { title: 'Resume', done: 'Saved', firstHint: 'Doses are due again from this day.' },
   end: { title: 'End', done: 'Last day saved', firstHint: 'The last day with doses. Every log is kept.' },
@@ -39,24 +45,29 @@ const WORDS: Record<DateAction, { title: string; done: string; firstHint: string
 };
 
 interface DatesFormProps {
-  plan: Entry<'plans'>;
-  action: DateAction;
-  offeredDay: string;
+  edit: DatesEdit & { plan: Entry<'plans'> };
+  draft: DatesDraft;
 }
 
-function DatesForm({ plan, action, offeredDay }: DatesFormProps): ReactElement {
+function DatesForm({ edit, draft }: DatesFormProps): ReactElement {
   const today = useToday();
+  const { action, plan, pause } = edit;
   const { title, done, firstHint, secondHint } = WORDS[action];
-  const labels = DATE_ACTIONS[action];
+  const labels = { first: DATE_ACTIONS[action].first, second: secondDateLabel(edit) };
   const form = useCheckedForm({
-    defaultValues: { first: offeredDay, second: '', laterChoice: undefined, laterDate: '' } as DatesDraft,
-    check: (values) => planFromDates(action, values, plan, today),
+    defaultValues: draft,
+    check: (values: DatesDraft) => planFromDates(values, edit),
     save: (edited) => savePlan(edited, { id: plan.id, base: plan, message: done }),
   });
-  const later = laterStepFor(action, form.values, plan, today);
-  const preview = planFromDates(action, form.values, plan, today);
+  const later = laterStepFor(form.values, edit);
+  const preview = planFromDates(form.values, edit);
+  const edited = action === 'pause' && pause;
   return (
-    <FormScreen form={form} title={`${title} treatment`}>
+    <FormScreen
+      form={form}
+      title={edited ? 'Edit pause' : `${title} treatment`}
+      besideSave={<EditEffects before={plan} after={preview} />}
+    >
       <Row icon={medicineIcon(plan)} title={planName(plan)} detail={describeRegimen(plan, today)} />
       <DateField label={labels.first} hint={firstHint} {...form.field('first')} />
       {labels.second && (
@@ -70,20 +81,30 @@ function DatesForm({ plan, action, offeredDay }: DatesFormProps): ReactElement {
         since={action === 'end' ? today : form.values.first}
         today={today}
       />
+      {edited && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label="Remove this pause"
+          onPress={() => form.finishWith(() => removeFromPlan('pause', plan, removePause(plan, edited)))}
+        />
+      )}
     </FormScreen>
   );
 }
 
-/** Pauses, resumes, ends or reopens the plan, as the link's `action` says. */
+/** Pauses, resumes, ends or reopens the plan, as the link's `action` says. With `from`, it edits that pause. */
 export function PlanDatesScreen({ entry }: { entry?: Entry<'plans'> }): ReactElement | null {
-  const { action } = useLocalSearchParams<{ action: DateAction }>();
+  const { action, from } = useLocalSearchParams<{ action: DateAction; from?: string }>();
   const [today] = useState(useToday());
   // The edit is made to the plan as it stood at first, and merged with any that arrives meanwhile.
   const [plan] = useState(entry);
   const logs = useDoseLogs({ from: today, to: today });
   if (!plan || !Object.keys(DATE_ACTIONS).includes(action)) return <Redirect href="/treatments" />;
   if (!logs) return null;
-  // A pause from today would turn today's logs into extra doses.
-  const startsTomorrow = action === 'pause' && logs.some(({ planId }) => planId === plan.id);
-  return <DatesForm plan={plan} action={action} offeredDay={addDays(today, startsTomorrow ? 1 : 0)} />;
+  const pause =
+    action === 'resume' ? resumablePause(plan, today) : plan.pauses?.find((saved) => saved.from === from);
+  const edit = { action, plan, pause };
+  const hasLogToday = logs.some(({ planId }) => planId === plan.id);
+  return <DatesForm edit={edit} draft={datesDraft(edit, today, hasLogToday)} />;
 }

@@ -1,13 +1,16 @@
 import {
-  medicineDefaults,
+  chosenMedicine,
+  editInEffect,
   patternOf,
   planFromDraft,
   planQuestions,
   removeStep,
+  untouchedPlanDraft,
   type PlanDraft,
   type PlanEdit,
 } from '@symptom-diary/core/dosing';
 import { planName, type Medicine } from '@symptom-diary/core/medications';
+import type { PlanFields } from '@symptom-diary/core/records';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { newId, type Entry } from '@/stores/diary';
@@ -16,15 +19,16 @@ import { DateField } from '@/components/common/fields/DateFields';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useCheckedForm } from '@/components/common/form/useCheckedForm';
 import { Notice } from '@/components/common/Notice';
-import { confirm } from '@/components/common/questions';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { AmountFields } from '../doses/AmountFields';
+import { returnToPlan } from '../links';
+import { EditEffects } from './EditEffects';
 import { LaterStepsField } from './LaterStepsField';
 import { MedicineField } from './MedicineField';
 import { MedicineSearch } from './MedicineSearch';
 import { MoreOptions } from './MoreOptions';
 import { PlanPreview } from './PlanPreview';
-import { savePlan } from './savePlan';
+import { removeFromPlan, savePlan } from './savePlan';
 import { ScheduleFields } from './ScheduleFields';
 
 const TITLES = { new: 'New treatment', change: 'Change from a date', correction: 'Correct a mistake' };
@@ -39,45 +43,31 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
   const today = useToday();
   const base = edit.plan;
   const [id] = useState(() => base?.id ?? newId());
-  const form = useCheckedForm({
-    defaultValues: draft,
+  const [opening] = useState(draft);
+  const form = useCheckedForm<PlanDraft, PlanFields>({
+    defaultValues: (touched) => untouchedPlanDraft(opening, edit, touched),
     check: (values) => planFromDraft(values, edit),
     save: (plan) => savePlan(plan, { id, base, message: edit.kind === 'new' ? 'Treatment added' : 'Saved' }),
   });
   const { values } = form;
-  const [isSearching, setSearching] = useState(false);
+  const medicine = chosenMedicine(values);
+  // While another is being searched for the form has no medicine, so that Save cannot store the one being replaced.
+  const [replaced, setReplaced] = useState<Medicine>();
 
-  function chooseMedicine(medicine: Medicine): void {
-    const { unit, route } = medicineDefaults(medicine);
-    form.set('medicine', medicine);
-    // A saved plan's amounts were entered in its own unit.
-    if (edit.kind === 'new') form.set('unit', unit);
-    form.set('route', route);
-    setSearching(false);
+  function search(): void {
+    setReplaced(values.medicine);
+    form.set('medicine', {});
   }
 
-  async function removeChange(): Promise<boolean> {
-    const question = {
-      title: 'Remove this change?',
-      message: 'The step before it carries on instead. Every log is kept.',
-    };
-    if (
-      edit.kind !== 'correction' ||
-      !(await confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
-    )
-      return false;
-    return savePlan(removeStep(edit.plan, edit.index), { id, base, message: 'Change removed' });
+  function chooseMedicine(chosen: Medicine): void {
+    form.set('medicine', chosen);
   }
 
-  if (!values.medicine || isSearching) {
+  if (!medicine) {
     return (
-      <FormScreen
-        form={form}
-        title={TITLES[edit.kind]}
-        onBack={isSearching ? () => setSearching(false) : undefined}
-      >
+      <FormScreen form={form} title={TITLES[edit.kind]} onBack={replaced && (() => chooseMedicine(replaced))}>
         <MedicineSearch
-          initialQuery={values.medicine ? planName(values.medicine) : ''}
+          initialQuery={replaced ? planName(replaced) : ''}
           error={form.messages.medicine}
           onChoose={chooseMedicine}
         />
@@ -90,14 +80,22 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
   const pattern = patternOf(values);
   const isLaterStep = edit.kind === 'correction' && edit.index > 0;
   const startLabel = values.scheduleType === 'oneOffInfusion' ? 'Date' : 'Start date';
+  const isChange = editInEffect(edit).kind === 'change';
+  const startsAgain = edit.kind === 'new' && !!opening.medicine;
   return (
-    <FormScreen form={form} title={TITLES[edit.kind]}>
-      <MedicineField
-        form={form}
-        medicine={values.medicine}
-        onSearch={edit.kind === 'change' ? undefined : () => setSearching(true)}
-      />
-      {edit.kind === 'change' && (
+    <FormScreen
+      form={form}
+      title={TITLES[edit.kind]}
+      besideSave={base && <EditEffects before={base} after={preview} />}
+      onFinished={startsAgain ? () => returnToPlan(id) : undefined}
+    >
+      <MedicineField form={form} medicine={medicine} onSearch={edit.kind === 'change' ? undefined : search} />
+      {base && !values.unit && !('unit' in form.touched) && (
+        <Notice
+          message={`The amounts were entered in ${opening.unit}, for ${planName(base)}. Enter the unit that your ${planName(medicine)} prescription gives.`}
+        />
+      )}
+      {isChange && (
         <DateField label="Change from" hint="Earlier days stay as they were." {...form.field('from')} />
       )}
       <AmountFields
@@ -105,7 +103,7 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
         unit={form.field('unit')}
       />
       <ScheduleFields form={form} firstDay={questions.firstDay} />
-      {edit.kind !== 'change' && (
+      {!isChange && (
         <DateField label={isLaterStep ? 'This step starts on' : startLabel} {...form.field('from')} />
       )}
       {questions.rhythm === 'new' && (
@@ -119,7 +117,7 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
           {...form.field('anchor')}
         />
       )}
-      <MoreOptions form={form} hasEndDate={questions.endDate} canTaper={edit.kind !== 'correction'} />
+      <MoreOptions form={form} hasEndDate={questions.endDate} canTaper={isChange || edit.kind === 'new'} />
       {questions.later && (
         <LaterStepsField
           later={questions.later}
@@ -127,13 +125,16 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
           date={form.field('laterDate')}
         />
       )}
+      {questions.startsAfterPause && (
+        <Notice message="That day is paused, so this starts with the first day after the pause." />
+      )}
       {questions.replacesLater && (
         <Notice message="This taper takes the place of the plan's later steps and its end date." />
       )}
       {questions.carry && (
         <SwitchRow
           title={edit.kind === 'change' ? 'Use for later steps too' : 'Correct the other steps too'}
-          detail="The schedule and route. Their amounts stay."
+          detail={`${isChange ? 'The schedule' : 'The unit, schedule'} and route. Their amounts stay.`}
           value={values.carry}
           onChange={(on) => form.set('carry', on)}
         />
@@ -144,7 +145,9 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
           variant="danger"
           icon="trash-outline"
           label="Remove this change"
-          onPress={() => form.finishWith(removeChange)}
+          onPress={() =>
+            form.finishWith(() => removeFromPlan('change', edit.plan, removeStep(edit.plan, edit.index)))
+          }
         />
       )}
     </FormScreen>

@@ -48,7 +48,7 @@ function TimesField({ form }: PlanFormProps): ReactElement {
 
 export function ScheduleFields({ form, firstDay }: PlanFormProps & { firstDay: string }): ReactElement {
   const { scheduleType, weekdays } = form.values;
-  const shownWeekdays = weekdays.length === 0 && isDay(firstDay) ? [weekdayOf(firstDay)] : weekdays;
+  const shownWeekdays = weekdays ?? (isDay(firstDay) ? [weekdayOf(firstDay)] : []);
   return (
     <>
       <ChoiceField label="Schedule" options={SCHEDULE_TYPES} {...form.field('scheduleType')} />

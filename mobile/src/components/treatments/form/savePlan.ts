@@ -2,10 +2,11 @@ import {
   describePlan,
   describePlanDates,
   overlappingPlans,
+  planChanges,
   type TreatmentPlan,
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
-import { localDay } from '@symptom-diary/core/time';
+import { countOf, localDay } from '@symptom-diary/core/time';
 import { readRecords, saveRecord, type Entry } from '@/stores/diary';
 import { confirm } from '@/components/common/questions';
 import { showSaved } from '@/components/common/toast';
@@ -36,4 +37,33 @@ export async function savePlan(plan: TreatmentPlan, { id, base, message }: PlanS
   await saveRecord('plans', plan, id, base ?? null);
   showSaved(message);
   return true;
+}
+
+const REMOVALS = {
+  change: { effect: 'The step before it carries on instead. Every log is kept.', done: 'Change removed' },
+  pause: { effect: 'The plan will be as if it had not been entered.', done: 'Pause removed' },
+};
+
+const CHANGES_IN_A_DIALOG = 4;
+
+/** Asks first, saying what the removal changes. False if the user backed out. */
+export async function removeFromPlan(
+  part: keyof typeof REMOVALS,
+  base: Entry<'plans'>,
+  without: TreatmentPlan,
+): Promise<boolean> {
+  const { effect, done } = REMOVALS[part];
+  const changes = planChanges(base, without).map(
+    ({ subject, before, after }) => `${subject}: ${before} → ${after}`,
+  );
+  const unlisted = changes.splice(CHANGES_IN_A_DIALOG).length;
+  const sure = await confirm({
+    title: `Remove this ${part}?`,
+    message: [effect, ...changes, ...(unlisted > 0 ? [`And ${countOf(unlisted, 'later change')}`] : [])].join(
+      '\n',
+    ),
+    confirmLabel: 'Remove',
+    destructive: true,
+  });
+  return sure && savePlan(without, { id: base.id, base, message: done });
 }

@@ -1,4 +1,4 @@
-import { planHistory, stepOn, type PlanEvent } from '@symptom-diary/core/dosing';
+import { describeStep, planHistory, stepOn, stepsOnHold, type PlanEvent } from '@symptom-diary/core/dosing';
 import { countOf, formatDay } from '@symptom-diary/core/time';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,25 +9,24 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { showFailure } from '@/components/common/toast';
 import { Touchable } from '@/components/common/Touchable';
-import { openCorrection } from '../links';
-import { askToRemovePause } from './planActions';
+import { openCorrection, openPause } from '../links';
 
 // Years of weekly adjustments would otherwise slow the page and bury its end.
 const SHOWN_AT_FIRST = 10;
 
-/** The plan's start, changes, pauses and end. A tap corrects a step, or removes a pause. */
+/** The plan's start, changes, pauses and end. A tap corrects a step, or edits a pause. */
 export function PlanTimeline({ plan, today }: { plan: Entry<'plans'>; today: string }): ReactElement {
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const events = planHistory(plan);
   const shown = showsAll ? events : events.slice(-SHOWN_AT_FIRST);
+  const onHold = stepsOnHold(plan);
   const current = stepOn(plan, today).index;
 
   function open({ kind, index }: PlanEvent): void {
     const pause = kind === 'pause' ? plan.pauses?.[index] : undefined;
-    if (pause) askToRemovePause(plan, pause).catch(showFailure);
+    if (pause) openPause(plan.id, pause.from);
     else openCorrection(plan.id, kind === 'step' ? index : current);
   }
 
@@ -54,10 +53,20 @@ export function PlanTimeline({ plan, today }: { plan: Entry<'plans'>; today: str
                 {event.text}
               </Text>
             </View>
-            <Icon name={event.kind === 'pause' ? 'trash-outline' : 'create-outline'} size={18} tone="quiet" />
+            <Icon name="create-outline" size={18} tone="quiet" />
           </Touchable>
         ))}
       </View>
+      {onHold.length > 0 && (
+        <View>
+          <Text variant="label">After the pause</Text>
+          {onHold.map((step) => (
+            <Text key={step.index} variant="detail" tone="quiet">
+              {describeStep(step)}
+            </Text>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

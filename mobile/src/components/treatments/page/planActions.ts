@@ -1,8 +1,7 @@
 // The questions behind a plan's buttons.
-import { endPlanNow, removePause, stepOn } from '@symptom-diary/core/dosing';
+import { endPlanNow, stepOn } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
-import type { PlanPause } from '@symptom-diary/core/records';
-import { countOf, formatDay } from '@symptom-diary/core/time';
+import { countOf } from '@symptom-diary/core/time';
 import { useCallback } from 'react';
 import { useLiveRead } from '@/hooks/liveRead';
 import type { Entry } from '@/hooks/records';
@@ -43,23 +42,11 @@ export async function askToEnd(plan: Plan): Promise<void> {
   if (when === 'day') openDates(plan.id, 'end');
   if (when !== 'now') return;
   const ended = await saveRecord('plans', endPlanNow(plan, new Date()), plan.id, plan);
-  const undone = { ...ended, status: plan.status, endDate: plan.endDate, endedAt: plan.endedAt };
+  const undone = { ...ended, status: plan.status, endedAt: plan.endedAt };
   showSaved('Treatment ended', {
     label: 'Undo',
     onPress: () => void saveRecord('plans', undone, plan.id, ended).catch(showFailure),
   });
-}
-
-export async function askToRemovePause(plan: Plan, pause: PlanPause): Promise<void> {
-  const sure = await confirm({
-    title: `Remove the pause from ${formatDay(pause.from)}?`,
-    message: 'Its days will have their doses again, as if it had not been entered.',
-    confirmLabel: 'Remove',
-    destructive: true,
-  });
-  if (!sure) return;
-  await saveRecord('plans', removePause(plan, pause), plan.id, plan);
-  showSaved('Pause removed');
 }
 
 function useDeletionWarning(plan: Plan): string {
