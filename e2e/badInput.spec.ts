@@ -51,6 +51,7 @@ test('dates in the future, before 1900 or half filled in are refused by name', a
     .toMatchObject([{ occurredAt: expect.stringMatching(/^2024-03-10T12:05/) }]);
 
   await add(page, 'Fatigue & mood');
+  await press(page, 'More fatigue');
   await choose(page, 'Good');
   await expectRefusal(page, 'Date', '2024-03-11', 'Date cannot be in the future.');
   await expectRefusal(page, 'Date', '', 'Date is required.');

@@ -169,6 +169,9 @@ test('after a reload, a form still saves and Back still leads somewhere', async 
   await press(page, 'Add an appointment');
   await expect(field(page, 'Place')).toBeVisible();
   await page.reload();
+  await choose(page, 'GP');
+  await field(page, 'Date').fill(`${new Date().getFullYear() + 1}-06-01`);
+  await field(page, 'Time').fill('09:00');
   await field(page, 'Place').fill('Room 2');
   await press(page, 'Save');
   await expect(page.getByRole('group', { name: 'Next appointment' })).toContainText('Room 2');

@@ -128,6 +128,7 @@ for (const [choice, note] of [
       [other, 'Dizzy at noon'],
     ] as const) {
       await add(device, 'Fatigue & mood');
+      await press(device, 'More fatigue');
       await choose(device, 'Okay');
       await field(device, 'Note').fill(typed);
       await save(device);

@@ -108,7 +108,7 @@ describe.each(['android', 'ios'] as const)('the %s bundle', (platform) => {
     test('takes a day from the date picker', async () => {
       await open('/log/wellbeing');
       await phone.pickDayBefore('Date');
-      await phone.press('Okay', /^Save/);
+      await phone.press('More fatigue', 'Okay', /^Save/);
       await serverHas('wellbeing', { date: addDays(localDay(new Date()), -1) });
     });
 

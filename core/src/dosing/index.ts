@@ -6,6 +6,7 @@ export * from './course';
 export * from './drafts/datesDraft';
 export * from './drafts/doseDraft';
 export * from './drafts/runDraft';
+export * from './drafts/occasions';
 export * from './dueDoses';
 export * from './early';
 export * from './groups';

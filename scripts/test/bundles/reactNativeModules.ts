@@ -16,10 +16,14 @@ export const SAFE_AREA = {
 /** These must exist, but the app needs no answer from them. */
 const SILENT = `AccessibilityInfo AccessibilityManager DeviceEventManager FileReaderModule ImageLoader
   KeyboardObserver ModalManager NativeAnimatedModule NativeAnimatedTurboModule NativeReactNativeFeatureFlagsCxx
-  RNCMaterialDatePicker RNCMaterialTimePicker RNCTimePicker RNSModule RNSVGRenderableModule RNSVGSvgViewModule
+  RNCMaterialDatePicker RNCMaterialTimePicker RNSModule RNSVGRenderableModule RNSVGSvgViewModule
   SettingsManager SoundManager WebSocketModule DevSettings DevMenu LogBox`.split(/\s+/);
 
 const constants = (values: object) => ({ getConstants: () => values });
+
+const dayBeforePicker = {
+  open: async ({ value }) => ({ action: 'dateSetAction', timestamp: value - DAY_MS, utcOffset: 0 }),
+};
 
 /** A method whose last argument is a callback for an error and a result. */
 const callingBack =
@@ -114,9 +118,8 @@ export function reactNativeModules(device: Device) {
     RNCAsyncStorage: asyncStorage(device),
     RNGoogleSignin: { hasPreviousSignIn: () => false },
     // Android's dialog, in which the user always picks the day before.
-    RNCDatePicker: {
-      open: async ({ value }) => ({ action: 'dateSetAction', timestamp: value - DAY_MS, utcOffset: 0 }),
-    },
+    RNCDatePicker: dayBeforePicker,
+    RNCTimePicker: dayBeforePicker,
     ...health(device),
     ...reanimated(device),
   };

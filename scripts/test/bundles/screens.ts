@@ -67,7 +67,11 @@ export const FORMS: Form[] = [
   },
   {
     link: '/log/appointment',
-    fill: (phone) => phone.press('Lab draw'),
+    async fill(phone) {
+      await phone.press('Lab draw');
+      await phone.pickDayBefore('Date');
+      await phone.pickDayBefore('Time');
+    },
     saved: ['appointments', { type: 'labDraw' }],
   },
   {

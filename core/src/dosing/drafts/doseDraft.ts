@@ -8,17 +8,25 @@ import {
   type DoseLogFields,
   type FieldMessages,
 } from '../../records';
-import { localDay, localMoment, toInstant } from '../../time';
-import { describeOccasionOf, describeWhen, occasionOf } from '../agenda';
+import { countOf, dayOf, daysBetween, formatDay, isInstant, localDay, toInstant } from '../../time';
+import { occasionOf, untakenMoment } from '../agenda';
 import { amountAsTyped, parseOptionalAmount } from '../amounts';
-import { doseLogDay, dueDoses, logsOfDose } from '../dueDoses';
+import { doseInstant } from '../dueDoses';
 import { checkLogAgainstPlan } from '../logs';
-import { answerableDoses, nearestDose, recentDays } from '../nearby';
+import { recentDays } from '../nearby';
 import { lastDayOf, stepOn } from '../steps';
 import type { DoseLog, PlannedDose, TreatmentPlan } from '../types';
+import {
+  doseOfOccasion,
+  EXTRA,
+  likelyDose,
+  MOST_DAYS_FROM_DOSE,
+  occasionOfLog,
+  scheduleOf,
+} from './occasions';
 
-/** The occasion of a log that answers no due dose. Any other occasion is a dose's date and time. */
-export const EXTRA = 'extra';
+// Last night's dose, logged soon after midnight, has just been taken.
+const STILL_CURRENT_MS = 6 * 60 * 60 * 1000;
 
 export interface DoseDraft {
   planId: string;
@@ -32,8 +40,19 @@ export interface DoseDraft {
   note: string;
 }
 
+/** What the form opened on. None of it changes while the form is open, so no choice moves under the user's finger. */
+export interface DoseFormOpening {
+  day: string;
+  now: Date;
+  logs: readonly DoseLog[];
+  planId?: string;
+  /** The occasion that a link named. Absent, the form offers the likeliest. */
+  occasion?: string;
+  edited?: DoseLog;
+}
+
 /** The amount that the plan gives for the dose, or for an extra dose none, unless the plan is as needed. */
-export function plannedAmount(
+function plannedAmount(
   plan: TreatmentPlan,
   dose: PlannedDose | undefined,
   day: string,
@@ -46,110 +65,53 @@ export function plannedAmount(
   };
 }
 
-/** The nearest dose up to today's last, if it is unanswered. Otherwise the user has to say which is meant. */
-export function likelyDose(
-  plan: TreatmentPlan,
-  logs: readonly DoseLog[],
-  now: Date,
-): PlannedDose | undefined {
+function firstOccasion(plan: TreatmentPlan | undefined, opening: DoseFormOpening): string {
+  const { day, now, logs, occasion, edited } = opening;
+  if (edited) return occasionOfLog(edited);
+  if (!plan || occasion !== undefined) return occasion ?? '';
+  const dose = likelyDose(plan, logs, now);
+  if (dose) return occasionOf(dose);
+  return stepOn(plan, day).regimen.scheduleType === 'asNeeded' ? EXTRA : '';
+}
+
+/** Empty for an extra dose on an earlier day, whose time only the user knows. */
+function likelyTime(dose: PlannedDose | undefined, isTaken: boolean, { day, now }: DoseFormOpening): string {
   const today = localDay(now);
-  const earlier = answerableDoses(plan, logs, today).filter(({ date }) => date < today);
-  const nearest = nearestDose([...earlier, ...dueDoses(plan, logs, { from: today, to: today }, today)], now);
-  return nearest?.log ? undefined : nearest;
+  if (!dose) return day < today ? '' : toInstant(now);
+  if (!isTaken) return toInstant(untakenMoment(dose, now));
+  const due = doseInstant(dose.date, dose.time);
+  return toInstant(dose.date >= today || now.getTime() - due.getTime() <= STILL_CURRENT_MS ? now : due);
 }
 
-/** On an earlier day the form opens at the dose's own time, or at noon for an extra one. */
-export function newDoseDraft(
-  plan: TreatmentPlan | undefined,
-  dose: PlannedDose | undefined,
-  day: string,
-  now: Date,
+/** The form's values: what the user touched, then what an edited log says, then what follows from the chosen dose. */
+export function doseDraft(
+  plans: readonly TreatmentPlan[],
+  opening: DoseFormOpening,
+  touched: Partial<DoseDraft>,
 ): DoseDraft {
-  const isPast = day < localDay(now);
-  const hasNoDoses = plan && stepOn(plan, day).regimen.scheduleType === 'asNeeded';
-  return {
-    planId: plan?.id ?? '',
-    occasion: dose ? occasionOf(dose) : hasNoDoses ? EXTRA : '',
-    status: 'taken',
-    at: toInstant(isPast ? localMoment(day, dose?.time ?? '12:00') : now),
-    ...(plan ? plannedAmount(plan, dose, day) : { amount: '', unit: '' }),
-    injectionSite: '',
-    infusionLocation: undefined,
-    note: '',
-  };
-}
-
-export function draftOfLog(log: DoseLog, plan: TreatmentPlan | undefined): DoseDraft {
-  const { planId, status, at, infusionLocation, scheduledDate: date, scheduledTime: time } = log;
+  const { edited, logs } = opening;
+  const { planId = opening.planId ?? '', status = edited?.status ?? 'taken' } = touched;
+  const plan = plans.find(({ id }) => id === planId);
+  const occasion = touched.occasion ?? firstOccasion(plan, opening);
+  const dose = plan && doseOfOccasion(plan, logs, occasion, edited);
+  const isTaken = status === 'taken';
+  const given = edited?.status === 'taken' ? edited : undefined;
+  // The time on a dose that was not taken only says which dose it was.
+  const keepsTime = edited && (given ? isTaken : !isTaken && occasion === occasionOfLog(edited));
+  const at = touched.at ?? (keepsTime ? edited.at : likelyTime(dose, isTaken, opening));
+  const planned = plan && plannedAmount(plan, dose, isInstant(at) ? dayOf(at) : opening.day);
   return {
     planId,
-    occasion: date && time ? occasionOf({ date, time }) : EXTRA,
+    occasion,
     status,
     at,
-    amount: amountAsTyped(log.amount),
-    unit: log.unit ?? (plan ? stepOn(plan, doseLogDay(log)).regimen.unit : ''),
-    injectionSite: log.injectionSite ?? '',
-    infusionLocation,
-    note: log.note ?? '',
+    amount: given ? amountAsTyped(given.amount) : (planned?.amount ?? ''),
+    unit: given?.unit ?? planned?.unit ?? '',
+    injectionSite: edited?.injectionSite ?? '',
+    infusionLocation: edited?.infusionLocation,
+    note: edited?.note ?? '',
+    ...touched,
   };
-}
-
-export interface Occasion {
-  value: string;
-  label: string;
-  dose?: PlannedDose;
-}
-
-/** The unanswered doses near `day`, with the one that is `chosen` and the one that an edited log answers. */
-export function occasionsFor(
-  plan: TreatmentPlan,
-  logs: readonly DoseLog[],
-  day: string,
-  today: string,
-  chosen: string,
-  edited?: DoseLog,
-): Occasion[] {
-  const ofDay = dueDoses(plan, logs, { from: day, to: day }, today);
-  const occasions = new Map<string, Occasion>();
-  function offer(value: string, named: Pick<PlannedDose, 'date' | 'time'>, dose?: PlannedDose): void {
-    occasions.set(value, { value, label: describeOccasionOf(named, today), dose });
-  }
-  for (const dose of [
-    ...answerableDoses(plan, logs, day),
-    ...ofDay.filter((due) => occasionOf(due) === chosen),
-  ]) {
-    offer(occasionOf(dose), dose, dose);
-  }
-  if (edited?.scheduledDate && edited.scheduledTime) {
-    // It keeps the time that it was made for, although an edit of the plan may have moved that dose.
-    const own = { date: edited.scheduledDate, time: edited.scheduledTime };
-    const dose = ofDay.find((due) => logsOfDose(due).some(({ id }) => id === edited.id));
-    offer(occasionOf(own), dose ?? own, dose);
-  }
-  const isAsNeeded = stepOn(plan, day).regimen.scheduleType === 'asNeeded';
-  return [
-    ...[...occasions.values()].sort((a, b) => (a.value < b.value ? -1 : 1)),
-    { value: EXTRA, label: isAsNeeded ? 'As needed' : 'Extra dose' },
-  ];
-}
-
-/** Says which of the day's doses are already taken, and whether the chosen one has any log. */
-export function alreadyLogged(
-  plan: TreatmentPlan,
-  logs: readonly DoseLog[],
-  day: string,
-  today: string,
-  chosen: string,
-): string {
-  return dueDoses(plan, logs, { from: day, to: day }, today)
-    .flatMap(({ log, ...dose }) => {
-      if (log?.status === 'taken')
-        return `The ${dose.time} dose is already logged as taken ${describeWhen(log.at, today)}.`;
-      return log && occasionOf(dose) === chosen
-        ? `The ${dose.time} dose is already logged as ${log.status}.`
-        : [];
-    })
-    .join(' ');
 }
 
 /** Plans that have not ended, or did so within the last week. */
@@ -167,15 +129,45 @@ export function placeFields(plan: TreatmentPlan, edited?: DoseLog): { site: bool
   };
 }
 
+/** What a log may not say. The server accepts these, since a stored log can outlive the schedule that it fitted. */
+function misfits(
+  log: Pick<DoseLog, 'status' | 'at' | 'amount' | 'scheduledDate'>,
+  plan: TreatmentPlan,
+): FieldMessages {
+  const { status, at, amount, scheduledDate } = log;
+  const found: FieldMessages = {};
+  if (status === 'taken' && amount === undefined) found.amount = 'Amount is required.';
+  if (status !== 'taken' && !scheduledDate)
+    found.status = 'Only a dose that was due can be missed or skipped.';
+  if (!isInstant(at)) return found;
+  if (!scheduledDate && dayOf(at) < plan.startDate)
+    found.at = `This treatment began on ${formatDay(plan.startDate)}. Check the date, or correct the treatment's start date.`;
+  if (scheduledDate && Math.abs(daysBetween(scheduledDate, dayOf(at))) > MOST_DAYS_FROM_DOSE)
+    found.at = `That is more than ${countOf(MOST_DAYS_FROM_DOSE, 'day')} from the dose due on ${formatDay(scheduledDate)}. Check the date, and which dose this is.`;
+  return found;
+}
+
+/** An edit is refused only for what it brings in, so that a note can be added to any stored log. */
+function newMisfits(
+  log: Parameters<typeof misfits>[0],
+  plan: TreatmentPlan,
+  edited?: DoseLog,
+): FieldMessages {
+  const before = edited ? misfits(edited, plan) : {};
+  const isOld = (field: string): boolean => field in before && (field !== 'at' || log.at === edited?.at);
+  return Object.fromEntries(Object.entries(misfits(log, plan)).filter(([field]) => !isOld(field)));
+}
+
 export function logFromDraft(
   draft: DoseDraft,
   plan: TreatmentPlan | undefined,
   now: Date,
+  edited?: DoseLog,
 ): Checked<DoseLogFields> {
   if (!plan) return refusal({ planId: 'Choose a treatment.' });
   const isTaken = draft.status === 'taken';
   const amount = parseOptionalAmount(isTaken ? draft.amount : '');
-  const [scheduledDate, scheduledTime] = draft.occasion.includes(' ') ? draft.occasion.split(' ') : [];
+  const { date: scheduledDate, time: scheduledTime } = scheduleOf(draft.occasion) ?? {};
   const { planId, status, note, unit, injectionSite, infusionLocation } = draft;
   const given = { amount: amount.ok ? amount.value : undefined, unit, injectionSite, infusionLocation };
   const fields = {
@@ -193,5 +185,10 @@ export function logFromDraft(
     ...(!draft.occasion && { occasion: 'Choose which dose this is.' }),
     ...(!amount.ok && { amount: amount.message }),
   };
-  return Object.keys(typed).length > 0 ? refusal({ ...(!fitted.ok && fitted.fields), ...typed }) : fitted;
+  const messages = {
+    ...(draft.occasion && newMisfits({ ...fields, at: draft.at }, plan, edited)),
+    ...(!fitted.ok && fitted.fields),
+    ...typed,
+  };
+  return Object.keys(messages).length > 0 ? refusal(messages) : fitted;
 }

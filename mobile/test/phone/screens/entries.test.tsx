@@ -138,13 +138,19 @@ test('fatigue and mood show the values of the chosen day', async () => {
   expect(await screen.findByDisplayValue('Slept badly')).toBeOnTheScreen();
   await act(async () => fireEvent(screen.getByLabelText('Fatigue'), 'valueChange', 8));
   await press('Save');
+  await press('Replace');
   expect(await sent('wellbeing')).toMatchObject([{ date: '2024-02-29', fatigue: 8, mood: 2 }]);
 });
 
 test('appointments are listed as upcoming or past, and Today shows the next', async () => {
   server.put('appointments', ID, { at: '2024-02-01T10:00:00Z', type: 'labDraw', reminder: 'none' });
   await add('Appointment');
+  await press('Save');
+  expect(await screen.findByText('Type is required.')).toBeOnTheScreen();
+  expect(screen.getByText('Date and time is required.')).toBeOnTheScreen();
   await press('GP', 'radio');
+  await pick('Date', new Date(`${addDays(localDay(new Date()), 1)}T12:00:00Z`));
+  await pick('Time', new Date(Date.UTC(2001, 0, 15, 9)));
   await type('Place', 'Room 2');
   await press('Save');
   expect(await screen.findByText('Tomorrow, 09:00 · Room 2')).toBeOnTheScreen();

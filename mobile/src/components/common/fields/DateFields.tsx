@@ -50,11 +50,17 @@ function instantAt(day: string, time: string): string {
   return day < FIRST_DAY ? `${day}T${time}:00Z` : toInstant(localMoment(day, time));
 }
 
+interface DateTimeFieldProps extends Omit<FieldProps<string>, 'label'> {
+  label?: string;
+  /** The date to start from when there is no value, so that only the time is asked for. */
+  day?: string;
+}
+
 /** An instant, shown as its own clock stood. It takes this device's offset only when the date or time is changed. */
-export function DateTimeField(props: Omit<FieldProps<string>, 'label'> & { label?: string }): ReactElement {
-  const { label = 'Date and time', value, onChange, ...frame } = props;
+export function DateTimeField(props: DateTimeFieldProps): ReactElement {
+  const { label = 'Date and time', day: firstDay = '', value, onChange, ...frame } = props;
   // While one half is blank there is no instant, and the other half must not be lost.
-  const [typed, setTyped] = useState({ day: '', time: '' });
+  const [typed, setTyped] = useState({ day: firstDay, time: '' });
   const shown = value ? { day: dayOf(value), time: timeOf(value) } : typed;
 
   function change(half: Partial<typeof typed>): void {

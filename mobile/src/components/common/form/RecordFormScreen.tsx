@@ -1,8 +1,11 @@
-import { RECORD_TYPES, type Collection } from '@symptom-diary/core/records';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { RECORD_TYPES, recordDay, type Collection } from '@symptom-diary/core/records';
+import { formatDay } from '@symptom-diary/core/time';
 import { useState, type ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
 import { deleteRecord } from '@/stores/diary';
 import { Button } from '../Button';
+import { Notice } from '../Notice';
 import { confirm } from '../questions';
 import { showSaved } from '../toast';
 import { FailedNotice } from './FailedNotice';
@@ -20,19 +23,39 @@ interface RecordFormScreenProps extends FormScreenProps {
   deletable?: boolean;
 }
 
-/** A form for one record. An existing record can be deleted, and a refused one says why. */
+/** The same route with no record named is the empty form. */
+function AddInsteadButton(): ReactElement {
+  const navigation = useNavigation();
+  const { name } = useRoute();
+  return (
+    <Button
+      compact
+      variant="secondary"
+      label="Add a new one instead"
+      onPress={() => navigation.dispatch(StackActions.replace(name))}
+    />
+  );
+}
+
+/**
+ * A form for one record. `title` is for adding one: on an existing record the screen says that it edits, and offers
+ * Delete. A refused record says why.
+ */
 export function RecordFormScreen({
   deletable = true,
+  title,
   children,
   ...screen
 }: RecordFormScreenProps): ReactElement {
   const [opened] = useState(screen.form.entry);
   const { collection, entry, base = opened, finishWith } = screen.form;
+  const { one, addressedBy } = RECORD_TYPES[collection];
+  const savedDay = base && formatDay(recordDay(collection, base));
 
   async function remove(id: string): Promise<boolean> {
     const sure = await confirm({
-      title: `Delete this ${RECORD_TYPES[collection].one}?`,
-      message: 'It will be removed from your diary on every device.',
+      title: `Delete this ${one}?`,
+      message: `The entry for ${savedDay} will be removed from your diary on every device.`,
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -43,10 +66,15 @@ export function RecordFormScreen({
   }
 
   return (
-    <FormScreen {...screen}>
+    <FormScreen {...screen} title={base ? `Edit ${one}` : title}>
       <FailedNotice collection={collection} entry={entry} run={finishWith} />
+      {base && (
+        <Notice icon="create-outline" message={`You are changing the ${one} saved for ${savedDay}.`}>
+          {addressedBy === 'id' && <AddInsteadButton />}
+        </Notice>
+      )}
       {children}
-      {entry && deletable && (
+      {entry && base && deletable && (
         <Button
           variant="danger"
           icon="trash-outline"

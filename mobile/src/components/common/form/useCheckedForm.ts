@@ -113,10 +113,12 @@ export function useCheckedForm<Values extends FieldValues, Output>(
   }
 
   async function checkAndSave(): Promise<boolean | void> {
-    let saved: boolean | void = false;
-    await handleSubmit(async (output) => {
-      saved = await options.save(output);
-    })();
+    let passed: { output: Output } | undefined;
+    await handleSubmit((output) => (passed = { output }))();
+    if (!passed) return false;
+    const saved = await options.save(passed.output);
+    // The answer to a question may have changed a field.
+    if (saved === false) await trigger();
     return saved;
   }
 

@@ -2,6 +2,7 @@ import {
   checkRecord,
   presentOnDevice,
   RECORD_TYPES,
+  recordDay,
   refusal,
   type Checked,
   type Collection,
@@ -11,7 +12,7 @@ import {
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { Entry } from '@/hooks/records';
-import { newId, saveRecord } from '@/stores/diary';
+import { deleteRecord, newId, saveRecord } from '@/stores/diary';
 import { showSaved } from '../toast';
 import { useCheckedForm, type CheckedForm, type Untouched } from './useCheckedForm';
 
@@ -65,12 +66,14 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
 
   async function save(fields: FieldsOf<C>): Promise<boolean> {
     if (beforeSave && !(await beforeSave(fields))) return false;
-    await saveRecord(
-      collection,
-      fields,
-      RECORD_TYPES[collection].addressedBy === 'id' ? id : undefined,
-      base,
-    );
+    const isByDate = RECORD_TYPES[collection].addressedBy === 'date';
+    if (isByDate && base && recordDay(collection, base) !== recordDay(collection, fields)) {
+      // The date is its address, so it moves. Written first, so that a failure in between loses nothing.
+      await saveRecord(collection, fields);
+      await deleteRecord(collection, base.id, base);
+    } else {
+      await saveRecord(collection, fields, isByDate ? undefined : id, base);
+    }
     showSaved(savedMessage);
     return true;
   }

@@ -1,5 +1,4 @@
 import { APPOINTMENT_TYPES } from '@symptom-diary/core/records';
-import { addDays, localDay, localMoment, toInstant } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
@@ -11,17 +10,13 @@ import { useRecordForm } from '@/components/common/form/useRecordForm';
 import { ENTRY_KINDS } from '../entries/kinds';
 import { ReminderField } from './ReminderField';
 
-function tomorrowMorning(): string {
-  return toInstant(localMoment(addDays(localDay(new Date()), 1), '09:00'));
-}
-
 export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): ReactElement {
   const form = useRecordForm({
     collection: 'appointments',
     entry,
     defaultValues: {
-      type: entry?.type ?? 'haematology',
-      at: entry?.at ?? tomorrowMorning(),
+      type: entry?.type,
+      at: entry?.at ?? '',
       place: entry?.place ?? '',
       reminder: entry?.reminder ?? 'none',
       notes: entry?.notes ?? '',

@@ -10,8 +10,8 @@ import { Text } from '@/components/common/Text';
 
 const MOST = 10;
 
-/** The buttons give an exact step to unsteady hands and to a keyboard. */
-export function FatigueField({ value, onChange, ...frame }: FieldProps<number>): ReactElement {
+/** The buttons give an exact step to unsteady hands and to a keyboard. Null is unanswered, which is not 0. */
+export function FatigueField({ value, onChange, ...frame }: FieldProps<number | null>): ReactElement {
   const colors = useColors();
   return (
     <Field {...frame}>
@@ -22,18 +22,20 @@ export function FatigueField({ value, onChange, ...frame }: FieldProps<number>):
             tone="gold"
             label="Less fatigue"
             disabled={value === 0}
-            onPress={() => onChange(value - 1)}
+            onPress={() => onChange(value === null ? 0 : value - 1)}
           />
           <Text variant="figure" aria-live="polite" style={styles.words}>
             {value}
-            <Text tone="quiet" style={styles.scale}>{` of ${MOST}`}</Text>
+            <Text tone="quiet" style={styles.scale}>
+              {value === null ? 'Not set' : ` of ${MOST}`}
+            </Text>
           </Text>
           <IconButton
             icon="add"
             tone="gold"
             label="More fatigue"
             disabled={value === MOST}
-            onPress={() => onChange(value + 1)}
+            onPress={() => onChange((value ?? 0) + 1)}
           />
         </View>
         <Slider
@@ -41,16 +43,19 @@ export function FatigueField({ value, onChange, ...frame }: FieldProps<number>):
           accessibilityLabel={frame.label}
           aria-valuemin={0}
           aria-valuemax={MOST}
-          aria-valuenow={value}
+          aria-valuenow={value ?? 0}
+          aria-valuetext={value === null ? 'Not set' : undefined}
           minimumValue={0}
           maximumValue={MOST}
           step={1}
           tapToSeek
-          value={value}
+          value={value ?? 0}
           onValueChange={onChange}
+          // A tap on the resting thumb changes no value, and still answers 0.
+          onSlidingComplete={onChange}
           minimumTrackTintColor={colors.gold}
           maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.gold}
+          thumbTintColor={value === null ? colors.outline : colors.gold}
           style={styles.slider}
         />
         <View style={styles.line}>

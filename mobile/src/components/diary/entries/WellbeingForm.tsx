@@ -1,56 +1,83 @@
-import { isDay } from '@symptom-diary/core/time';
+import { describeEntry } from '@symptom-diary/core/entries';
+import type { FieldsOf } from '@symptom-diary/core/records';
+import { formatDay, isDay } from '@symptom-diary/core/time';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useRecord, type Entry } from '@/hooks/records';
+import { readRecords } from '@/stores/diary';
 import { DateField } from '@/components/common/fields/DateFields';
 import { NoteField } from '@/components/common/fields/NoteField';
 import { RecordFormScreen } from '@/components/common/form/RecordFormScreen';
 import { useRecordForm } from '@/components/common/form/useRecordForm';
+import { confirm } from '@/components/common/questions';
 import { FatigueField } from './FatigueField';
 import { ENTRY_KINDS } from './kinds';
 import { MoodField } from './MoodField';
 
-function valuesOf(entry?: Entry<'wellbeing'>): { fatigue: number; mood: number | null; note: string } {
-  return { fatigue: entry?.fatigue ?? 0, mood: entry?.mood ?? null, note: entry?.note ?? '' };
+type Wellbeing = Entry<'wellbeing'>;
+
+async function confirmIfReplacing(date: string): Promise<boolean> {
+  const [standing] = await readRecords('wellbeing', { from: date, to: date });
+  if (!standing) return true;
+  const { detail, note } = describeEntry('wellbeing', standing);
+  return confirm({
+    title: `Replace the entry for ${formatDay(date)}?`,
+    message: `That day has: ${detail}${note ? ` · “${note}”` : ''}`,
+    confirmLabel: 'Replace',
+    destructive: true,
+  });
 }
 
-/** There is one record a day, so the date chooses which record the form shows. */
-export function WellbeingForm({ entry: opened }: { entry?: Entry<'wellbeing'> }): ReactElement {
+/** There is one record a day. Opened on a record, the date moves it. From Add, the date chooses which record is shown. */
+export function WellbeingForm({ entry: opened }: { entry?: Wellbeing }): ReactElement {
   const today = useToday();
-  const [date, setDate] = useState(opened?.date ?? today);
-  const found = useRecord('wellbeing', isDay(date) ? date : undefined, date);
-  const entry = found ?? undefined;
-  const [seen, setSeen] = useState({ date, found });
+  const [firstDate] = useState(opened?.date ?? today);
+  const [shown, setShown] = useState<{ day: string; record?: Wellbeing | null }>({
+    day: firstDate,
+    record: opened,
+  });
   const form = useRecordForm({
     collection: 'wellbeing',
-    entry,
-    base: seen.found ?? null,
-    defaultValues: () => valuesOf(seen.found ?? undefined),
-    toFields: (values) => ({ ...values, date }),
+    base: shown.record ?? null,
+    defaultValues: () => ({
+      date: firstDate,
+      fatigue: shown.record?.fatigue ?? null,
+      mood: shown.record?.mood ?? null,
+      note: shown.record?.note ?? '',
+    }),
+    beforeSave: async (fields: FieldsOf<'wellbeing'>) =>
+      fields.date === firstDate || confirmIfReplacing(fields.date),
     savedMessage: 'Fatigue & mood saved',
   });
+  const { date } = form.values;
+  const day = opened ? firstDate : date;
+  const record = useRecord('wellbeing', isDay(day) ? day : undefined, day);
 
-  // Once something is typed, another device's edit is no longer shown, and so must not become the base.
-  const follows = seen.found === undefined || !form.dirty;
-  if (date !== seen.date || (follows && found !== seen.found)) setSeen({ date, found });
+  // Once something is answered, another device's edit is no longer shown, and so must not become the base.
+  const isAnswered = Object.keys(form.touched).some((name) => opened || name !== 'date');
+  const isGone = opened && !record;
+  const follows = shown.record === undefined || !(isAnswered || isGone || form.busy || form.finished);
+  if (day !== shown.day || (follows && record !== shown.record)) setShown({ day, record });
 
   const recheck = useEffectEvent(form.recheck);
-  useEffect(() => recheck(), [date]);
+  useEffect(() => recheck(), [shown]);
+
+  function dateHint(): string | undefined {
+    if (opened)
+      return date === firstDate ? undefined : `Saving moves this entry from ${formatDay(firstDate)}.`;
+    if (shown.record) return 'There is one entry a day. To add one for another day, choose that day.';
+    return record && !form.busy && !form.finished
+      ? 'Another device has just made an entry for this day.'
+      : undefined;
+  }
 
   return (
-    <RecordFormScreen form={form} title={ENTRY_KINDS.wellbeing.name}>
-      <DateField
-        label="Date"
-        value={date}
-        onChange={setDate}
-        error={form.messages.date}
-        hint={
-          entry &&
-          (seen.found
-            ? 'This day has an entry. Saving replaces it.'
-            : 'Another device has just made an entry for this day.')
-        }
-      />
+    <RecordFormScreen
+      form={{ ...form, entry: opened ?? record ?? undefined }}
+      title={ENTRY_KINDS.wellbeing.name}
+      deletable={day === firstDate}
+    >
+      <DateField label="Date" hint={dateHint()} {...form.field('date')} />
       <FatigueField label="Fatigue" {...form.field('fatigue')} />
       <MoodField label="Mood" {...form.field('mood')} />
       <NoteField {...form.field('note')} />

@@ -1,16 +1,13 @@
 import {
-  draftOfLog,
-  dueDoses,
+  daysWithinReach,
+  doseLogDay,
+  doseOfOccasion,
   EXTRA,
-  likelyDose,
   loggablePlans,
-  newDoseDraft,
   occasionOf,
   recentDays,
-  doseLogDay,
-  type DoseDraft,
 } from '@symptom-diary/core/dosing';
-import { addDays, isClockTime, isDay } from '@symptom-diary/core/time';
+import { isClockTime, isDay } from '@symptom-diary/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
@@ -23,9 +20,7 @@ import { Text } from '@/components/common/Text';
 import { openNewPlan } from '../links';
 import { DoseForm, DOSE_FORM_TITLE } from './DoseForm';
 import type { DoseLink } from './links';
-
-// Holds the log of a next dose that was taken early.
-const DAYS_AHEAD = 31;
+import type { Opening } from './useDoseForm';
 
 /** Opens the dose form once the logs around its day are here: on a log, on a link's dose, or empty. */
 export function DoseFormScreen({ entry }: { entry?: Entry<'doses'> }): ReactElement {
@@ -36,29 +31,27 @@ export function DoseFormScreen({ entry }: { entry?: Entry<'doses'> }): ReactElem
     entry ? doseLogDay(entry) : link.date && isDay(link.date) ? link.date : today,
   );
   const plans = usePlans();
-  const logs = useDoseLogs({ from: recentDays(day).from, to: addDays(day, DAYS_AHEAD) });
+  // The days ahead hold the log of a next dose that was taken early.
+  const logs = useDoseLogs({ from: recentDays(day).from, to: daysWithinReach(day).to });
   const dosesReady = useSyncStatus((status) => status.dosesReady);
   const linked = plans.find(({ id }) => id === (entry?.planId ?? link.planId));
   const offered = linked ? [linked] : loggablePlans(plans, day);
 
-  function firstDraft(known: Entry<'doses'>[]): DoseDraft {
-    const now = new Date();
-    if (entry) return draftOfLog(entry, linked);
-    if (!linked) {
-      const only = offered.length === 1 ? offered[0] : undefined;
-      return newDoseDraft(only, only && likelyDose(only, known, now), day, now);
-    }
-    const time = link.time && isClockTime(link.time) ? link.time : undefined;
-    const dose = dueDoses(linked, known, { from: day, to: day }, today).find((due) => due.time === time);
-    const draft = newDoseDraft(linked, dose, day, now);
-    if (time) return { ...draft, occasion: dose ? occasionOf(dose) : '' };
-    return { ...draft, occasion: EXTRA };
+  function linkedOccasion(): string | undefined {
+    if (!linked) return undefined;
+    if (!link.time || !isClockTime(link.time)) return EXTRA;
+    const occasion = occasionOf({ date: day, time: link.time });
+    return doseOfOccasion(linked, [], occasion) ? occasion : '';
   }
 
-  const [draft, setDraft] = useState<DoseDraft>();
-  if (!draft && logs && dosesReady && offered.length > 0) setDraft(firstDraft(logs));
+  const [opening, setOpening] = useState<Opening>();
+  if (!opening && logs && dosesReady && offered.length > 0) {
+    const planId = entry?.planId ?? (offered.length === 1 ? offered[0]?.id : undefined);
+    setOpening({ day, now: new Date(), logs, planId, occasion: linkedOccasion(), edited: entry });
+  }
 
-  if (draft) return <DoseForm draft={draft} day={day} plans={offered} logs={logs ?? []} entry={entry} />;
+  if (opening)
+    return <DoseForm opening={opening} plans={offered} logs={logs ?? opening.logs} entry={entry} />;
   return (
     <Screen title={DOSE_FORM_TITLE}>
       {logs && dosesReady ? (
