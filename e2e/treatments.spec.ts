@@ -13,7 +13,7 @@ import {
   test,
 } from './support/treatments';
 
-const ELTROMBOPAG = /^Eltrombopag \d+ mg daily/;
+const ELTROMBOPAG = /^Eltrombopag .*\d+ mg daily/;
 
 async function planWithFiveLogs(api, days = ['01', '02', '03', '04', '05'].map((day) => `2026-06-${day}`)) {
   const plan = await api.create('plans', planFields({ startDate: days[0] }));

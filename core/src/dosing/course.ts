@@ -1,7 +1,16 @@
 // A whole plan in words. One regimen beside the plan's dates would read as if it had held throughout.
 import { addDays, formatDay, formatShortDay, LAST_DAY } from '../time';
 import { formatAmount } from './amounts';
-import { earliestDay, lastDayOf, latestDay, pauseOn, planPhase, stepsOf, type Step } from './steps';
+import {
+  earliestDay,
+  lastDayOf,
+  latestDay,
+  pauseOn,
+  planPhase,
+  stepsOf,
+  stepsOnHold,
+  type Step,
+} from './steps';
 import type { TreatmentPlan } from './types';
 import { amountLabel, amountsOf, describeRegimen, describeStep } from './wording';
 
@@ -36,6 +45,8 @@ function describeTaper(plan: TreatmentPlan): string | undefined {
 
 /** How the plan varies over its life: `Taper, 60 to 5 mg`, `Amounts vary between 25 and 75 mg`. Nothing if it does not. */
 export function describeVariation(plan: TreatmentPlan): string | undefined {
+  // Steps that wait for a resume are still part of the course.
+  if (stepsOnHold(plan).length > 0) return describeVariation({ ...plan, pauses: undefined });
   const regimens = turnsOf(plan, describeStep).map(({ regimen }) => regimen);
   if (regimens.length === 1) return undefined;
   if (new Set(regimens.map((regimen) => `${amountsOf(regimen)} ${regimen.unit}`)).size === 1)

@@ -119,7 +119,7 @@ export function altersSchedule(before: Regimen, after: Regimen): boolean {
 }
 
 /** The plan as a change from that day finds it: without the change that the new one replaces. */
-export function withoutChangeOn(plan: PlanFields, day: string): PlanFields {
+function withoutChangeOn(plan: PlanFields, day: string): PlanFields {
   return removeStep(plan, (plan.changes ?? []).findIndex(({ from }) => from === day) + 1);
 }
 

@@ -104,7 +104,7 @@ test('case 6: a change from a date leaves earlier days and their logs as they we
   const plan = valid(changeFrom(makePlan(), { regimen: regimen({ dose: 25 }), from: '2026-06-06' }));
   const days = calendarDays(plan, logs, JUNE, '2026-06-06', FIRST_DAY);
 
-  expect(days.slice(0, 7).map(({ amounts }) => amounts)).toEqual(['50', '50', '50', '50', '50', '25', '25']);
+  expect(days.slice(0, 7).flatMap(({ amounts }) => amounts)).toEqual([50, 50, 50, 50, 50, 25, 25]);
   expect(days[4].doses).toMatchObject([{ dose: 50, log: { amount: 50 } }]);
   expect(countDoses(plan, logs, ALL_DAYS, '2026-06-06').taken).toBe(5);
 });

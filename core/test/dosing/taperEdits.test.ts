@@ -1,4 +1,5 @@
 import {
+  describePlan,
   endOf,
   endPlanNow,
   lastDayOf,
@@ -62,6 +63,7 @@ describe('a pause that shifts', () => {
   test('with no end never ends the plan or moves it on', () => {
     const { value } = submitDates('pause', taper, TODAY);
     expect([planPhase(value, YEAR.to), stepOn(value, YEAR.to).regimen.dose]).toEqual(['paused', 60]);
+    expect(describePlan(value, YEAR.to)).toBe('Taper, 60 to 5 mg; now paused');
     expect(lastDayOf(submitDates('end', value, '2027-04-01').value)).toBe('2027-04-01');
   });
 

@@ -44,7 +44,8 @@ function taperRowsOf(plan: TreatmentPlan): PlanDraft['taper'] | undefined {
   const falls = steps.every(
     ({ regimen: { dose } }, at) => dose && dose < (steps[at - 1]?.regimen.dose ?? Infinity),
   );
-  if (steps.length < 2 || !falls) return undefined;
+  // One reduction that carries on is a change of amount, not a taper.
+  if (steps.length < (plan.endDate ? 2 : 3) || !falls) return undefined;
   return steps.map(({ from }, at) => {
     const next = steps[at + 1]?.from ?? (plan.endDate && addDays(plan.endDate, 1));
     return { dose: '', days: next ? String(daysBetween(from, next)) : '' };
