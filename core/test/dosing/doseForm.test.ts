@@ -165,6 +165,11 @@ describe('a date that does not fit the chosen dose', () => {
     expect(occasionsFor(daily, [], query)[0].value).toBe('2026-06-03 08:00');
   });
 
+  test('is not invited by offering a dose that is months away', () => {
+    const query = { day: TODAY, today: TODAY, typedDay: TODAY, chosen: '' };
+    expect(occasionsFor(makePlan({ startDate: '2026-12-01' }), [], query)).toMatchObject([{ value: EXTRA }]);
+  });
+
   // prettier-ignore
   test.each([
     ['the day before',                     daily,   '10 08:00', '09 09:00', false, [],                   ['Yesterday, 08:00']],

@@ -1,5 +1,5 @@
 // Which dose a log answers: those that the dose form offers, and when it has to ask.
-import { addDays, dayOf, localDay, type DayRange } from '../../time';
+import { addDays, dayOf, isWithin, localDay, type DayRange } from '../../time';
 import { describeOccasionOf, describeWhen, occasionOf } from '../agenda';
 import { doseInstant, dueDoses, logsOfDose } from '../dueDoses';
 import { answerableDoses, nearestDose } from '../nearby';
@@ -87,7 +87,7 @@ export function occasionsFor(
 ): Occasion[] {
   const { day, typedDay, today, chosen, edited } = query;
   const unanswered = [
-    ...answerableDoses(plan, logs, day),
+    ...answerableDoses(plan, logs, day).filter(({ date }) => isWithin(date, daysWithinReach(day))),
     ...dueDoses(plan, logs, { from: typedDay, to: typedDay }, today).filter(({ log }) => !log),
   ];
   const occasions = new Map(unanswered.map((dose) => [occasionOf(dose), dueOccasion(dose, today)]));
