@@ -114,7 +114,7 @@ test('case 12: a taper is entered in one form, has 42 doses, and then ends', asy
   await button(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'Past' })).toBeVisible();
-  await openPlan(page, /^Prednisolone 5 mg daily.*1 Apr 2026 to 12 May 2026/);
+  await openPlan(page, /^Prednisolone Taper, 60 to 5 mg.*1 Apr 2026 to 12 May 2026/);
   await expect(group(page, 'Since the start')).toContainText('42 doses from before this diary');
   await expect(button(page, 'Wednesday 13 May 2026: No doses')).toBeVisible();
   await button(page, 'Previous month').click();

@@ -1,4 +1,5 @@
 // A whole plan in words. One regimen beside the plan's dates would read as if it had held throughout.
+import type { Regimen } from '../records';
 import { addDays, formatDay, formatShortDay, LAST_DAY } from '../time';
 import { formatAmount } from './amounts';
 import {
@@ -22,18 +23,25 @@ function shortDay(day: string, today: string): string {
   return day.slice(0, 4) === today.slice(0, 4) ? formatShortDay(day) : formatDay(day);
 }
 
-/** The steps that come into force, less any that reads like the one before. */
-function turnsOf(plan: TreatmentPlan, wordsOf: StepWords): Step[] {
+function stepsInForce(plan: TreatmentPlan): Step[] {
   const last = lastDayOf(plan) ?? LAST_DAY;
-  return stepsOf(plan).filter((step, at, steps) => {
-    const before = steps[at - 1];
-    return !before || (step.from <= last && wordsOf(step) !== wordsOf(before));
-  });
+  return stepsOf(plan).filter(({ index, from }) => index === 0 || from <= last);
+}
+
+/** Leaves out any step that reads like the one before. */
+function withoutRepeats(steps: Step[], wordsOf: StepWords): Step[] {
+  const words = steps.map(wordsOf);
+  return steps.filter((_, at) => words[at] !== words[at - 1]);
+}
+
+/** With those that wait behind a pause, which have no dates yet. */
+function regimensOf(plan: TreatmentPlan, wordsOf: StepWords): Regimen[] {
+  return withoutRepeats([...stepsInForce(plan), ...stepsOnHold(plan)], wordsOf).map(({ regimen }) => regimen);
 }
 
 /** `Taper, 60 to 5 mg`, if the amount falls at least twice and never rises. */
 function describeTaper(plan: TreatmentPlan): string | undefined {
-  const regimens = turnsOf(plan, amountWords).map(({ regimen }) => regimen);
+  const regimens = regimensOf(plan, amountWords);
   const amounts = regimens.flatMap(amountsOf);
   const least = Math.min(...amounts);
   const isTaper =
@@ -45,9 +53,7 @@ function describeTaper(plan: TreatmentPlan): string | undefined {
 
 /** How the plan varies over its life: `Taper, 60 to 5 mg`, `Amounts vary between 25 and 75 mg`. Nothing if it does not. */
 export function describeVariation(plan: TreatmentPlan): string | undefined {
-  // Steps that wait for a resume are still part of the course.
-  if (stepsOnHold(plan).length > 0) return describeVariation({ ...plan, pauses: undefined });
-  const regimens = turnsOf(plan, describeStep).map(({ regimen }) => regimen);
+  const regimens = regimensOf(plan, describeStep);
   if (regimens.length === 1) return undefined;
   if (new Set(regimens.map((regimen) => `${amountsOf(regimen)} ${regimen.unit}`)).size === 1)
     return 'Schedule varies';
@@ -65,7 +71,7 @@ export function describePosition(
   today: string,
   wordsOf: StepWords = describeStep,
 ): string {
-  const turns = turnsOf(plan, wordsOf);
+  const turns = withoutRepeats(stepsInForce(plan), wordsOf);
   const step = turns.filter(({ from }) => from <= today).pop() ?? stepsOf(plan)[0];
   const words = wordsOf(step).replace(/^A/, 'a');
   const next = turns.find(({ from }) => from > step.from);

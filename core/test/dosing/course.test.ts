@@ -82,6 +82,14 @@ describe('a plan that varies says so', () => {
     expect(summaryRow(paused)[1]).toContain('15 Feb 2027: 40 mg daily at 08:00 (paused on this day)');
   });
 
+  test('a pause that shifts the taper moves its dates, and one with no end leaves it a taper', () => {
+    const shifted = taper({ pauses: [{ from: TODAY, until: '2027-02-16', shifts: true }] });
+    expect(describeComing(shifted, TODAY)).toEqual(['Resumes 17 Feb: 60 mg daily at 08:00']);
+    expect(describePlan(shifted, '2027-02-17')).toBe('Taper, 60 to 5 mg; now 60 mg until 21 Feb');
+    const onHold = taper({ pauses: [{ from: TODAY, shifts: true }] });
+    expect(describePlan(onHold, '2027-06-01')).toBe('Taper, 60 to 5 mg; now paused');
+  });
+
   test('the CSV gives each amount its own dates', () => {
     const rows = readCsv(summaryCsv(requestFor(taper())));
     expect(rows.map(({ Amount, Until }) => `${Amount} ${Until.slice(5)}`).join()).toBe(
