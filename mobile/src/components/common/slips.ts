@@ -32,7 +32,7 @@ export function useSlipCheck(label = ''): (event: GestureResponderEvent) => bool
   return (event) => isSlip(id + label, event);
 }
 
-/** For what comes unasked, and so may arrive under a finger with no tap before it. */
+/** For a card that comes unasked, with no tap before it, and for a slider, which handles its own touches. */
 export function useIsArriving(): boolean {
   const [isArriving, setArriving] = useState(true);
   useEffect(() => {

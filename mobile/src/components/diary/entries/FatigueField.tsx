@@ -6,6 +6,7 @@ import { useColors } from '@/hooks/theme';
 import { IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Field, type FieldProps } from '@/components/common/fields/Field';
+import { useIsArriving } from '@/components/common/slips';
 import { Text } from '@/components/common/Text';
 
 const MOST = 10;
@@ -13,6 +14,7 @@ const MOST = 10;
 /** The buttons give an exact step to unsteady hands and to a keyboard. Null is unanswered, which is not 0. */
 export function FatigueField({ value, onChange, ...frame }: FieldProps<number | null>): ReactElement {
   const colors = useColors();
+  const isArriving = useIsArriving();
   return (
     <Field {...frame}>
       <Card style={styles.card}>
@@ -38,26 +40,28 @@ export function FatigueField({ value, onChange, ...frame }: FieldProps<number | 
             onPress={() => onChange((value ?? 0) + 1)}
           />
         </View>
-        <Slider
-          // The phone's slider does not read aria-label.
-          accessibilityLabel={frame.label}
-          aria-valuemin={0}
-          aria-valuemax={MOST}
-          aria-valuenow={value ?? 0}
-          aria-valuetext={value === null ? 'Not set' : undefined}
-          minimumValue={0}
-          maximumValue={MOST}
-          step={1}
-          tapToSeek
-          value={value ?? 0}
-          onValueChange={onChange}
-          // A tap on the resting thumb changes no value, and still answers 0.
-          onSlidingComplete={onChange}
-          minimumTrackTintColor={colors.gold}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={value === null ? colors.outline : colors.gold}
-          style={styles.slider}
-        />
+        <View style={isArriving && styles.untouchable}>
+          <Slider
+            // The phone's slider does not read aria-label.
+            accessibilityLabel={frame.label}
+            aria-valuemin={0}
+            aria-valuemax={MOST}
+            aria-valuenow={value ?? 0}
+            aria-valuetext={value === null ? 'Not set' : undefined}
+            minimumValue={0}
+            maximumValue={MOST}
+            step={1}
+            tapToSeek
+            value={value ?? 0}
+            onValueChange={onChange}
+            // A tap on the resting thumb changes no value, and still answers 0.
+            onSlidingComplete={onChange}
+            minimumTrackTintColor={colors.gold}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={value === null ? colors.outline : colors.gold}
+            style={styles.slider}
+          />
+        </View>
         <View style={styles.line}>
           <Text variant="caption" tone="quiet">
             None
@@ -76,5 +80,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   words: { flexShrink: 1, textAlign: 'center' },
   scale: { letterSpacing: 0 },
+  untouchable: { pointerEvents: 'none' },
   slider: { height: TOUCH_TARGET },
 });

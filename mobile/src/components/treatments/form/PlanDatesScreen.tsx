@@ -1,7 +1,7 @@
 import {
   DATE_ACTIONS,
   datesDraft,
-  describeRegimen,
+  describePlan,
   laterStepFor,
   planFromDates,
   removePause,
@@ -68,7 +68,7 @@ function DatesForm({ edit, draft }: DatesFormProps): ReactElement {
       title={edited ? 'Edit pause' : `${title} treatment`}
       besideSave={<EditEffects before={plan} after={preview} />}
     >
-      <Row icon={medicineIcon(plan)} title={planName(plan)} detail={describeRegimen(plan, today)} />
+      <Row icon={medicineIcon(plan)} title={planName(plan)} detail={describePlan(plan, today)} />
       <DateField label={labels.first} hint={firstHint} {...form.field('first')} />
       {labels.second && (
         <DateField clearable label={labels.second} hint={secondHint} {...form.field('second')} />
