@@ -125,7 +125,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: textSize(140), gap: 2, justifyContent: 'center' },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: textSize(132), gap: 2, justifyContent: 'center' },
   ownLine: { width: '100%' },
   // As wide with a log as without, and the whole width once large text puts it on a line of its own.
   actions: {
