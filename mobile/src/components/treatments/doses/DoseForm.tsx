@@ -1,20 +1,18 @@
-import { amountLabel, describeRegimen, doseInstant, stepOn } from '@symptom-diary/core/dosing';
+import { amountLabel, describeRegimen, stepOn } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
 import { DOSE_STATUSES } from '@symptom-diary/core/records';
-import { dayOf, isInstant, toInstant } from '@symptom-diary/core/time';
+import { dayOf, isInstant } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import type { Entry } from '@/hooks/records';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
-import { DateTimeField } from '@/components/common/fields/DateFields';
 import { NoteField } from '@/components/common/fields/NoteField';
 import { RecordFormScreen } from '@/components/common/form/RecordFormScreen';
 import { Notice } from '@/components/common/Notice';
-import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
-import { Inline, Stack } from '@/components/common/Stack';
 import { medicineIcon } from '../medicineIcon';
 import { AmountFields } from './AmountFields';
+import { DoseTimeField } from './DoseTimeField';
 import { LastTaken } from './LastTaken';
 import { describeLogged } from './loggedMeanwhile';
 import { PlaceFields } from './PlaceFields';
@@ -53,24 +51,9 @@ export function DoseForm({ opening, plans, logs, entry }: DoseFormProps): ReactE
     form.set('planId', planId);
   }
 
-  const scheduled = chosen?.dose && doseInstant(chosen.dose.date, chosen.dose.time);
   // For an earlier dose the time is the main question; for today's it is usually now.
   const isAboutEarlierDay = (chosen?.dose?.date ?? day) < today;
-  const when = (
-    <Stack>
-      <DateTimeField day={day} {...form.field('at')} />
-      <Inline>
-        {scheduled && scheduled <= new Date() && (
-          <Pill
-            icon="calendar-outline"
-            label="At the scheduled time"
-            onPress={() => form.set('at', toInstant(scheduled))}
-          />
-        )}
-        <Pill icon="time-outline" label="Just now" onPress={() => form.set('at', toInstant(new Date()))} />
-      </Inline>
-    </Stack>
-  );
+  const when = <DoseTimeField day={day} due={chosen?.dose} {...form.field('at')} />;
   return (
     <RecordFormScreen form={{ ...form, collection: 'doses', entry }} title={DOSE_FORM_TITLE}>
       {plans.length > 1 && (

@@ -2,7 +2,6 @@ import {
   describeLoggedAmount,
   describeOccasionOf,
   describePlannedAmount,
-  doseInstant,
   logsFromGroupTime,
   timeableLines,
   untakenMoment,
@@ -15,15 +14,13 @@ import type { ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { applyEdits, newId } from '@/stores/diary';
 import { MultiChoiceField } from '@/components/common/fields/ChoiceField';
-import { DateTimeField } from '@/components/common/fields/DateFields';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useCheckedForm } from '@/components/common/form/useCheckedForm';
-import { Pill } from '@/components/common/Pill';
 import { showUndoable } from '@/components/common/showUndoable';
-import { Inline, Stack } from '@/components/common/Stack';
 import type { Group } from './answerDose';
 import { confirmIfEarly } from './confirmIfEarly';
 import { DoseGroupScreen, useLinkedGroup } from './DoseGroupScreen';
+import { DoseTimeField } from './DoseTimeField';
 
 function optionOf({ plan, dose }: Group['lines'][number]): [string, string] {
   const amount = (dose.log && describeLoggedAmount(dose.log, plan)) ?? describePlannedAmount(dose);
@@ -54,22 +51,9 @@ function GroupTimeForm({ group }: { group: Group }): ReactElement {
       return true;
     },
   });
-  const scheduled = doseInstant(group.date, group.time);
   return (
     <FormScreen form={form} title="Time taken">
-      <Stack>
-        <DateTimeField hint={`Due: ${describeOccasionOf(group, today)}`} {...form.field('at')} />
-        <Inline>
-          {scheduled <= new Date() && (
-            <Pill
-              icon="calendar-outline"
-              label="At the scheduled time"
-              onPress={() => form.set('at', toInstant(scheduled))}
-            />
-          )}
-          <Pill icon="time-outline" label="Just now" onPress={() => form.set('at', toInstant(new Date()))} />
-        </Inline>
-      </Stack>
+      <DoseTimeField due={group} hint={`Due: ${describeOccasionOf(group, today)}`} {...form.field('at')} />
       <MultiChoiceField
         label="Taken at that time"
         options={timeableLines(group).map(optionOf)}
