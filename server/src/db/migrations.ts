@@ -113,10 +113,28 @@ async function addChangeTimesAndCheckpoints(db: AnyDb): Promise<void> {
   }
 }
 
+async function addEmailChangesAndRevokedTokens(db: AnyDb): Promise<void> {
+  await db.schema.alterTable('accounts').addColumn('next_email', 'text').execute();
+  await db.schema.alterTable('accounts').addColumn('next_email_due_ms', 'bigint').execute();
+  await db.schema.alterTable('accounts').addColumn('next_email_blocked', 'integer').execute();
+  await db.schema
+    .createIndex('accounts_to_move')
+    .on('accounts')
+    .column('next_email_due_ms')
+    .where('next_email_due_ms', 'is not', null)
+    .execute();
+  await db.schema
+    .createTable('revoked_tokens')
+    .addColumn('token_hash', 'text', (column) => column.primaryKey().notNull())
+    .addColumn('by_other_device', 'integer', (column) => column.notNull())
+    .execute();
+}
+
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
   '002-change-times-and-checkpoints': { up: addChangeTimesAndCheckpoints },
+  '003-email-changes-and-revoked-tokens': { up: addEmailChangesAndRevokedTokens },
 };
 
 async function applyMigrations(db: Db): Promise<void> {

@@ -17,6 +17,15 @@ export interface AccountRow {
   /** Records and tombstones. */
   row_count: number;
   deletion_requested_at: string | null;
+  /**
+   * The address that the account is waiting to move to. A restore takes `email`, `google_sub` and the three
+   * `next_email` columns from the database that it replaces, or a lost mailbox would open the diary again.
+   * Without that database it sets the three to null, since the change may have been cancelled.
+   */
+  next_email: string | null;
+  next_email_due_ms: number | null;
+  /** 1 once the change has fallen due and found another account at that address. */
+  next_email_blocked: number | null;
 }
 
 export interface RecordRow {
@@ -49,6 +58,11 @@ export interface Tables {
   sessions: { token_hash: string; account_id: string; used_ms: number };
   /** The tokens of deleted accounts, tied to nobody. */
   deleted_tokens: { token_hash: string };
+  /**
+   * Every token that was signed out, tied to nobody. With `by_other_device` 1, its device is told to erase its copy.
+   * A restore carries all rows over, and removes the sessions that they name.
+   */
+  revoked_tokens: { token_hash: string; by_other_device: number };
   sign_in_codes: { address_hash: string; code_hash: string; expires_ms: number; tries: number };
   rate_counts: { subject_hash: string; expires_ms: number; count: number };
   /** One row. The epoch changes when a backup is restored. */
