@@ -1,6 +1,6 @@
 import type { Deletions } from './account/deletions';
 import { deleteExpiredCodes } from './auth/codes';
-import { deleteExpiredCounts } from './auth/hourlyLimits';
+import { deleteExpiredCounts } from './auth/counts';
 import type { Context } from './context';
 import { logFailure } from './log';
 

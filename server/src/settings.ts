@@ -8,9 +8,9 @@ import { LONGEST_WAIT_MS } from '@symptom-diary/core/api';
 
 export interface Limits {
   requestsPerMinute: number;
+  /** Short codes in an hour. Further ones are long. */
   codesPerAddress: number;
   codesPerIp: number;
-  signInsPerIp: number;
   rowsPerAccount: number;
   /** Requests held at once by `GET /changes/wait`, on each server. */
   waitsPerAccount: number;
@@ -182,8 +182,7 @@ export function readSettings(variables: NodeJS.ProcessEnv, devOrigins: string[] 
     limits: {
       requestsPerMinute: env.REQUESTS_PER_MINUTE ?? 12_000,
       codesPerAddress: 5,
-      codesPerIp: 30,
-      signInsPerIp: 100,
+      codesPerIp: 500,
       rowsPerAccount: 500_000,
       waitsPerAccount: 32,
       longestWaitMs: LONGEST_WAIT_MS,

@@ -94,8 +94,8 @@ test('every table in the catalogue is covered by deletion', async () => {
     records: [1, 0],
     sessions: [1, 0],
     sign_in_codes: [1, 0],
-    // The address's count goes. The network's two are tied to no account, and expire within the hour.
-    rate_counts: [3, 2],
+    // The address's counts go. The network's is tied to no account, and expires within the hour.
+    rate_counts: [3, 1],
     deleted_tokens: [0, 1],
     server_state: [1, 1],
   });

@@ -71,3 +71,6 @@ export interface LookupHit {
   otherNames: string[];
   chemblId: string;
 }
+
+/** How long an emailed code works. */
+export const CODE_MINUTES = 10;

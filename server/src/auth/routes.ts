@@ -5,14 +5,13 @@ import type { Context } from '../context';
 import { accept } from '../http/errors';
 import { networkOf } from '../http/network';
 import { documented, signInAnswerSchema } from '../http/openapi';
-import { sendCode } from './codes';
+import { CODE_RULES, issueCode } from './codes';
 import { createGoogleVerifier } from './google';
-import { spend } from './hourlyLimits';
 import { endSession } from './sessions';
 import { signInWithCode, signInWithGoogle } from './signIn';
 
 const EMAIL_REFUSAL = 'Enter an email address, such as name@example.com.';
-const CODE_REFUSAL = 'Enter the 6 digits from the email.';
+const CODE_REFUSAL = 'Enter the 6 digits from the email, or all 16 of a long code.';
 
 const email = z
   .string(EMAIL_REFUSAL)
@@ -25,7 +24,7 @@ const email = z
   );
 const code = z.string(CODE_REFUSAL).check(
   z.overwrite((text: string) => text.replace(/[\s-]/g, '')),
-  z.regex(/^\d{6}$/, CODE_REFUSAL),
+  z.regex(RegExp(`^(\\d{${CODE_RULES.shortDigits}}|\\d{${CODE_RULES.longDigits}})$`), CODE_REFUSAL),
 );
 const idToken = z.string('idToken must be the ID token from Google.');
 const createAccount = z._default(z.boolean('createAccount must be true or false.'), true);
@@ -36,15 +35,18 @@ const googleSchema = field.group('The body', { idToken, createAccount });
 
 export function signInRoutes(app: FastifyInstance, context: Context): void {
   const verifyGoogle = createGoogleVerifier(context);
-  const countAttempt = (request: FastifyRequest): Promise<void> =>
-    context.database.write((db) => spend(context, db, 'signInsPerIp', networkOf(request)));
 
   app.post(
     '/auth/email-code',
     documented({ summary: 'Email a sign-in code', isPublic: true, body: codeRequestSchema }),
     async (request, reply) => {
       const body = accept(checkWith(codeRequestSchema, request.body));
-      await sendCode(context, body.email, networkOf(request));
+      await issueCode(context, {
+        purpose: 'signIn',
+        email: body.email,
+        network: networkOf(request),
+        deliver: (code, minutes) => context.mailer.sendCode(body.email, code, minutes),
+      });
       reply.code(204);
     },
   );
@@ -59,7 +61,6 @@ export function signInRoutes(app: FastifyInstance, context: Context): void {
     }),
     async (request) => {
       const body = accept(checkWith(codeAnswerSchema, request.body));
-      await countAttempt(request);
       return signInWithCode(context, body);
     },
   );
@@ -74,7 +75,6 @@ export function signInRoutes(app: FastifyInstance, context: Context): void {
     }),
     async (request) => {
       const body = accept(checkWith(googleSchema, request.body));
-      await countAttempt(request);
       return signInWithGoogle(context, await verifyGoogle(body.idToken), body.createAccount);
     },
   );

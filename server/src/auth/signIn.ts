@@ -33,7 +33,7 @@ export async function signInWithCode(
   const outcome = await context.database.write(async (db) => {
     // The account is locked before the code, in the order that a deletion takes them.
     await findAccount(db, 'email', email);
-    const refusal = await redeemCode(context, db, email, code);
+    const refusal = await redeemCode(context, db, { purpose: 'signIn', email, code });
     if (refusal) return refusal;
     const account = await accountFor(context, db, email, createAccount);
     if (account) return admit(context, db, account);

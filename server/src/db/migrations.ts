@@ -130,11 +130,34 @@ async function addEmailChangesAndRevokedTokens(db: AnyDb): Promise<void> {
     .execute();
 }
 
+/** SQLite cannot change a primary key, so the table is made anew. */
+async function allowSeveralCodes(db: AnyDb): Promise<void> {
+  const codes = await db.selectFrom('sign_in_codes').selectAll().execute();
+  await db.schema.dropTable('sign_in_codes').execute();
+  await db.schema
+    .createTable('sign_in_codes')
+    .addColumn('address_hash', 'text', (column) => column.notNull())
+    .addColumn('purpose', 'text', (column) => column.notNull())
+    .addColumn('code_hash', 'text', (column) => column.notNull())
+    .addColumn('digits', 'integer', (column) => column.notNull())
+    .addColumn('expires_ms', 'bigint', (column) => column.notNull())
+    .addColumn('tries', 'integer', (column) => column.notNull())
+    .addPrimaryKeyConstraint('sign_in_codes_key', ['address_hash', 'purpose', 'code_hash'])
+    .execute();
+  for (const code of codes) {
+    await db
+      .insertInto('sign_in_codes')
+      .values({ ...code, purpose: 'signIn', digits: 6 })
+      .execute();
+  }
+}
+
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
   '002-change-times-and-checkpoints': { up: addChangeTimesAndCheckpoints },
   '003-email-changes-and-revoked-tokens': { up: addEmailChangesAndRevokedTokens },
+  '004-several-codes': { up: allowSeveralCodes },
 };
 
 async function applyMigrations(db: Db): Promise<void> {

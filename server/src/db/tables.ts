@@ -63,7 +63,14 @@ export interface Tables {
    * A restore carries all rows over, and removes the sessions that they name.
    */
   revoked_tokens: { token_hash: string; by_other_device: number };
-  sign_in_codes: { address_hash: string; code_hash: string; expires_ms: number; tries: number };
+  sign_in_codes: {
+    address_hash: string;
+    purpose: string;
+    code_hash: string;
+    digits: number;
+    expires_ms: number;
+    tries: number;
+  };
   rate_counts: { subject_hash: string; expires_ms: number; count: number };
   /** One row. The epoch changes when a backup is restored. */
   server_state: { epoch: string; scrub_owed: number; scrubbed_ms: number };

@@ -30,7 +30,7 @@ export async function startMailServer(options = {}) {
     env: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM },
     inbox: [],
     isRefusing: false,
-    lastCode: () => /\b\d{6}\b/.exec(mail.inbox.at(-1).text)[0],
+    lastCode: () => /\b(\d{6}|\d{4}( \d{4}){3})\b/.exec(mail.inbox.at(-1).text)[0],
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
   return mail;

@@ -32,7 +32,7 @@ export interface TestServer extends RunningServer {
   signIn(email: string): Promise<SignInAnswer>;
 }
 
-const NO_LIMITS = { requestsPerMinute: 1e9, codesPerAddress: 1e9, codesPerIp: 1e9, signInsPerIp: 1e9 };
+const NO_LIMITS = { requestsPerMinute: 1e9, codesPerAddress: 1e9, codesPerIp: 1e9 };
 
 export function findCode(output: string[], email: string): string | undefined {
   const start = `Sign-in code for ${email.trim().toLowerCase()}: `;
