@@ -1,7 +1,7 @@
 // The full export: the profile and every record of every type in the record table.
 import { COLLECTIONS, PLATELET_UNIT, type Collection, type Profile, type RecordOf } from '../records';
 import { PROFILE_COLUMNS, type Columns } from './columns';
-import { recordRows, rowGroup, timelineRows, wholeTimeline } from './rows';
+import { caveatRows, recordRows, rowGroup, timelineRows, wholeTimeline } from './rows';
 import { toCsv } from './sheet';
 
 const EXPORT_FORMAT = 'symptom-diary-export';
@@ -53,8 +53,9 @@ export function diaryJson({ exportedAt, caveat, profile, records }: DiaryExport)
   return `${JSON.stringify(file, null, 1)}\n`;
 }
 
-export function diaryCsv({ profile, records }: DiaryExport): string {
+export function diaryCsv({ exportedAt, caveat, profile, records }: DiaryExport): string {
   return toCsv([
+    ...caveatRows(caveat, exportedAt),
     ...COLLECTIONS.flatMap((collection) => [
       recordRows<Collection, RecordOf>(collection, records[collection], records.plans, STAMP_COLUMNS),
       ...(collection === 'plans' ? timelineRows(records.plans.map(wholeTimeline), PLAN_ID) : []),

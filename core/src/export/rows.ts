@@ -32,6 +32,15 @@ export function rowGroup<Subject>(
   };
 }
 
+export const MAY_BE_PARTIAL = 'May be partial';
+
+/** Goes first, so that whoever opens the file sees it. */
+export function caveatRows(caveat: string | undefined, when: string): RowGroup[] {
+  return caveat
+    ? [rowGroup<string>(MAY_BE_PARTIAL, { Note: (text) => text }, [{ subject: caveat, when }])]
+    : [];
+}
+
 /** A row for each record, in the order given. */
 export function recordRows<C extends Collection, Subject extends FieldsOf<C>>(
   collection: C,

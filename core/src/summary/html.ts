@@ -56,7 +56,8 @@ function figureHtml({ label, value, unit, detail }: Figure): string {
   return `<div><dt>${escape(label)}</dt><dd><b>${escape(value)}</b> <span class="quiet">${escape(unit)}</span></dd><dd>${escape(detail)}</dd></div>`;
 }
 
-export function summaryHtml({ fileName, title, name, range, provenance, figures, blocks }: Summary): string {
+export function summaryHtml(summary: Summary): string {
+  const { fileName, title, name, range, provenance, caveat, figures, blocks } = summary;
   return `<!doctype html>
 <html lang="en-GB">
 <head>
@@ -71,6 +72,7 @@ export function summaryHtml({ fileName, title, name, range, provenance, figures,
 <div class="who"><h1>${escape(name)}</h1><p class="range">${escape(range)}</p></div>
 <p class="quiet">${escape(provenance)}</p>
 </header>
+${caveat ? `<p class="caveat">${escape(caveat)}</p>` : ''}
 ${figures.length > 0 ? `<dl>${figures.map(figureHtml).join('')}</dl>` : ''}
 ${blocks.map(blockHtml).join('\n')}
 </body>

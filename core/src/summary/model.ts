@@ -1,4 +1,5 @@
 // What a summary says, in order. The PDF and the preview on screen both show this and nothing else.
+import { MAY_BE_PARTIAL } from '../export/rows';
 import { formatDay, type DayRange } from '../time';
 import {
   activityChart,
@@ -30,6 +31,7 @@ export interface Summary extends SummaryNames {
   name: string;
   range: string;
   provenance: string;
+  caveat?: string;
   figures: Figure[];
   blocks: SummaryBlock[];
 }
@@ -115,7 +117,7 @@ export function summaryNames(range: DayRange): SummaryNames {
 }
 
 export function buildSummary(request: SummaryRequest): Summary {
-  const { profile, range, today } = request;
+  const { profile, range, today, caveat } = request;
   return {
     ...summaryNames(range),
     title: 'ITP diary summary',
@@ -128,6 +130,7 @@ export function buildSummary(request: SummaryRequest): Summary {
     ]
       .filter(Boolean)
       .join(' '),
+    caveat: caveat && `${MAY_BE_PARTIAL}. ${caveat}`,
     figures: keyFigures(request),
     blocks: blocksOf(request),
   };

@@ -42,6 +42,7 @@ header { padding-bottom: 7pt; border-bottom: 1.5pt solid ${data}; }
 .kind { color: #7A5C0E; }
 .who { display: flex; justify-content: space-between; align-items: baseline; gap: 16pt; margin: 2pt 0 3pt; }
 .range { font-size: 11pt; font-weight: 700; color: ${text}; white-space: nowrap; }
+.caveat { margin-top: 8pt; padding: 5pt 9pt; border: 1pt solid ${text}; font-weight: 700; }
 .quiet, dt, th { color: ${quiet}; }
 dl { display: flex; gap: 7pt; margin-top: 10pt; }
 dl div { flex: 0 1 25%; box-sizing: border-box; padding: 7pt 4pt 7pt 9pt; border-radius: 6pt; background: #F4F5F9; }

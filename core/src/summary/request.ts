@@ -33,6 +33,8 @@ export interface SummaryRequest {
   sections: readonly SummarySection[];
   today: string;
   profile: ProfileFields;
+  /** Present when the device may not hold everything, and says why. */
+  caveat?: string;
   /** Every plan, and at least the range's records of the other types. More does no harm. */
   records: Omit<RecordsByCollection, 'exports'>;
   /** The logs that answer the range's doses, whenever they were made. */

@@ -2,10 +2,9 @@ import { COLLECTIONS } from '@symptom-diary/core/records';
 import type { SummaryRequest } from '@symptom-diary/core/summary';
 import type { DayRange } from '@symptom-diary/core/time';
 import { useMemo } from 'react';
-import { currentSession } from '../stores/accountManager';
-import { pullNow, readDoseLogs, readEverything, readRecords } from '../stores/diary';
+import { readDoseLogs, readEverything, readRecords } from '../stores/diary';
 import { useLiveRead } from './liveRead';
-import { usePullOnOpening } from './sync';
+import { pullForExport, usePullOnOpening } from './sync';
 
 type SummaryEntries = Pick<SummaryRequest, 'range' | 'records' | 'scheduledLogs'>;
 
@@ -20,9 +19,8 @@ async function readEntries(range: DayRange): Promise<SummaryEntries> {
 
 export async function pullAndRead(
   range: DayRange,
-): Promise<SummaryEntries & Pick<SummaryRequest, 'profile'>> {
-  await pullNow();
-  return { ...(await readEntries(range)), profile: currentSession().diary.profile };
+): Promise<SummaryEntries & Pick<SummaryRequest, 'profile' | 'caveat'>> {
+  return { ...(await pullForExport()), ...(await readEntries(range)) };
 }
 
 /** Reads nothing without a range. While a new range is read, this is still the last one's. */

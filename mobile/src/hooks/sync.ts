@@ -1,6 +1,7 @@
+import type { Profile } from '@symptom-diary/core/records';
 import { formatInstant } from '@symptom-diary/core/time';
 import { useEffect } from 'react';
-import { useAccount, useDiaryStore } from '../stores/accountManager';
+import { currentSession, useAccount, useDiaryStore } from '../stores/accountManager';
 import { pullNow, type SyncStatus, type Write } from '../stores/diary';
 import { useDiary } from './diaryFeed';
 
@@ -34,16 +35,25 @@ export function whyNotSynced(): string {
     : 'The server could not be reached, or is not working.';
 }
 
+function caveatOf(status: SyncStatus, isStopped: boolean): string | undefined {
+  const { complete, lastSyncAt } = status;
+  if (!complete || !lastSyncAt)
+    return 'This device has not finished fetching your diary, so some entries may be missing.';
+  if (isSyncing(status) && !isStopped) return undefined;
+  return `This device last synced on ${formatInstant(lastSyncAt)}. Entries made on other devices since then are missing.`;
+}
+
 /** Why a count or an export may lack something. Undefined when the device is up to date. */
 export function useSyncCaveat(): string | undefined {
   const isStopped = useAccount(({ phase }) => phase === 'deleting');
-  return useSyncStatus((status) => {
-    const { complete, lastSyncAt } = status;
-    if (!complete || !lastSyncAt)
-      return 'This device has not finished fetching your diary, so some entries may be missing.';
-    if (isSyncing(status) && !isStopped) return undefined;
-    return `This device last synced on ${formatInstant(lastSyncAt)}. Entries made on other devices since then are missing.`;
-  });
+  return useSyncStatus((status) => caveatOf(status, isStopped));
+}
+
+/** Pulls, and gives what a file must say of itself. Read the entries afterwards, as a sync may finish meanwhile. */
+export async function pullForExport(): Promise<{ profile: Profile; caveat?: string }> {
+  await pullNow();
+  const caveat = caveatOf(useDiaryStore.getState().status, useAccount.getState().phase === 'deleting');
+  return { profile: currentSession().diary.profile, caveat };
 }
 
 /** Does not wait out a backoff, and finds a connection that has died unnoticed. */

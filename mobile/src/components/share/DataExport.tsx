@@ -1,16 +1,15 @@
 import { diaryCsv, diaryJson } from '@symptom-diary/core/export';
 import { countOf, dayOf, toInstant } from '@symptom-diary/core/time';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useProfile } from '@/hooks/profile';
-import { useSyncCaveat } from '@/hooks/sync';
+import { pullForExport, useSyncCaveat } from '@/hooks/sync';
 import { files } from '@/services/files';
-import { pullNow, readEverything } from '@/stores/diary';
+import { readEverything } from '@/stores/diary';
 import { ExportJobStatus } from './ExportJobStatus';
 import { useExportJob } from './useExportJob';
 
@@ -18,26 +17,19 @@ const WRITERS = { json: diaryJson, csv: diaryCsv };
 type Format = keyof typeof WRITERS;
 
 export function DataExport({ title = 'Export my data' }: { title?: string }): ReactElement {
-  const profile = useProfile();
   const caveat = useSyncCaveat();
   const { job, run, ...status } = useExportJob<Format>();
-
-  // The pull that starts an export can change both.
-  const latest = useRef({ profile, caveat });
-  useEffect(() => {
-    latest.current = { profile, caveat };
-  });
 
   const exportAs = (format: Format): Promise<boolean> =>
     run(format, async (beginStep) => {
       await beginStep('Checking for newer entries…');
-      await pullNow();
+      const pulled = await pullForExport();
       await beginStep('Reading your diary…');
       const records = await readEverything();
       const count = Object.values(records).reduce((sum, list) => sum + list.length, 0);
       await beginStep(`Writing ${countOf(count, 'record')}…`);
       const exportedAt = toInstant(new Date());
-      const text = WRITERS[format]({ ...latest.current, exportedAt, records });
+      const text = WRITERS[format]({ ...pulled, exportedAt, records });
       return files.prepareShare({ name: `diary-export-${dayOf(exportedAt)}`, format, text });
     });
 

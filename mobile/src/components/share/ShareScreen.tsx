@@ -10,7 +10,6 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MultiChoiceField } from '@/components/common/fields/ChoiceField';
 import { DateField } from '@/components/common/fields/DateFields';
-import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/Section';
 import { Segmented } from '@/components/common/Segmented';
@@ -42,8 +41,8 @@ export function ShareScreen(): ReactElement {
   // Deferred, so that a pill answers its tap before the preview is rebuilt.
   const shownSections = useDeferredValue(sections);
   const summary = useMemo(
-    () => entries && buildSummary({ ...entries, sections: shownSections, profile, today }),
-    [entries, shownSections, profile, today],
+    () => entries && buildSummary({ ...entries, sections: shownSections, profile, today, caveat }),
+    [entries, shownSections, profile, today, caveat],
   );
   const matchingSpan = ALL_SPANS.find(
     (span) => range.to === today && range.from === rangeOfSpan(span, today).from,
@@ -88,7 +87,6 @@ export function ShareScreen(): ReactElement {
         onChange={setSections}
         error={errors.sections}
       />
-      {!!caveat && <Notice message={caveat} />}
       {checked.ok && (
         <>
           <SectionLabel label="Preview" />

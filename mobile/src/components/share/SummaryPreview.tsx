@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChartCanvas } from '@/components/trends/charts/ChartCanvas';
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { Inline, Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { textSize } from '@/constants/fonts';
@@ -58,6 +59,7 @@ export const SummaryPreview = memo(function SummaryPreview({ summary }: { summar
             {summary.provenance}
           </Text>
         </Stack>
+        {!!summary.caveat && <Notice message={summary.caveat} />}
         {summary.figures.length > 0 && (
           <Inline style={styles.figures}>
             {summary.figures.map((figure) => (
