@@ -1,4 +1,4 @@
-import type { ServerInfo, SignInAnswer } from '@symptom-diary/core/api';
+import type { ServerInfo } from '@symptom-diary/core/api';
 import { AppState } from 'react-native';
 import type { Session } from '../data/account/session';
 import { logFailure } from '../data/failureLog';
@@ -8,15 +8,13 @@ import { whenIdle } from '../services/idle';
 import { network } from '../services/network';
 import { tabLock } from '../services/tabLock';
 import { accountManager, useAccount } from './accountManager';
+import { recallAwaitedCode } from './signIn';
 
+export type { SignOutReason } from '../data/account/signOutReasons';
 export { useAccount } from './accountManager';
 
-export interface SignInOptions {
-  /** False on the page for deleting an account, which must not make one. */
-  createAccount?: boolean;
-}
-
-export const deletionPageAddress = `${serverAddress.replace(/\/$/, '')}/delete-account`;
+export const DELETION_PAGE = '/delete-account';
+export const deletionPageAddress = `${serverAddress.replace(/\/$/, '')}${DELETION_PAGE}`;
 
 let isWatching = false;
 let hasDrawn = false;
@@ -62,7 +60,7 @@ export async function startApp({ takeOver = false } = {}): Promise<void> {
   isWatching = true;
   const hasDiary = await tabLock.claim({ takeOver, onLost: () => void accountManager.standDown() });
   if (!hasDiary) return accountManager.standDown();
-  await accountManager.start();
+  await Promise.all([recallAwaitedCode(), accountManager.start()]);
   // The first screen is drawn from the cache before the network is stirred.
   void whenIdle().then(() => {
     hasDrawn = true;
@@ -71,23 +69,6 @@ export async function startApp({ takeOver = false } = {}): Promise<void> {
     // Files exported in the last run. If they cannot go now, the next launch or a wipe tries again.
     files.erase().catch((error) => logFailure('Removing exported files', error));
   });
-}
-
-export async function requestEmailCode(email: string): Promise<void> {
-  await thisPlatform.api({ method: 'POST', path: '/auth/email-code', body: { email } });
-}
-
-async function signIn(path: string, body: object): Promise<void> {
-  const { data } = await thisPlatform.api<SignInAnswer>({ method: 'POST', path, body });
-  await accountManager.signIn(data);
-}
-
-export function signInWithCode(email: string, code: string, options?: SignInOptions): Promise<void> {
-  return signIn('/auth/email-code/verify', { email, code, ...options });
-}
-
-export function signInWithGoogle(idToken: string, options?: SignInOptions): Promise<void> {
-  return signIn('/auth/google', { idToken, ...options });
 }
 
 export function signOut(): Promise<void> {

@@ -16,6 +16,7 @@ interface AccountState extends AccountManagerState {
   deletionRequestedAt?: string;
   deletionReceived?: boolean;
   deletionTyped?: boolean;
+  isVisit?: boolean;
   held: HeldCopy[];
 }
 
@@ -74,6 +75,7 @@ function publish(): void {
         deletionRequestedAt,
         deletionReceived,
         deletionTyped,
+        isVisit: accountManager.isVisit,
         held: keepIfAlike(
           previous.held,
           held.map((copy, at) => keepIfAlike(previous.held[at] ?? copy, copy)),

@@ -4,12 +4,12 @@ import { useAccount } from './accountManager';
 
 export { logFailure, loggedFailures, onFailuresChange, type Failure } from '../data/failureLog';
 
-/** A wipe takes the log off the disk until the next sign-in or launch, and only the tab in use writes it. */
+/** A wipe or a visit keeps the log off the disk until the next sign-in or launch. Only the tab in use writes it. */
 export function keepFailureLog(): void {
   void keepFailuresIn(thisPlatform.store);
-  useAccount.subscribe(({ phase }, previous) => {
+  useAccount.subscribe(({ phase, isVisit }, previous) => {
     if (phase === previous.phase) return;
-    if (phase === 'otherTab') void keepFailuresIn(undefined);
+    if (phase === 'otherTab' || isVisit) void keepFailuresIn(undefined);
     if (phase === 'signedIn') void keepFailuresIn(thisPlatform.store);
   });
 }

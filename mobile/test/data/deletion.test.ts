@@ -14,12 +14,13 @@ async function phoneInUse() {
   return phone;
 }
 
-const claimedDeletion = (phone) => phone.states.some(({ signOutReason }) => signOutReason === 'deleted');
+const claimedDeletion = (phone) =>
+  phone.states.some(({ signOutReasons }) => signOutReasons?.some(({ is }) => is === 'deleted'));
 const deleteRequests = (phone) => phone.requests.filter((request) => request === 'DELETE /account');
 
 async function expectForgotten(phone) {
   await until(() => phone.state.phase === 'signedOut');
-  expect(phone.state.signOutReason).toBe('deleted');
+  expect(phone.reasons).toEqual(['deleted']);
   expect(phone.leftovers).toEqual([]);
   expect(await world.onServer('platelets')).toEqual([]);
 }
@@ -141,7 +142,7 @@ test('an expired token proves nothing, and the request resumes for that account 
   const phone = await phoneInUse();
   world.serverAheadMs = 91 * DAY_MS;
   await phone.accountManager.requestDeletion();
-  expect(phone.state).toEqual({ phase: 'signedOut', signOutReason: 'deletionUnconfirmed' });
+  expect(phone.reasons).toEqual(['deletionUnconfirmed']);
 
   await phone.signIn(`other-${world.email}`);
   await phone.save('platelets', count(40));
@@ -161,7 +162,7 @@ test('a token that the server does not know deletes nothing and claims nothing',
   phone.disk.secret = JSON.stringify({ [phone.accountManager.account.id]: 'not-a-token' });
   await phone.launch();
   await phone.accountManager.requestDeletion();
-  expect(phone.state.signOutReason).toBe('deletionUnconfirmed');
+  expect(phone.reasons).toEqual(['deletionUnconfirmed']);
   expect(await world.onServer('platelets')).toHaveLength(1);
 });
 

@@ -49,7 +49,7 @@ describe('a 401', () => {
   test('holds the whole copy unseen, with its reminders, and shows only part of the address', async () => {
     const { phone, id } = await holdingPhone();
     await phone.launch();
-    expect(phone.state).toEqual({ phase: 'signedOut', signOutReason: 'expired' });
+    expect(phone.reasons).toEqual(['expired']);
     expect(phone.accountManager.session).toBeUndefined();
     expect(phone.accountManager.held.list()).toEqual([
       { id, address: `${world.email.slice(0, 2)}•••@example.org` },
@@ -94,7 +94,7 @@ test('another address cannot see, restore or remove the copy, and does not get i
 test('removing the copy leaves nothing', async () => {
   const { phone, id } = await holdingPhone();
   await phone.accountManager.held.remove(id);
-  expect(phone.state).toEqual({ phase: 'signedOut' });
+  expect(phone.state).toEqual({ phase: 'signedOut', signOutReasons: [] });
   expect(phone.leftovers).toEqual([]);
 });
 
@@ -199,7 +199,7 @@ describe('the same address with another account', () => {
       await phone.accountManager.held.putOff(id);
       await (where === 'here' ? phone.accountManager.requestDeletion() : deleteElsewhere());
       await phone.sync();
-      await until(() => phone.state.signOutReason === 'deleted');
+      await until(() => phone.reasons?.includes('deleted'));
       expect(phone.leftovers).toEqual([]);
     },
   );
@@ -212,7 +212,7 @@ describe('the same address with another account', () => {
     await deleteElsewhere();
     await phone.sync();
     expect(phone.accountManager.held.list()).toMatchObject([{ id: second }]);
-    expect(phone.state.signOutReason).toBe('expired');
+    expect(phone.reasons).toEqual(['expired']);
     expect([...keysOf(phone, id), ...phone.traces]).toEqual(['reminder']);
   });
 

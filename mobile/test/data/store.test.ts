@@ -148,7 +148,7 @@ describe('damage', () => {
     phone.isOffline = true;
     await phone.save('platelets', count(1));
     phone.disk.secret = null;
-    expect((await phone.launch()).state).toEqual({ phase: 'signedOut', signOutReason: 'expired' });
+    expect((await phone.launch()).reasons).toEqual(['expired']);
     phone.isOffline = false;
     await phone.signIn(world.email);
     expect(values(await world.onServer('platelets'))).toEqual([1]);

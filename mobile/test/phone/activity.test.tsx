@@ -2,7 +2,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppState } from 'react-native';
 import { ActivitySettings } from '@/components/trends/activity/ActivitySettings';
 import { ActivitySync } from '@/components/trends/activity/ActivitySync';
-import { signInWithCode, signOut, startApp } from '@/stores/account';
+import { signOut, startApp } from '@/stores/account';
+import { signInWithCode } from '@/stores/signIn';
 import { syncActivity } from '@/stores/activity';
 import { pullNow, readRecords } from '@/stores/diary';
 import { activity, FIXED_DAYS, resetFixedActivity } from './doubles/fixedActivity';
@@ -43,7 +44,7 @@ async function sent() {
 }
 
 async function signIn(email) {
-  await signInWithCode(email, '123456');
+  await signInWithCode('diary', email, '123456');
   await pullNow();
 }
 

@@ -1,28 +1,43 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Notice } from '@/components/common/Notice';
-import { useAccount } from '@/stores/account';
+import { useAccount, type SignOutReason } from '@/stores/account';
 
-const NOTICES = {
-  deleted: {
-    tone: 'done',
-    title: 'Your data is deleted',
-    message: 'Your account and every entry are gone from the server and from this device.',
-  },
-  expired: {
-    tone: 'gold',
-    title: 'Your sign-in has run out',
-    message: 'Sign in again to go on.',
-  },
-  deletionUnconfirmed: {
-    tone: 'danger',
-    title: 'Deletion not confirmed',
-    message:
-      'Your sign-in ran out before the server confirmed it. Sign in to the same account, and the deletion will go ahead without asking again.',
-  },
-} as const;
+function noticeFor({ is, address = 'an earlier account' }: SignOutReason): ComponentProps<typeof Notice> {
+  const unconfirmed = `The sign-in for ${address} ran out before the server confirmed its deletion.`;
+  switch (is) {
+    case 'deleted':
+      return {
+        tone: 'done',
+        title: 'Your data is deleted',
+        message: `The diary of ${address} is gone from the server and from this device, with its account and every entry.`,
+      };
+    case 'expired':
+      return {
+        tone: 'gold',
+        title: `The sign-in for ${address} has run out`,
+        message: 'If that is you, sign in again to go on.',
+      };
+    case 'deletionUnconfirmed':
+      return {
+        tone: 'danger',
+        title: 'Deletion not confirmed',
+        message: `${unconfirmed} Sign in to that account, and its deletion will go ahead without asking again. No other account is affected.`,
+      };
+    case 'deletionDropped':
+      return {
+        tone: 'danger',
+        title: 'Deletion not confirmed',
+        message: `${unconfirmed} Sign in to that account and ask again.`,
+      };
+  }
+}
 
-/** Says why the user is signed out, when they did not simply choose to be. */
-export function SignOutNotice(): ReactNode {
-  const signOutReason = useAccount((account) => account.signOutReason);
-  return signOutReason && <Notice {...NOTICES[signOutReason]} />;
+/** Says which accounts were signed out without choosing it, and why. */
+export function SignOutNotice({ except }: { except?: SignOutReason['is'] }): ReactNode {
+  const reasons = useAccount((account) => account.signOutReasons) ?? [];
+  // An address can have several held copies.
+  const distinct = new Map(reasons.map((reason) => [`${reason.is} ${reason.address}`, reason]));
+  return [...distinct].map(
+    ([key, reason]) => reason.is !== except && <Notice key={key} {...noticeFor(reason)} />,
+  );
 }

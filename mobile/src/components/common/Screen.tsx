@@ -7,7 +7,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { InnerHeader, TabHeader } from './ScreenHeader';
 
 export interface ScreenProps {
-  /** `inner` has a back arrow and a centred title, `tab` a large title, and `plain` neither. */
+  /** `inner` has a back arrow and a centred title. The others show any title large, and `tab` needs a tab bar below. */
   variant?: 'inner' | 'tab' | 'plain';
   title?: string;
   /** Sits at the end of the header. */
@@ -42,7 +42,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const tabHeader = variant === 'tab' && title !== undefined && <TabHeader title={title} action={action} />;
+  const tabHeader = variant !== 'inner' && title !== undefined && <TabHeader title={title} action={action} />;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

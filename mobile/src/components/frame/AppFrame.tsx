@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAccount } from '@/stores/account';
 import { AccountGate } from '@/components/account/AccountGate';
+import { VisitGuard } from '@/components/account/deletion/VisitGuard';
 import { QuestionHost } from '@/components/common/questions';
 import { ToastHost } from '@/components/common/toast';
 import { BackgroundWork } from './BackgroundWork';
@@ -30,6 +31,7 @@ export function AppFrame(): ReactElement {
           <Navigator />
         </StatusFrame>
         {phase === 'signedIn' && <BackgroundWork />}
+        {phase === 'visiting' && <VisitGuard />}
       </AccountGate>
       <ToastHost />
       <QuestionHost />

@@ -39,6 +39,10 @@ export class AccountManager {
     return this.lifecycle.session;
   }
 
+  get isVisit(): boolean {
+    return this.lifecycle.isVisit;
+  }
+
   get account(): Account | undefined {
     return this.lifecycle.account;
   }
@@ -75,6 +79,21 @@ export class AccountManager {
         await platform
           .eraseServices()
           .catch((error) => logFailure('Clearing another diary’s reminders', error));
+    });
+    void this.contactServer();
+  }
+
+  /** Signs in to delete the account, and stores nothing. A deletion already typed for it here goes ahead. */
+  async visit({ profile, token }: SignInAnswer): Promise<void> {
+    const { lifecycle } = this;
+    await lifecycle.transition(async () => {
+      if (lifecycle.session) return;
+      const { deletionTyped, deletionRequestedAt } = lifecycle.registry.find(profile.id) ?? {};
+      await lifecycle.beginVisit();
+      await lifecycle.registry.signIn(profile, token);
+      await lifecycle.registry.update(profile.id, (account) =>
+        withDeletionNews({ ...account, deletionTyped, deletionRequestedAt }, profile.deletionRequestedAt),
+      );
     });
     void this.contactServer();
   }

@@ -32,3 +32,7 @@ export function maskAddress(email: string): string {
   const shown = Math.min(2, Math.floor(at / 2));
   return `${email.slice(0, shown)}•••${email.slice(at)}`;
 }
+
+export function maskedAddressOf({ profile, maskedAddress }: Account): string | undefined {
+  return profile ? maskAddress(profile.email) : maskedAddress;
+}

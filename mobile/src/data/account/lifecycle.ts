@@ -8,12 +8,14 @@ import { problemOf } from './problems';
 import { MIGRATIONS } from './migrations';
 import { Registry, type Account } from './registry';
 import { openSession, type Session } from './session';
-import { finishWipe, markExpired } from './wipe';
+import { deletionOf, droppedDeletionOf, reasonsForHolding, type SignOutReason } from './signOutReasons';
+import { visitPlatform } from './visit';
+import { finishWipe, markDeleted, markExpired } from './wipe';
 
 export interface AccountManagerState {
-  phase: 'starting' | 'otherTab' | 'unreadable' | 'signedOut' | 'deleting' | 'offering' | 'signedIn';
-  /** Why the user is signed out, when they did not choose it. */
-  signOutReason?: 'deleted' | 'expired' | 'deletionUnconfirmed';
+  phase:
+    'starting' | 'otherTab' | 'unreadable' | 'signedOut' | 'deleting' | 'offering' | 'visiting' | 'signedIn';
+  signOutReasons?: SignOutReason[];
   /** Why the store cannot be read, or why the deletion has not finished. */
   problem?: string;
   /** A request about the deletion is out. */
@@ -27,21 +29,26 @@ interface LifecycleEvents {
   onAccountError(accountId: string, error: ApiError): void;
 }
 
-function signOutReasonOf(accounts: Account[]): AccountManagerState['signOutReason'] {
-  if (accounts.some(({ deletionTyped }) => deletionTyped)) return 'deletionUnconfirmed';
-  return accounts.length > 0 ? 'expired' : undefined;
-}
-
 export class Lifecycle {
   state: AccountManagerState = { phase: 'starting' };
   session?: Session;
   registry!: Registry;
+  /** The device, or what stands in for it during a visit. */
+  platform: Platform;
   readonly serially = createSerialQueue();
+  /** What became of an account that the device no longer knows. It is shown until the next sign-in. */
+  private lastWord?: SignOutReason;
 
   constructor(
-    readonly platform: Platform,
+    private readonly device: Platform,
     private readonly events: LifecycleEvents,
-  ) {}
+  ) {
+    this.platform = device;
+  }
+
+  get isVisit(): boolean {
+    return this.platform !== this.device;
+  }
 
   get account(): Account | undefined {
     return this.session && this.registry.find(this.session.accountId);
@@ -56,7 +63,7 @@ export class Lifecycle {
     return this.serially(() =>
       this.carryOut(async () => {
         await this.closeSession();
-        this.registry = await Registry.open(this.platform.store, this.platform.secrets, MIGRATIONS);
+        await this.openRegistry(this.device);
       }),
     );
   }
@@ -75,6 +82,11 @@ export class Lifecycle {
     });
   }
 
+  /** For within a transition. The visit lasts until nobody is signed in. */
+  beginVisit(): Promise<void> {
+    return this.openRegistry(visitPlatform(this.device, this.registry.accounts.length > 0));
+  }
+
   async closeSession(): Promise<void> {
     const { session } = this;
     if (!session) return;
@@ -87,6 +99,11 @@ export class Lifecycle {
   show(state: AccountManagerState): void {
     this.state = state;
     this.events.onChange();
+  }
+
+  private async openRegistry(platform: Platform): Promise<void> {
+    this.registry = await Registry.open(platform.store, platform.secrets, MIGRATIONS);
+    this.platform = platform;
   }
 
   private async carryOut(record: () => Promise<void>): Promise<void> {
@@ -108,27 +125,36 @@ export class Lifecycle {
     }
     if (this.account?.status !== 'signedIn') await this.closeSession();
 
-    const wasDeleted = registry.latest?.isDeleted || this.state.signOutReason === 'deleted';
+    const { latest } = registry;
+    this.lastWord = deletionOf(latest) ?? this.lastWord;
     for (const { id, status } of registry.accounts) {
       if (status === 'wiping') await finishWipe(platform, registry, id);
     }
 
     const current = registry.accounts.find(({ status }) => status === 'signedIn');
     if (current) return this.enter(current);
-    this.show({
-      phase: 'signedOut',
-      signOutReason: wasDeleted ? 'deleted' : signOutReasonOf(registry.accounts),
-    });
+    if (this.isVisit) return this.endVisit(latest);
+    const reasons = reasonsForHolding(registry.accounts);
+    this.show({ phase: 'signedOut', signOutReasons: this.lastWord ? [this.lastWord, ...reasons] : reasons });
+  }
+
+  private async endVisit(visitor: Account | undefined): Promise<void> {
+    this.lastWord ??= droppedDeletionOf(visitor);
+    await this.openRegistry(this.device);
+    if (visitor?.isDeleted && this.registry.find(visitor.id)) await markDeleted(this.registry, visitor.id);
+    await this.settle();
   }
 
   private async enter(account: Account): Promise<void> {
     const { platform, registry, events } = this;
+    this.lastWord = undefined;
     const signedIn = { profile: account.profile!, token: registry.tokenOf(account.id)! };
     this.session ??= await openSession(platform, signedIn, {
       onChange: events.onChange,
       onAccountError: (error) => events.onAccountError(account.id, error),
     });
     if (account.deletionRequestedAt) return this.stopForDeletion(this.session);
+    if (this.isVisit) return this.show({ phase: 'visiting' });
     const offered = registry.accounts.find((copy) => isUndecided(copy, account));
     this.show(offered ? { phase: 'offering', offeredId: offered.id } : { phase: 'signedIn' });
   }

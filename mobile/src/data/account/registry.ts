@@ -39,6 +39,8 @@ export interface Account {
   deletionReceived?: boolean;
   /** Set with `wiping` when the server has confirmed the deletion. */
   isDeleted?: boolean;
+  /** Set with `isDeleted`, for the notice that says whose data has gone. */
+  maskedAddress?: string;
 }
 
 /**

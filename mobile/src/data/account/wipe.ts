@@ -1,7 +1,7 @@
 // Removing an account from this device. Each step is safe to repeat, and the registry says what is unfinished.
 import { WEB_SECRET_KEY } from '../../services/secrets/key';
 import { accountPrefix } from '../accountStorage';
-import { goingWith } from './held';
+import { goingWith, maskedAddressOf } from './held';
 import type { Platform } from './platform';
 import { REGISTRY_KEY, type Registry } from './registry';
 
@@ -22,7 +22,9 @@ export function markDeleted(registry: Registry, id: string): Promise<void> {
     const deleted = accounts.find((account) => account.id === id);
     const going = deleted ? [deleted, ...goingWith(deleted, accounts)] : [];
     return accounts.map((account) =>
-      going.includes(account) ? { id: account.id, status: 'wiping', isDeleted: true } : account,
+      going.includes(account)
+        ? { id: account.id, status: 'wiping', isDeleted: true, maskedAddress: maskedAddressOf(account) }
+        : account,
     );
   });
 }

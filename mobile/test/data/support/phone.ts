@@ -32,6 +32,11 @@ export class Phone {
     return this.accountManager.state;
   }
 
+  /** Undefined unless signed out. */
+  get reasons() {
+    return this.state.signOutReasons?.map(({ is }) => is);
+  }
+
   get status() {
     return syncStatusOf(this.diary, this.accountManager.session.sync.activity);
   }

@@ -1,7 +1,8 @@
 // Runs the whole app, routes and all, as a phone would.
 import path from 'node:path';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { signInWithCode, signOut, startApp, useAccount } from '@/stores/account';
+import { signOut, startApp, useAccount } from '@/stores/account';
+import { signInWithCode } from '@/stores/signIn';
 import { pullNow } from '@/stores/diary';
 import { CODE, server } from './server';
 
@@ -16,7 +17,7 @@ export async function launch(initialUrl = '/') {
 export async function launchSignedIn(initialUrl = '/') {
   server.profile.onboardedAt = '2024-01-01T09:00:00Z';
   await startApp();
-  await signInWithCode(server.profile.email, CODE);
+  await signInWithCode('diary', server.profile.email, CODE);
   await pullNow();
   await launch(initialUrl);
 }

@@ -1,27 +1,25 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { SignOutNotice } from '../SignOutNotice';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { SignInForm } from '../signIn/SignInForm';
 import { useAccount } from '@/stores/account';
+import { forgetAwaitedCode } from '@/stores/signIn';
 import { DeleteMyData } from './DeleteMyData';
 
 /** For someone without the app. It asks for no onboarding, and makes no account for an address that has none. */
 export function DeleteAccountPage(): ReactElement {
-  const { phase, signOutReason } = useAccount();
-  if (phase === 'signedIn') return <DeleteMyData />;
+  const phase = useAccount((account) => account.phase);
+  useEffect(() => () => void forgetAwaitedCode('deletion'), []);
+  if (phase === 'signedIn' || phase === 'visiting') return <DeleteMyData />;
   return (
     <Screen title="Delete an account">
-      <SignOutNotice />
-      {signOutReason !== 'deleted' && (
-        <>
-          <Text>
-            Sign in to show that the account is yours. You will then see what it holds, and can export it
-            before you confirm.
-          </Text>
-          <SignInForm options={{ createAccount: false }} />
-        </>
-      )}
+      <SignOutNotice except="expired" />
+      <Text>
+        To delete an account, sign in to show that it is yours. You will then see what it holds, and can
+        export it before you confirm. Nothing is kept on this device, and leaving the page signs you out.
+      </Text>
+      <SignInForm purpose="deletion" />
     </Screen>
   );
 }

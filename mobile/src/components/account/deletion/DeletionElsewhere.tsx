@@ -10,7 +10,7 @@ import { retryDeletion, useAccount } from '@/stores/account';
 export function DeletionElsewhere(): ReactElement {
   const { problem, isAsking } = useAccount();
   return (
-    <Screen variant="tab" title="Deletion under way">
+    <Screen variant="plain" title="Deletion under way">
       <Text>
         This account is being deleted from another device. This device is cleared as soon as the server
         confirms.

@@ -10,7 +10,7 @@ import { RestoreCard } from './RestoreCard';
 export function RestoreOffer({ id }: { id: string }): ReactElement {
   const { email } = useProfile();
   return (
-    <Screen variant="tab" title="Restore your diary?">
+    <Screen variant="plain" title="Restore your diary?">
       <Text>
         This device holds a diary for {email}, but the server now has a different account for that address. It
         may have lost its data or been set up again.

@@ -1,6 +1,14 @@
+import { CODE_MINUTES } from '@symptom-diary/core/api';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { requestEmailCode, signInWithCode, signInWithGoogle, type SignInOptions } from '@/stores/account';
+import {
+  forgetAwaitedCode,
+  requestEmailCode,
+  signInWithCode,
+  signInWithGoogle,
+  useCodeSentTo,
+  type SignInFor,
+} from '@/stores/signIn';
 import { GoogleButton } from './GoogleButton';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/fields/TextField';
@@ -8,12 +16,13 @@ import { Inline, Stack } from '@/components/common/Stack';
 import { messageOf, showToast } from '@/components/common/toast';
 
 /** Signing in with an emailed code: the address, then the code. The server's refusals show under the field. */
-export function SignInForm({ options }: { options?: SignInOptions }): ReactElement {
-  const [email, setEmail] = useState('');
+export function SignInForm({ purpose }: { purpose: SignInFor }): ReactElement {
+  const sentTo = useCodeSentTo((addresses) => addresses[purpose]);
+  const [typedEmail, setEmail] = useState('');
+  const email = sentTo ?? typedEmail;
   const [code, setCode] = useState('');
-  const [sent, setSent] = useState(false);
   const [{ busy, error }, setRequest] = useState<{ busy?: boolean; error?: string }>({});
-  // A second request would void the first code, so a double tap must not make one.
+  // A double tap must not send a second email, or use up a second try.
   const running = useRef(false);
 
   async function attempt(request: () => Promise<void>): Promise<void> {
@@ -32,24 +41,24 @@ export function SignInForm({ options }: { options?: SignInOptions }): ReactEleme
   function sendCode(): void {
     if (!email.trim()) return setRequest({ error: 'Enter your email address.' });
     void attempt(async () => {
-      await requestEmailCode(email);
-      if (sent) showToast({ message: 'A new code is on its way' });
+      await requestEmailCode(purpose, email);
+      if (sentTo) showToast({ message: 'Look for the newest email' });
       setCode('');
-      setSent(true);
     });
   }
 
   function signIn(): void {
-    if (!code.trim()) return setRequest({ error: 'Enter the 6-digit code from the email.' });
-    void attempt(() => signInWithCode(email, code, options));
+    if (!code.trim()) return setRequest({ error: 'Enter the code from the email.' });
+    void attempt(() => signInWithCode(purpose, email, code));
   }
 
   function changeAddress(): void {
-    setSent(false);
+    setEmail(email);
+    void forgetAwaitedCode(purpose);
     setRequest({});
   }
 
-  if (!sent) {
+  if (!sentTo) {
     return (
       <Stack key="address">
         <TextField
@@ -57,7 +66,7 @@ export function SignInForm({ options }: { options?: SignInOptions }): ReactEleme
           value={email}
           onChange={setEmail}
           error={error}
-          hint="No password: we email you a 6-digit code."
+          hint="No password: we email you a code."
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -66,7 +75,7 @@ export function SignInForm({ options }: { options?: SignInOptions }): ReactEleme
           onSubmitEditing={sendCode}
         />
         <Button label="Send code" busy={busy} onPress={sendCode} />
-        <GoogleButton onIdToken={(idToken) => void attempt(() => signInWithGoogle(idToken, options))} />
+        <GoogleButton onIdToken={(idToken) => void attempt(() => signInWithGoogle(purpose, idToken))} />
       </Stack>
     );
   }
@@ -77,7 +86,7 @@ export function SignInForm({ options }: { options?: SignInOptions }): ReactEleme
         large
         autoFocus
         label="Code"
-        hint={`Sent to ${email.trim()}. It lasts 10 minutes.`}
+        hint={`Sent to ${sentTo}. Each code lasts ${CODE_MINUTES} minutes, even if you ask for another.`}
         value={code}
         onChange={setCode}
         error={error}

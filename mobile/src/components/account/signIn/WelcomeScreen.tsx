@@ -28,7 +28,7 @@ export function WelcomeScreen(): ReactElement {
         </Stack>
         <SignOutNotice />
         <HeldNotices />
-        <SignInForm />
+        <SignInForm purpose="diary" />
         <Stack gap="xs">
           <Notice tone="quiet" message={NO_ADVICE_NOTICE} />
           <Button compact variant="plain" label="Privacy" onPress={() => router.navigate('/privacy')} />
