@@ -2,9 +2,11 @@ import type { Deletions } from './account/deletions';
 import { deleteExpiredCodes } from './auth/codes';
 import { deleteExpiredCounts } from './auth/counts';
 import type { Context } from './context';
+import { warnIfOutgrown } from './db/capacity';
 import { logFailure } from './log';
 
 const MAINTENANCE_MS = 30_000;
+const SIZE_CHECK_MS = 86_400_000;
 
 export interface Maintenance {
   /** Runs a round now, after any that is under way. Never rejects: what fails is tried again next time. */
@@ -14,8 +16,16 @@ export interface Maintenance {
 
 /** The work that no request asks for: at start-up, and then on a timer. */
 export function startMaintenance(context: Context, deletions: Deletions): Maintenance {
+  let sizeCheckedMs = -Infinity;
   let round = runRound(true);
   let timer: NodeJS.Timeout | undefined;
+
+  async function checkSizeIfDue(): Promise<void> {
+    const nowMs = context.now().getTime();
+    if (nowMs - sizeCheckedMs < SIZE_CHECK_MS) return;
+    await warnIfOutgrown(context.database.reader, context.log);
+    sizeCheckedMs = nowMs;
+  }
 
   async function runRound(isStartUp: boolean): Promise<void> {
     const report = (task: string) => (error: unknown) => logFailure(context.log, task, error);
@@ -27,6 +37,7 @@ export function startMaintenance(context: Context, deletions: Deletions): Mainte
         await deleteExpiredCodes(db, { nowMs });
       })
       .catch(report('Removing expired codes'));
+    await checkSizeIfDue().catch(report('Counting the records'));
     clearTimeout(timer);
     timer = setTimeout(() => void run(), MAINTENANCE_MS).unref();
   }

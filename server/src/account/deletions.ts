@@ -1,20 +1,19 @@
 import type { Context } from '../context';
-import { selectState } from '../db/epoch';
 import { ApiError } from '../http/errors';
 import { logFailure } from '../log';
-import { eraseAccount, eraseBatch, markForDeletion, noteScrub, selectMarked } from './erase';
-
-/** Writes wait during a scrub, so deletions that come close together share one. */
-const SCRUB_GAP_MS = 10 * 60_000;
+import { eraseAccount, eraseBatch, markForDeletion, selectMarked } from './erase';
+import { Scrubs } from './scrubs';
 
 /** Sees each recorded deletion through to its end: records, account, email and scrub. */
 export class Deletions {
   private readonly erasing = new Map<string, Promise<void>>();
   private readonly followUps = new Set<Promise<void>>();
-  private scrubbing: Promise<void> = Promise.resolve();
+  private readonly scrubs: Scrubs;
   private isStopping = false;
 
-  constructor(private readonly context: Context) {}
+  constructor(private readonly context: Context) {
+    this.scrubs = new Scrubs(context);
+  }
 
   /** Resolves once no row of the account is left. */
   async request(accountId: string): Promise<void> {
@@ -22,13 +21,13 @@ export class Deletions {
     await this.context.database.write((db) => markForDeletion(db, { accountId, at }));
     this.context.waiters.announce(accountId);
     await this.erase(accountId);
-    this.followUp('Scrubbing the database', this.scrubIfDue(SCRUB_GAP_MS));
+    this.followUp('Scrubbing the database', this.scrubs.runIfDue());
   }
 
   /** Finishes what a failure or a restart interrupted. After a restart an owed scrub does not wait. */
   async resume(isStartUp: boolean): Promise<void> {
     for (const { id } of await selectMarked(this.context.database.reader)) await this.erase(id);
-    await this.scrubIfDue(isStartUp ? -Infinity : SCRUB_GAP_MS);
+    await this.scrubs.runIfDue(isStartUp);
   }
 
   /** Leaves the batches that remain to the next start. */
@@ -57,20 +56,10 @@ export class Deletions {
       }
     }
     const email = await database.write((db) => eraseAccount(this.context, db, accountId));
+    this.scrubs.noteErasedAccount();
     waiters.announce(accountId);
     // Tried once: a queue for retries would have to keep the address.
     if (email) this.followUp('Sending a deletion notice', mailer.sendDeletionNotice(email));
-  }
-
-  private scrubIfDue(gapMs: number): Promise<void> {
-    const { database, now } = this.context;
-    const scrub = this.scrubbing.then(async () => {
-      const [state] = await selectState(database.reader);
-      if (!state?.scrub_owed || now().getTime() - state.scrubbed_ms < gapMs) return;
-      await database.scrub((db) => noteScrub(db, { nowMs: now().getTime() }));
-    });
-    this.scrubbing = scrub.catch(() => undefined);
-    return scrub;
   }
 
   private followUp(name: string, task: Promise<void>): void {

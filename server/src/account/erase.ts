@@ -5,9 +5,12 @@ import type { Context } from '../context';
 import { query, type Db } from '../db/query';
 import { deleteCheckpoints } from '../sync/checkpoints';
 import { findAccount } from './accounts';
+import { oweScrub } from './scrubs';
 
 /** Small enough that other people's calls are answered between two batches. */
 const BATCH_ROWS = 500;
+/** Each batch rewrites pages all over the account's indexes, so more batches would cost more for each row. */
+const MOST_BATCHES = 50;
 
 export const markForDeletion = query((db, { accountId, at }: { accountId: string; at: string }) =>
   db
@@ -21,38 +24,34 @@ export const selectMarked = query((db) =>
   db.selectFrom('accounts').select('id').where('deletion_requested_at', 'is not', null),
 );
 
-const deleteOldestRows = query((db, { accountId }: { accountId: string }) =>
+const selectVersionAt = query((db, { accountId, position }: { accountId: string; position: number }) =>
   db
-    .deleteFrom('records')
+    .selectFrom('records')
+    .select('version')
     .where('account_id', '=', accountId)
-    .where(
-      'version',
-      'in',
-      db
-        .selectFrom('records')
-        .select('version')
-        .where('account_id', '=', accountId)
-        .orderBy('version')
-        .limit(BATCH_ROWS),
-    )
-    .returning('version'),
+    .orderBy('version')
+    .limit(1)
+    .offset(position),
+);
+
+// A plain range: with stale statistics, PostgreSQL may run a subquery again for every row.
+const deleteRowsBefore = query((db, { accountId, version }: { accountId: string; version: number }) =>
+  db.deleteFrom('records').where('account_id', '=', accountId).where('version', '<', version),
 );
 
 const deleteAccount = query((db, { accountId }: { accountId: string }) =>
   db.deleteFrom('accounts').where('id', '=', accountId),
 );
 
-const oweScrub = query((db) => db.updateTable('server_state').set({ scrub_owed: 1 }));
-
-export const noteScrub = query((db, { nowMs }: { nowMs: number }) =>
-  db.updateTable('server_state').set({ scrub_owed: 0, scrubbed_ms: nowMs }),
-);
-
-/** Answers whether any rows may be left. */
+/** Answers whether any rows are left. */
 export async function eraseBatch(db: Db, accountId: string): Promise<boolean> {
-  // The lock keeps two servers from erasing the same rows, which would look like an empty batch.
-  await findAccount(db, 'id', accountId);
-  return (await deleteOldestRows(db, { accountId })).length === BATCH_ROWS;
+  // The lock keeps two servers from erasing the same rows.
+  const account = await findAccount(db, 'id', accountId);
+  if (!account) return false;
+  const position = Math.max(BATCH_ROWS, Math.ceil(account.row_count / MOST_BATCHES));
+  const [firstLeft] = await selectVersionAt(db, { accountId, position });
+  await deleteRowsBefore(db, { accountId, version: firstLeft?.version ?? Number.MAX_SAFE_INTEGER });
+  return !!firstLeft;
 }
 
 /** Removes everything that is left. Answers the address, unless another server got there first. */

@@ -96,7 +96,7 @@ export async function authenticate(context: Context, request: FastifyRequest): P
   if (idleMs > EXPIRY_MS) throw new ApiError('session_expired', 'Your sign-in has expired. Sign in again.');
   if (session.deletion_requested_at && !request.routeOptions.config.duringDeletion) throw deletionPending();
   if (idleMs > NOTE_USE_MS) {
-    // Not awaited: reads go on while writes wait for a scrub, or fail on a full disk.
+    // Not awaited: reads go on while writes fail on a full disk.
     database
       .write((db) => noteUse(db, { tokenHash, nowMs }))
       .catch((error: unknown) => logFailure(context.log, 'Noting the use of a session', error));

@@ -17,8 +17,8 @@ export interface Database {
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Rejects unless the database answers. */
   check(): Promise<void>;
-  /** Clears deleted bytes from the database's files, then runs `done` before any other write. */
-  scrub(done: (db: Db) => Promise<unknown>): Promise<void>;
+  /** Clears from the database's files what was deleted before the call. Writes go on. Run one at a time. */
+  scrub(): Promise<void>;
   /** Hears which accounts the other servers on this database change. Returns how to tell them, without waiting. */
   shareChanges(listener: ChangeListener): (accountId: string) => void;
   close(): Promise<void>;

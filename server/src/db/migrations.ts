@@ -2,6 +2,7 @@ import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { newMark } from '../sync/checkpoints';
 import { newEpoch } from './epoch';
 import { isPostgres, type Db } from './query';
+import { keepOutOfStatistics } from './statistics';
 
 type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
 
@@ -152,12 +153,30 @@ async function allowSeveralCodes(db: AnyDb): Promise<void> {
   }
 }
 
+/** Only SQLite is scrubbed, and on PostgreSQL the one row would make all accounts' edits take turns. */
+async function oweScrubForOldText(db: AnyDb): Promise<void> {
+  if (isPostgres(db)) return;
+  const owe = 'update server_state set scrub_owed = scrub_owed + 1';
+  for (const [table, column] of [
+    ['records', 'fields'],
+    ['accounts', 'profile'],
+    ['accounts', 'email'],
+  ]) {
+    const trigger = `
+      create trigger old_${column} after update of ${column} on ${table}
+      when old.${column} is not null and old.${column} is not new.${column} begin ${owe}; end`;
+    await sql.raw(trigger).execute(db);
+  }
+  await sql.raw(`${owe} where exists (select 1 from accounts)`).execute(db);
+}
+
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
   '002-change-times-and-checkpoints': { up: addChangeTimesAndCheckpoints },
   '003-email-changes-and-revoked-tokens': { up: addEmailChangesAndRevokedTokens },
   '004-several-codes': { up: allowSeveralCodes },
+  '005-scrub-old-text': { up: oweScrubForOldText },
 };
 
 async function applyMigrations(db: Db): Promise<void> {
@@ -167,7 +186,7 @@ async function applyMigrations(db: Db): Promise<void> {
 }
 
 export async function migrate(db: Db): Promise<void> {
-  if (isPostgres(db)) return applyMigrations(db);
+  if (isPostgres(db)) return applyMigrations(db).then(() => keepOutOfStatistics(db));
   // Kysely opens a transaction only on PostgreSQL. Without one, a crash would leave half a schema.
   await sql`begin immediate`.execute(db);
   await applyMigrations(db);

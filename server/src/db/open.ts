@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { StartError, type Settings } from '../settings';
 import type { Database } from './database';
 import { migrate } from './migrations';
-import { IN_MEMORY, openSqlite } from './sqlite';
+import { openSqlite } from './sqlite';
+import { IN_MEMORY } from './sqliteFile';
 
 export const DATABASE_FILE = 'diary.sqlite';
 

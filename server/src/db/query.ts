@@ -12,7 +12,7 @@ export class DatabaseFailure extends Error {
   }
 }
 
-export function isPostgres(db: Db): boolean {
+export function isPostgres(db: Pick<Db, 'getExecutor'>): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }
 

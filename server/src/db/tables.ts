@@ -72,6 +72,6 @@ export interface Tables {
     tries: number;
   };
   rate_counts: { subject_hash: string; expires_ms: number; count: number };
-  /** One row. The epoch changes when a backup is restored. */
+  /** One row. The epoch changes when a backup is restored. `scrub_owed` counts deletions since the last scrub. */
   server_state: { epoch: string; scrub_owed: number; scrubbed_ms: number };
 }

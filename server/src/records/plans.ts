@@ -25,26 +25,32 @@ export async function readPlan(
   return plan;
 }
 
+const REQUIRED_COLUMNS = ['account_id', 'collection', 'id', 'created_at', 'updated_at'] as const;
+
 /** Turns the plan's logs into tombstones, with one version each after `lastVersion`. Gives a row for each. */
 export const deleteLogs = query(
   (db, values: { accountId: string; planId: string; updatedAt: string; lastVersion: number }) => {
     const logs = db
       .selectFrom('records')
-      .select(['id as log_id', sql<number>`row_number() over (order by version)`.as('position')])
+      .select([
+        ...REQUIRED_COLUMNS,
+        sql`row_number() over (order by version) + ${values.lastVersion}`.as('next'),
+      ])
       .where('account_id', '=', values.accountId)
       .where('plan_id', '=', values.planId);
+    // Every row conflicts, and is found by its key. A join could be planned as a scan for each log.
     return db
-      .updateTable('records')
-      .from(logs.as('logs'))
-      .set((eb) => ({
-        ...NO_CONTENT,
-        plan_id: values.planId,
-        updated_at: values.updatedAt,
-        version: eb('logs.position', '+', values.lastVersion),
-      }))
-      .where('account_id', '=', values.accountId)
-      .where('collection', '=', 'doses')
-      .whereRef('id', '=', 'logs.log_id')
+      .insertInto('records')
+      .columns([...REQUIRED_COLUMNS, 'version'])
+      .expression(logs)
+      .onConflict((conflict) =>
+        conflict.columns(['account_id', 'collection', 'id']).doUpdateSet((eb) => ({
+          ...NO_CONTENT,
+          plan_id: values.planId,
+          updated_at: values.updatedAt,
+          version: eb.ref('excluded.version'),
+        })),
+      )
       .returning('version');
   },
 );
