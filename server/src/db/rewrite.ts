@@ -23,7 +23,7 @@ const copyOf = (path: string): string => `${path}-rewrite`;
 
 /** Removes what an interrupted rewrite of the database at `path` left. */
 export async function discardRewrite(path: string): Promise<void> {
-  for (const suffix of ['-journal', '']) await rm(copyOf(path) + suffix, { force: true });
+  for (const suffix of ['-journal', '-wal', '-shm', '']) await rm(copyOf(path) + suffix, { force: true });
 }
 
 /**

@@ -60,6 +60,8 @@ export function copyTouchedRows(connection: Sqlite.Database, copy: string): void
           insert into copy."${name}" select * from main."${name}" where ${isTouched}`);
       }
     })();
+    // Set now, because a reader that opened the file first after the swap would prevent it.
+    connection.pragma('copy.journal_mode = WAL');
   } finally {
     connection.pragma('foreign_keys = ON');
     connection.exec('detach copy');
