@@ -1,13 +1,13 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import envPaths from 'env-paths';
 import { version } from '../../package.json';
-import { newEpoch, setEpoch } from './db/epoch';
-import { DATABASE_FILE, openDatabase } from './db/open';
+import { backUp } from './backup/backup';
+import { noteRestore, restore, warnOfUnusedSqlite } from './backup/restore';
 import { startServer } from './server';
 import { readSettings, StartError, type Settings } from './settings';
 import { usage } from './usage';
@@ -27,15 +27,6 @@ async function serve(settings: Settings): Promise<void> {
   console.log(webDir ? `Open ${server.url}/app/` : `The API is at ${server.url} (no browser build found)`);
 }
 
-async function noteRestore(settings: Settings): Promise<void> {
-  if (!settings.databaseUrl && !existsSync(join(settings.dataDir ?? '', DATABASE_FILE))) {
-    throw new StartError(`There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.`);
-  }
-  const database = await openDatabase(settings, sqliteDriverPath);
-  await database.write((db) => setEpoch(db, { epoch: newEpoch() })).finally(() => database.close());
-  console.log('Done. Each device will fetch its diary afresh and send what the backup lacks.');
-}
-
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -47,12 +38,21 @@ async function main(): Promise<void> {
   });
   if (values.help) return console.log(usage(DEFAULT_DATA_DIR));
   if (values.version) return console.log(version);
-  const command = positionals.join(' ');
-  if (command && command !== 'restored') throw new StartError(`Unknown command "${command}". Try --help.`);
+  const [command, ...files] = positionals;
+  const takesFile = command === 'backup' || command === 'restore';
+  if (takesFile && (files.length !== 1 || !files[0]))
+    throw new StartError(`Name one file: symptom-diary ${command} FILE`);
+  if (!takesFile && !['', 'restored'].includes(positionals.join(' '))) {
+    throw new StartError(`Unknown command "${positionals.join(' ')}". Try --help.`);
+  }
 
-  const settings = readSettings(process.env, values['dev-origin']);
-  settings.dataDir ??= DEFAULT_DATA_DIR;
-  await (command ? noteRestore(settings) : serve(settings));
+  const given = readSettings(process.env, values['dev-origin']);
+  const settings = { ...given, dataDir: given.dataDir ?? DEFAULT_DATA_DIR };
+  const installation = { ...settings, sqliteDriverPath, log: console.log };
+  if (takesFile) return (command === 'backup' ? backUp : restore)(installation, resolve(...files));
+  if (command) return noteRestore(installation);
+  warnOfUnusedSqlite(installation);
+  await serve(settings);
 }
 
 function explain(error: NodeJS.ErrnoException): string {

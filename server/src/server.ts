@@ -1,8 +1,10 @@
 import { isIPv6, type AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { enforceDeletions } from './account/deletionRecord';
 import { Deletions } from './account/deletions';
 import { addApi, createApp } from './app';
 import { createKeyedHash } from './auth/secret';
+import { shareDataDir } from './backup/lock';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { serveWebApp } from './http/webApp';
@@ -41,19 +43,25 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { settings, log, webDir, now = () => new Date() } = options;
   const keyedHash = createKeyedHash(settings);
   const mailer = createMailer(settings.smtp, log);
-  const database = await openDatabase(settings, options.sqliteDriverPath);
+  const unlock = shareDataDir(settings);
+  const database = await openDatabase(settings, options.sqliteDriverPath).catch((error: unknown) => {
+    unlock();
+    throw error;
+  });
   const waiters = new Waiters(database, settings.limits, log);
   const context: Context = { settings, database, waiters, mailer, keyedHash, now, log };
   const deletions = new Deletions(context);
   const app = createApp(context);
 
   try {
+    // The database may have been put back by hand.
+    await database.write((db) => enforceDeletions(db, settings.dataDir));
     await options.configure?.(app);
     await addApi(app, context, deletions);
     if (webDir) await serveWebApp(app, webDir, settings);
     await app.listen({ host: settings.host, port: settings.port });
   } catch (error) {
-    await database.close();
+    await database.close().finally(unlock);
     throw error;
   }
   const maintenance = startMaintenance(context, deletions);
@@ -69,7 +77,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     clearTimeout(deadline);
     await maintenance.stop();
     await deletions.idle();
-    await database.close();
+    await deletions.saveRecord();
+    await database.close().finally(unlock);
   }
 
   const { port } = app.server.address() as AddressInfo;

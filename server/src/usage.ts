@@ -1,11 +1,14 @@
 export function usage(defaultDataDir: string): string {
-  return `Usage: symptom-diary [restored] [options]
+  return `Usage: symptom-diary [command] [options]
 
 Serves the diary's API, and the app for browsers under /app/.
 
 Commands:
-  restored             Run once after restoring a backup, before starting the server,
-                       so that every client of the API syncs afresh
+  backup FILE          Write a checked backup to a new file, while the server runs
+  restore FILE         Replace the database with a backup; deletions and sign-outs stay done.
+                       Stop every server first
+  restored             Run once after putting a database back by hand, before starting
+                       the server, so that every client of the API syncs afresh
 
 Options:
   --dev-origin URL     Let a page on this loopback address call the API (repeatable)

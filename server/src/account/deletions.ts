@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { ApiError } from '../http/errors';
 import { logFailure } from '../log';
+import { saveDeletionRecord } from './deletionRecord';
 import { eraseAccount, eraseBatch, markForDeletion, selectMarked } from './erase';
 import { Scrubs } from './scrubs';
 
@@ -21,13 +22,23 @@ export class Deletions {
     await this.context.database.write((db) => markForDeletion(db, { accountId, at }));
     this.context.waiters.announce(accountId);
     await this.erase(accountId);
+    await this.saveRecord();
     this.followUp('Scrubbing the database', this.scrubs.runIfDue());
   }
 
   /** Finishes what a failure or a restart interrupted. After a restart an owed scrub does not wait. */
   async resume(isStartUp: boolean): Promise<void> {
     for (const { id } of await selectMarked(this.context.database.reader)) await this.erase(id);
+    await this.saveRecord();
     await this.scrubs.runIfDue(isStartUp);
+  }
+
+  /** Never rejects: the database has the same facts, and the next round tries again. */
+  saveRecord(): Promise<void> {
+    const { database, settings, log } = this.context;
+    return saveDeletionRecord(database.reader, settings.dataDir).catch((error: unknown) =>
+      logFailure(log, 'Saving the record of deleted accounts', error),
+    );
   }
 
   /** Leaves the batches that remain to the next start. */

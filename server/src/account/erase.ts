@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { query, type Db } from '../db/query';
 import { deleteCheckpoints } from '../sync/checkpoints';
 import { findAccount } from './accounts';
+import { noteDeletedAccount } from './deletionRecord';
 import { oweScrub } from './scrubs';
 
 /** Small enough that other people's calls are answered between two batches. */
@@ -62,6 +63,7 @@ export async function eraseAccount(context: Context, db: Db, accountId: string):
   await forgetAddress(context, db, account.email);
   await deleteCheckpoints(db, { accountId });
   await deleteAccount(db, { accountId });
+  await noteDeletedAccount(db, accountId);
   await oweScrub(db);
   return account.email;
 }

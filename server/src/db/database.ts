@@ -1,5 +1,8 @@
 import type { Db } from './query';
 
+/** The advisory lock that every server on PostgreSQL shares, and that a restore needs to itself. */
+export const SERVER_LOCK = 8787;
+
 export interface ChangeListener {
   onChange(accountId: string): void;
   /** Listening has begun, or begun again. Changes before now may have gone unheard. */

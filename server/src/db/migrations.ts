@@ -170,6 +170,13 @@ async function oweScrubForOldText(db: AnyDb): Promise<void> {
   await sql.raw(`${owe} where exists (select 1 from accounts)`).execute(db);
 }
 
+async function addDeletedAccounts(db: AnyDb): Promise<void> {
+  await db.schema
+    .createTable('deleted_accounts')
+    .addColumn('id_hash', 'text', (column) => column.primaryKey().notNull())
+    .execute();
+}
+
 /** Add to the end. A migration that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-tables': { up: createTables },
@@ -177,18 +184,24 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-email-changes-and-revoked-tokens': { up: addEmailChangesAndRevokedTokens },
   '004-several-codes': { up: allowSeveralCodes },
   '005-scrub-old-text': { up: oweScrubForOldText },
+  '006-deleted-accounts': { up: addDeletedAccounts },
 };
 
-async function applyMigrations(db: Db): Promise<void> {
+export function isKnownMigration(name: string): boolean {
+  return Object.hasOwn(MIGRATIONS, name);
+}
+
+async function applyMigrations(db: Db, last?: string): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const migrator = new Migrator({ db, provider });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error;
 }
 
-export async function migrate(db: Db): Promise<void> {
-  if (isPostgres(db)) return applyMigrations(db).then(() => keepOutOfStatistics(db));
+export async function migrate(db: Db, last?: string): Promise<void> {
+  if (isPostgres(db)) return applyMigrations(db, last).then(() => keepOutOfStatistics(db));
   // Kysely opens a transaction only on PostgreSQL. Without one, a crash would leave half a schema.
   await sql`begin immediate`.execute(db);
-  await applyMigrations(db);
+  await applyMigrations(db, last);
   await sql`commit`.execute(db);
 }

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import type { ChangeListener } from './database';
+import { SERVER_LOCK, type ChangeListener } from './database';
 import { DatabaseFailure } from './query';
 
 export const CHANNEL = 'diary_changes';
@@ -21,6 +21,7 @@ export function listenForChanges(config: pg.ClientConfig, listener: ChangeListen
     const lost = new Promise((resolve) => client.on('error', resolve));
     client.on('notification', ({ payload = '' }) => listener.onChange(payload));
     await client.connect();
+    await client.query('select pg_advisory_lock_shared($1)', [SERVER_LOCK]);
     await client.query(`listen ${CHANNEL}`);
     retryMs = FIRST_RETRY_MS;
     listener.onConnect();

@@ -56,6 +56,8 @@ export interface Tables {
   records: RecordRow;
   checkpoints: CheckpointRow;
   sessions: { token_hash: string; account_id: string; used_ms: number };
+  /** The hash of each deleted account's random id, by which a restore knows to leave it out. */
+  deleted_accounts: { id_hash: string };
   /** The tokens of deleted accounts, tied to nobody. */
   deleted_tokens: { token_hash: string };
   /**

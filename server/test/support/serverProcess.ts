@@ -26,8 +26,8 @@ function bundleInto(folder: string) {
   return outfile;
 }
 
-function launch(cli: string, env) {
-  const child = spawn(process.execPath, [cli], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+function launch(args: string[], env) {
+  const child = spawn(process.execPath, args, { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'close');
   const output: string[] = [];
   const news = new EventEmitter();
@@ -78,9 +78,14 @@ export function commandUnderTest() {
   afterEach(() => Promise.all(launched.splice(0).map(({ stop }) => stop('SIGKILL'))));
   afterAll(() => rmSync(folder, { recursive: true }));
 
+  function begin(args: string[], env = {}) {
+    const begun = launch([cli, ...args], { ...defaults, ...env });
+    launched.push(begun);
+    return begun;
+  }
+
   async function start(env = {}) {
-    const server = launch(cli, { ...defaults, ...env });
-    launched.push(server);
+    const server = begin([], env);
     const [url] = await server.printed(/http:\/\/127\.0\.0\.1:\d+/);
     const { call } = clientOf(url);
     const askForCode = (email: string) => call('POST', '/auth/email-code', { email });
@@ -99,5 +104,5 @@ export function commandUnderTest() {
   const run = (args: string[], env = {}) =>
     spawnSync(process.execPath, [cli, ...args], { env: { ...defaults, ...env }, encoding: 'utf8' });
 
-  return { folder, start, run };
+  return { folder, begin, start, run };
 }
