@@ -193,7 +193,7 @@ test('the sign-out question drops its warning once the change is sent', async ({
   const mend = server.faults.fail('POST /changes');
   await tick(ann);
   await openTab(ann, 'Settings');
-  await button(ann, /^Sign out/).click();
+  await button(ann, /^Sign out(?! other)/).click();
   await expect(dialog(ann)).toContainText('lose 1 unsent change');
   mend();
   await expect(dialog(ann)).toContainText('stays in your account');

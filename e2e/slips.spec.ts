@@ -33,7 +33,7 @@ for (const [viewport, gapMs] of [
 
     test('does not sign out', async ({ diary: page }) => {
       await openTab(page, 'Settings');
-      const touchAgain = await touch(button(page, /^Sign out/));
+      const touchAgain = await touch(button(page, /^Sign out(?! other)/));
       await dialog(page).waitFor();
       await touchAgain(gapMs);
       await button(page, 'Cancel').click();

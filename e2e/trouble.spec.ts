@@ -127,7 +127,7 @@ test('the problem log outlasts a restart, quotes nothing, and goes at sign-out',
   expect(text).not.toMatch(/Nosebleed|@|127\.0/);
 
   await button(page, 'Back').click();
-  await button(page, /^Sign out/).click();
+  await button(page, /^Sign out(?! other)/).click();
   await dialog(page).getByRole('button', { name: 'Sign out' }).click();
   await button(page, 'Send code').waitFor();
   expect(await stored()).not.toContain('failures');

@@ -51,7 +51,7 @@ export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | '
       await visit(EMPTY_DIARY);
 
       await openSettings();
-      await press(page, /^Sign out/);
+      await press(page, /^Sign out(?! other)/);
       await page
         .getByRole('dialog')
         .getByRole('button', { name: /^Sign out/ })

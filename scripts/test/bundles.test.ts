@@ -98,7 +98,7 @@ describe.each(['android', 'ios'] as const)('the %s bundle', (platform) => {
     });
 
     test('signs out, and then opens the privacy page but no part of the diary', async () => {
-      await phone.press('Settings', /^Sign out/, 'Sign out');
+      await phone.press('Settings', /^Sign out(?! other)/, 'Sign out');
       await open('/log/platelets');
       await phone.find(/TextInput/, 'Email');
       await open('/privacy');

@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import * as z from 'zod/mini';
 import { CHECKPOINT_HEADER, SERVER_TIME_HEADER, type ServerInfo } from '@symptom-diary/core/api';
+import { accessRoutes } from './account/accessRoutes';
 import type { Deletions } from './account/deletions';
 import { deletionRoute, profileRoutes } from './account/routes';
 import { signInRoutes, signOutRoute } from './auth/routes';
@@ -91,6 +92,7 @@ export async function addApi(app: FastifyInstance, context: Context, deletions: 
   await app.register(async (signedIn) => {
     signedIn.addHook('onRequest', (request) => authenticate(context, request));
     signOutRoute(signedIn, context);
+    accessRoutes(signedIn, context);
     lookupRoute(signedIn, context);
     await signedIn.register((diary, _, done) => {
       guardDiary(diary, context);

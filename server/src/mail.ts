@@ -1,12 +1,61 @@
 // No email names the condition or a medicine: other people may see the inbox.
 import nodemailer from 'nodemailer';
 import type { SMTPError } from 'nodemailer/lib/smtp-connection';
+import { EMAIL_CHANGE_DAYS } from '@symptom-diary/core/api';
 import { ExplainedFailure, type Log } from './log';
 import { isLoopback, type Settings } from './settings';
+
+const CHANGE_CODES = {
+  newAddress: {
+    subject: 'Your code for your new address',
+    use: 'to move your diary to this address',
+    otherwise: 'you can ignore this email',
+  },
+  oldAddress: {
+    subject: 'Your code for your current address',
+    use: 'to move your diary away from this address',
+    otherwise: 'give it to nobody. Sign in to the diary and choose Settings, then Sign out other devices',
+  },
+};
+
+/** A subject, then paragraphs. None names the other address, since a lost mailbox may have a new reader. */
+const CHANGE_NOTICES = {
+  waiting: [
+    'Your sign-in address is about to change',
+    `A device that is signed in to your diary has asked to move it to another email address. That will happen in ${EMAIL_CHANGE_DAYS} days, and this address will then no longer open it.`,
+    'If you did not ask for this, sign in with this address before then and choose Settings, then Sign out other devices. That also cancels the change.',
+  ],
+  cancelled: [
+    'The change of address is cancelled',
+    'A device that is signed in to the diary has cancelled the change of email address. The diary keeps the address that it had.',
+  ],
+  blocked: [
+    'Your diary could not move to this address',
+    'This address has a diary of its own, so your other diary still has its old address.',
+    'Sign in with this address on another device and delete the diary that opens. The change then goes ahead. Or cancel the change in Settings.',
+  ],
+  movedAway: [
+    'Your sign-in address has changed',
+    'Your diary has moved to another email address. This one no longer opens it.',
+  ],
+  movedHere: [
+    'Your diary now uses this address',
+    'From now on, sign in with this address. Your devices stay signed in.',
+  ],
+} satisfies Record<string, [subject: string, ...paragraphs: string[]]>;
+
+export type EmailChangeNews = keyof typeof CHANGE_NOTICES;
 
 export interface Mailer {
   sendCode(address: string, code: string, minutes: number): Promise<void>;
   sendDeletionNotice(address: string): Promise<void>;
+  sendEmailChangeCode(
+    address: string,
+    which: keyof typeof CHANGE_CODES,
+    code: string,
+    minutes: number,
+  ): Promise<void>;
+  sendEmailChangeNotice(address: string, news: EmailChangeNews): Promise<void>;
 }
 
 /** Well inside the 15 seconds after which the app gives up. */
@@ -36,6 +85,9 @@ function terminalMailer(log: Log): Mailer {
   return {
     sendCode: (address, code) => Promise.resolve(log(`Sign-in code for ${address}: ${code}`)),
     sendDeletionNotice: () => Promise.resolve(),
+    sendEmailChangeCode: (address, _, code) =>
+      Promise.resolve(log(`Email change code for ${address}: ${code}`)),
+    sendEmailChangeNotice: () => Promise.resolve(),
   };
 }
 
@@ -78,6 +130,19 @@ function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
         'Your account and everything in your diary have been deleted, as you asked.',
         'We have not kept this address, and will not write again.',
       ),
+    sendEmailChangeCode(address, which, code, minutes) {
+      const { subject, use, otherwise } = CHANGE_CODES[which];
+      return send(
+        address,
+        subject,
+        `The code ${use} is ${code}.`,
+        `It works once, for the next ${minutes} minutes. If you did not ask for it, ${otherwise}.`,
+      );
+    },
+    sendEmailChangeNotice(address, news) {
+      const [subject, ...paragraphs] = CHANGE_NOTICES[news];
+      return send(address, subject, ...paragraphs);
+    },
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Deletions } from './account/deletions';
+import { finishDueEmailChanges } from './account/emailChange';
 import { deleteExpiredCodes } from './auth/codes';
 import { deleteExpiredCounts } from './auth/counts';
 import type { Context } from './context';
@@ -30,6 +31,7 @@ export function startMaintenance(context: Context, deletions: Deletions): Mainte
   async function runRound(isStartUp: boolean): Promise<void> {
     const report = (task: string) => (error: unknown) => logFailure(context.log, task, error);
     await deletions.resume(isStartUp).catch(report('Finishing a deletion'));
+    await finishDueEmailChanges(context).catch(report('Changing an email address'));
     await context.database
       .write(async (db) => {
         const nowMs = context.now().getTime();

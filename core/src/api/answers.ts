@@ -10,6 +10,7 @@ export const STATUS_OF = {
   account_full: 400,
   unauthorized: 401,
   session_expired: 401,
+  session_revoked: 401,
   account_deleted: 401,
   email_code_required: 403,
   not_found: 404,
@@ -48,6 +49,15 @@ export interface ServerInfo {
 export interface SignInAnswer {
   token: string;
   profile: Profile;
+}
+
+/** How long a change of address waits without a code from the current one. */
+export const EMAIL_CHANGE_DAYS = 7;
+
+export interface EmailCodesAnswer {
+  /** The new address, as the server spells it. */
+  email: string;
+  sentToCurrent: boolean;
 }
 
 export interface ListPage<C extends Collection = Collection> {

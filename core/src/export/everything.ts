@@ -45,7 +45,7 @@ export function diaryJson({ exportedAt, caveat, profile, records }: DiaryExport)
     exportedAt,
     caveat,
     plateletUnit: PLATELET_UNIT,
-    profile: withoutChangeTimes(profile),
+    profile: withoutChangeTimes({ ...profile, emailChange: undefined }),
     records: Object.fromEntries(
       COLLECTIONS.map((collection) => [collection, records[collection].map(withoutChangeTimes)]),
     ),

@@ -15,6 +15,7 @@ const NOT_FIELDS = new Set([
   'sync',
   'syncMessage',
   'email',
+  'emailChange',
   'deletionRequestedAt',
 ]);
 

@@ -15,8 +15,17 @@ export const profileSchema = group('A profile', {
 
 export type ProfileFields = z.output<typeof profileSchema>;
 
+/** A change of address that is waiting. */
+export interface EmailChange {
+  email: string;
+  dueAt: string;
+  /** It is due, but the address has an account of its own. */
+  blocked?: boolean;
+}
+
 /** Its `id` is the account's. */
 export interface Profile extends ProfileFields, Stamps {
   email: string;
+  emailChange?: EmailChange;
   deletionRequestedAt?: string;
 }

@@ -15,6 +15,7 @@ const TIME_OUT_MS = 15_000;
 const ACCOUNT_CODES: ApiError['code'][] = [
   'unauthorized',
   'session_expired',
+  'session_revoked',
   'account_deleted',
   'deletion_pending',
 ];

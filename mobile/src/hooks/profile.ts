@@ -1,4 +1,4 @@
-import { DEFAULT_PLATELET_REFERENCE, type Profile } from '@symptom-diary/core/records';
+import { DEFAULT_PLATELET_REFERENCE, type EmailChange, type Profile } from '@symptom-diary/core/records';
 import { useDiaryStore } from '../stores/accountManager';
 
 const NOBODY: Profile = {
@@ -13,4 +13,8 @@ const NOBODY: Profile = {
 /** Blank while signed out. */
 export function useProfile(): Profile {
   return useDiaryStore(({ profile }) => profile ?? NOBODY);
+}
+
+export function useEmailChange(): EmailChange | undefined {
+  return useDiaryStore(({ profile }) => profile?.emailChange);
 }

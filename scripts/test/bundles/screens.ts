@@ -23,6 +23,7 @@ export const SCREENS = [
   ['/conflicts', 'Changes to check'],
   ['/not-synced', 'Not synced'],
   ['/settings/credits', 'Libraries under ISC'],
+  ['/settings/email', 'Send codes'],
   ['/privacy', 'Privacy'],
   ['/problem-log', 'No problems logged'],
   ['/delete-account', 'What goes'],

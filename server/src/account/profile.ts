@@ -1,4 +1,4 @@
-import type { ChangeTimes, Profile, ProfileFields } from '@symptom-diary/core/records';
+import type { ChangeTimes, EmailChange, Profile, ProfileFields } from '@symptom-diary/core/records';
 import { query } from '../db/query';
 import type { AccountRow } from '../db/tables';
 import { changeTimesOf, isBaseStale, winningStamp, type Stamping } from '../records/stamps';
@@ -16,10 +16,17 @@ const updateProfile = query((db, values: AccountRow) =>
     .where('id', '=', values.id),
 );
 
+function emailChangeOf(account: AccountRow): EmailChange | undefined {
+  const { next_email: email, next_email_due_ms: dueMs, next_email_blocked: blocked } = account;
+  if (!email || !dueMs) return undefined;
+  return { email, dueAt: new Date(dueMs).toISOString(), blocked: blocked ? true : undefined };
+}
+
 export function toProfile(account: AccountRow): Profile {
   return {
     id: account.id,
     email: account.email,
+    emailChange: emailChangeOf(account),
     ...(JSON.parse(account.profile) as ProfileFields),
     createdAt: account.created_at,
     updatedAt: account.updated_at ?? account.created_at,

@@ -33,6 +33,12 @@ interface CodeRequest {
   deliver(code: string, minutes: number): Promise<void>;
 }
 
+interface TypedCode {
+  purpose: CodePurpose;
+  email: string;
+  code: string;
+}
+
 interface Scope {
   addressHash: string;
   purpose: CodePurpose;
@@ -159,14 +165,11 @@ export async function issueCode(context: Context, request: CodeRequest): Promise
   }
 }
 
-/**
- * A right code is used up, with the others sent for its purpose. A refusal is returned, as throwing it would undo
- * the count of tries.
- */
-export async function redeemCode(
+/** A refusal is returned, as throwing it would undo the count of tries. */
+export async function checkCode(
   context: Context,
   db: Db,
-  { purpose, email, code }: { purpose: CodePurpose; email: string; code: string },
+  { purpose, email, code }: TypedCode,
 ): Promise<ApiError | undefined> {
   const { longDigits, triesPerShortCode, mostMisses } = CODE_RULES;
   const scope = { addressHash: context.keyedHash('address', email), purpose };
@@ -182,16 +185,29 @@ export async function redeemCode(
   if (open.length === 0 || (!isLong && misses + open.length > mostMisses)) return noLongerWorks();
 
   const codeHash = context.keyedHash('code', email, code);
-  if (open.some((stored) => stored.code_hash === codeHash)) {
-    await deleteCodes(db, scope);
-    return undefined;
-  }
+  if (open.some((stored) => stored.code_hash === codeHash)) return undefined;
   if (!isLong) await addToCount(context, db, 'missesPerAddress', email, open.length);
   const advice =
     isLong || open.some(({ tries }) => tries < triesPerShortCode)
       ? 'Check the email and try again.'
       : `A code allows ${triesPerShortCode} tries, so ask for a new one.`;
   return invalidField('code', `That code is not right. ${advice}`);
+}
+
+/** Uses up every code that the address was sent for the purpose. */
+export async function spendCodes(
+  { keyedHash }: Context,
+  db: Db,
+  { purpose, email }: Omit<TypedCode, 'code'>,
+): Promise<void> {
+  await deleteCodes(db, { addressHash: keyedHash('address', email), purpose });
+}
+
+/** Checks a code, and uses it up if it is right. */
+export async function redeemCode(context: Context, db: Db, typed: TypedCode): Promise<ApiError | undefined> {
+  const refusal = await checkCode(context, db, typed);
+  if (!refusal) await spendCodes(context, db, typed);
+  return refusal;
 }
 
 /** Removes what asking for codes has left of an address. Counts go first, as they are locked first elsewhere. */

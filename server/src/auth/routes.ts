@@ -13,7 +13,7 @@ import { signInWithCode, signInWithGoogle } from './signIn';
 const EMAIL_REFUSAL = 'Enter an email address, such as name@example.com.';
 const CODE_REFUSAL = 'Enter the 6 digits from the email, or all 16 of a long code.';
 
-const email = z
+export const email = z
   .string(EMAIL_REFUSAL)
   .check(
     z.trim(),
@@ -22,7 +22,7 @@ const email = z
     z.regex(z.regexes.html5Email, EMAIL_REFUSAL),
     z.regex(/@.+\./, EMAIL_REFUSAL),
   );
-const code = z.string(CODE_REFUSAL).check(
+export const code = z.string(CODE_REFUSAL).check(
   z.overwrite((text: string) => text.replace(/[\s-]/g, '')),
   z.regex(RegExp(`^(\\d{${CODE_RULES.shortDigits}}|\\d{${CODE_RULES.longDigits}})$`), CODE_REFUSAL),
 );

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { accountDeleted, deletionPending } from '../account/accounts';
 import type { Context } from '../context';
 import { query, type Db } from '../db/query';
+import type { Tables } from '../db/tables';
 import { ApiError } from '../http/errors';
 import { logFailure } from '../log';
 
@@ -47,6 +48,25 @@ const deleteSession = query((db, { tokenHash }: { tokenHash: string }) =>
   db.deleteFrom('sessions').where('token_hash', '=', tokenHash),
 );
 
+const selectRevokedToken = query((db, { tokenHash }: { tokenHash: string }) =>
+  db.selectFrom('revoked_tokens').select('by_other_device').where('token_hash', '=', tokenHash),
+);
+
+const insertRevokedToken = query((db, { token_hash, by_other_device }: Tables['revoked_tokens']) =>
+  db
+    .insertInto('revoked_tokens')
+    .values({ token_hash, by_other_device })
+    .onConflict((conflict) => conflict.column('token_hash').doNothing()),
+);
+
+const deleteOtherSessions = query((db, { accountId, tokenHash }: { accountId: string; tokenHash: string }) =>
+  db
+    .deleteFrom('sessions')
+    .where('account_id', '=', accountId)
+    .where('token_hash', '!=', tokenHash)
+    .returning('token_hash'),
+);
+
 const keepTokenHashes = query((db, { accountId }: { accountId: string }) =>
   db
     .insertInto('deleted_tokens')
@@ -73,7 +93,35 @@ export async function startSession(db: Db, accountId: string, now: Date): Promis
 }
 
 export async function endSession({ database }: Context, request: FastifyRequest): Promise<void> {
-  await database.write((db) => deleteSession(db, { tokenHash: presentedTokenHash(request) }));
+  const tokenHash = presentedTokenHash(request);
+  await database.write(async (db) => {
+    await deleteSession(db, { tokenHash });
+    await insertRevokedToken(db, { token_hash: tokenHash, by_other_device: 0 });
+  });
+}
+
+/** Expired ones too, since their devices still hold a copy. */
+export async function endOtherSessions(db: Db, request: FastifyRequest): Promise<void> {
+  const { accountId } = request;
+  const ended = await deleteOtherSessions(db, { accountId, tokenHash: presentedTokenHash(request) });
+  for (const { token_hash } of ended) await insertRevokedToken(db, { token_hash, by_other_device: 1 });
+}
+
+/** A token that is merely unknown never tells a device to erase: the server may have lost its data. */
+async function refusalOf(db: Db, tokenHash: string): Promise<ApiError> {
+  const [deleted] = await selectDeletedToken(db, { tokenHash });
+  if (deleted) return accountDeleted();
+  const [revoked] = await selectRevokedToken(db, { tokenHash });
+  return revoked?.by_other_device
+    ? new ApiError('session_revoked', 'This device was signed out from another one.')
+    : new ApiError('unauthorized', 'Sign in to continue.');
+}
+
+/** For use under the account's lock: the caller may have been signed out since its token was checked. */
+export async function requireSession(db: Db, request: FastifyRequest): Promise<void> {
+  const tokenHash = presentedTokenHash(request);
+  const [session] = await selectSession(db, { tokenHash });
+  if (!session) throw await refusalOf(db, tokenHash);
 }
 
 /** Keeps the hashes alone, expired ones too, so that each device can later be told that its account is gone. */
@@ -87,10 +135,7 @@ export async function authenticate(context: Context, request: FastifyRequest): P
   const { database } = context;
   const tokenHash = presentedTokenHash(request);
   const [session] = await selectSession(database.reader, { tokenHash });
-  if (!session) {
-    const [deleted] = await selectDeletedToken(database.reader, { tokenHash });
-    throw deleted ? accountDeleted() : new ApiError('unauthorized', 'Sign in to continue.');
-  }
+  if (!session) throw await refusalOf(database.reader, tokenHash);
   const nowMs = context.now().getTime();
   const idleMs = nowMs - session.used_ms;
   if (idleMs > EXPIRY_MS) throw new ApiError('session_expired', 'Your sign-in has expired. Sign in again.');

@@ -47,6 +47,7 @@ export const tombstoneSchema = z.object({ ...stamps, deleted: z.literal(true) })
 
 export const profileAnswerSchema = z.extend(stored(profileSchema), {
   email: z.string(),
+  emailChange: z.optional(z.object({ email: z.string(), dueAt: instant, blocked: z.optional(z.boolean()) })),
   deletionRequestedAt: z.optional(instant),
 });
 

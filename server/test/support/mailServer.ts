@@ -11,7 +11,11 @@ export async function startMailServer(options = {}) {
     ...('cert' in options ? {} : { authOptional: true, disabledCommands: ['STARTTLS'] }),
     closeTimeout: 1,
     onRcptTo: ({ address }, _, done) =>
-      done(mail.isRefusing ? new Error(`No mailbox ${address}`) : undefined),
+      done(
+        mail.isRefusing || mail.closedMailboxes.includes(address)
+          ? new Error(`No mailbox ${address}`)
+          : undefined,
+      ),
     onData(stream, { envelope, secure, user }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then(({ from, subject, text }) => {
@@ -30,7 +34,11 @@ export async function startMailServer(options = {}) {
     env: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM },
     inbox: [],
     isRefusing: false,
-    lastCode: () => /\b(\d{6}|\d{4}( \d{4}){3})\b/.exec(mail.inbox.at(-1).text)[0],
+    closedMailboxes: [],
+    lastCode: (address?: string) =>
+      /\b(\d{6}|\d{4}( \d{4}){3})\b/.exec(
+        mail.inbox.findLast(({ to }) => !address || to[0] === address).text,
+      )[0],
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
   return mail;

@@ -34,8 +34,8 @@ export interface TestServer extends RunningServer {
 
 const NO_LIMITS = { requestsPerMinute: 1e9, codesPerAddress: 1e9, codesPerIp: 1e9 };
 
-export function findCode(output: string[], email: string): string | undefined {
-  const start = `Sign-in code for ${email.trim().toLowerCase()}: `;
+export function findCode(output: string[], email: string, kind = 'Sign-in'): string | undefined {
+  const start = `${kind} code for ${email.trim().toLowerCase()}: `;
   return output.findLast((line) => line.startsWith(start))?.slice(start.length);
 }
 

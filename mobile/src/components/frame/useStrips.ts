@@ -4,12 +4,14 @@ import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useTimeZoneChanged } from '@/hooks/clock';
+import { useEmailChange } from '@/hooks/profile';
 import { useStage } from '@/hooks/stage';
 import { dismissNotice, useSyncStatus } from '@/hooks/sync';
 import type { SyncStatus } from '@/stores/diary';
 import { useNewVersion } from '@/stores/newVersion';
 import { useFailingReads } from '@/stores/reading';
 import { fetchNewVersion } from '@/web/offline';
+import { describeEmailChange } from '@/components/account/email/waitingChange';
 import { releaseForms } from '@/components/common/form/useLeaveGuard';
 import type { StripProps } from './Strip';
 
@@ -83,6 +85,7 @@ export function useStrips(): StripProps[] {
   const conflicts = useSyncStatus((status) => status.conflicts);
   const notice = useSyncStatus((status) => status.notice);
   const clock = useSyncStatus(describeClock);
+  const emailChange = useEmailChange();
   const isReadFailing = useFailingReads(({ reads }) => reads.length > 0);
   const linkTo = (to: Href, label: string): StripProps['action'] =>
     path === to ? undefined : { label, run: async () => router.navigate(to) };
@@ -94,6 +97,14 @@ export function useStrips(): StripProps[] {
       message: 'Offline. Entries are saved here and sent later.',
     },
     useVersionStrip(),
+    // It cannot be dismissed, or whoever borrowed the phone could hide it.
+    !!emailChange &&
+      isInDiary &&
+      path !== '/settings/email' && {
+        icon: 'mail-outline',
+        message: describeEmailChange(emailChange),
+        action: linkTo('/settings/email', 'Review'),
+      },
     trouble === 'storage' && {
       icon: 'save-outline',
       message:

@@ -16,13 +16,14 @@ import { DataExport } from '@/components/share/DataExport';
 import { HeldSettings } from '@/components/account/held/HeldSettings';
 import { ReminderSettings } from '@/components/treatments/reminders/ReminderSettings';
 import { askToSignOut } from '@/components/account/askToSignOut';
+import { askToSignOutOthers } from '@/components/account/askToSignOutOthers';
 
 const APPEARANCES = { dark: 'Dark', light: 'Light', system: 'System' } as const;
 
 const open = (path: Href) => () => router.navigate(path);
 
 export function SettingsScreen(): ReactElement {
-  const { displayName, diagnosisYear, plateletReference, email } = useProfile();
+  const { displayName, diagnosisYear, plateletReference, email, emailChange } = useProfile();
   const appearance = usePreferences((preferences) => preferences.appearance);
   return (
     <Screen variant="tab" title="Settings">
@@ -76,6 +77,22 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <Section label="Account">
+        <Row
+          icon="mail-outline"
+          title="Change email address"
+          detail={
+            emailChange
+              ? `Waiting to change to ${emailChange.email}`
+              : 'Keep your diary when your mailbox changes'
+          }
+          onPress={open('/settings/email')}
+        />
+        <Row
+          icon="phone-portrait-outline"
+          title="Sign out other devices"
+          detail="For a phone that is lost or given away"
+          onPress={() => void askToSignOutOthers()}
+        />
         <Row icon="log-out-outline" title="Sign out" detail={email} onPress={() => void askToSignOut()} />
       </Section>
       <Section label="Deletion" tone="danger">

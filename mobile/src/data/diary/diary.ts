@@ -114,9 +114,9 @@ export class Diary {
 
   get profile(): Profile {
     const cached = this.cache.progress.profile!;
-    const { id, email, createdAt, updatedAt, version } = cached;
+    const { id, email, emailChange, createdAt, updatedAt, version } = cached;
     const unsent = this.outbox.find('profile', PROFILE_ID)?.fields as ProfileFields | undefined;
-    return unsent ? { ...unsent, id, email, createdAt, updatedAt, version } : cached;
+    return unsent ? { ...unsent, id, email, emailChange, createdAt, updatedAt, version } : cached;
   }
 
   /** Loads the months that `look` says it lacks until it has an answer. */

@@ -73,7 +73,7 @@ test('offline, the strip waits out a brief drop, and signing out warns of what i
   await act(() => jest.advanceTimersByTimeAsync(3000));
   expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
 
-  await press(/Sign out/);
+  await press(/Sign out(?! other)/);
   expect(screen.getByText('Sign out and lose 1 unsent change?')).toBeOnTheScreen();
   await press('Sign out anyway');
   expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
