@@ -13,7 +13,8 @@ const TOPICS = {
   Where: [
     'On each device where you are signed in, and on this diary’s server, until you delete it. It is encrypted on the way between them. Whoever runs the server can reach its database.',
     'Signing out removes the diary from that device. In a browser, anyone who uses the same browser profile can open it until you do. Signing in on the page for deleting an account keeps nothing on the device.',
-    'If the server ends your sign-in, the device holds its copy out of sight, because it may be the only one, and reminders already set still ring. The first screen shows part of your address and lets anyone remove the copy. The app opens it only for a sign-in with that address.',
+    'Signing out other devices erases their copies the next time they connect.',
+    'If the server itself ends your sign-in, the device holds its copy out of sight, because it may be the only one, and reminders already set still ring. The first screen shows part of your address and lets anyone remove the copy. The app opens it only for a sign-in with that address.',
   ],
   'Who else sees anything': [
     'No other user can see your entries. There are no adverts, no tracking and no analytics. A summary goes only where you send it.',

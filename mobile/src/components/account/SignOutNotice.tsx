@@ -11,6 +11,12 @@ function noticeFor({ is, address = 'an earlier account' }: SignOutReason): Compo
         title: 'Your data is deleted',
         message: `The diary of ${address} is gone from the server and from this device, with its account and every entry.`,
       };
+    case 'revoked':
+      return {
+        tone: 'gold',
+        title: 'Signed out from another device',
+        message: `This device’s copy of the diary of ${address} was erased. That does not delete the account. If it is yours, sign in again to go on.`,
+      };
     case 'expired':
       return {
         tone: 'gold',

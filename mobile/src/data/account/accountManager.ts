@@ -8,9 +8,10 @@ import { Lifecycle, type AccountManagerState } from './lifecycle';
 import type { Platform } from './platform';
 import { namingStorageFailures } from './problems';
 import type { Account, Preferences } from './registry';
+import { Revocations } from './revocations';
 import type { Session } from './session';
 import { serverStatusAfter } from './serverStatus';
-import { markDeleted, markForWipe, markExpired } from './wipe';
+import { markDeleted, markExpired, markRevoked, markSignedOut } from './wipe';
 
 export type { AccountManagerState };
 
@@ -18,16 +19,21 @@ export class AccountManager {
   readonly held: HeldCopies;
   private readonly lifecycle: Lifecycle;
   private readonly deletion: Deletion;
+  private readonly revocations: Revocations;
 
   constructor(
     platform: Platform,
     private readonly onChange: () => void,
   ) {
     this.lifecycle = new Lifecycle(namingStorageFailures(platform), {
-      onChange,
-      onAccountError: (accountId, error) => void this.onAccountError(accountId, error),
+      onChange: () => {
+        this.followAddress();
+        onChange();
+      },
+      onAccountError: (accountId, token, error) => void this.onAccountError(accountId, token, error),
     });
     this.deletion = new Deletion(this.lifecycle);
+    this.revocations = new Revocations(this.lifecycle);
     this.held = new HeldCopies(this.lifecycle);
   }
 
@@ -56,6 +62,7 @@ export class AccountManager {
   async standDown(): Promise<void> {
     await this.lifecycle.standDown();
     this.deletion.stop();
+    this.revocations.stop();
   }
 
   /** On launch, reconnection and return to the foreground. */
@@ -64,6 +71,7 @@ export class AccountManager {
     await Promise.all([
       this.state.phase === 'deleting' ? this.deletion.retry() : this.session?.sync.run({ pull: true }),
       this.held.askAfterAll(),
+      this.revocations.send(),
     ]);
   }
 
@@ -71,7 +79,7 @@ export class AccountManager {
     await this.lifecycle.transition(async () => {
       const { session, registry, platform } = this.lifecycle;
       if (session) return;
-      const formerAddress = registry.latest?.profile?.email;
+      const formerAddress = registry.latest?.id !== profile.id && registry.latest?.profile?.email;
       await registry.signIn(profile, token);
       await registry.update(profile.id, (account) => withDeletionNews(account, profile.deletionRequestedAt));
       // A reminder names nobody, so a held diary's would be taken for the newcomer's own.
@@ -99,13 +107,10 @@ export class AccountManager {
   }
 
   async signOut(): Promise<void> {
-    const { session, registry, platform } = this.lifecycle;
+    const { session, registry } = this.lifecycle;
     if (!session) return;
-    await this.lifecycle.transition(() => markForWipe(registry, session.accountId));
-    // Offline, the token is simply forgotten, and expires on the server.
-    platform
-      .api({ method: 'POST', path: '/auth/sign-out', token: session.token })
-      .catch((error) => logFailure('Signing out on the server', error));
+    await this.lifecycle.transition(() => markSignedOut(registry, session.accountId));
+    void this.revocations.send(session.token);
   }
 
   /** Only for when the user has typed the word on this device. */
@@ -127,11 +132,27 @@ export class AccountManager {
     this.onChange();
   }
 
-  private async onAccountError(accountId: string, error: ApiError): Promise<void> {
+  /** A held copy is matched by the registry's address, and only the diary hears when that changes. */
+  private followAddress(): void {
+    const { session, account, registry, isRunning } = this.lifecycle;
+    if (!isRunning || !session || !account?.profile) return;
+    const { email, version } = session.diary.profile;
+    // Until its first pull, a copy that was held knows less than the sign-in did.
+    if (email === account.profile.email || version < account.profile.version) return;
+    registry
+      .update(account.id, (stored) => ({
+        ...stored,
+        profile: stored.profile && { ...stored.profile, email },
+      }))
+      .catch((error) => logFailure('Storing a new address', error));
+  }
+
+  private async onAccountError(accountId: string, token: string, error: ApiError): Promise<void> {
     const { lifecycle } = this;
     const { is } = serverStatusAfter(error);
     if (is === 'beingDeleted') await this.deletion.hear(accountId);
     if (is === 'deleted') await lifecycle.transition(() => markDeleted(lifecycle.registry, accountId));
+    if (is === 'revoked') await lifecycle.transition(() => markRevoked(lifecycle.registry, accountId, token));
     if (is === 'signedOut') await lifecycle.transition(() => markExpired(lifecycle.registry, accountId));
   }
 }

@@ -4,7 +4,7 @@ import { Backoff } from '../backoff';
 import type { Lifecycle } from './lifecycle';
 import type { Account } from './registry';
 import { askAfter } from './serverStatus';
-import { markDeleted, markExpired } from './wipe';
+import { markDeleted, markExpired, markRevoked } from './wipe';
 
 // Most deletions end within seconds, and the other devices should show that at once.
 const PROMPT_TRIES = 20;
@@ -63,10 +63,10 @@ export class Deletion {
     if (lifecycle.session !== session) return;
 
     if (serverStatus.is === 'inUse') return this.backToDiary(account.id);
-    if (serverStatus.is === 'deleted' || serverStatus.is === 'signedOut') {
+    if (serverStatus.is === 'deleted' || serverStatus.is === 'signedOut' || serverStatus.is === 'revoked') {
       this.stop();
-      const mark = serverStatus.is === 'deleted' ? markDeleted : markExpired;
-      return lifecycle.transition(() => mark(registry, account.id));
+      const mark = { deleted: markDeleted, signedOut: markExpired, revoked: markRevoked }[serverStatus.is];
+      return lifecycle.transition(() => mark(registry, account.id, session.token));
     }
     lifecycle.show({
       phase: 'deleting',

@@ -5,8 +5,8 @@ export function isHeld({ status }: Account): boolean {
   return status === 'lapsed';
 }
 
-function shareAddress(one: Account, other: Account): boolean {
-  return !!one.profile && one.profile.email === other.profile?.email;
+export function shareAddress(one: Account, other: Account): boolean {
+  return !one.hasMoved && !!one.profile && one.profile.email === other.profile?.email;
 }
 
 export function isRestorable(copy: Account, into: Account): boolean {

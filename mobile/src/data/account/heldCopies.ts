@@ -3,13 +3,13 @@ import { COLLECTIONS, type Collection } from '@symptom-diary/core/records';
 import { ALL_DAYS } from '@symptom-diary/core/time';
 import type { Diary } from '../diary/diary';
 import { logFailure } from '../failureLog';
-import { isHeld, isRestorable, maskAddress } from './held';
+import { isHeld, isRestorable, maskAddress, shareAddress } from './held';
 import type { Lifecycle } from './lifecycle';
 import { problemOf } from './problems';
 import type { Account } from './registry';
 import { openDiary, type Session } from './session';
 import { askAfter, type ServerStatus } from './serverStatus';
-import { markDeleted, markForWipe } from './wipe';
+import { markDeleted, markForWipe, markRevoked } from './wipe';
 
 /** All that a screen may know of a copy without opening it. */
 export interface HeldCopy {
@@ -107,8 +107,20 @@ export class HeldCopies {
     if (!copy || !token) return { is: 'signedOut' };
     const serverStatus = await askAfter(lifecycle.platform.api, copy, token);
     if (serverStatus.is === 'deleted') await lifecycle.transition(() => markDeleted(lifecycle.registry, id));
-    // A token that works again tells whose a copy with no address is.
-    if (serverStatus.is === 'inUse' && !copy.profile) await this.amend(id, { profile: serverStatus.profile });
+    if (serverStatus.is === 'revoked')
+      await lifecycle.transition(() => markRevoked(lifecycle.registry, id, token));
+    // A token that works again tells the copy's address, which it may lack or which may have changed.
+    if (serverStatus.is === 'inUse' && serverStatus.profile.email !== copy.profile?.email)
+      await this.amend(id, { profile: serverStatus.profile });
+    // No two accounts share an address, so whoever has this one now may be somebody else.
+    const { account } = lifecycle;
+    if (
+      serverStatus.is === 'signedOut' &&
+      serverStatus.accountExists &&
+      account &&
+      shareAddress(copy, account)
+    )
+      await this.amend(id, { hasMoved: true });
     return serverStatus.is === 'beingDeleted'
       ? { is: 'unknown', reason: 'The account that it came from is being deleted.' }
       : serverStatus;

@@ -8,7 +8,7 @@ import { problemOf } from './problems';
 import { MIGRATIONS } from './migrations';
 import { Registry, type Account } from './registry';
 import { openSession, type Session } from './session';
-import { deletionOf, droppedDeletionOf, reasonsForHolding, type SignOutReason } from './signOutReasons';
+import { droppedDeletionOf, reasonForWipe, reasonsForHolding, type SignOutReason } from './signOutReasons';
 import { visitPlatform } from './visit';
 import { finishWipe, markDeleted, markExpired } from './wipe';
 
@@ -26,7 +26,7 @@ export interface AccountManagerState {
 
 interface LifecycleEvents {
   onChange(): void;
-  onAccountError(accountId: string, error: ApiError): void;
+  onAccountError(accountId: string, token: string, error: ApiError): void;
 }
 
 export class Lifecycle {
@@ -126,7 +126,7 @@ export class Lifecycle {
     if (this.account?.status !== 'signedIn') await this.closeSession();
 
     const { latest } = registry;
-    this.lastWord = deletionOf(latest) ?? this.lastWord;
+    this.lastWord = reasonForWipe(latest) ?? this.lastWord;
     for (const { id, status } of registry.accounts) {
       if (status === 'wiping') await finishWipe(platform, registry, id);
     }
@@ -151,7 +151,7 @@ export class Lifecycle {
     const signedIn = { profile: account.profile!, token: registry.tokenOf(account.id)! };
     this.session ??= await openSession(platform, signedIn, {
       onChange: events.onChange,
-      onAccountError: (error) => events.onAccountError(account.id, error),
+      onAccountError: (error) => events.onAccountError(account.id, signedIn.token, error),
     });
     if (account.deletionRequestedAt) return this.stopForDeletion(this.session);
     if (this.isVisit) return this.show({ phase: 'visiting' });

@@ -1,4 +1,5 @@
 // The accounts of which this device holds anything, and their tokens.
+import type { EmailCodesAnswer } from '@symptom-diary/core/api';
 import type { Profile } from '@symptom-diary/core/records';
 import type { SecretStore } from '../../services/secrets/types';
 import type { KeyValueStore } from '../../services/storage/types';
@@ -7,12 +8,17 @@ import { parseStored } from '../storedJson';
 
 export const REGISTRY_KEY = 'accounts';
 
+/** Takes the place of the account's id for a token whose sign-out has not reached the server. */
+const TO_REVOKE = 'revoke/';
+
 export interface Preferences {
   appearance: 'dark' | 'light' | 'system';
   doseReminders: boolean;
   repeatReminders: boolean;
   appointmentReminders: boolean;
   activityConnected: boolean;
+  /** The codes for a change of address that the user has gone to fetch. */
+  emailCodes?: EmailCodesAnswer & { sentMs: number };
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -27,11 +33,17 @@ export interface Account {
   id: string;
   /** `lapsed` is the stored word for expired: the server signed it out, and its copy and old token are held unseen. */
   status: 'signedIn' | 'lapsed' | 'wiping';
-  /** As at sign-in. Absent while wiping, and in an account that expired under format 1. */
+  /** As at sign-in, but for the address, which is kept current. Absent while wiping, and in an account that expired under format 1. */
   profile?: Profile;
   preferences?: Partial<Preferences>;
   /** Of a held copy: the account in which the user put off restoring it. */
   declinedFor?: string;
+  /** Of a held copy: its account has left this address, for one that the device cannot learn. */
+  hasMoved?: boolean;
+  /** Set with `wiping` when the user signed out here, so that the token is kept until the server has ended it. */
+  owesRevocation?: boolean;
+  /** Set with `wiping` when another device signed this one out. */
+  isRevoked?: boolean;
   deletionRequestedAt?: string;
   /** The user typed the word on this device. Without that it never asks the server to delete. */
   deletionTyped?: boolean;
@@ -39,7 +51,7 @@ export interface Account {
   deletionReceived?: boolean;
   /** Set with `wiping` when the server has confirmed the deletion. */
   isDeleted?: boolean;
-  /** Set with `isDeleted`, for the notice that says whose data has gone. */
+  /** Set with `isDeleted` or `isRevoked`, for the notice that says whose data has gone. */
   maskedAddress?: string;
 }
 
@@ -70,22 +82,19 @@ export class Registry {
     const format = migrations.length + 1;
     const [[text], secret] = await Promise.all([store.read([REGISTRY_KEY]), secrets.read()]);
     const stored = parseStored<Stored>(text, (value) => value.format >= 1 && Array.isArray(value.accounts));
+    const tokens = parseStored<Record<string, string>>(secret, Boolean) ?? {};
     if (!stored) {
+      const empty = new Registry(store, secrets, { format, accounts: [] }, tokens);
       // An iPhone's keychain outlives an uninstall.
-      if (secret) await secrets.clear();
-      return new Registry(store, secrets, { format, accounts: [] }, {});
+      if (secret) await empty.writeTokens(empty.tokensOfOthers());
+      return empty;
     }
     if (stored.format > format)
       throw new NewerFormat(
         'This diary was stored by a newer version of the app. Update the app to open it.',
       );
 
-    const registry = new Registry(
-      store,
-      secrets,
-      stored,
-      parseStored<Record<string, string>>(secret, Boolean) ?? {},
-    );
+    const registry = new Registry(store, secrets, stored, tokens);
     for (const migrate of migrations.slice(stored.format - 1)) {
       const accounts = await Promise.all(registry.accounts.map((account) => migrate(store, account)));
       await registry.write({ accounts, format: registry.stored.format + 1 });
@@ -110,6 +119,18 @@ export class Registry {
     return this.tokens[id];
   }
 
+  get tokensToRevoke(): string[] {
+    return Object.entries(this.tokens).flatMap(([owner, token]) =>
+      owner.startsWith(TO_REVOKE) ? token : [],
+    );
+  }
+
+  forgetRevoked(token: string): Promise<void> {
+    return this.serially(() =>
+      this.writeTokens(Object.fromEntries(Object.entries(this.tokens).filter(([, kept]) => kept !== token))),
+    );
+  }
+
   /** Takes up whatever an earlier sign-in to the same account left. */
   signIn(profile: Profile, token: string): Promise<void> {
     return this.serially(async () => {
@@ -117,7 +138,10 @@ export class Registry {
       await this.writeTokens({ ...this.tokensOfOthers(id), [id]: token });
       await this.write({
         ...this.stored,
-        accounts: [...this.others(id), { ...this.find(id), id, status: 'signedIn', profile }],
+        accounts: [
+          ...this.others(id),
+          { ...this.find(id), id, status: 'signedIn', profile, hasMoved: undefined },
+        ],
       });
     });
   }
@@ -140,7 +164,8 @@ export class Registry {
   /** The entry goes after the token, since it is what makes the next launch finish a wipe. */
   forget(id: string): Promise<void> {
     return this.serially(async () => {
-      await this.writeTokens(this.tokensOfOthers(id));
+      const token = this.find(id)?.owesRevocation && this.tokenOf(id);
+      await this.writeTokens({ ...this.tokensOfOthers(id), ...(token && { [TO_REVOKE + token]: token }) });
       await this.write({ ...this.stored, accounts: this.others(id) });
     });
   }
@@ -149,9 +174,12 @@ export class Registry {
     return this.accounts.filter((account) => account.id !== id);
   }
 
-  private tokensOfOthers(id: string): Record<string, string> {
+  /** With those still to be revoked. */
+  private tokensOfOthers(id?: string): Record<string, string> {
     return Object.fromEntries(
-      Object.entries(this.tokens).filter(([owner]) => owner !== id && this.find(owner)),
+      Object.entries(this.tokens).filter(
+        ([owner]) => owner.startsWith(TO_REVOKE) || (owner !== id && this.find(owner)),
+      ),
     );
   }
 

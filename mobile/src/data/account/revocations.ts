@@ -6,18 +6,22 @@ import type { Lifecycle } from './lifecycle';
 
 export class Revocations {
   private readonly retries = new Backoff();
+  /** Also in memory, since a visit's registry ends with the visit. */
+  private readonly owed = new Set<string>();
 
   constructor(private readonly lifecycle: Lifecycle) {}
 
   /** Never rejects: what fails is tried again. */
-  async send(): Promise<void> {
-    const { lifecycle } = this;
+  async send(justEnded?: string): Promise<void> {
+    const { lifecycle, owed } = this;
     if (!lifecycle.isRunning) return;
+    if (justEnded) owed.add(justEnded);
+    for (const token of lifecycle.registry.tokensToRevoke) owed.add(token);
     try {
-      for (const token of lifecycle.registry.tokensToRevoke) await this.revoke(token);
+      for (const token of [...owed]) await this.revoke(token);
       this.retries.reset();
     } catch (error) {
-      // Being offline is expected, and the sign-out has just cleared the problem log.
+      // Being offline is expected.
       if (!(error instanceof ApiError)) logFailure('Signing out on the server', error);
       if (lifecycle.isRunning) this.retries.schedule(() => void this.send());
     }
@@ -33,6 +37,7 @@ export class Revocations {
       const hasEnded = error instanceof ApiError && error.concernsAccount;
       if (!hasEnded) throw error;
     });
+    this.owed.delete(token);
     await lifecycle.serially(async () => {
       if (lifecycle.isRunning) await lifecycle.registry.forgetRevoked(token);
     });

@@ -8,14 +8,17 @@ import { APP_FAULT } from './problems';
 export type ServerStatus =
   | { is: 'deleted' }
   | { is: 'beingDeleted' }
-  | { is: 'signedOut' }
+  | { is: 'signedOut'; accountExists?: boolean }
+  | { is: 'revoked' }
   | { is: 'inUse'; profile: Profile }
   | { is: 'unknown'; reason: string };
 
 export function serverStatusAfter(error: ApiError): ServerStatus {
   if (error.code === 'account_deleted') return { is: 'deleted' };
   if (error.code === 'deletion_pending') return { is: 'beingDeleted' };
-  if (error.code === 'unauthorized' || error.code === 'session_expired') return { is: 'signedOut' };
+  if (error.code === 'session_revoked') return { is: 'revoked' };
+  if (error.code === 'session_expired') return { is: 'signedOut', accountExists: true };
+  if (error.code === 'unauthorized') return { is: 'signedOut' };
   return { is: 'unknown', reason: error.message };
 }
 

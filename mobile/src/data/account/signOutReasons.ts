@@ -4,13 +4,14 @@ import type { Account } from './registry';
 
 export interface SignOutReason {
   /** `deletionDropped` is an unconfirmed deletion of which the device has kept no record. */
-  is: 'deleted' | 'expired' | 'deletionUnconfirmed' | 'deletionDropped';
+  is: 'deleted' | 'revoked' | 'expired' | 'deletionUnconfirmed' | 'deletionDropped';
   /** Partly masked. Format 1 kept no address. */
   address?: string;
 }
 
 /** Read before the wipe, after which only memory knows of the account. */
-export function deletionOf(account: Account | undefined): SignOutReason | undefined {
+export function reasonForWipe(account: Account | undefined): SignOutReason | undefined {
+  if (account?.isRevoked) return { is: 'revoked', address: account.maskedAddress };
   return account?.isDeleted ? { is: 'deleted', address: account.maskedAddress } : undefined;
 }
 

@@ -16,6 +16,21 @@ export function markForWipe(registry: Registry, id: string): Promise<void> {
   return registry.update(id, () => ({ id, status: 'wiping' }));
 }
 
+export function markSignedOut(registry: Registry, id: string): Promise<void> {
+  return registry.update(id, () => ({ id, status: 'wiping', owesRevocation: true }));
+}
+
+/** An answer about an earlier token must not erase what a sign-in has opened since. */
+export async function markRevoked(registry: Registry, id: string, token: string): Promise<void> {
+  if (registry.tokenOf(id) !== token) return;
+  await registry.update(id, (account) => ({
+    id,
+    status: 'wiping',
+    isRevoked: true,
+    maskedAddress: maskedAddressOf(account),
+  }));
+}
+
 /** In one write with its address's held copies, since the mark forgets the address. */
 export function markDeleted(registry: Registry, id: string): Promise<void> {
   return registry.updateAll((accounts) => {
