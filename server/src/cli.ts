@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import envPaths from 'env-paths';
 import { version } from '../../package.json';
-import { backUp } from './backup/backup';
+import { backUp, requireServersUser } from './backup/backup';
 import { noteRestore, restore, warnOfUnusedSqlite } from './backup/restore';
 import { startServer } from './server';
 import { readSettings, StartError, type Settings } from './settings';
@@ -49,6 +49,7 @@ async function main(): Promise<void> {
   const given = readSettings(process.env, values['dev-origin']);
   const settings = { ...given, dataDir: given.dataDir ?? DEFAULT_DATA_DIR };
   const installation = { ...settings, sqliteDriverPath, log: console.log };
+  if (command) requireServersUser(settings.dataDir);
   if (takesFile) return (command === 'backup' ? backUp : restore)(installation, resolve(...files));
   if (command) return noteRestore(installation);
   warnOfUnusedSqlite(installation);

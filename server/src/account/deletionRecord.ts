@@ -3,7 +3,7 @@
 import { createHash } from 'node:crypto';
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { COPIED_TABLES, deleteOwnedRows } from '../backup/tables';
+import { accountIds, COPIED_TABLES, deleteOwnedRows } from '../backup/tables';
 import { flushFile } from '../db/flush';
 import { dataFile } from '../db/open';
 import { query, type Db } from '../db/query';
@@ -69,6 +69,10 @@ function linesInFile(dataDir: string): Set<string> {
   return new Set(existsSync(file) ? readFileSync(file, 'utf8').match(LINE) : []);
 }
 
+export function countRecordedAccounts(dataDir: string): number {
+  return [...linesInFile(dataDir)].filter((line) => line.startsWith('account')).length;
+}
+
 async function linesInDatabase(db: Db): Promise<string[]> {
   const lines: string[] = [];
   for (const [kind, { select }] of Object.entries(KINDS)) {
@@ -106,9 +110,8 @@ export async function enforceDeletions(db: Db, dataDir: string | undefined): Pro
     await noteDeletedAccount(db, account_id);
 
   const deleted = new Set((await KINDS.account.select(db)).map(({ hash }) => hash));
-  const accounts = await db.selectFrom('accounts').select('id').orderBy('id').execute();
-  const returned = accounts.filter(({ id }) => deleted.has(hashId(id)));
-  for (const { id } of returned) {
+  const returned = [...(await accountIds(db))].filter((id) => deleted.has(hashId(id)));
+  for (const id of returned) {
     const sessions = await db
       .selectFrom('sessions')
       .select('token_hash')

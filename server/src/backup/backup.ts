@@ -1,5 +1,6 @@
-import { existsSync, realpathSync, rmSync } from 'node:fs';
+import { existsSync, realpathSync, rmSync, statSync } from 'node:fs';
 import { dirname, join, sep } from 'node:path';
+import { DELETION_RECORD } from '../account/deletionRecord';
 import { moveIntoPlace } from '../db/flush';
 import { DATABASE_FILE } from '../db/open';
 import type { Log } from '../log';
@@ -15,6 +16,16 @@ export interface Installation {
   databaseUrl?: string;
   sqliteDriverPath: string;
   log: Log;
+}
+
+/** Run by root, a command would leave files in DATA_DIR that the server cannot open. */
+export function requireServersUser(dataDir: string): void {
+  if (process.getuid?.() !== 0) return;
+  const owners = ['secret', DELETION_RECORD].map(
+    (name) => statSync(join(dataDir, name), { throwIfNoEntry: false })?.uid,
+  );
+  if (owners.some(Boolean))
+    throw new StartError(`Run this as the server's user, who owns the files in ${dataDir}.`);
 }
 
 export async function withCurrentSnapshot<T>(installation: Installation, work: SnapshotUser<T>): Promise<T> {

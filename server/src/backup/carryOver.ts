@@ -11,7 +11,7 @@ import { addCheckpoint } from '../sync/checkpoints';
 import { carryAddresses, dropOldAccess } from './access';
 import type { Draft } from './draft';
 import { isSqliteDamage } from './snapshot';
-import { COPIED_TABLES, pagesOf } from './tables';
+import { accountIds, COPIED_TABLES, pagesOf } from './tables';
 
 async function carryUnfinishedDeletions(replaced: Db, draft: Draft): Promise<void> {
   for (const { id } of await selectMarked(replaced)) {
@@ -26,8 +26,7 @@ async function carryUnfinishedDeletions(replaced: Db, draft: Draft): Promise<voi
 }
 
 async function carryAllButDiaries(replaced: Db, draft: Draft): Promise<void> {
-  const accounts = await draft.db.selectFrom('accounts').select('id').execute();
-  const restored = new Set<unknown>(accounts.map(({ id }) => id));
+  const restored: Set<unknown> = await accountIds(draft.db);
   for (const { name, owner } of COPIED_TABLES.filter(({ kind }) => kind !== 'diary')) {
     for await (const rows of pagesOf(replaced, name)) {
       draft.insert(

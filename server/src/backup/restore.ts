@@ -1,6 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { DELETION_RECORD, enforceDeletions, saveDeletionRecord } from '../account/deletionRecord';
+import {
+  countRecordedAccounts,
+  DELETION_RECORD,
+  enforceDeletions,
+  saveDeletionRecord,
+} from '../account/deletionRecord';
 import { newEpoch, setEpoch } from '../db/epoch';
 import { DATABASE_FILE, openDatabase } from '../db/open';
 import type { Db } from '../db/query';
@@ -12,23 +17,26 @@ import { withBackupFile } from './file';
 import { withProgress } from './progress';
 import { replacePostgres } from './replacePostgres';
 import { replaceSqlite } from './replaceSqlite';
-import { COPIED_TABLES, countRows } from './tables';
+import { accountIds, COPIED_TABLES } from './tables';
 
 const DONE = 'Done. Each device will fetch its diary afresh and send what the backup lacks.';
 
 /** What follows when there is no earlier database to learn from. To be asked before the record is saved. */
 function describeLosses(dataDir: string): string {
   const record = join(dataDir, DELETION_RECORD);
+  const recorded = countRecordedAccounts(dataDir);
   return [
     'There was no earlier database to read in full. Any sign-out or change of address since the backup may be undone, and a plan or entry deleted since is back until a device that knows of it syncs.',
-    existsSync(record)
-      ? `The accounts recorded in ${record} stay deleted, and the lost devices signed out.`
-      : `${record} is missing too, so any account deleted since the backup is back. Tell your users: its owner must delete it again.`,
+    recorded > 0
+      ? `The accounts recorded in ${record} (${recorded}) stay deleted.`
+      : `No deletion is recorded in ${record}. If that file was lost too, any account deleted since the backup is back. Then tell your users, since its owner must delete it again.`,
   ].join('\n');
 }
 
-async function hasBeenUsed(db: Db): Promise<boolean> {
-  return (await countRows(db, 'accounts')) + (await countRows(db, 'deleted_tokens')) > 0;
+/** Not so if a server was started on an empty database after the real one was lost. */
+async function knowsEveryAccount(replaced: Db, draft: Draft): Promise<boolean> {
+  const known = await accountIds(replaced);
+  return [...(await accountIds(draft.db))].every((id) => known.has(id));
 }
 
 export function warnOfUnusedSqlite({ databaseUrl, dataDir, log }: Installation): void {
@@ -48,7 +56,7 @@ export async function restore(installation: Installation, file: string): Promise
       log('Carrying over deletions and sign-outs');
       await cancelEmailChanges(draft.db);
       if (!replaced) await enforceDeletions(draft.db, dataDir);
-      else if ((await carryOver(replaced, draft, dataDir)) && (await hasBeenUsed(replaced))) {
+      else if ((await carryOver(replaced, draft, dataDir)) && (await knowsEveryAccount(replaced, draft))) {
         outcome = 'The deletions, sign-outs and changes of address in the replaced database still stand.';
       }
       await saveDeletionRecord(draft.db, dataDir);

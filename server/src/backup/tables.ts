@@ -76,6 +76,11 @@ export async function countRows(db: Db, table: TableName): Promise<number> {
   return rows[0]?.total ?? 0;
 }
 
+export async function accountIds(db: Db): Promise<Set<string>> {
+  const accounts = await db.selectFrom('accounts').select('id').orderBy('id').execute();
+  return new Set(accounts.map(({ id }) => id));
+}
+
 export async function deleteOwnedRows(db: Db, { name, owner }: Table, accountId: string): Promise<void> {
   if (owner) await sql`delete from ${sql.table(name)} where ${sql.id(owner)} = ${accountId}`.execute(db);
 }
