@@ -96,6 +96,7 @@ test('every table in the catalogue is covered by deletion', async () => {
     sign_in_codes: [1, 0],
     // The address's counts go. The network's is tied to no account, and expires within the hour.
     rate_counts: [3, 1],
+    deleted_accounts: [0, 1],
     deleted_tokens: [0, 1],
     revoked_tokens: [0, 0],
     server_state: [1, 1],
