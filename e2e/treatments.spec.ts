@@ -180,10 +180,8 @@ test('a plan is paused, resumed with its later steps shifted, ended, reopened an
   await button(page, 'End now').click();
   await expect(summary).toContainText('Ended');
   await button(page, 'Start again').click();
-  for (const step of [1, 2]) {
-    await expect(field(page, `Step ${step} amount`)).toHaveValue('');
-    await field(page, `Step ${step} amount`).fill(String(100 - step * 25));
-  }
+  await expect(field(page, 'Amount')).toHaveValue('');
+  await field(page, 'Amount').fill('75');
   await button(page, 'Save').click();
   await expect(dialog(page)).toContainText('This overlaps another Eltrombopag plan');
   await button(page, 'Keep editing').click();
