@@ -127,7 +127,9 @@ export class Registry {
 
   forgetRevoked(token: string): Promise<void> {
     return this.serially(() =>
-      this.writeTokens(Object.fromEntries(Object.entries(this.tokens).filter(([, kept]) => kept !== token))),
+      this.writeTokens(
+        Object.fromEntries(Object.entries(this.tokens).filter(([owner]) => owner !== TO_REVOKE + token)),
+      ),
     );
   }
 
