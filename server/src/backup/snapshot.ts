@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { isKnownMigration } from '../db/migrations';
 import type { Db } from '../db/query';
+import { withStatementCache } from '../db/sqliteFile';
 import { StartError } from '../settings';
 import { BACKED_UP_TABLES, countRows, pagesOf, type Row, type TableName } from './tables';
 
@@ -22,7 +23,7 @@ export interface Snapshot {
 export type SnapshotUser<T> = (snapshot: Snapshot) => Promise<T>;
 
 export function queryBuilderOn(connection: Sqlite.Database): Db {
-  return new Kysely({ dialect: new SqliteDialect({ database: connection }) });
+  return new Kysely({ dialect: new SqliteDialect({ database: withStatementCache(connection) }) });
 }
 
 export function tooNew(source: string): StartError {

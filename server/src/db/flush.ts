@@ -10,15 +10,11 @@ function flush(path: string, flags: string): void {
   }
 }
 
-export function flushFolderOf(file: string): void {
-  // Windows cannot flush a folder.
-  if (process.platform !== 'win32') flush(dirname(file), 'r');
-}
-
 /** Returns once the file and its name would survive a power cut. */
 export function flushFile(file: string): void {
   flush(file, 'r+');
-  flushFolderOf(file);
+  // Windows cannot flush a folder.
+  if (process.platform !== 'win32') flush(dirname(file), 'r');
 }
 
 /** After a crash, `target` is either what it was or the whole of `file`. */

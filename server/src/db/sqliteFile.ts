@@ -2,7 +2,6 @@ import { close, closeSync, openSync, renameSync, statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
 import { flushFile } from './flush';
-import { flushFolderOf } from './flush';
 import { DatabaseFailure } from './query';
 
 export const IN_MEMORY = ':memory:';
