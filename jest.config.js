@@ -42,7 +42,7 @@ module.exports = {
     phone('ios'),
     phone('android'),
     release('phones'),
-    release('bundles'),
+    { ...release('bundles'), globalSetup: '<rootDir>/test/bundles/atMidday.cjs' },
     release('packages'),
     release('install'),
   ],

@@ -1,4 +1,5 @@
 // Each phone's release bundle, run against the real server. It shows nothing of layout or native behaviour.
+import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { addDays, localDay, toInstant } from '@symptom-diary/core/time';
@@ -47,7 +48,11 @@ describe.each(['android', 'ios'] as const)('the %s bundle', (platform) => {
       const email = 'patient@example.org';
       server = await startTestServer();
       ({ token } = await server.signIn(email));
-      planId = (await call('POST', '/plans', PLAN)).json().id;
+      planId = randomUUID();
+      const createdAt = `${PLAN.startDate}T00:00:00Z`;
+      await call('POST', '/changes', {
+        writes: [{ collection: 'plans', id: planId, fields: PLAN, createdAt }],
+      });
 
       phone = new Phone(bundle, server.url);
       await phone.launch();
