@@ -154,7 +154,7 @@ for (const token of ['live', 'expired']) {
       await server.restart({ now: () => new Date(Date.now() + 91 * 86_400_000) });
       mend();
       await diary.reload();
-      await expect(diary.getByText('Your sign-in has run out')).toBeVisible();
+      await expect(diary.getByText(/^The sign-in for \w+•••@\S+ has run out/)).toBeVisible();
     }
     expect(Object.keys((await readStorage(diary)).indexed).join()).toContain('outbox');
 
@@ -168,14 +168,61 @@ for (const token of ['live', 'expired']) {
   });
 }
 
-test('/delete-account deletes without the app or onboarding', async ({ page, server, signIn }) => {
-  const { profile } = await server.direct().signIn(EMAIL);
+test('/delete-account deletes one account after another, without the app or onboarding', async ({
+  page,
+  server,
+  signIn,
+}) => {
   await page.goto('/delete-account');
-  await signIn(page);
-  await confirm(page);
-  await expectForgotten(page);
-  expect((await server.direct().signIn(EMAIL)).profile.id).not.toBe(profile.id);
+  const headings = await page.evaluateHandle(() => {
+    const seen = new Set();
+    const note = () =>
+      document.querySelectorAll('[role=heading]').forEach(({ textContent }) => seen.add(textContent));
+    new MutationObserver(note).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
+    return seen;
+  });
+  for (const name of ['first', 'second']) {
+    const email = `${name}@example.org`;
+    const { profile } = await server.direct().signIn(email);
+    await signIn(page, email);
+    await confirm(page);
+    await expectForgotten(page);
+    await expect(page.getByText(/•••/)).toContainText(`${name.slice(0, 2)}•••@example.org`);
+    expect((await server.direct().signIn(email)).profile.id).not.toBe(profile.id);
+  }
+  const seen = await headings.evaluate((all) => [...all]);
+  expect(seen).toContain('Deleting your data');
+  expect(seen).not.toContain('Deletion not finished');
 });
+
+for (const [way, leave] of Object.entries({
+  'its arrow': (page) => button(page, 'Back').last().click(),
+  "the browser's Back": (page) => page.goBack(),
+})) {
+  test(`/delete-account stores nothing, and leaving by ${way} signs out`, async ({
+    api,
+    page,
+    server,
+    signIn,
+  }) => {
+    await api.create('platelets', COUNT);
+    await page.goto('/privacy');
+    await page.getByRole('button', { name: /Delete an account/ }).click();
+    await signIn(page);
+    await expect(page.getByText('1 platelet count', { exact: true })).toBeVisible();
+    expect((await readStorage(page)).indexed).toEqual({});
+
+    await leave(page);
+    await expect.poll(() => server.requests).toContain('POST /auth/sign-out');
+    await page.getByRole('button', { name: /Delete an account/ }).click();
+    await expect(page.getByRole('textbox', { name: 'Email', exact: true })).toHaveValue('');
+    expect((await readStorage(page)).indexed).toEqual({});
+  });
+}
 
 test('/delete-account makes no account for an address that has none', async ({ page, server }) => {
   await page.goto('/delete-account');
