@@ -166,10 +166,14 @@ test('offline, the full export and the summary hold an unsent entry, and say wha
   expect(file).toMatchObject({ formatVersion: 1, caveat: expect.stringContaining('last synced') });
   expect(file.records.platelets).toMatchObject([{ value: 42 }, { value: 25, sync: 'pending' }]);
   await expect(page.getByRole('group', { name: 'Export my data' })).toContainText('last synced');
-  expect(readCsv(await exportAll(page, 'CSV'))[1]).toMatchObject({ 'Platelet count': '25', Sync: 'pending' });
+  expect(readCsv(await exportAll(page, 'CSV'))[2]).toMatchObject({ 'Platelet count': '25', Sync: 'pending' });
 
   await page.getByRole('button', { name: 'Share summary' }).click();
-  expect(readCsv(await download(page, 'Download CSV'))).toMatchObject([{ 'Platelet count': '25' }]);
+  expect(readCsv(await download(page, 'Download CSV'))).toMatchObject([
+    { Record: 'May be partial', Note: expect.stringContaining('last synced') },
+    { 'Platelet count': '25' },
+  ]);
+  await expect(await printedPages(page)).toContainText('May be partial. This device last synced');
   await page.context().setOffline(false);
-  await expect.poll(() => api.list('exports')).toHaveLength(1);
+  await expect.poll(() => api.list('exports')).toHaveLength(2);
 });

@@ -66,6 +66,13 @@ test.each(Object.keys(profileSchema.shape))('a change to the profile’s %s chan
   expect(diaryCsv(exported(diaryOf({}), changed))).not.toBe(diaryCsv(exported(diaryOf({}))));
 });
 
+test('the CSV file opens with its caveat, if it has one', () => {
+  const records = diaryOf(SAMPLES);
+  const [first, ...rest] = readCsv(diaryCsv(exported(records, { caveat: 'Not synced.' })));
+  expect(first).toMatchObject({ Record: 'May be partial', Note: 'Not synced.' });
+  expect(rest).toEqual(readCsv(diaryCsv(exported(records))));
+});
+
 test('the JSON file has a format version, the profile and every record as it is stored', () => {
   const records = diaryOf(SAMPLES);
   expect(JSON.parse(diaryJson(exported(records, { caveat: 'Not synced.' })))).toEqual({

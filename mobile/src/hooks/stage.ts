@@ -4,17 +4,21 @@ import { useDiaryStore } from '@/stores/accountManager';
 /** Which set of screens the person may see. */
 export type Stage = 'welcome' | 'onboarding' | 'diary';
 
-function stageOf(phase: string, isOnboarded: boolean): Stage {
-  if (phase !== 'signedIn' && phase !== 'deleting') return 'welcome';
+function isInApp({ phase, isVisit }: { phase: string; isVisit?: boolean }): boolean {
+  return !isVisit && (phase === 'signedIn' || phase === 'deleting');
+}
+
+function stageOf(isSignedIn: boolean, isOnboarded: boolean): Stage {
+  if (!isSignedIn) return 'welcome';
   return isOnboarded ? 'diary' : 'onboarding';
 }
 
 export function useStage(): Stage {
-  const phase = useAccount((account) => account.phase);
+  const isSignedIn = useAccount(isInApp);
   const isOnboarded = useDiaryStore(({ profile }) => !!profile?.onboardedAt);
-  return stageOf(phase, isOnboarded);
+  return stageOf(isSignedIn, isOnboarded);
 }
 
 export function currentStage(): Stage {
-  return stageOf(useAccount.getState().phase, !!useDiaryStore.getState().profile?.onboardedAt);
+  return stageOf(isInApp(useAccount.getState()), !!useDiaryStore.getState().profile?.onboardedAt);
 }

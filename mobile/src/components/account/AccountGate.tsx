@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Screen } from '@/components/common/Screen';
-import { DeletionElsewhere } from './deletion/DeletionElsewhere';
-import { DeletionUnfinished } from './deletion/DeletionUnfinished';
+import { DeletionProgress } from './deletion/DeletionProgress';
 import { RestoreOffer } from './held/RestoreOffer';
 import { useRunningClock } from '@/hooks/clock';
 import { startApp, useAccount } from '@/stores/account';
@@ -10,11 +9,12 @@ import { startApp, useAccount } from '@/stores/account';
 /** Shows the app, or the one screen that takes its place while the diary cannot be used. */
 export function AccountGate({ children }: { children: ReactNode }): ReactNode {
   const phase = useAccount((account) => account.phase);
-  const deletionTyped = useAccount((account) => account.deletionTyped);
+  const isVisit = useAccount((account) => account.isVisit);
   const offeredId = useAccount((account) => account.offeredId);
   useRunningClock();
   if (phase === 'starting') return null;
-  if (phase === 'deleting') return deletionTyped ? <DeletionUnfinished /> : <DeletionElsewhere />;
+  // A visit's page shows its own deletion, so that it is still open afterwards.
+  if (phase === 'deleting' && !isVisit) return <DeletionProgress />;
   if (offeredId) return <RestoreOffer id={offeredId} />;
   if (phase === 'otherTab') return <OpenInOtherTab />;
   if (phase === 'unreadable') return <StorageProblem />;

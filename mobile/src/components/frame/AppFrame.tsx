@@ -19,6 +19,7 @@ if (Platform.OS === 'web') enableScreens();
 
 export function AppFrame(): ReactElement {
   const phase = useAccount((account) => account.phase);
+  const isVisit = useAccount((account) => account.isVisit);
 
   useEffect(() => {
     if (phase !== 'starting') hide();
@@ -31,7 +32,7 @@ export function AppFrame(): ReactElement {
           <Navigator />
         </StatusFrame>
         {phase === 'signedIn' && <BackgroundWork />}
-        {phase === 'visiting' && <VisitGuard />}
+        {isVisit && <VisitGuard />}
       </AccountGate>
       <ToastHost />
       <QuestionHost />

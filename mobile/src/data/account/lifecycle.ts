@@ -91,7 +91,8 @@ export class Lifecycle {
     const { session } = this;
     if (!session) return;
     // Takes the diary's screens down first, so that none of them schedules or stores anything anew.
-    if (this.isRunning) this.show({ phase: 'starting' });
+    // A visit has none, and `starting` would lose its page.
+    if (this.isRunning) this.show({ phase: this.isVisit ? 'signedOut' : 'starting' });
     this.session = undefined;
     await session.close();
   }
