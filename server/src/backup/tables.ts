@@ -48,7 +48,8 @@ export const BACKED_UP_TABLES = COPIED_TABLES.filter(({ kind }) => kind !== 'pen
   ({ name }) => name,
 );
 
-const PAGE_ROWS = 500;
+/** Small enough that a page is collected young. Larger ones cost tens of megabytes. */
+const PAGE_ROWS = 100;
 
 /** Reads a table in the order of its key, a page at a time. No page is empty. */
 export async function* pagesOf<Name extends TableName>(
