@@ -2,6 +2,7 @@ import type { Deletions } from './account/deletions';
 import { finishDueEmailChanges } from './account/emailChange';
 import { deleteExpiredCodes } from './auth/codes';
 import { deleteExpiredCounts } from './auth/counts';
+import { unusedSqliteEraser } from './backup/unusedSqlite';
 import type { Context } from './context';
 import { warnIfOutgrown } from './db/capacity';
 import { logFailure } from './log';
@@ -16,7 +17,12 @@ export interface Maintenance {
 }
 
 /** The work that no request asks for: at start-up, and then on a timer. */
-export function startMaintenance(context: Context, deletions: Deletions): Maintenance {
+export function startMaintenance(
+  context: Context,
+  deletions: Deletions,
+  sqliteDriverPath: string,
+): Maintenance {
+  const eraseFromUnusedSqlite = unusedSqliteEraser(context, sqliteDriverPath);
   let sizeCheckedMs = -Infinity;
   let round = runRound(true);
   let timer: NodeJS.Timeout | undefined;
@@ -31,6 +37,7 @@ export function startMaintenance(context: Context, deletions: Deletions): Mainte
   async function runRound(isStartUp: boolean): Promise<void> {
     const report = (task: string) => (error: unknown) => logFailure(context.log, task, error);
     await deletions.resume(isStartUp).catch(report('Finishing a deletion'));
+    await eraseFromUnusedSqlite().catch(report('Erasing from the unused SQLite file'));
     await finishDueEmailChanges(context).catch(report('Changing an email address'));
     await context.database
       .write(async (db) => {

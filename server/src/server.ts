@@ -64,7 +64,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await database.close().finally(unlock);
     throw error;
   }
-  const maintenance = startMaintenance(context, deletions);
+  const maintenance = startMaintenance(context, deletions, options.sqliteDriverPath);
 
   async function close(): Promise<void> {
     deletions.interrupt();

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   countRecordedAccounts,
@@ -7,7 +6,7 @@ import {
   saveDeletionRecord,
 } from '../account/deletionRecord';
 import { newEpoch, setEpoch } from '../db/epoch';
-import { DATABASE_FILE, openDatabase } from '../db/open';
+import { openDatabase } from '../db/open';
 import type { Db } from '../db/query';
 import { cancelEmailChanges } from './access';
 import { withCurrentSnapshot, type Installation } from './backup';
@@ -18,6 +17,7 @@ import { withProgress } from './progress';
 import { replacePostgres } from './replacePostgres';
 import { replaceSqlite } from './replaceSqlite';
 import { accountIds, COPIED_TABLES } from './tables';
+import { warnOfUnusedSqlite } from './unusedSqlite';
 
 const DONE = 'Done. Each device will fetch its diary afresh and send what the backup lacks.';
 
@@ -37,13 +37,6 @@ function describeLosses(dataDir: string): string {
 async function knowsEveryAccount(replaced: Db, draft: Draft): Promise<boolean> {
   const known = await accountIds(replaced);
   return [...(await accountIds(draft.db))].every((id) => known.has(id));
-}
-
-export function warnOfUnusedSqlite({ databaseUrl, dataDir, log }: Installation): void {
-  const file = join(dataDir, DATABASE_FILE);
-  if (databaseUrl && existsSync(file)) {
-    log(`${file} is not in use, so deletions do not reach it. Remove it once you have moved to PostgreSQL.`);
-  }
 }
 
 export async function restore(installation: Installation, file: string): Promise<void> {

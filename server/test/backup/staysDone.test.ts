@@ -194,3 +194,19 @@ describe('a SQLite file', () => {
     await expectStillDeleted();
   },
 );
+
+(process.env.TEST_DATABASE_URL ? test : test.skip)(
+  'an account deleted after a move to PostgreSQL leaves the old SQLite file too',
+  async () => {
+    await install('SQLite');
+    host.backUp();
+    host.env.DATABASE_URL = await freshDatabaseUrl();
+    await host.restore();
+    await call(gone, 'DELETE', '/account');
+    // A start runs the maintenance at once.
+    await host.stop();
+    await host.start();
+    await expectStillDeleted();
+    expect(tracesInFiles(host.dataDir, ['a note'])).not.toEqual([]);
+  },
+);
