@@ -1,10 +1,10 @@
 // A database's contents at one moment, read without changing or migrating it.
 import { statSync } from 'node:fs';
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { isKnownMigration } from '../db/migrations';
 import type { Db } from '../db/query';
-import { withStatementCache } from '../db/sqliteFile';
+import { connectToRead, withStatementCache } from '../db/sqliteFile';
 import { StartError } from '../settings';
 import { BACKED_UP_TABLES, countRows, pagesOf, type Row, type TableName } from './tables';
 
@@ -56,9 +56,10 @@ export async function snapshotOf(db: Db, source: string, wanted = BACKED_UP_TABL
 }
 
 export async function withSqliteSnapshot<T>(file: string, work: SnapshotUser<T>): Promise<T> {
-  const connection = new Sqlite(file, { readonly: true });
+  let connection: Sqlite.Database | undefined;
   const damaged = new StartError(`${file} is damaged or cut short.`);
   try {
+    connection = connectToRead(file);
     connection.exec('begin');
     if (connection.pragma('quick_check(1)', { simple: true }) !== 'ok') throw damaged;
     // SQLite reads the missing end of a last page as zeros.
@@ -67,7 +68,7 @@ export async function withSqliteSnapshot<T>(file: string, work: SnapshotUser<T>)
   } catch (error) {
     throw isSqliteDamage(error) ? damaged : error;
   } finally {
-    connection.close();
+    connection?.close();
   }
 }
 

@@ -21,6 +21,22 @@ export function connectSqlite(file: string): Sqlite.Database {
   return connection;
 }
 
+/** For another process than the server's. While it is open, no rewrite can replace the file. */
+export function connectToRead(file: string): Sqlite.Database {
+  const inode = inodeOf(file);
+  const connection = new Sqlite(file, { readonly: true });
+  try {
+    // The first read takes the lock, and a rewrite may have finished just before it.
+    connection.pragma('schema_version');
+    if (inodeOf(file) === inode) return connection;
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  connection.close();
+  return connectToRead(file);
+}
+
 /** The server's statements are a fixed set, so the cache needs no bound. */
 export function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
