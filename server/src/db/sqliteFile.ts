@@ -38,7 +38,7 @@ export function connectToRead(file: string): Sqlite.Database {
 }
 
 /** The server's statements are a fixed set, so the cache needs no bound. */
-function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+export function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => connection.close(),
