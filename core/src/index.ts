@@ -2,6 +2,7 @@ export * from './api';
 export * from './dosing';
 export * from './entries';
 export * from './export';
+export * from './import';
 export * from './medications';
 export * from './records';
 export * from './reminders';
