@@ -94,6 +94,7 @@ export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): S
     ['Sign out other devices', '/settings', tap(/^Sign out other/), dialog],
     ['Email address', '/settings/email'],
     ['Profile', '/settings/profile'],
+    ['Your history', '/history'],
     ['Problem log', '/problem-log'],
     ['Credits', '/settings/credits'],
     ['Delete my data', '/settings/delete'],

@@ -3,6 +3,11 @@ import { currentStage, type Stage } from './stage';
 
 const HOMES: Record<Stage, Href> = { welcome: '/welcome', onboarding: '/onboarding', diary: '/' };
 
+/** A press handler that opens the screen. */
+export function linkTo(path: Href): () => void {
+  return () => router.navigate(path);
+}
+
 export function goHome(): void {
   router.replace(HOMES[currentStage()]);
 }

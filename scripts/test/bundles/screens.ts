@@ -20,6 +20,7 @@ export const SCREENS = [
   ['/treatments/PLAN', 'Delete treatment'],
   ['/doses?time=08:00', 'Doses'],
   ['/visits', 'Appointments'],
+  ['/history', 'Type old counts'],
   ['/conflicts', 'Changes to check'],
   ['/not-synced', 'Not synced'],
   ['/settings/credits', 'Libraries under ISC'],

@@ -1,8 +1,8 @@
 import { PLATELET_UNIT } from '@symptom-diary/core/records';
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { APP_VERSION } from '@/constants/version';
 import { NO_ADVICE_NOTICE } from '@/constants/wording';
+import { linkTo } from '@/hooks/navigation';
 import { useProfile } from '@/hooks/profile';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { ActivitySettings } from '@/components/trends/activity/ActivitySettings';
@@ -20,8 +20,6 @@ import { askToSignOutOthers } from '@/components/account/askToSignOutOthers';
 
 const APPEARANCES = { dark: 'Dark', light: 'Light', system: 'System' } as const;
 
-const open = (path: Href) => () => router.navigate(path);
-
 export function SettingsScreen(): ReactElement {
   const { displayName, diagnosisYear, plateletReference, email, emailChange } = useProfile();
   const appearance = usePreferences((preferences) => preferences.appearance);
@@ -33,13 +31,13 @@ export function SettingsScreen(): ReactElement {
           icon="person-outline"
           title={displayName ?? 'Your profile'}
           detail={diagnosisYear ? `Diagnosed in ${diagnosisYear}` : 'Name and year of diagnosis'}
-          onPress={open('/settings/profile')}
+          onPress={linkTo('/settings/profile')}
         />
         <Row
           icon="analytics-outline"
           title="Reference value"
           detail={`${plateletReference} ${PLATELET_UNIT}`}
-          onPress={open('/settings/profile')}
+          onPress={linkTo('/settings/profile')}
         />
       </Section>
       <Section label="Appearance">
@@ -61,19 +59,25 @@ export function SettingsScreen(): ReactElement {
           icon="share-outline"
           title="Share summary"
           detail="A PDF and CSV for a clinic visit"
-          onPress={open('/share')}
+          onPress={linkTo('/share')}
+        />
+        <Row
+          icon="time-outline"
+          title="Bring in your history"
+          detail="Import counts or an export, and add past treatments"
+          onPress={linkTo('/history')}
         />
         <DataExport />
       </Section>
       <Section label="About">
         <Notice tone="quiet" message={NO_ADVICE_NOTICE} />
-        <Row icon="lock-closed-outline" title="Privacy" onPress={open('/privacy')} />
-        <Row icon="ribbon-outline" title="Licences and credits" onPress={open('/settings/credits')} />
+        <Row icon="lock-closed-outline" title="Privacy" onPress={linkTo('/privacy')} />
+        <Row icon="ribbon-outline" title="Licences and credits" onPress={linkTo('/settings/credits')} />
         <Row
           icon="bug-outline"
           title="Problem log"
           detail={`App version ${APP_VERSION}`}
-          onPress={open('/problem-log')}
+          onPress={linkTo('/problem-log')}
         />
       </Section>
       <Section label="Account">
@@ -85,7 +89,7 @@ export function SettingsScreen(): ReactElement {
               ? `Waiting to change to ${emailChange.email}`
               : 'Keep your diary when your mailbox changes'
           }
-          onPress={open('/settings/email')}
+          onPress={linkTo('/settings/email')}
         />
         <Row
           icon="phone-portrait-outline"
@@ -101,7 +105,7 @@ export function SettingsScreen(): ReactElement {
           icon="trash-outline"
           title="Delete my data"
           detail="Your account and every entry in it"
-          onPress={open('/settings/delete')}
+          onPress={linkTo('/settings/delete')}
         />
       </Section>
     </Screen>

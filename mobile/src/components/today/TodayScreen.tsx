@@ -8,6 +8,7 @@ import { FirstConflict } from '@/components/sync/FirstConflict';
 import { DueDosesCard } from '@/components/treatments/doses/DueDosesCard';
 import { AddButton } from '@/components/diary/entries/AddButton';
 import { Greeting } from './Greeting';
+import { HistoryOffer } from './HistoryOffer';
 import { SyncNowButton } from '@/components/sync/SyncNowButton';
 import { LatestCountCard } from './LatestCountCard';
 import { NextAppointmentCard } from './NextAppointmentCard';
@@ -32,6 +33,7 @@ export function TodayScreen(): ReactElement {
       <LatestCountCard />
       <DueDosesCard />
       <Deferred>
+        <HistoryOffer />
         <TodaysEntriesCard />
         <NextAppointmentCard />
         <SyncNowButton refreshing={refreshing} onRefresh={() => void refresh()} />

@@ -17,6 +17,8 @@ export interface Preferences {
   repeatReminders: boolean;
   appointmentReminders: boolean;
   activityConnected: boolean;
+  /** Whether Today offers to bring in a history. */
+  offersHistory: boolean;
   /** The codes for a change of address that the user has gone to fetch. */
   emailCodes?: EmailCodesAnswer & { sentMs: number };
 }
@@ -27,6 +29,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   repeatReminders: false,
   appointmentReminders: true,
   activityConnected: false,
+  offersHistory: true,
 };
 
 export interface Account {

@@ -1,0 +1,42 @@
+import type { Collection } from '@symptom-diary/core/records';
+import { ALL_DAYS } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { linkTo } from '@/hooks/navigation';
+import { useRecordsOfEach } from '@/hooks/records';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
+
+/** Every way of bringing in what happened before the diary. */
+export function HistoryScreen(): ReactElement {
+  const held = useRecordsOfEach(['platelets'], ALL_DAYS);
+
+  function soFar(collection: Collection): string | undefined {
+    const count = held?.[collection]?.length;
+    return count ? `${count} so far` : undefined;
+  }
+
+  return (
+    <Screen title="Your history">
+      <Text tone="quiet">Add as much as you have, in any order. You can come back to this from Settings.</Text>
+      <Section label="Platelet counts">
+        <Row
+          icon="keypad-outline"
+          title="Type old counts"
+          detail="One after another, from letters or reports"
+          aside={soFar('platelets')}
+          onPress={linkTo('/log/platelets')}
+        />
+      </Section>
+      <Section label="Your story">
+        <Row
+          icon="person-outline"
+          title="About you"
+          detail="Date of birth, allergies, other conditions and contacts"
+          onPress={linkTo('/settings/profile')}
+        />
+      </Section>
+    </Screen>
+  );
+}
