@@ -2,7 +2,7 @@
 import type { TreatmentPlan } from '../dosing';
 import type { Target } from '../merge';
 import { RECORD_TYPES, whenOf } from '../records';
-import { formatDay, formatInstant, isDay } from '../time';
+import { formatWhen } from '../time';
 import { factsOf, type Facts } from './facts';
 
 /** An absent version is a deletion. */
@@ -36,8 +36,7 @@ function subjectOf(collection: Target, fields: object, { Medicine: medicine }: F
   const name = [medicine, RECORD_TYPES[collection].one].filter(Boolean).join(' ');
   const title = name.charAt(0).toUpperCase() + name.slice(1);
   if (collection === 'plans') return title;
-  const when = whenOf(collection, fields);
-  return `${title}, ${isDay(when) ? formatDay(when) : formatInstant(when)}`;
+  return `${title}, ${formatWhen(whenOf(collection, fields))}`;
 }
 
 function explain({ collection, kind, kept, other }: Versions): Pick<ConflictWords, 'cause' | 'takeLabel'> {

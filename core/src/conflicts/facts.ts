@@ -1,5 +1,6 @@
 // All that a person entered in a record, as labelled lines.
 import { describeStep, endOf, formatAmount, stepsOf, type TreatmentPlan } from '../dosing';
+import { describeBleedLength } from '../entries';
 import { RECORD_COLUMNS, type Columns } from '../export/columns';
 import { planName } from '../medications';
 import type { Target } from '../merge';
@@ -8,7 +9,10 @@ import {
   APPOINTMENT_TYPES,
   BLEED_SEVERITIES,
   BLEED_TYPES,
+  diagnosisDate,
   DOSE_STATUSES,
+  EVENT_TYPES,
+  formatCount,
   INFUSION_LOCATIONS,
   MEDICINE_FORMS,
   MOODS,
@@ -17,12 +21,13 @@ import {
   PLATELET_UNIT,
   whenOf,
   type Collection,
+  type Contact,
   type DoseLogFields,
   type FieldsOf,
   type PlanFields,
   type ProfileFields,
 } from '../records';
-import { formatDay, formatInstant, isDay } from '../time';
+import { formatDay, formatInstant, formatPartialDate, formatPartialDates, formatWhen } from '../time';
 
 /** Text by label, in the order to show. */
 export type Facts = Record<string, string | undefined>;
@@ -34,15 +39,25 @@ function exportedFacts(collection: Collection, fields: object): Facts {
   const { Note, ...facts } = Object.fromEntries(
     columns.map(([heading, cell]) => [heading, String(cell(fields) ?? '') || undefined]),
   );
-  const when = whenOf(collection, fields);
-  return { ...facts, When: isDay(when) ? formatDay(when) : formatInstant(when), Note };
+  return { ...facts, When: formatWhen(whenOf(collection, fields)), Note };
 }
 
-function profileFacts({ displayName, diagnosisYear, plateletReference }: ProfileFields): Facts {
+function describeContact(contact: Contact | undefined): string | undefined {
+  return contact && [contact.name, contact.phone].filter(Boolean).join(', ');
+}
+
+function profileFacts(profile: ProfileFields): Facts {
+  const diagnosed = diagnosisDate(profile);
   return {
-    Name: displayName,
-    'Year of diagnosis': diagnosisYear?.toString(),
-    'Reference value': `${plateletReference} ${PLATELET_UNIT}`,
+    Name: profile.displayName,
+    'Date of birth': profile.birthDate && formatDay(profile.birthDate),
+    Diagnosed: diagnosed && formatPartialDate(diagnosed),
+    'Reference value': `${profile.plateletReference} ${PLATELET_UNIT}`,
+    Allergies: profile.allergies,
+    'Other conditions': profile.otherConditions,
+    'Care team': describeContact(profile.careTeam),
+    'Emergency contact': describeContact(profile.emergencyContact),
+    'Care team’s instructions': profile.careInstructions,
   };
 }
 
@@ -66,6 +81,8 @@ function planFacts(plan: PlanFields): Facts {
     ...Object.fromEntries([...steps, ...pauses]),
     'Last day': end && formatDay(end),
     Status: plan.endedAt ? `Ended ${formatInstant(plan.endedAt)}` : PLAN_STATUSES[plan.status],
+    'Why it stopped': plan.endReason,
+    Note: plan.note,
   };
 }
 
@@ -85,18 +102,18 @@ function doseFacts(log: DoseLogFields, plans: readonly TreatmentPlan[]): Facts {
 
 /** A type that is not listed is described by its columns in the CSV. */
 const DESCRIBERS: { [C in Collection]?: Describer<FieldsOf<C>> } = {
-  platelets: ({ value, takenAt, source, note }) => ({
-    Count: `${value} ${PLATELET_UNIT}`,
-    When: formatInstant(takenAt),
+  platelets: ({ value, below, takenAt, source, note }) => ({
+    Count: `${formatCount({ value, below })} ${PLATELET_UNIT}`,
+    When: formatWhen(takenAt),
     Source: PLATELET_SOURCES[source],
     Note: note,
   }),
-  bleeds: ({ severity, type, durationMin, occurredAt, note }) => ({
-    Severity: BLEED_SEVERITIES[severity],
-    Type: BLEED_TYPES[type],
-    Duration: `${durationMin} min`,
-    When: formatInstant(occurredAt),
-    Note: note,
+  bleeds: (bleed) => ({
+    Severity: BLEED_SEVERITIES[bleed.severity],
+    Type: BLEED_TYPES[bleed.type],
+    Duration: describeBleedLength(bleed) ?? 'Not known',
+    When: formatInstant(bleed.occurredAt),
+    Note: bleed.note,
   }),
   wellbeing: ({ fatigue, mood, note }) => ({
     Fatigue: `${fatigue} of 10`,
@@ -111,6 +128,19 @@ const DESCRIBERS: { [C in Collection]?: Describer<FieldsOf<C>> } = {
     Place: place,
     Reminder: APPOINTMENT_REMINDERS[reminder],
     Notes: notes,
+  }),
+  events: ({ type, title, date, endDate, note }) => ({
+    Type: EVENT_TYPES[type],
+    Title: title,
+    When: formatPartialDates(date, endDate),
+    Note: note,
+  }),
+  pastTreatments: (course) => ({
+    Medicine: planName(course),
+    When: formatPartialDates(course.date, course.endDate),
+    'Number of doses': course.doseCount?.toString(),
+    'What happened': course.outcome,
+    'Why it stopped': course.endReason,
   }),
   // Nobody types these, so they never clash.
   activity: () => ({}),

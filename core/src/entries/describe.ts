@@ -1,16 +1,19 @@
+import { planName } from '../medications';
 import {
   APPOINTMENT_TYPES,
   BLEED_SEVERITIES,
   BLEED_TYPES,
   BODY_AREAS,
   BRUISE_SIZES,
+  EVENT_TYPES,
+  formatCount,
   MOODS,
   PETECHIAE_EXTENTS,
   PLATELET_SOURCES,
   PLATELET_UNIT,
   type FieldsOf,
 } from '../records';
-import { countOf } from '../time';
+import { countOf, dayOf, daysBetween, formatDay, formatPartialDate } from '../time';
 import type { EntryCollection } from './timeline';
 
 export interface EntryWords {
@@ -20,7 +23,7 @@ export interface EntryWords {
 }
 
 /** Dose logs are described by `describeDoseLog`, which needs their plan. */
-type DescribedCollection = Exclude<EntryCollection, 'doses'>;
+type DescribedCollection = Exclude<EntryCollection, 'doses'> | 'pastTreatments';
 
 function joined(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -36,10 +39,19 @@ function duration(minutes: number): string {
   return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`].filter(Boolean).join(' ');
 }
 
+/** `5 min`, `9 days, until 9 Mar 2027` or `Still going`. Undefined where it is not known. */
+export function describeBleedLength(bleed: FieldsOf<'bleeds'>): string | undefined {
+  const { occurredAt, durationMin, ongoing, lastDay } = bleed;
+  if (ongoing) return 'Still going';
+  if (!lastDay) return durationMin === undefined ? undefined : duration(durationMin);
+  const days = daysBetween(dayOf(occurredAt), lastDay) + 1;
+  return days === 1 ? 'Stopped the same day' : `${days} days, until ${formatDay(lastDay)}`;
+}
+
 const DESCRIBERS: { [C in DescribedCollection]: (fields: FieldsOf<C>) => EntryWords } = {
-  platelets: ({ value, source, note }) => ({
+  platelets: ({ value, below, source, note }) => ({
     title: 'Platelet count',
-    detail: joined(`${value} ${PLATELET_UNIT}`, PLATELET_SOURCES[source]),
+    detail: joined(`${formatCount({ value, below })} ${PLATELET_UNIT}`, PLATELET_SOURCES[source]),
     note,
   }),
   bruises: ({ count, size, areas, note }) => ({
@@ -55,10 +67,10 @@ const DESCRIBERS: { [C in DescribedCollection]: (fields: FieldsOf<C>) => EntryWo
     detail: joined(PETECHIAE_EXTENTS[extent], areaNames(areas)),
     note,
   }),
-  bleeds: ({ type, severity, durationMin, note }) => ({
+  bleeds: (bleed) => ({
     title: 'Bleed',
-    detail: joined(BLEED_TYPES[type], BLEED_SEVERITIES[severity], duration(durationMin)),
-    note,
+    detail: joined(BLEED_TYPES[bleed.type], BLEED_SEVERITIES[bleed.severity], describeBleedLength(bleed)),
+    note: bleed.note,
   }),
   wellbeing: ({ fatigue, mood, note }) => ({
     title: 'Fatigue & mood',
@@ -69,6 +81,16 @@ const DESCRIBERS: { [C in DescribedCollection]: (fields: FieldsOf<C>) => EntryWo
     title: type === 'other' ? 'Appointment' : `${APPOINTMENT_TYPES[type]} appointment`,
     detail: place ?? '',
     note: notes,
+  }),
+  events: ({ type, title, date, endDate = date, note }) => {
+    const kind = type === 'note' ? 'Note' : EVENT_TYPES[type];
+    const until = endDate === date ? undefined : `Until ${formatPartialDate(endDate)}`;
+    return { title: title ?? kind, detail: joined(title && kind, until), note };
+  },
+  pastTreatments: (course) => ({
+    title: planName(course),
+    detail: course.doseCount ? countOf(course.doseCount, 'dose') : '',
+    note: course.outcome,
   }),
 };
 

@@ -9,6 +9,8 @@ import {
   BODY_AREAS,
   BRUISE_SIZES,
   DOSE_STATUSES,
+  EVENT_TYPES,
+  formatCount,
   INFUSION_LOCATIONS,
   MEDICINE_FORMS,
   PETECHIAE_EXTENTS,
@@ -35,7 +37,7 @@ const treatment: Columns<unknown> = { Treatment: (_, plan) => plan && planName(p
 
 export const RECORD_COLUMNS: { [C in Collection]: Columns<FieldsOf<C>> } = {
   platelets: {
-    'Platelet count': ({ value }) => value,
+    'Platelet count': formatCount,
     'Platelet unit': () => PLATELET_UNIT,
     Source: ({ source }) => PLATELET_SOURCES[source],
     Note: ({ note }) => note,
@@ -54,6 +56,8 @@ export const RECORD_COLUMNS: { [C in Collection]: Columns<FieldsOf<C>> } = {
   bleeds: {
     Type: ({ type }) => BLEED_TYPES[type],
     'Duration (minutes)': ({ durationMin }) => durationMin,
+    'Still going': ({ ongoing }) => ongoing && 'Yes',
+    Until: ({ lastDay }) => lastDay,
     Severity: ({ severity }) => BLEED_SEVERITIES[severity],
     Note: ({ note }) => note,
   },
@@ -71,6 +75,8 @@ export const RECORD_COLUMNS: { [C in Collection]: Columns<FieldsOf<C>> } = {
     Form: ({ form }) => form && MEDICINE_FORMS[form],
     'Medication code': ({ medicationCode }) => medicationCode,
     'ChEMBL id': ({ chemblId }) => chemblId,
+    'Why it stopped': ({ endReason }) => endReason,
+    Note: ({ note }) => note,
   },
   doses: {
     ...treatment,
@@ -89,6 +95,20 @@ export const RECORD_COLUMNS: { [C in Collection]: Columns<FieldsOf<C>> } = {
     Place: ({ place }) => place,
     Reminder: ({ reminder }) => APPOINTMENT_REMINDERS[reminder],
     Note: ({ notes }) => notes,
+  },
+  events: {
+    Type: ({ type }) => EVENT_TYPES[type],
+    Title: ({ title }) => title,
+    Until: ({ endDate }) => endDate,
+    Note: ({ note }) => note,
+  },
+  pastTreatments: {
+    Treatment: planName,
+    Until: ({ endDate }) => endDate,
+    'Number of doses': ({ doseCount }) => doseCount,
+    'What happened': ({ outcome }) => outcome,
+    'Why it stopped': ({ endReason }) => endReason,
+    'Medication code': ({ medicationCode }) => medicationCode,
   },
   activity: {
     Steps: ({ steps }) => steps,
@@ -123,4 +143,13 @@ export const PROFILE_COLUMNS: Columns<Profile> = {
   'Year of diagnosis': ({ diagnosisYear }) => diagnosisYear,
   [`Reference value (${PLATELET_UNIT})`]: ({ plateletReference }) => plateletReference,
   'Onboarded at': ({ onboardedAt }) => onboardedAt,
+  'Month of diagnosis': ({ diagnosisMonth }) => diagnosisMonth,
+  'Date of birth': ({ birthDate }) => birthDate,
+  Allergies: ({ allergies }) => allergies,
+  'Other conditions': ({ otherConditions }) => otherConditions,
+  'Care team': ({ careTeam }) => careTeam?.name,
+  'Care team phone': ({ careTeam }) => careTeam?.phone,
+  'Emergency contact': ({ emergencyContact }) => emergencyContact?.name,
+  'Emergency contact phone': ({ emergencyContact }) => emergencyContact?.phone,
+  'Care team instructions': ({ careInstructions }) => careInstructions,
 };

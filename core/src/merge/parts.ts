@@ -25,6 +25,11 @@ const REGIMEN: Record<keyof Regimen, 'regimen'> = {
 
 /** The part that a field belongs to. A field not named here is a part by itself. */
 const PART_OF: Partial<Record<Target, Record<string, string>>> = {
+  profile: { diagnosisMonth: 'diagnosisYear' },
+  platelets: { below: 'value' },
+  bleeds: { ongoing: 'durationMin', lastDay: 'durationMin' },
+  events: { endDate: 'date' },
+  pastTreatments: { medicationCode: 'medicine', customName: 'medicine', endDate: 'date' },
   plans: {
     ...REGIMEN,
     medicationCode: 'medicine',

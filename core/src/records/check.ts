@@ -1,6 +1,7 @@
 // The one check that forms and the server both run.
 import type * as z from './zod';
-import { isDay, localDay } from '../time';
+import { firstDayOf, localDay, timeOf } from '../time';
+import { diagnosisDate } from './diagnosis';
 import { profileSchema, type ProfileFields } from './profile';
 import { RECORD_TYPES, whenOf, type Collection, type FieldsOf } from './table';
 
@@ -44,6 +45,19 @@ export function checkWith<T>(schema: z.ZodMiniType<T>, input: unknown): Checked<
   return refusal(fields);
 }
 
+/** Refuses the first of the dates that lies in the future. A month or a year only has to have begun. */
+function unlessAhead<T>(
+  checked: Checked<T>,
+  { latestMs, latestDay }: Present,
+  dates: [path: string, label: string, when: string | undefined][],
+): Checked<T> {
+  const [path, label] =
+    dates.find(
+      ([, , when]) => when && (timeOf(when) ? Date.parse(when) > latestMs : firstDayOf(when) > latestDay),
+    ) ?? [];
+  return path ? refusal({ [path]: `${label} cannot be in the future.` }) : checked;
+}
+
 export function checkRecord<C extends Collection>(
   collection: C,
   input: unknown,
@@ -53,16 +67,21 @@ export function checkRecord<C extends Collection>(
   const checked = checkWith(schema() as z.ZodMiniType<FieldsOf<Collection>>, input) as Checked<FieldsOf<C>>;
   if (!checked.ok || !happened) return checked;
   const when = whenOf(collection, checked.value);
-  if (isDay(when)) {
-    return when > present.latestDay ? refusal({ [datedBy]: 'Date cannot be in the future.' }) : checked;
-  }
-  return Date.parse(when) > present.latestMs
-    ? refusal({ [datedBy]: 'Date and time cannot be in the future.' })
-    : checked;
+  const { endDate, lastDay } = checked.value as { endDate?: string; lastDay?: string };
+  return unlessAhead(checked, present, [
+    [datedBy, timeOf(when) ? 'Date and time' : 'Date', when],
+    ['endDate', 'Last day', endDate],
+    ['lastDay', 'Last day', lastDay],
+  ]);
 }
 
 export function checkProfile(input: unknown, present: Present): Checked<ProfileFields> {
   const checked = checkWith(profileSchema, input);
-  const isAhead = checked.ok && (checked.value.diagnosisYear ?? 0) > +present.latestDay.slice(0, 4);
-  return isAhead ? refusal({ diagnosisYear: 'Year of diagnosis cannot be in the future.' }) : checked;
+  if (!checked.ok) return checked;
+  const { diagnosisYear, birthDate } = checked.value;
+  return unlessAhead(checked, present, [
+    ['diagnosisYear', 'Year of diagnosis', diagnosisYear?.toString()],
+    ['diagnosisMonth', 'Month of diagnosis', diagnosisDate(checked.value)],
+    ['birthDate', 'Date of birth', birthDate],
+  ]);
 }

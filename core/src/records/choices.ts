@@ -34,6 +34,18 @@ export const APPOINTMENT_TYPES = {
   other: 'Other',
 } as const;
 export const APPOINTMENT_REMINDERS = { none: 'None', h1: '1 hour before', d1: '1 day before' } as const;
+export const EVENT_TYPES = {
+  splenectomy: 'Splenectomy',
+  hospitalStay: 'Hospital stay',
+  emergencyVisit: 'Emergency visit',
+  infection: 'Infection',
+  vaccination: 'Vaccination',
+  surgery: 'Surgery or dental work',
+  injury: 'Injury',
+  pregnancy: 'Pregnancy',
+  clearDay: 'No bruising or bleeding',
+  note: 'Plain note',
+} as const;
 
 export const MEDICINE_FORMS = { oral: 'Oral', injection: 'Injection', infusion: 'Infusion' } as const;
 export const SCHEDULE_TYPES = {

@@ -1,4 +1,5 @@
 import * as z from './zod';
+import { dayOf } from '../time';
 import {
   APPOINTMENT_REMINDERS,
   APPOINTMENT_TYPES,
@@ -10,7 +11,21 @@ import {
   PLATELET_LIMIT,
   PLATELET_SOURCES,
 } from './choices';
-import { choice, day, group, instant, list, note, optional, optionalText, text, wholeNumber } from './fields';
+import {
+  choice,
+  day,
+  flag,
+  group,
+  instant,
+  instantOrDay,
+  list,
+  note,
+  optional,
+  optionalText,
+  text,
+  wholeNumber,
+} from './fields';
+import { broken, obeying } from './rules';
 
 const areas = z._default(
   list('Body areas', choice('Body area', BODY_AREAS), 5).check(
@@ -20,11 +35,16 @@ const areas = z._default(
 );
 
 export const plateletSchema = group('A platelet count', {
-  takenAt: instant(),
+  takenAt: instantOrDay(),
   value: wholeNumber('Platelet count', 0, PLATELET_LIMIT),
+  below: flag('Below'),
   source: choice('Source', PLATELET_SOURCES),
   note: note(),
-});
+}).check(
+  obeying(({ value, below }) =>
+    broken([[!!below && value === 0, 'value', 'A count cannot be less than 0.']]),
+  ),
+);
 
 export const bruiseSchema = group('A bruise entry', {
   occurredAt: instant(),
@@ -44,10 +64,24 @@ export const petechiaeSchema = group('A petechiae entry', {
 export const bleedSchema = group('A bleed', {
   occurredAt: instant(),
   type: choice('Type', BLEED_TYPES),
-  durationMin: wholeNumber('Duration in minutes', 0, 1440),
+  durationMin: optional(wholeNumber('Duration in minutes', 0, 1440)),
+  ongoing: flag('Ongoing'),
+  lastDay: optional(day('Last day')),
   severity: choice('Severity', BLEED_SEVERITIES),
   note: note(),
-});
+}).check(
+  obeying(({ occurredAt, durationMin, ongoing, lastDay }) => {
+    const lengths = [durationMin, ongoing, lastDay].filter((given) => given !== undefined);
+    return broken([
+      [
+        lengths.length > 1,
+        lastDay ? 'lastDay' : 'ongoing',
+        'A bleed has minutes, has a last day or is still going. Give only one.',
+      ],
+      [!!lastDay && lastDay < dayOf(occurredAt), 'lastDay', 'Last day cannot be before the bleed began.'],
+    ]);
+  }),
+);
 
 export const wellbeingSchema = group('A fatigue and mood entry', {
   date: day('Date'),

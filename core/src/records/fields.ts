@@ -1,6 +1,6 @@
 // The kinds of field that schemas are built from. Every message names the field and the cause.
 import * as z from './zod';
-import { FIRST_DAY, isClockTime, isDay, isInstant } from '../time';
+import { FIRST_DAY, firstDayOf, isClockTime, isDay, isInstant, isPartialDate } from '../time';
 
 export const NOTE_LIMIT = 500;
 export const TEXT_LIMIT = 200;
@@ -48,6 +48,16 @@ export function note(label = 'Note'): Optional<string> {
   return optionalText(label, NOTE_LIMIT);
 }
 
+/** Stored only while true, so that false and absent are the same record. */
+export function flag(label: string): Optional<true> {
+  return z.optional(
+    z.pipe(
+      z.nullable(z.boolean(`${label} must be true or false.`)),
+      z.transform((value) => value || undefined),
+    ),
+  );
+}
+
 export function wholeNumber(label: string, least: number, most: number): z.ZodMiniType<number, number> {
   const refusal = { ...missingOr(label, `must be a whole number from ${least} to ${most}`), abort: true };
   return z.int(refusal).check(z.gte(least, refusal), z.lte(most, refusal));
@@ -87,32 +97,42 @@ export function group<Shape extends z.core.$ZodLooseShape>(
 
 function dated(
   label: string,
-  format: string,
+  described: { format: string } | { description: string },
   example: string,
   isValid: (value: string) => boolean,
 ): z.ZodMiniType<string, string> {
   const refusal = { ...missingOr(label, `must be a real ${example}`), abort: true };
   return z.string(refusal).check(
-    z.refine((value: string) => !/^\d{4}-/.test(value) || value >= FIRST_DAY, {
+    z.refine((value: string) => !/^\d{4}(-|$)/.test(value) || firstDayOf(value) >= FIRST_DAY, {
       error: `${label} cannot be before 1900.`,
       abort: true,
     }),
     z.refine(isValid, refusal),
-    z.meta({ format }),
+    z.meta(described),
   );
 }
 
 export function day(label: string): z.ZodMiniType<string, string> {
-  return dated(label, 'date', 'date, such as 2027-03-31', isDay);
+  return dated(label, { format: 'date' }, 'date, such as 2027-03-31', isDay);
 }
 
 export function instant(label = 'Date and time'): z.ZodMiniType<string, string> {
   return dated(
     label,
-    'date-time',
+    { format: 'date-time' },
     'date and time with its offset, such as 2027-03-31T23:30:00-04:00',
     isInstant,
   );
+}
+
+export function instantOrDay(label = 'Date and time'): z.ZodMiniType<string, string> {
+  const example = 'date and time with its offset, such as 2027-03-31T23:30:00-04:00, or a date alone';
+  return dated(label, { description: `A ${example}.` }, example, (value) => isInstant(value) || isDay(value));
+}
+
+export function partialDate(label: string): z.ZodMiniType<string, string> {
+  const example = 'year, month or day, such as 2021, 2021-05 or 2021-05-03';
+  return dated(label, { description: `A ${example}.` }, example, isPartialDate);
 }
 
 export function clockTime(label: string): z.ZodMiniType<string, string> {

@@ -1,6 +1,6 @@
 // Every record type, declared once. Routes, storage, sync, export and deletion are driven from this table.
 import type * as z from './zod';
-import { dayOf } from '../time';
+import { daysOfPartialDate, firstDayOf, type DayRange } from '../time';
 import {
   activitySchema,
   appointmentSchema,
@@ -11,13 +11,16 @@ import {
   shareExportSchema,
   wellbeingSchema,
 } from './entries';
+import { eventSchema, pastTreatmentSchema } from './history';
 import { doseSchema, planSchema } from './treatmentRules';
 
 interface RecordType {
   /** A function, so that the app can draw its first screen before any schema is built. */
   schema(): z.ZodMiniType;
-  /** The day or instant that dates a record. */
+  /** The instant, day or partial date that dates a record. */
   datedBy: string;
+  /** Its `date` and any `endDate` are partial dates, and it belongs to every range that it overlaps. */
+  spans?: true;
   /** With `date` there is one record a day, and the date is its id. */
   addressedBy: 'id' | 'date';
   /** A thing that happened cannot be dated in the future. */
@@ -38,6 +41,8 @@ export const RECORD_TYPES = {
   plans:        { schema: () => planSchema,        datedBy: 'startDate',  addressedBy: 'id',   happened: false, isEntry: false, one: 'treatment plan',       many: 'treatment plans' },
   doses:        { schema: () => doseSchema,        datedBy: 'at',         addressedBy: 'id',   happened: true,  isEntry: true,  one: 'dose log',             many: 'dose logs' },
   appointments: { schema: () => appointmentSchema, datedBy: 'at',         addressedBy: 'id',   happened: false, isEntry: true,  one: 'appointment',          many: 'appointments' },
+  events:       { schema: () => eventSchema,       datedBy: 'date',       addressedBy: 'id',   happened: true,  isEntry: true,  one: 'event',                many: 'events', spans: true },
+  pastTreatments: { schema: () => pastTreatmentSchema, datedBy: 'date',   addressedBy: 'id',   happened: true,  isEntry: false, one: 'past treatment',       many: 'past treatments', spans: true },
   activity:     { schema: () => activitySchema,    datedBy: 'date',       addressedBy: 'date', happened: true,  isEntry: false, one: 'activity day',         many: 'activity days' },
   exports:      { schema: () => shareExportSchema, datedBy: 'createdAt',  addressedBy: 'id',   happened: false, isEntry: false, one: 'shared summary',       many: 'shared summaries' },
 } as const satisfies Record<string, RecordType>;
@@ -79,11 +84,24 @@ export function isTombstone(answer: object): answer is Tombstone {
   return 'deleted' in answer;
 }
 
-/** The day or instant that dates the record. */
+/** The instant, day or partial date that dates the record. */
 export function whenOf(collection: Collection, record: object): string {
   return (record as Record<string, string>)[RECORD_TYPES[collection].datedBy] ?? '';
 }
 
+/** For filing and ordering. Of a month or a year it is the first day, so show `formatWhen` instead. */
 export function recordDay(collection: Collection, record: object): string {
-  return dayOf(whenOf(collection, record));
+  return firstDayOf(whenOf(collection, record));
+}
+
+export function spansDays(collection: Collection): boolean {
+  return 'spans' in RECORD_TYPES[collection];
+}
+
+/** The record belongs to every range that holds one of these days. */
+export function recordDays(collection: Collection, record: object): DayRange {
+  const from = recordDay(collection, record);
+  if (!spansDays(collection)) return { from, to: from };
+  const { date, endDate = date } = record as { date: string; endDate?: string };
+  return { from, to: daysOfPartialDate(endDate).to };
 }

@@ -1,15 +1,8 @@
 // What must hold between the fields of a plan, and of a dose log.
-import * as z from './zod';
-import { findMedication } from '../medications/list';
+import { findMedication, type Medicine } from '../medications/list';
 import { LAST_DAY } from '../time';
+import { broken, obeying, type Problem, type Rule } from './rules';
 import { doseShape, planShape, type DoseLogFields, type PlanFields, type Regimen } from './treatments';
-
-type Problem = [path: string, message: string];
-type Rule = [isBroken: boolean, path: string, message: string];
-
-function broken(rules: Rule[], pathPrefix = ''): Problem[] {
-  return rules.filter(([isBroken]) => isBroken).map(([, path, message]) => [pathPrefix + path, message]);
-}
 
 function firstRepeat<T>(items: T[]): T | undefined {
   return items.find((item, index) => items.indexOf(item) !== index);
@@ -53,7 +46,7 @@ function regimenRules(regimen: Regimen): Rule[] {
 }
 
 // prettier-ignore
-function medicineRules({ medicationCode: code, customName: name }: PlanFields): Rule[] {
+export function medicineRules({ medicationCode: code, customName: name }: Medicine): Rule[] {
   return [
     [!code && !name, 'medicationCode', 'Choose a medicine from the list, or type its name.'],
     [!!code && !!name, 'customName', 'Give a medication code or a custom name, not both.'],
@@ -95,16 +88,6 @@ function doseLogProblems({ scheduledDate, scheduledTime }: DoseLogFields): Probl
     [!!scheduledDate && !scheduledTime, 'scheduledTime', 'Scheduled time is required with a scheduled date.'],
     [!scheduledDate && !!scheduledTime, 'scheduledDate', 'Scheduled date is required with a scheduled time.'],
   ]);
-}
-
-/** Rules that span fields. They run once every field is sound by itself. */
-function obeying<T>(problemsOf: (value: T) => Problem[]): z.core.$ZodCheck<T> {
-  return z.check<T>(({ value, issues }) => {
-    if (issues.length > 0) return;
-    for (const [path, message] of problemsOf(value)) {
-      issues.push({ code: 'custom', input: value, path: path.split('.'), message });
-    }
-  });
 }
 
 export const planSchema = planShape.check(obeying(planProblems));

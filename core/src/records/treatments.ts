@@ -64,6 +64,8 @@ export const planShape = group('A treatment plan', {
   stopDate: optional(day('Last day')),
   status: z._default(choice('Status', PLAN_STATUSES), 'active'),
   endedAt: optional(instant('Time ended')),
+  endReason: note('Why it stopped'),
+  note: note(),
   changes: optional(
     list(
       'Changes',

@@ -1,4 +1,4 @@
-import { BLEED_SEVERITIES, PLATELET_UNIT, type RecordOf } from '../records';
+import { BLEED_SEVERITIES, compareCounts, formatCount, PLATELET_UNIT, type RecordOf } from '../records';
 import { dayOf, formatDay } from '../time';
 import { entriesOf, type SummaryRequest } from './request';
 
@@ -9,16 +9,16 @@ export interface Figure {
   detail: string;
 }
 
-function countFigure(label: string, { value, takenAt }: RecordOf<'platelets'>): Figure {
-  return { label, value: String(value), unit: PLATELET_UNIT, detail: formatDay(dayOf(takenAt)) };
+function countFigure(label: string, count: RecordOf<'platelets'>): Figure {
+  return { label, value: formatCount(count), unit: PLATELET_UNIT, detail: formatDay(dayOf(count.takenAt)) };
 }
 
 /** Of equal counts, the later one is shown. */
 function plateletFigures(readings: RecordOf<'platelets'>[]): Figure[] {
   const latest = readings.at(-1);
   if (!latest) return [];
-  const lowest = readings.reduce((least, reading) => (reading.value <= least.value ? reading : least));
-  const highest = readings.reduce((most, reading) => (reading.value >= most.value ? reading : most));
+  const lowest = readings.reduce((least, reading) => (compareCounts(reading, least) <= 0 ? reading : least));
+  const highest = readings.reduce((most, reading) => (compareCounts(reading, most) >= 0 ? reading : most));
   return [
     countFigure('Latest count', latest),
     countFigure('Lowest count', lowest),

@@ -1,6 +1,7 @@
 // What a summary says, in order. The PDF and the preview on screen both show this and nothing else.
 import { MAY_BE_PARTIAL } from '../export/rows';
-import { formatDay, type DayRange } from '../time';
+import { diagnosisDate } from '../records';
+import { formatDay, formatPartialDate, type DayRange } from '../time';
 import {
   activityChart,
   formatRange,
@@ -118,13 +119,14 @@ export function summaryNames(range: DayRange): SummaryNames {
 
 export function buildSummary(request: SummaryRequest): Summary {
   const { profile, range, today, caveat } = request;
+  const diagnosed = diagnosisDate(profile);
   return {
     ...summaryNames(range),
     title: 'ITP diary summary',
     name: profile.displayName ?? 'Name not given',
     range: formatRange(range),
     provenance: [
-      profile.diagnosisYear && `Diagnosed in ${profile.diagnosisYear}.`,
+      diagnosed && `Diagnosed in ${formatPartialDate(diagnosed)}.`,
       'Records entered by the patient or a carer, not checked by a clinician.',
       `Made on ${formatDay(today)}.`,
     ]

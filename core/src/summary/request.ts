@@ -1,7 +1,7 @@
 import type { DoseLog } from '../dosing';
 import {
   checkWith,
-  recordDay,
+  recordDays,
   refusal,
   shareExportSchema,
   whenOf,
@@ -12,7 +12,7 @@ import {
   type RecordOf,
   type RecordsByCollection,
 } from '../records';
-import { addDays, isWithin, type DayRange } from '../time';
+import { addDays, momentOf, overlaps, type DayRange } from '../time';
 
 /** Plans and their dose logs share one section. */
 export type SummarySection = Exclude<Collection, 'plans' | 'doses' | 'exports'> | 'treatments';
@@ -20,6 +20,8 @@ export type SummarySection = Exclude<Collection, 'plans' | 'doses' | 'exports'> 
 export const SUMMARY_SECTIONS: Record<SummarySection, string> = {
   platelets: 'Platelet counts',
   treatments: 'Treatments',
+  pastTreatments: 'Past treatments',
+  events: 'Events',
   bleeds: 'Bleeds',
   bruises: 'Bruises',
   petechiae: 'Petechiae',
@@ -54,14 +56,14 @@ export function checkSummaryChoice(
   return checkWith(shareExportSchema, { rangeStart, rangeEnd, sections });
 }
 
-/** By each entry's own day, oldest first. */
+/** By each entry's own days, oldest first. */
 export function entriesOf<C extends Exclude<Collection, 'exports'>>(
   { records, range }: SummaryRequest,
   collection: C,
 ): RecordOf<C>[] {
   return (records[collection] as RecordOf<C>[])
-    .filter((record) => isWithin(recordDay(collection, record), range))
-    .map((record) => ({ record, moment: Date.parse(whenOf(collection, record)) }))
+    .filter((record) => overlaps(recordDays(collection, record), range))
+    .map((record) => ({ record, moment: momentOf(whenOf(collection, record)) }))
     .sort((a, b) => a.moment - b.moment)
     .map(({ record }) => record);
 }

@@ -48,6 +48,10 @@ export function isWithin(day: string, range: DayRange): boolean {
   return day >= range.from && day <= range.to;
 }
 
+export function overlaps(a: DayRange, b: DayRange): boolean {
+  return a.from <= b.to && b.from <= a.to;
+}
+
 export function monthOf(day: string): string {
   return day.slice(0, 7);
 }

@@ -1,3 +1,4 @@
 export * from './days';
 export * from './instants';
+export * from './partialDates';
 export * from './wording';

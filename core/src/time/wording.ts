@@ -23,6 +23,13 @@ export function monthName(day: string): string {
   return MONTHS[+day.slice(5, 7) - 1] ?? '';
 }
 
+/** 5 for `May`, and 9 for `sept`. */
+export function monthNumber(name: string): number | undefined {
+  const start = name.trim().toLowerCase();
+  if (start.length < 3) return undefined;
+  return MONTHS.findIndex((month) => month.toLowerCase().startsWith(start)) + 1 || undefined;
+}
+
 /** 1 is Monday. */
 export function weekdayName(weekday: number): string {
   return WEEKDAYS[weekday - 1] ?? '';

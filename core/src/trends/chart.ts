@@ -44,7 +44,7 @@ export interface Chart {
 }
 
 /** `12,480` */
-export function formatCount(count: number): string {
+export function formatThousands(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 

@@ -1,7 +1,7 @@
 import { MOODS, PLATELET_UNIT, recordDay, type FieldsOf } from '../records';
 import { dayFromNumber, dayNumber, formatDay, formatInstant, isWithin, timeOf, type DayRange } from '../time';
 import { valueTicks } from './axes';
-import { formatCount, type Chart, type Lane, type Point } from './chart';
+import { formatThousands, type Chart, type Lane, type Point } from './chart';
 import { isoWeek, weekStart } from './weeks';
 
 const SYMPTOMS = { bruises: 'Bruises', petechiae: 'Petechiae', bleeds: 'Bleeds' } as const;
@@ -138,7 +138,7 @@ export function activityChart(entries: readonly FieldsOf<'activity'>[], range: D
       columns: ['Date', 'Steps', 'Active minutes', 'Distance'],
       rows: days.map(({ date, steps, activeMinutes, distanceM }) => [
         formatDay(date),
-        formatCount(steps),
+        formatThousands(steps),
         String(activeMinutes ?? ''),
         distanceM === undefined ? '' : `${(distanceM / 1000).toFixed(1)} km`,
       ]),

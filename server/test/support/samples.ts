@@ -21,6 +21,8 @@ export function samples(text = 'text') {
     },
     doses: { planId: PLAN_ID, at, status: 'taken', amount: 5, unit: 'mg', note: text },
     appointments: { at, type: 'gp', place: text, notes: text },
+    events: { type: 'hospitalStay', date: DAY, title: text, note: text },
+    pastTreatments: { customName: text, date: DAY, doseCount: 4, outcome: text, endReason: text },
     activity: { date: DAY, steps: 4000 },
     exports: { rangeStart: DAY, rangeEnd: DAY, sections: [text] },
   };

@@ -1,4 +1,4 @@
-import { formatCount } from '@symptom-diary/core/trends';
+import { formatThousands } from '@symptom-diary/core/trends';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from './Button';
 
@@ -20,7 +20,7 @@ export function PagedRows<Row>({ rows, firstPage, children }: PagedRowsProps<Row
         <Button
           compact
           variant="plain"
-          label={`Show more (${formatCount(rows.length - shown)} left)`}
+          label={`Show more (${formatThousands(rows.length - shown)} left)`}
           onPress={() => setShown(shown + LATER_PAGES)}
         />
       )}

@@ -13,23 +13,29 @@ interface PickerFieldProps extends FieldProps<string> {
   clearable?: boolean;
 }
 
-function PickerField(props: PickerFieldProps & Pick<PickerProps, 'mode'>): ReactElement {
-  const { mode, value, onChange, clearable, ...frame } = props;
+export function PickerLine({ clearable, ...picker }: PickerProps & { clearable?: boolean }): ReactElement {
   return (
-    <Field {...frame}>
-      <View style={styles.line}>
-        <View style={styles.fill}>
-          <Picker mode={mode} label={frame.label} value={value} onChange={onChange} refused={!!frame.error} />
-        </View>
-        {clearable && !!value && (
-          <IconButton
-            icon="close-circle"
-            tone="quiet"
-            label={`Clear ${frame.label}`}
-            onPress={() => onChange('')}
-          />
-        )}
+    <View style={styles.line}>
+      <View style={styles.fill}>
+        <Picker {...picker} />
       </View>
+      {clearable && !!picker.value && (
+        <IconButton
+          icon="close-circle"
+          tone="quiet"
+          label={`Clear ${picker.label}`}
+          onPress={() => picker.onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+function PickerField(props: PickerFieldProps & Pick<PickerProps, 'mode'>): ReactElement {
+  const { label, error, hint, style, ...picker } = props;
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <PickerLine {...picker} label={label} refused={!!error} />
     </Field>
   );
 }

@@ -21,6 +21,7 @@ export const ENTRY_KINDS: Record<EntryCollection, EntryKind> = {
   wellbeing:    { name: 'Fatigue & mood',  plural: 'Fatigue & mood', icon: 'happy-outline',    path: '/log/wellbeing' },
   doses:        { name: 'Medication dose', plural: 'Doses',          icon: 'medkit-outline',   path: '/log/dose' },
   appointments: { name: 'Appointment',     plural: 'Appointments',   icon: 'calendar-outline', path: '/log/appointment' },
+  events:       { name: 'Event or note',   plural: 'Events',         icon: 'flag-outline',     path: '/log/event' },
 };
 
 export function addEntry(collection: EntryCollection): void {
