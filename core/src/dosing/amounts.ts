@@ -1,8 +1,7 @@
+import { plainDigits, readNumber, writeNumber } from '../numbers';
+
 export type ParsedAmount = { ok: true; value: number } | { ok: false; message: string };
 
-const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
-// `1,000` is a thousand in London and one in Berlin, and `1.000` is the other way round.
-const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NOT_POSITIVE = 'Amount must be more than 0.';
 
 function whyNotANumber(typed: string): string {
@@ -14,11 +13,12 @@ function whyNotANumber(typed: string): string {
 }
 
 export function parseAmount(text: string): ParsedAmount {
-  const typed = text.trim();
-  if (!DECIMAL.test(typed)) return { ok: false, message: whyNotANumber(typed) };
-  const value = Number(typed.replace(',', '.'));
-  if (THOUSANDS_OR_DECIMAL.test(typed)) {
-    const thousands = typed.replace(/[.,]/, '');
+  const typed = plainDigits(text);
+  const number = readNumber(typed);
+  const value = number?.grouped ? number.ifDecimal : number?.value;
+  if (value === undefined) return { ok: false, message: whyNotANumber(typed) };
+  if (number?.grouped) {
+    const thousands = number.value;
     return {
       ok: false,
       message: `Amount ${typed} is ambiguous: it could mean ${thousands} or ${value}. Type ${thousands} or ${amountAsTyped(value)}.`,
@@ -34,8 +34,7 @@ export function parseOptionalAmount(text: string): ParsedAmount | { ok: true; va
 
 /** Text for a field, which `parseAmount` reads back as the same number. */
 export function amountAsTyped(value: number | undefined): string {
-  const text = String(value ?? '');
-  return THOUSANDS_OR_DECIMAL.test(text) ? `${text}0` : text;
+  return value === undefined ? '' : writeNumber(value);
 }
 
 const COUNTED_UNITS = /^(tablet|capsule|unit|drop|sachet|vial)s$/;

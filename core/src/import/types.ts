@@ -1,6 +1,8 @@
+import type { CountUnit } from '../numbers';
+
 export type CountsQuestion = 'columns' | 'dateOrder' | 'unit';
 export type DateOrder = 'dayFirst' | 'monthFirst';
-export type CountUnit = 'e9PerLitre' | 'perMicrolitre';
+export type { CountUnit };
 
 export interface CountsAnswers {
   dateOrder?: DateOrder;

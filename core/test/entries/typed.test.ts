@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { formatPerMicrolitre, plateletCountProblem, typedWholeNumber } from '../../src/entries';
+import { formatPerMicrolitre, plateletCountProblem, typedCount, typedWholeNumber } from '../../src/entries';
+import { parseAmount } from '../../src/dosing';
+import { plainCode } from '../../src/numbers';
 
 describe('a typed whole number', () => {
   test.each([
@@ -17,7 +19,37 @@ describe('a typed whole number', () => {
   );
 });
 
+test.each(['arab', 'arabext', 'deva', 'beng', 'tamldec', 'thai', 'mymr', 'khmr', 'fullwide'])(
+  'every field reads %s digits',
+  (numberingSystem) => {
+    const write = (value) => value.toLocaleString('en', { numberingSystem, useGrouping: false });
+    expect(write(25)).not.toBe('25');
+    expect(typedWholeNumber(write(1234567890))).toBe(1234567890);
+    expect(typedCount(`<${write(5)}`)).toEqual({ value: 5, below: true });
+    expect(parseAmount(write(12.5))).toEqual({ ok: true, value: 12.5 });
+    expect(plainCode(`\u200f${write(123)} – ${write(456)}`)).toBe('123456');
+  },
+);
+
 describe('a typed platelet count', () => {
+  test.each([
+    '25 x10^9/L',
+    '25×10⁹/L',
+    '25 10*9/L',
+    '25 x 10E9 / L',
+    '25 K/uL (Low)',
+    '25 L',
+    '25 G/L',
+    '25/nl',
+    '25 10³/µL',
+    '25,000/µL',
+    '25 000 per mm3',
+    '25.0',
+  ])('%j is 25', (text) => {
+    expect(typedCount(text)).toEqual({ value: 25 });
+    expect(plateletCountProblem(text)).toBeUndefined();
+  });
+
   test.each(['0', '25', ' 1500 ', '2000', ''])('%j raises no problem of its own', (text) =>
     expect(plateletCountProblem(text)).toBeUndefined(),
   );
@@ -37,8 +69,10 @@ describe('a typed platelet count', () => {
     expect(plateletCountProblem(text)).toContain(conversion),
   );
 
-  test.each(['47.5', '<5', '-3', 'low', '99999999999999999999999'])('%j is refused with an example', (text) =>
-    expect(plateletCountProblem(text)).toMatch(/^Platelet count .* 25,000 per µL is entered as 25\.$/),
+  test.each(['47.5', '>5', '1.5 lakh', '25 g/L', '25/µL', '10⁹', '-3', 'low', '99999999999999999999999'])(
+    '%j is refused with an example',
+    (text) =>
+      expect(plateletCountProblem(text)).toMatch(/^Platelet count .* 25,000 per µL is entered as 25\.$/),
   );
 
   test('the cause is named', () => {

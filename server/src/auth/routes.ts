@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod/mini';
+import { plainCode } from '@symptom-diary/core/numbers';
 import { checkWith, field } from '@symptom-diary/core/records';
 import type { Context } from '../context';
 import { accept } from '../http/errors';
@@ -22,10 +23,12 @@ export const email = z
     z.regex(z.regexes.html5Email, EMAIL_REFUSAL),
     z.regex(/@.+\./, EMAIL_REFUSAL),
   );
-export const code = z.string(CODE_REFUSAL).check(
-  z.overwrite((text: string) => text.replace(/[\s-]/g, '')),
-  z.regex(RegExp(`^(\\d{${CODE_RULES.shortDigits}}|\\d{${CODE_RULES.longDigits}})$`), CODE_REFUSAL),
-);
+export const code = z
+  .string(CODE_REFUSAL)
+  .check(
+    z.overwrite(plainCode),
+    z.regex(RegExp(`^(\\d{${CODE_RULES.shortDigits}}|\\d{${CODE_RULES.longDigits}})$`), CODE_REFUSAL),
+  );
 const idToken = z.string('idToken must be the ID token from Google.');
 const createAccount = z._default(z.boolean('createAccount must be true or false.'), true);
 

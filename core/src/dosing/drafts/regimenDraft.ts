@@ -1,4 +1,5 @@
 // A regimen as a form holds it: text as typed, so that nothing is lost to a refusal.
+import { readNumber, wholeValue } from '../../numbers';
 import { checkWith, field, type FieldMessages, type Regimen } from '../../records';
 import { amountAsTyped, parseAmount } from '../amounts';
 import type { TaperRow } from '../edits';
@@ -84,7 +85,7 @@ export interface ReadRegimen {
 }
 
 function wholeOrNaN(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
+  return wholeValue(readNumber(text));
 }
 
 function reader(problems: FieldMessages): Record<'amount' | 'days', (path: string, text: string) => number> {

@@ -1,0 +1,3 @@
+export * from './count';
+export * from './number';
+export * from './units';
