@@ -2,18 +2,22 @@ const plainNode = {
   testEnvironment: 'node',
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These ship only as ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|env-paths)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(jose|env-paths|ensure-string)/)'],
 };
 
 const mobileAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 function phone(platform) {
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     rootDir: 'mobile',
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
     moduleNameMapper: mobileAlias,
+    transformIgnorePatterns: transformIgnorePatterns.map((each) =>
+      each.replace('(?!(', '(?!(ensure-string|@exodus/bytes|'),
+    ),
     setupFiles: ['<rootDir>/test/phone/setup.ts'],
   };
 }

@@ -1,1 +1,3 @@
 export * from './types';
+export { MOST_FILE_BYTES } from './files/limits';
+export * from './readCounts';

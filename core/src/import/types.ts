@@ -16,7 +16,7 @@ export interface ImportedCount {
   date: string;
   /** `HH:mm` */
   time?: string;
-  /** Such as `+01:00`, where the file gives the time's zone. */
+  /** Such as `+01:00`, where the app's own file gives a zone other than the device's. */
   offset?: string;
   /** A whole number in ×10⁹/L. */
   value: number;
@@ -56,6 +56,11 @@ export interface ReadingOptions {
   onProgress?: (share: number) => void | Promise<void>;
   /** Later dates are left out. The device's day unless given. */
   today?: string;
+}
+
+export interface Sheet {
+  name: string;
+  rows: string[][];
 }
 
 /** The whole file is refused. The message is for the user. */

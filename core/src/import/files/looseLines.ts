@@ -1,0 +1,26 @@
+// Lines from a notes app or an email, such as `13 Feb 2024: 41 - after a cold`, which have no one delimiter.
+import { readDate } from '../counts/dates';
+
+const LONGEST_DATE_IN_WORDS = 7;
+const SAMPLE_LINES = 20;
+const RESULT =
+  /^(?:[-–:=] )?(?:(?:platelets|plt):? )?([<>]? ?\d+(?:[.,']\d+)*(?:[ a-z/×].*?)??)(?:(?:,| [-–]) (.*))?$/i;
+
+function splitLine(line: string): string[] | undefined {
+  const words = line.trim().split(/\s+/);
+  for (let length = Math.min(words.length, LONGEST_DATE_IN_WORDS); length > 0; length--) {
+    const date = words.slice(0, length).join(' ').replace(/:$/, '');
+    if (!readDate(date)) continue;
+    const result = RESULT.exec(words.slice(length).join(' '));
+    return result ? [date, result[1]!, result[2] ?? ''] : undefined;
+  }
+  return undefined;
+}
+
+/** Undefined unless the text is mostly such lines. */
+export function splitLooseLines(text: string): string[][] | undefined {
+  const sample = text.split('\n', SAMPLE_LINES).filter((line) => /\d/.test(line));
+  const loose = sample.filter((line) => !/[\t;]/.test(line) && splitLine(line));
+  if (loose.length === 0 || loose.length < sample.length / 2) return undefined;
+  return text.split('\n').map((line) => splitLine(line) ?? [line]);
+}
