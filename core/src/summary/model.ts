@@ -37,6 +37,9 @@ export interface Summary extends SummaryNames {
   blocks: SummaryBlock[];
 }
 
+/** Short, and wanted early in a visit, so they come before the other charts. */
+const LEADING_SECTIONS: ListedSection[] = ['bleeds', 'pastTreatments', 'events'];
+
 const NOTHING_RECORDED = 'Nothing recorded in this range.';
 
 function tableBlock(title: string, table: Table, caption?: string): SummaryBlock {
@@ -93,14 +96,14 @@ function blocksOf(request: SummaryRequest): SummaryBlock[] {
         'A dose counts on the day it was due. “Not logged” means that nothing was entered; it does not mean missed. Doses “before this diary” were due before the treatment was entered.',
       ),
     ),
-    ...entries('bleeds'),
+    ...LEADING_SECTIONS.flatMap(entries),
     ...chartBlocks(
       weekly,
       'The number of entries. Weeks run from Monday to Sunday. Days outside the range are not counted.',
     ),
     ...when('wellbeing', () => chartBlocks(wellbeing)),
     ...when('activity', () => chartBlocks(activity, 'Read from the phone’s health data.')),
-    ...LISTED_SECTIONS.filter((section) => section !== 'bleeds').flatMap(entries),
+    ...LISTED_SECTIONS.filter((section) => !LEADING_SECTIONS.includes(section)).flatMap(entries),
     ...when('treatments', () => tableBlock('Dose log', doseTable(request))),
     ...when('wellbeing', () =>
       tableBlock('Fatigue & mood by day', withWellbeingNotes(request, wellbeing.table)),

@@ -20,9 +20,9 @@ export type SummarySection = Exclude<Collection, 'plans' | 'doses' | 'exports'> 
 export const SUMMARY_SECTIONS: Record<SummarySection, string> = {
   platelets: 'Platelet counts',
   treatments: 'Treatments',
+  bleeds: 'Bleeds',
   pastTreatments: 'Past treatments',
   events: 'Events',
-  bleeds: 'Bleeds',
   bruises: 'Bruises',
   petechiae: 'Petechiae',
   wellbeing: 'Fatigue & mood',
@@ -37,7 +37,7 @@ export interface SummaryRequest {
   profile: ProfileFields;
   /** Present when the device may not hold everything, and says why. */
   caveat?: string;
-  /** Every plan, and at least the range's records of the other types. More does no harm. */
+  /** Every plan, and at least the records of the other types that reach into the range. More does no harm. */
   records: Omit<RecordsByCollection, 'exports'>;
   /** The logs that answer the range's doses, whenever they were made. */
   scheduledLogs: readonly DoseLog[];

@@ -9,6 +9,8 @@ export interface Table {
 export interface Point {
   at: number;
   value: number;
+  /** The true value lies somewhere under this one. */
+  below?: boolean;
 }
 
 export interface Panel {

@@ -1,5 +1,6 @@
+import { formatCount } from '../records';
 import { valueTicks } from './axes';
-import type { Panel } from './chart';
+import type { Panel, Point } from './chart';
 import {
   CHART_TEXT_SIZE,
   box,
@@ -12,9 +13,7 @@ import {
   type Shapes,
 } from './shapes';
 
-interface Plotted {
-  at: number;
-  value: number;
+interface Plotted extends Point {
   x: number;
   y: number;
 }
@@ -52,6 +51,11 @@ function barPaths({ barDays = 1 }: Panel, plotted: Plotted[], frame: Frame, bott
   return [{ d: bars.join(''), ink: 'data' }];
 }
 
+/** Points down from a limit such as <5, where a dot would claim an exact count. */
+function limitMark(x: number, y: number): string {
+  return `M${tenths(x - 4)} ${tenths(y - 3)}h8l-4 7z`;
+}
+
 function linePaths({ style }: Panel, plotted: Plotted[], frame: Frame, bottom: number): ChartPath[] {
   const [first, last] = [plotted[0], plotted[plotted.length - 1]];
   if (!first || !last) return [];
@@ -63,16 +67,19 @@ function linePaths({ style }: Panel, plotted: Plotted[], frame: Frame, bottom: n
 
   let line = '';
   let dots = '';
+  let limits = '';
   plotted.forEach((point, index) => {
     const continues = joined(plotted[index - 1], point);
     const isAlone = !continues && !joined(point, plotted[index + 1]);
     if (!isAlone) line += `${continues ? 'L' : 'M'}${point.x} ${point.y}`;
-    if (isAlone || dotEach) dots += dot(point.x, point.y, radius);
+    if (point.below) limits += limitMark(point.x, point.y);
+    else if (isAlone || dotEach) dots += dot(point.x, point.y, radius);
   });
   return [
     { d: style === 'readings' && line ? `${line}V${bottom}H${first.x}z` : '', ink: 'wash' },
     { d: line, ink: 'data', strokeWidth: room >= 5 ? 2 : room >= 2 ? 1.4 : 0.8 },
     { d: dots, ink: 'data' },
+    { d: limits, ink: 'text' },
   ];
 }
 
@@ -81,7 +88,7 @@ function valueLabels(plotted: Plotted[], frame: Frame, bottom: number, reference
   const isCrowded = spacingOf(plotted) < 20;
   const highest = plotted.reduce((most, { value }) => Math.max(most, value), 0);
   const labels: ChartLabel[] = [];
-  plotted.forEach(({ value, x, y }, index) => {
+  plotted.forEach(({ value, below, x, y }, index) => {
     if (isCrowded && value < highest) return;
     const [before, after] = [plotted[index - 1]?.y ?? y, plotted[index + 1]?.y ?? y];
     const isStruck = (baseline: number): boolean => referenceY > baseline - 11 && referenceY < baseline + 2;
@@ -90,7 +97,7 @@ function valueLabels(plotted: Plotted[], frame: Frame, bottom: number, reference
     const above = isStruck(y - 8) ? referenceY - 3 : y - 8;
     // On a slope, the label leans away from the line that climbs past it.
     const lean = isDip ? 0 : Number(before < y - 12) - Number(after < y - 12);
-    const text = String(value);
+    const text = formatCount({ value, below });
     const half = textWidth(text) / 2;
     const label: ChartLabel = {
       text,
@@ -118,7 +125,13 @@ export function drawPanel(panel: Panel, frame: Frame, top: number): Shapes {
   const [lowest = 0, highest = 1] = [ticks[0], ticks[ticks.length - 1]];
   const y = (value: number): number =>
     tenths(bottom - ((value - lowest) / (highest - lowest)) * panel.height);
-  const plotted = panel.points.map(({ at, value }) => ({ at, value, x: tenths(frame.x(at)), y: y(value) }));
+  const plotted = panel.points.map(({ at, value, below }) => ({
+    at,
+    value,
+    below,
+    x: tenths(frame.x(at)),
+    y: y(value),
+  }));
 
   const paths: ChartPath[] = [
     { d: ticks.map((tick) => `M${left} ${y(tick)}H${right}`).join(''), ink: 'grid', strokeWidth: 1 },
@@ -136,6 +149,11 @@ export function drawPanel(panel: Panel, frame: Frame, top: number): Shapes {
   ];
   if (panel.style === 'readings')
     labels.push(...valueLabels(plotted, frame, bottom, y(panel.reference ?? 0)));
+  if (plotted.some(({ below }) => below)) {
+    const x = tenths(left + textWidth(panel.label) + 14);
+    paths.push({ d: limitMark(x, top - 13), ink: 'text' });
+    labels.push({ text: 'Less than', x: x + 8, y: top - 9, ink: 'quiet', anchor: 'start' });
+  }
   if (panel.reference !== undefined) {
     // Named in a key above the plot, where no count can run through the words.
     const text = `Reference ${panel.reference}`;

@@ -1,5 +1,5 @@
-import { MOODS, PLATELET_UNIT, recordDay, type FieldsOf } from '../records';
-import { dayFromNumber, dayNumber, formatDay, formatInstant, isWithin, timeOf, type DayRange } from '../time';
+import { formatCount, MOODS, PLATELET_UNIT, recordDay, type FieldsOf } from '../records';
+import { dayFromNumber, dayNumber, formatDay, formatWhen, isWithin, timeOf, type DayRange } from '../time';
 import { valueTicks } from './axes';
 import { formatThousands, type Chart, type Lane, type Point } from './chart';
 import { isoWeek, weekStart } from './weeks';
@@ -10,9 +10,9 @@ type Symptom = keyof typeof SYMPTOMS;
 /** A symptom that is left out gets no panel and no column. */
 export type SymptomEntries = { [S in Symptom]?: readonly { occurredAt: string }[] };
 
-function positionOf(instant: string): number {
-  const time = timeOf(instant);
-  return dayNumber(instant) + (+time.slice(0, 2) * 60 + +time.slice(3)) / 1440;
+function positionOf(when: string): number {
+  const time = timeOf(when);
+  return time ? dayNumber(when) + (+time.slice(0, 2) * 60 + +time.slice(3)) / 1440 : middleOf(when);
 }
 
 function middleOf(day: string): number {
@@ -41,7 +41,7 @@ export function plateletChart(
 ): Chart {
   const points = readings
     .filter((reading) => isWithin(recordDay('platelets', reading), range))
-    .map(({ takenAt, value }) => ({ at: positionOf(takenAt), value, takenAt }))
+    .map(({ takenAt, value, below }) => ({ at: positionOf(takenAt), value, below, takenAt }))
     .sort((a, b) => a.at - b.at);
   return {
     title: 'Platelets',
@@ -50,7 +50,7 @@ export function plateletChart(
     lanes,
     table: {
       columns: ['Date', 'Count'],
-      rows: points.map(({ takenAt, value }) => [formatInstant(takenAt), `${value} ${PLATELET_UNIT}`]),
+      rows: points.map((point) => [formatWhen(point.takenAt), `${formatCount(point)} ${PLATELET_UNIT}`]),
     },
     rowsAt: points.map(({ at }) => at),
   };

@@ -1,13 +1,14 @@
 import type { LookupHit } from '@symptom-diary/core/api';
 import {
   COLLECTIONS,
+  spansDays,
   type Collection,
   type FieldsOf,
   type Profile,
   type ProfileFields,
   type RecordsByCollection,
 } from '@symptom-diary/core/records';
-import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
+import { ALL_DAYS, FIRST_DAY, type DayRange } from '@symptom-diary/core/time';
 import { randomUUID } from 'expo-crypto';
 import type { AppliedEdit, RecordEdit, Reversal } from '../data/diary/batch';
 import type { Conflict } from '../data/diary/conflicts';
@@ -85,9 +86,13 @@ export async function readDoseLogs(range: DayRange): Promise<Entry<'doses'>[]> {
   return currentSession().diary.read('doses', (view) => view.within('doses', range, 'scheduledDay'));
 }
 
+/** Of what spans days, all that began before the range is read too, since it may reach into it. */
 export async function readEverything(range: DayRange = ALL_DAYS): Promise<RecordsByCollection> {
   const lists = await Promise.all(
-    COLLECTIONS.map(async (collection) => [collection, await readRecords(collection, range)]),
+    COLLECTIONS.map(async (collection) => [
+      collection,
+      await readRecords(collection, spansDays(collection) ? { ...range, from: FIRST_DAY } : range),
+    ]),
   );
   return Object.fromEntries(lists) as RecordsByCollection;
 }

@@ -1,7 +1,7 @@
-import { COLLECTIONS } from '@symptom-diary/core/records';
+import { toRevision, type Target } from '@symptom-diary/core/merge';
 import stored from './fixtures/format-1.json';
 import { Phone } from './support/phone';
-import { count, setUpWorld, syncAll } from './support/world';
+import { count, plan, setUpWorld, syncAll } from './support/world';
 
 // The fixture is what format 1 wrote. Never regenerate it: add a migration that opens it.
 test('a store of format 1 opens whole, unsent writes and settings too', async () => {
@@ -11,7 +11,7 @@ test('a store of format 1 opens whole, unsent writes and settings too', async ()
   phone.disk.secret = stored.secret;
   await phone.launch();
 
-  for (const collection of COLLECTIONS) {
+  for (const collection of Object.keys(stored.shown)) {
     expect(stored.shown[collection]).not.toHaveLength(0);
     expect(await phone.list(collection)).toEqual(stored.shown[collection]);
   }
@@ -29,6 +29,31 @@ describe('what format 1 left unfinished', () => {
     disk.values.set('accounts', JSON.stringify({ format: 1, accounts: [{ ...accounts[0], ...account }] }));
   }
 
+  async function upgradeWithUnsent(phone, write) {
+    phone.disk.values.set(
+      `diary/${phone.accountManager.account.id}/outbox/${write.collection}/${write.id}`,
+      JSON.stringify({ ...write, updatedAt: new Date(), order: 1 }),
+    );
+    backToFormat1(phone);
+    await (await phone.launch()).sync();
+  }
+
+  test.each([
+    ['platelets', count(5), { below: true }, { note: 'Fasting' }, { below: true }],
+    ['platelets', count(5), { below: true }, { value: 7 }, {}],
+    ['plans', { ...plan(), status: 'active' }, { note: 'With food' }, { dose: 25 }, { note: 'With food' }],
+  ])(
+    'an unsent edit of %s keeps later fields, unless it changed their part (%#)',
+    async (collection, known, later, edit, kept) => {
+      const phone = await world.phone();
+      const { id, createdAt } = await phone.save(collection, { ...known, ...later });
+      await phone.sync();
+      await upgradeWithUnsent(phone, { collection, id, createdAt, fields: { ...known, ...edit } });
+      const [standing] = await world.onServer(collection);
+      expect(toRevision(collection as Target, standing).fields).toEqual({ ...known, ...edit, ...kept });
+    },
+  );
+
   test('an unsent edit, failed or not, is merged and undoes nothing', async () => {
     const [phone, other] = [await world.phone(), await world.phone()];
     const { id, createdAt } = await phone.save('platelets', count(1));
@@ -37,21 +62,7 @@ describe('what format 1 left unfinished', () => {
     await other.sync();
 
     const fields = { ...count(1), note: 'Fasting' };
-    const write = {
-      collection: 'platelets',
-      id,
-      fields,
-      createdAt,
-      updatedAt: new Date(),
-      order: 1,
-      refusal: 'No.',
-    };
-    phone.disk.values.set(
-      `diary/${phone.accountManager.account.id}/outbox/platelets/${id}`,
-      JSON.stringify(write),
-    );
-    backToFormat1(phone);
-    await (await phone.launch()).sync();
+    await upgradeWithUnsent(phone, { collection: 'platelets', id, fields, createdAt, refusal: 'No.' });
     expect(await world.onServer('platelets')).toMatchObject([{ value: 2, note: 'Fasting' }]);
   });
 

@@ -41,8 +41,11 @@ interface Form {
 export const FORMS: Form[] = [
   {
     link: '/log/platelets',
-    fill: (phone) => phone.type('Platelet count', '45'),
-    saved: ['platelets', { value: 45 }],
+    async fill(phone) {
+      await phone.type('Platelet count', '45');
+      await phone.press('Less than (<)');
+    },
+    saved: ['platelets', { value: 45, below: true }],
   },
   {
     link: '/log/bruise',
@@ -75,6 +78,11 @@ export const FORMS: Form[] = [
       await phone.pickDayBefore('Time');
     },
     saved: ['appointments', { type: 'labDraw' }],
+  },
+  {
+    link: '/log/event',
+    fill: (phone) => phone.press('Splenectomy'),
+    saved: ['events', { type: 'splenectomy' }],
   },
   {
     link: '/log/dose?planId=PLAN',

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import * as z from 'zod/mini';
-import { checkWith, field, type Collection } from '@symptom-diary/core/records';
-import { FIRST_DAY, LAST_DAY } from '@symptom-diary/core/time';
+import { checkWith, field, spansDays, type Collection } from '@symptom-diary/core/records';
+import { FIRST_DAY, LAST_DAY, momentOf } from '@symptom-diary/core/time';
 import { query, type Db } from '../db/query';
 import type { RecordRow } from '../db/tables';
 import { accept, invalidField } from '../http/errors';
@@ -20,7 +20,10 @@ export const listQuerySchema = z.object({
 type Position = Pick<RecordRow, 'day' | 'at_ms' | 'id'>;
 
 const selectAfter = query(
-  (db, values: Position & { accountId: string; collection: string; to: string; count: number }) =>
+  (
+    db,
+    values: Position & { accountId: string; collection: string; to: string; fromMs: number; count: number },
+  ) =>
     db
       .selectFrom('records')
       .select([...SHOWN_COLUMNS, 'day', 'at_ms'])
@@ -28,6 +31,7 @@ const selectAfter = query(
       .where('collection', '=', values.collection)
       .where(sql<boolean>`(day, at_ms, id) > (${values.day}, ${values.at_ms}, ${values.id})`)
       .where('day', '<=', values.to)
+      .where('at_ms', '>=', values.fromMs)
       .orderBy('day')
       .orderBy('at_ms')
       .orderBy('id')
@@ -51,10 +55,12 @@ export async function listRecords(
 ): Promise<string> {
   const { from, to, limit, cursor } = accept(checkWith(listQuerySchema, queryString));
   if (to < from) throw invalidField('to', 'to cannot be before from.');
-  const start = startOf(from, cursor);
+  const spans = spansDays(collection);
+  const start = startOf(spans ? FIRST_DAY : from, cursor);
+  const fromMs = spans ? momentOf(from) : Number.MIN_SAFE_INTEGER;
   const { rows, cutAfter } = await fillPage<ShownRow & Position>(limit, (last, count) => {
     const { day, at_ms, id } = last ?? start;
-    return selectAfter(db, { accountId, collection, to, count, day, at_ms, id });
+    return selectAfter(db, { accountId, collection, to, fromMs, count, day, at_ms, id });
   });
   const next = cutAfter ? `${cutAfter.day}_${cutAfter.at_ms}_${cutAfter.id}` : null;
   return `{"items":[${rows.map((row) => rowJson(row)).join()}],"next":${JSON.stringify(next)}}`;

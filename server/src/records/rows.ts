@@ -1,4 +1,12 @@
-import { recordDay, whenOf, type Collection, type FieldsOf } from '@symptom-diary/core/records';
+import {
+  recordDay,
+  recordDays,
+  spansDays,
+  whenOf,
+  type Collection,
+  type FieldsOf,
+} from '@symptom-diary/core/records';
+import { momentOf } from '@symptom-diary/core/time';
 import { query } from '../db/query';
 import type { RecordRow } from '../db/tables';
 
@@ -50,7 +58,8 @@ export function contentOf(collection: Collection, fields: FieldsOf<Collection>, 
   return {
     fields: JSON.stringify(fields),
     day: recordDay(collection, record),
-    at_ms: Date.parse(whenOf(collection, record)),
+    // Of what spans days it is the end, by which a list finds those that reach into its range.
+    at_ms: momentOf(spansDays(collection) ? recordDays(collection, record).to : whenOf(collection, record)),
     plan_id: 'planId' in fields ? fields.planId : null,
   };
 }

@@ -1,6 +1,6 @@
 import { ENTRY_COLLECTIONS, type EntryCollection } from '@symptom-diary/core/entries';
 import { RECORD_TYPES } from '@symptom-diary/core/records';
-import { formatNearDay } from '@symptom-diary/core/time';
+import { formatNearDay, formatPartialDate } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { usePagedTimeline } from '@/hooks/timeline';
@@ -28,7 +28,9 @@ export function DiaryList({ filter }: { filter?: EntryCollection }): ReactElemen
       items={items}
       hasMore={hasMore}
       onEndReached={showMore}
-      groupOf={({ day }) => formatNearDay(day, today)}
+      groupOf={({ day, roughDate }) =>
+        roughDate ? `Some time in ${formatPartialDate(roughDate)}` : formatNearDay(day, today)
+      }
       empty={<NoEntries filter={filter} />}
     />
   );

@@ -1,5 +1,5 @@
-import { RECORD_TYPES, recordDay } from '@symptom-diary/core/records';
-import { formatDay, isDay } from '@symptom-diary/core/time';
+import { RECORD_TYPES, recordDay, whenOf } from '@symptom-diary/core/records';
+import { dayOf, formatPartialDate, isPartialDate } from '@symptom-diary/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
@@ -19,8 +19,8 @@ function titleOf({ collection, fields }: Write): string {
   if (collection === 'profile') return 'Your profile';
   const { one } = RECORD_TYPES[collection];
   if (!fields) return `Deleted ${one}`;
-  const day = recordDay(collection, fields);
-  return isDay(day) ? `${one} · ${formatDay(day)}` : one;
+  const date = dayOf(whenOf(collection, fields));
+  return isPartialDate(date) ? `${one} · ${formatPartialDate(date)}` : one;
 }
 
 /** Undefined for a write that has no form. */

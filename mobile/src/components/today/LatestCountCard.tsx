@@ -1,4 +1,4 @@
-import { PLATELET_SOURCES, PLATELET_UNIT } from '@symptom-diary/core/records';
+import { formatCount, PLATELET_SOURCES, PLATELET_UNIT } from '@symptom-diary/core/records';
 import { dayOf, formatNearDay, timeOf } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,15 +18,16 @@ import { addEntry, ENTRY_KINDS, openEntry } from '@/components/diary/entries/kin
 function Count({ count }: { count: Entry<'platelets'> }): ReactElement {
   const today = useToday();
   const day = dayOf(count.takenAt);
+  const when = [formatNearDay(day, today), timeOf(count.takenAt)].filter(Boolean).join(', ');
   return (
     <Touchable onPress={() => openEntry('platelets', count.id, day)} style={styles.count}>
       <View style={styles.words}>
         <Inline style={styles.figure}>
-          <Text variant="figure">{count.value}</Text>
+          <Text variant="figure">{formatCount(count)}</Text>
           <Text tone="quiet">{PLATELET_UNIT}</Text>
         </Inline>
         <Text variant="detail" tone="quiet">
-          {`${formatNearDay(day, today)}, ${timeOf(count.takenAt)} · ${PLATELET_SOURCES[count.source]}`}
+          {`${when} · ${PLATELET_SOURCES[count.source]}`}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} tone="quiet" />

@@ -11,7 +11,8 @@ import { addEntry } from '@/components/diary/entries/kinds';
 export function TodaysEntriesCard(): ReactElement {
   const today = useToday();
   // A tick shows in its own row first, and here next.
-  const items = useDeferredValue(useTimeline(ENTRY_COLLECTIONS, { from: today, to: today }));
+  const filed = useDeferredValue(useTimeline(ENTRY_COLLECTIONS, { from: today, to: today }));
+  const items = filed?.filter(({ roughDate }) => !roughDate);
   const loading = (useIsArriving() && !items?.length) || !items;
   return (
     <Card title="Today’s entries">

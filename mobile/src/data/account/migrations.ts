@@ -5,6 +5,7 @@ import { AccountStorage } from '../accountStorage';
 import { bucketKey, parseBucket } from '../diary/monthBuckets';
 import { Outbox } from '../diary/outbox';
 import { addressOf, toBase, type Target, type Write } from '../diary/write';
+import { withLaterFields } from './laterFields';
 import type { Account, Migration } from './registry';
 
 async function readCached(store: KeyValueStore, { profile }: Account, collection: Target): Promise<Change[]> {
@@ -16,8 +17,9 @@ async function readCached(store: KeyValueStore, { profile }: Account, collection
 /** Format 1 sent its writes before it pulled, so the cached record is the one that was edited. */
 function withBase(write: Write, cached: Change | undefined): Write {
   const { collection, updatedAt } = write;
-  const fields = write.fields && toRevision(collection, write.fields).fields;
+  const written = write.fields && toRevision(collection, write.fields).fields;
   const base = cached && toBase(cached);
+  const fields = written && base?.fields ? withLaterFields(collection, written, base.fields) : written;
   // An edit back to the cached record may follow one that landed. With a base, it would seem to change nothing.
   if (!base || sameFields(base.fields, fields)) return { ...write, fields };
   return { ...write, fields, base, changedAt: revise(collection, base, fields, updatedAt).changedAt };

@@ -1,6 +1,6 @@
 // The cache is stored in buckets: one value for each collection and month.
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
-import { monthOf } from '@symptom-diary/core/time';
+import { momentOf, monthOf } from '@symptom-diary/core/time';
 import { parseStored } from '../storedJson';
 
 export const CACHE_PREFIX = 'cache/';
@@ -28,7 +28,7 @@ export function place(collection: Collection, entry: RecordOf): Placed {
     entry,
     ownDay: recordDay(collection, entry),
     scheduledDay: scheduledDay(collection, entry),
-    at: Date.parse(whenOf(collection, entry)),
+    at: momentOf(whenOf(collection, entry)),
   };
 }
 

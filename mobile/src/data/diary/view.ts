@@ -1,7 +1,7 @@
 // What screens see: the cache with the outbox laid over it.
 import { groupBy } from '@symptom-diary/core/groupBy';
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
-import { addDays, ALL_DAYS, monthOf, type DayRange } from '@symptom-diary/core/time';
+import { addDays, ALL_DAYS, momentOf, monthOf, type DayRange } from '@symptom-diary/core/time';
 import type { Cache } from './cache';
 import type { Outbox } from './outbox';
 import type { Write } from './write';
@@ -91,7 +91,7 @@ export class DiaryView {
     const months = this.months(collection)
       .filter((month) => month >= monthOf(since))
       .reverse();
-    const timeOf = (entry: Entry<C>): number => Date.parse(whenOf(collection, entry));
+    const timeOf = (entry: Entry<C>): number => momentOf(whenOf(collection, entry));
     let best: Entry<C> | null = null;
     for (const [at, month] of months.entries()) {
       // After a flight west, a later instant can fall on an earlier day.

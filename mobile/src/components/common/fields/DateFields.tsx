@@ -60,11 +60,13 @@ interface DateTimeFieldProps extends Omit<FieldProps<string>, 'label'> {
   label?: string;
   /** The date to start from when there is no value, so that only the time is asked for. */
   day?: string;
+  /** The time can be cleared, which leaves a plain day. */
+  optionalTime?: boolean;
 }
 
 /** An instant, shown as its own clock stood. It takes this device's offset only when the date or time is changed. */
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
-  const { label = 'Date and time', day: firstDay = '', value, onChange, ...frame } = props;
+  const { label = 'Date and time', day: firstDay = '', optionalTime, value, onChange, ...frame } = props;
   // While one half is blank there is no instant, and the other half must not be lost.
   const [typed, setTyped] = useState({ day: firstDay, time: '' });
   const shown = value ? { day: dayOf(value), time: timeOf(value) } : typed;
@@ -73,7 +75,7 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
     const next = { ...shown, ...half };
     if (next.day === shown.day && next.time === shown.time) return;
     setTyped(next);
-    onChange(instantAt(next.day, next.time));
+    onChange(optionalTime && !next.time ? next.day : instantAt(next.day, next.time));
   }
 
   const refused = !!frame.error;
@@ -89,8 +91,9 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
             onChange={(day) => change({ day })}
           />
         </View>
-        <View style={styles.time}>
-          <Picker
+        <View style={[styles.time, optionalTime && styles.clearableTime]}>
+          <PickerLine
+            clearable={optionalTime}
             mode="time"
             label="Time"
             value={shown.time}
@@ -108,4 +111,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   day: { flexGrow: 3, flexShrink: 1, flexBasis: textSize(164) },
   time: { flexGrow: 2, flexShrink: 1, flexBasis: textSize(136) },
+  clearableTime: { flexBasis: textSize(180) },
 });

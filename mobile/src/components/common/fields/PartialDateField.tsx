@@ -44,9 +44,14 @@ function toDate({ precision, day, month, year }: Typed): string {
 export function PartialDateField(props: PartialDateFieldProps): ReactElement {
   const { value, onChange, precision = 'rough', clearable, hint, ...frame } = props;
   const { label } = frame;
-  const [held, setHeld] = useState(() => toTyped(value, precision));
-  const typed = toDate(held) === value ? held : toTyped(value, held.precision);
+  const [held, setHeld] = useState<Typed>();
+  const typed = held && toDate(held) === value ? held : toTyped(value, precision);
   const isRough = typed.precision === 'rough';
+  // The schema's message is about the stored form, which nobody types here.
+  const error =
+    frame.error && isRough && value && !isPartialDate(value)
+      ? `${label} needs a year of four digits. A month is from 1 to 12.`
+      : frame.error;
 
   function change(part: Partial<Typed>): void {
     const next = { ...typed, ...part };
@@ -55,7 +60,11 @@ export function PartialDateField(props: PartialDateFieldProps): ReactElement {
   }
 
   return (
-    <Field {...frame} hint={isRough && isPartialDate(value) ? `Shown as ${formatPartialDate(value)}` : hint}>
+    <Field
+      {...frame}
+      error={error}
+      hint={isRough && isPartialDate(value) ? `Shown as ${formatPartialDate(value)}` : hint}
+    >
       <Segmented
         label={`${label}, how exact`}
         options={PRECISIONS}

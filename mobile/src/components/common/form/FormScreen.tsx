@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { ReportError } from '../fields/Field';
 import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from '../Screen';
+import { Inline } from '../Stack';
 import type { FormStatus } from './useCheckedForm';
 import { useErrorsInView } from './useErrorsInView';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -15,6 +16,8 @@ export interface FormScreenProps extends Pick<
 > {
   form: FormStatus;
   saveLabel?: string;
+  /** A second way of saving, which shares the row of the first. */
+  otherSave?: { label: string; onPress: () => void };
   /** Stays in view above the Save button, also with the keyboard open, so keep it to a few lines. */
   besideSave?: ReactNode;
   /** Where to go once saved. Back, unless given. */
@@ -22,7 +25,7 @@ export interface FormScreenProps extends Pick<
 }
 
 export function FormScreen(props: FormScreenProps): ReactElement {
-  const { form, saveLabel = 'Save', besideSave, onFinished = goBack, children, ...screen } = props;
+  const { form, saveLabel = 'Save', otherSave, besideSave, onFinished = goBack, children, ...screen } = props;
   const { scrollRef, contentRef, report, shownMessages } = useErrorsInView(form.attempts);
   useLeaveGuard(form.dirty && !form.finished);
 
@@ -44,7 +47,10 @@ export function FormScreen(props: FormScreenProps): ReactElement {
         <>
           {besideSave}
           {!!problem && <Notice tone="danger" message={problem} />}
-          <Button label={saveLabel} busy={form.busy} onPress={form.submit} />
+          <Inline>
+            {otherSave && <Button variant="secondary" {...otherSave} style={styles.save} />}
+            <Button label={saveLabel} busy={form.busy} onPress={form.submit} style={styles.save} />
+          </Inline>
         </>
       }
     >
@@ -55,4 +61,4 @@ export function FormScreen(props: FormScreenProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: 20 } });
+const styles = StyleSheet.create({ fields: { gap: 20 }, save: { flexGrow: 1 } });

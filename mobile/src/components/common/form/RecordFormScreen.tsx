@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { RECORD_TYPES, recordDay, type Collection } from '@symptom-diary/core/records';
-import { formatDay } from '@symptom-diary/core/time';
+import { RECORD_TYPES, whenOf, type Collection } from '@symptom-diary/core/records';
+import { dayOf, formatPartialDate } from '@symptom-diary/core/time';
 import { useState, type ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
 import { deleteRecord } from '@/stores/diary';
@@ -50,7 +50,7 @@ export function RecordFormScreen({
   const [opened] = useState(screen.form.entry);
   const { collection, entry, base = opened, finishWith } = screen.form;
   const { one, addressedBy } = RECORD_TYPES[collection];
-  const savedDay = base && formatDay(recordDay(collection, base));
+  const savedDay = base && formatPartialDate(dayOf(whenOf(collection, base)));
 
   async function remove(id: string): Promise<boolean> {
     const sure = await confirm({

@@ -28,8 +28,18 @@ export function BruiseForm({ entry }: { entry?: Entry<'bruises'> }): ReactElemen
 
   return (
     <RecordFormScreen form={form} title={ENTRY_KINDS.bruises.name}>
-      <NumberField label="Number of bruises" selectTextOnFocus {...form.field('count')} />
-      <ChoiceField label="Largest size" options={BRUISE_SIZES} {...form.field('size')} />
+      <NumberField
+        label="Number of bruises"
+        hint="Count every bruise that you can see, old and new. Pinpoint dots go under Petechiae."
+        selectTextOnFocus
+        {...form.field('count')}
+      />
+      <ChoiceField
+        label="Largest size"
+        hint="Across its widest part: small is under 2 cm (a small coin), medium is 2 to 5 cm, and large is over 5 cm (2 inches)."
+        options={BRUISE_SIZES}
+        {...form.field('size')}
+      />
       <MultiChoiceField label="Body areas" options={BODY_AREAS} {...form.field('areas')} />
       <DateTimeField {...form.field('occurredAt')} />
       <NoteField {...form.field('note')} />

@@ -7,36 +7,52 @@ import { NoteField } from '@/components/common/fields/NoteField';
 import { PartialDateField } from '@/components/common/fields/PartialDateField';
 import { TextField } from '@/components/common/fields/TextField';
 import { RecordFormScreen } from '@/components/common/form/RecordFormScreen';
+import { useRun, useRunButtons, type Run } from '@/components/common/form/runs';
 import { useRecordForm } from '@/components/common/form/useRecordForm';
 import { ENTRY_KINDS } from './kinds';
 
-export function EventForm({ entry }: { entry?: Entry<'events'> }): ReactElement {
-  const form = useRecordForm({
+type EventValues = Record<'date' | 'endDate' | 'title' | 'note', string> & {
+  type?: keyof typeof EVENT_TYPES;
+};
+
+interface EventFormProps {
+  entry?: Entry<'events'>;
+}
+
+function OneEventForm({ entry, run }: EventFormProps & { run: Run<EventValues> }): ReactElement {
+  const form = useRecordForm<'events', EventValues>({
     collection: 'events',
     entry,
     defaultValues: {
       type: entry?.type,
-      date: entry?.date ?? localDay(new Date()),
+      date: entry?.date ?? (run.last ? '' : localDay(new Date())),
       endDate: entry?.endDate ?? '',
       title: entry?.title ?? '',
       note: entry?.note ?? '',
     },
     savedMessage: 'Event saved',
   });
+  const buttons = useRunButtons(form, run);
+  const precision = isDay(form.values.date || (run.last?.date ?? '')) ? 'day' : 'rough';
 
   return (
-    <RecordFormScreen form={form} title={ENTRY_KINDS.events.name}>
+    <RecordFormScreen {...buttons} title={ENTRY_KINDS.events.name}>
       <ChoiceField label="Type" options={EVENT_TYPES} {...form.field('type')} />
-      <PartialDateField label="Date" {...form.field('date')} />
+      <PartialDateField label="Date" precision={precision} {...form.field('date')} />
       <TextField label="Title" placeholder="Optional" {...form.field('title')} />
       <NoteField {...form.field('note')} />
       <PartialDateField
         clearable
         label="Last day"
         hint="Optional, for something that lasted."
-        precision={isDay(form.values.date) ? 'day' : 'rough'}
+        precision={precision}
         {...form.field('endDate')}
       />
     </RecordFormScreen>
   );
+}
+
+export function EventForm({ entry }: EventFormProps): ReactElement {
+  const run = useRun<EventValues>();
+  return <OneEventForm key={run.saved} entry={entry} run={run} />;
 }

@@ -2,22 +2,43 @@ import {
   formatPerMicrolitre,
   PLATELET_CONFIRM_ABOVE,
   plateletCountProblem,
-  typedWholeNumber,
+  typedCount,
 } from '@symptom-diary/core/entries';
-import { PLATELET_SOURCES, PLATELET_UNIT, type FieldsOf } from '@symptom-diary/core/records';
-import { toInstant } from '@symptom-diary/core/time';
-import type { ReactElement } from 'react';
+import { formatCount, PLATELET_SOURCES, PLATELET_UNIT, type FieldsOf } from '@symptom-diary/core/records';
+import { dayOf, formatWhen, timeOf, toInstant } from '@symptom-diary/core/time';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import type { Entry } from '@/hooks/records';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
 import { DateTimeField } from '@/components/common/fields/DateFields';
 import { NoteField } from '@/components/common/fields/NoteField';
 import { RecordFormScreen } from '@/components/common/form/RecordFormScreen';
+import { useRun, useRunButtons, type Run } from '@/components/common/form/runs';
 import { useRecordForm } from '@/components/common/form/useRecordForm';
+import { Notice } from '@/components/common/Notice';
 import { confirm } from '@/components/common/questions';
+import { Stack } from '@/components/common/Stack';
+import { CountKeys } from './CountKeys';
 import { ENTRY_KINDS } from './kinds';
 import { PlateletCountField } from './PlateletCountField';
 
-export function PlateletForm({ entry }: { entry?: Entry<'platelets'> }): ReactElement {
+type CountValues = Pick<FieldsOf<'platelets'>, 'takenAt' | 'source'> & { value: string; note: string };
+
+interface PlateletFormProps {
+  entry?: Entry<'platelets'>;
+}
+
+function describeSaved({ value: text, takenAt }: CountValues): string {
+  const { value = 0, below } = typedCount(text);
+  return `Saved ${formatCount({ value, below })} for ${formatWhen(takenAt)}.`;
+}
+
+function OneCountForm({ entry, run }: PlateletFormProps & { run: Run<CountValues> }): ReactElement {
+  const [opening] = useState(
+    () => entry?.takenAt ?? (run.last ? dayOf(run.last.takenAt) : toInstant(new Date())),
+  );
+  const countInput = useRef<TextInput>(null);
+
   async function confirmIfHigh({ value }: FieldsOf<'platelets'>): Promise<boolean> {
     if (value <= PLATELET_CONFIRM_ABOVE || value === entry?.value) return true;
     return confirm({
@@ -27,33 +48,60 @@ export function PlateletForm({ entry }: { entry?: Entry<'platelets'> }): ReactEl
     });
   }
 
-  const form = useRecordForm({
+  const form = useRecordForm<'platelets', CountValues>({
     collection: 'platelets',
     entry,
     defaultValues: {
-      value: String(entry?.value ?? ''),
-      takenAt: entry?.takenAt ?? toInstant(new Date()),
-      source: entry?.source ?? 'lab',
+      value: entry ? formatCount(entry) : '',
+      takenAt: opening,
+      source: entry?.source ?? run.last?.source ?? 'lab',
       note: entry?.note ?? '',
     },
-    toFields: (values) => ({ ...values, value: typedWholeNumber(values.value) }),
+    toFields: (values) => ({ ...values, below: undefined, ...typedCount(values.value) }),
     refuse: ({ value }) => ({ value: plateletCountProblem(value) }),
     beforeSave: confirmIfHigh,
     savedMessage: 'Count saved',
   });
+  const buttons = useRunButtons(form, run);
+
+  function changeWhen(when: string): void {
+    // The time on the clock now says nothing about a test on another day.
+    const isGuess = !entry && timeOf(when) === timeOf(opening) && dayOf(when) !== dayOf(form.values.takenAt);
+    form.set('takenAt', isGuess ? dayOf(when) : when);
+  }
+
+  function pressKey(text: string): void {
+    form.set('value', text);
+    countInput.current?.focus();
+  }
 
   return (
-    <RecordFormScreen form={form} title={ENTRY_KINDS.platelets.name}>
-      <PlateletCountField
-        large
-        label="Platelet count"
-        autoFocus={!entry}
-        onSubmitEditing={form.submit}
-        {...form.field('value')}
+    <RecordFormScreen {...buttons} title={ENTRY_KINDS.platelets.name}>
+      {run.last && <Notice icon="save-outline" message={`${describeSaved(run.last)} ${run.saved} so far.`} />}
+      <Stack gap="sm">
+        <PlateletCountField
+          large
+          ref={countInput}
+          label="Platelet count"
+          autoFocus={!entry}
+          onSubmitEditing={run.last ? buttons.otherSave?.onPress : buttons.form.submit}
+          {...form.field('value')}
+        />
+        <CountKeys value={form.values.value} onChange={pressKey} />
+      </Stack>
+      <DateTimeField
+        optionalTime
+        hint="The time is optional."
+        {...form.field('takenAt')}
+        onChange={changeWhen}
       />
-      <DateTimeField {...form.field('takenAt')} />
       <ChoiceField label="Source" options={PLATELET_SOURCES} {...form.field('source')} />
       <NoteField {...form.field('note')} />
     </RecordFormScreen>
   );
+}
+
+export function PlateletForm({ entry }: PlateletFormProps): ReactElement {
+  const run = useRun<CountValues>();
+  return <OneCountForm key={run.saved} entry={entry} run={run} />;
 }
