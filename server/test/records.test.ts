@@ -57,12 +57,27 @@ describe('rules', () => {
     ['platelets', 'source', { source: 'home' }],
     ['platelets', 'takenAt', { takenAt: '2024-03-31T10:00:00' }],
     ['platelets', 'takenAt', { takenAt: '2023-02-29T10:00:00Z' }],
+    ['platelets', 'takenAt', { takenAt: '2024-03' }],
+    ['platelets', 'below', { below: 'yes' }],
+    ['platelets', 'value', { value: 0, below: true }],
     ['bruises', 'size', { size: 'huge' }],
     ['bruises', 'areas', { areas: ['arms', 'arms'] }],
     ['petechiae', 'areas.0', { areas: ['tail'] }],
     ['petechiae', 'extent', { extent: null }],
     ['bleeds', 'type', { type: 'ear' }],
     ['bleeds', 'severity', { severity: undefined }],
+    ['bleeds', 'ongoing', { ongoing: true }],
+    ['bleeds', 'lastDay', { durationMin: null, lastDay: '2024-03-30' }],
+    ['bleeds', 'lastDay', { durationMin: null, lastDay: '2026-06-03' }],
+    ['events', 'type', { type: 'holiday' }],
+    ['events', 'date', { date: '2021-13' }],
+    ['events', 'date', { date: '1899' }],
+    ['events', 'date', { date: '2026-07' }],
+    ['events', 'date', { type: 'clearDay', date: '2024-03' }],
+    ['events', 'endDate', { endDate: '2024-02' }],
+    ['events', 'endDate', { endDate: '2027' }],
+    ['pastTreatments', 'medicationCode', { customName: null }],
+    ['pastTreatments', 'endDate', { endDate: '2023' }],
     ['wellbeing', 'date', { date: '1899-12-31' }],
     ['plans', 'dose', { dose: 0 }],
     ['plans', 'times', { times: [] }],
@@ -106,6 +121,36 @@ describe('rules', () => {
     await expectRefusal('doses', { amount: null }, 'amount');
     expect((await post('doses', { amount: null, status: 'skipped' })).status).toBe(201);
   });
+
+  test('an event needs only its type and date, and a false flag is not stored', async () => {
+    expect((await call('POST', '/events', { type: 'splenectomy', date: '2023' })).status).toBe(201);
+    expect((await post('platelets', { below: false })).body).not.toHaveProperty('below');
+  });
+
+  test.each(['events', 'pastTreatments'])(
+    '%s are listed in every range that they overlap',
+    async (collection) => {
+      const dates = [
+        ['2020-12-30', '2021-05'],
+        ['2021'],
+        ['2021-04'],
+        ['2021-05'],
+        ['2021-05-09'],
+        ['2021-05-20'],
+        ['2021-06'],
+      ];
+      for (const [date, endDate] of dates) await post(collection, { date, endDate });
+      const url = `/${collection}?from=2021-05-10&to=2021-05-20&limit=2`;
+      const first = await read(url);
+      const second = await read(`${url}&cursor=${first.next}`);
+      expect([...first.items, ...second.items].map(({ date }) => date)).toEqual([
+        '2020-12-30',
+        '2021',
+        '2021-05',
+        '2021-05-20',
+      ]);
+    },
+  );
 
   test('plans and appointments can lie ahead', async () => {
     expect((await post('plans', { startDate: '2030-01-01' })).status).toBe(201);

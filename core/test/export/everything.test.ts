@@ -8,10 +8,14 @@ const note = 'a note';
 
 /** Between them, each type's samples use every field of its schema. */
 const SAMPLES = {
-  platelets: [count(AT, 25, note)],
+  platelets: [count(AT, 25, note), { ...count('2027-03-06', 5), below: true }],
   bruises: [{ occurredAt: AT, count: 2, size: 'small', areas: ['arms'], note }],
   petechiae: [{ occurredAt: AT, extent: 'few', areas: ['legs'], note }],
-  bleeds: [{ occurredAt: AT, type: 'nose', durationMin: 5, severity: 'mild', note }],
+  bleeds: [
+    { occurredAt: AT, type: 'nose', durationMin: 5, severity: 'mild', note },
+    { occurredAt: AT, type: 'urine', ongoing: true, severity: 'mild' },
+    { occurredAt: AT, type: 'menstrualHeavy', lastDay: '2027-03-13', severity: 'mild' },
+  ],
   wellbeing: [{ date: '2027-03-05', fatigue: 7, mood: 2, note }],
   plans: [
     plan({ form: 'oral', chemblId: 'CHEMBL461101', status: 'ended', endDate: '2027-03-06', endedAt: LATER }),
@@ -20,6 +24,8 @@ const SAMPLES = {
     plan({ id: 'd', scheduleType: 'weekly', weekdays: [2, 4], amounts: [{ weekday: 2, dose: 75 }] }),
     plan({
       id: 'e',
+      note,
+      endReason: 'Headaches',
       stopDate: '2027-05-01',
       cycle: { onDays: 4, offDays: 10 },
       changes: [{ ...daily(25), from: '2027-04-01', anchor: '2027-04-02' }],
@@ -30,6 +36,17 @@ const SAMPLES = {
     taken('2027-03-06', 50, { infusionLocation: 'home' }),
   ],
   appointments: [{ at: AT, type: 'gp', place: 'Surgery', notes: note, reminder: 'h1', notificationId: 'n' }],
+  events: [{ type: 'hospitalStay', date: '2027-02', endDate: '2027-03', title: 'Transfusion', note }],
+  pastTreatments: [
+    {
+      medicationCode: 'prednisolone-oral',
+      date: '2027',
+      endDate: '2027-02',
+      outcome: 'Rose to 80',
+      endReason: 'Done',
+    },
+    { customName: 'A trial medicine', date: '2027-01', doseCount: 4 },
+  ],
   activity: [{ date: '2027-03-05', steps: 10, activeMinutes: 3, distanceM: 8, syncedAt: LATER }],
   exports: [{ rangeStart: '2027-03-01', rangeEnd: '2027-03-31', sections: ['platelets'] }],
 };
@@ -37,7 +54,18 @@ const SAMPLES = {
 /** A reminder's id means nothing off the phone that made it. The JSON file has it. */
 const NOT_IN_CSV = ['notificationId'];
 
-const profile = { ...PROFILE, diagnosisYear: 2020, onboardedAt: AT };
+const profile = {
+  ...PROFILE,
+  diagnosisYear: 2020,
+  diagnosisMonth: 11,
+  birthDate: '1990-02-01',
+  allergies: 'Penicillin',
+  otherConditions: 'Asthma',
+  careTeam: { name: 'Clinic 4' },
+  emergencyContact: { phone: '555 0100' },
+  careInstructions: 'Ring first',
+  onboardedAt: AT,
+};
 const exported = (records, more = {}) => ({ exportedAt: LATER, profile, records, ...more });
 
 function altered(value) {

@@ -37,6 +37,8 @@ function everySection(days) {
     petechiae: each((day, occurredAt) => ({ occurredAt, extent: 'few', note: `note-petechiae-${day}` })),
     wellbeing: each((date) => ({ date, fatigue: 1, mood: 1, note: `note-wellbeing-${date}` })),
     appointments: each((day, at) => ({ at, type: 'gp', notes: `note-appointments-${day}` })),
+    events: each((date) => ({ date, type: 'injury', note: `note-events-${date}` })),
+    pastTreatments: each((date) => ({ date, customName: 'IVIG', outcome: `note-pastTreatments-${date}` })),
     activity: each((date) => ({ date, steps: 1, activeMinutes: date === '2027-03-15' ? 1315 : 1499 })),
   };
 }

@@ -85,6 +85,7 @@ export function BleedForm({ entry }: { entry?: Entry<'bleeds'> }): ReactElement 
           unit="min"
           hint="Enter 0 for under a minute."
           {...form.field('durationMin')}
+          value={form.values.durationMin ?? ''}
         />
       )}
       {length === 'days' && <DateField label="Last day" {...form.field('lastDay')} />}

@@ -1,4 +1,5 @@
 import { formatPerMicrolitre, typedCount } from '@symptom-diary/core/entries';
+import { plainDigits } from '@symptom-diary/core/numbers';
 import { formatCount } from '@symptom-diary/core/records';
 import type { ReactElement } from 'react';
 import type { FieldProps } from '@/components/common/fields/Field';
@@ -11,7 +12,7 @@ export function CountKeys({
   onChange,
 }: Pick<FieldProps<string>, 'value' | 'onChange'>): ReactElement {
   const { value, below = text.trimStart().startsWith('<') } = typedCount(text);
-  const toggled = below ? text.replace(/^[^\p{Nd}]+/u, '') : `<${text.trimStart()}`;
+  const toggled = below ? plainDigits(text).replace(/^\D+/, '') : `<${text.trimStart()}`;
   return (
     <Inline>
       <Pill role="checkbox" label="Less than (<)" selected={below} onPress={() => onChange(toggled)} />

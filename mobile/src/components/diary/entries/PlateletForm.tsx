@@ -48,6 +48,17 @@ function OneCountForm({ entry, run }: PlateletFormProps & { run: Run<CountValues
     });
   }
 
+  // The date carries over, so that the picker opens near the next one, and is easily left as it is.
+  async function confirmIfRepeated({ takenAt }: FieldsOf<'platelets'>): Promise<boolean> {
+    if (!run.last || takenAt !== opening) return true;
+    return confirm({
+      title: `Another count for ${formatWhen(takenAt)}?`,
+      message: 'The count that you just saved has the same date.',
+      confirmLabel: 'Save it too',
+      cancelLabel: 'Change the date',
+    });
+  }
+
   const form = useRecordForm<'platelets', CountValues>({
     collection: 'platelets',
     entry,
@@ -59,7 +70,7 @@ function OneCountForm({ entry, run }: PlateletFormProps & { run: Run<CountValues
     },
     toFields: (values) => ({ ...values, below: undefined, ...typedCount(values.value) }),
     refuse: ({ value }) => ({ value: plateletCountProblem(value) }),
-    beforeSave: confirmIfHigh,
+    beforeSave: async (count) => (await confirmIfRepeated(count)) && confirmIfHigh(count),
     savedMessage: 'Count saved',
   });
   const buttons = useRunButtons(form, run);

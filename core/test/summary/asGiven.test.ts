@@ -1,0 +1,96 @@
+// Nothing is printed more exactly than it was given.
+import { describeConflict } from '../../src/conflicts';
+import { timeline } from '../../src/entries';
+import { buildSummary, summaryCsv, summaryHtml } from '../../src/summary';
+import { drawChart, plateletChart } from '../../src/trends';
+import { count, diaryOf, MARCH, readCsv, requestOf } from './diary';
+
+const under = (takenAt, value) => ({ ...count(takenAt, value), below: true });
+const rowsOf = (request, title) =>
+  (buildSummary(request).blocks.find((block) => block.title === title) as any).table.rows;
+
+test('a count of <5 with no time keeps both in the figures, the table, the page and the CSV', () => {
+  const request = requestOf({ platelets: [under('2027-03-05', 5), count('2027-03-09T09:00:00Z', 5)] });
+  const summary = buildSummary(request);
+  expect(summary.figures.slice(0, 3).map(({ label, value }) => `${label} ${value}`)).toEqual([
+    'Latest count 5',
+    'Lowest count <5',
+    'Highest count 5',
+  ]);
+  expect(rowsOf(request, 'Platelet counts')[0]).toEqual(['5 Mar 2027', '<5', 'Lab']);
+  expect(summaryHtml(summary)).toContain('<b>&lt;5</b>');
+  expect(readCsv(summaryCsv(request))[0]).toMatchObject({
+    Date: '2027-03-05',
+    Time: '',
+    'Time zone': '',
+    'Platelet count': '<5',
+  });
+});
+
+test('a count with no time is later than the evening before in California', () => {
+  const platelets = [count('2027-03-05', 40), count('2027-03-04T23:00:00-08:00', 20)];
+  expect(buildSummary(requestOf({ platelets })).figures[0].value).toBe('40');
+});
+
+test('a chart gives a limit its own mark, label and key', () => {
+  const chart = plateletChart(diaryOf({ platelets: [under('2027-03-05', 5)] }).platelets, 30, [], MARCH);
+  const { labels, paths } = drawChart(chart, 360);
+  expect(chart.table.rows).toEqual([['5 Mar 2027', '<5 ×10⁹/L']]);
+  expect(labels.map(({ text }) => text)).toEqual(expect.arrayContaining(['<5', 'Less than']));
+  expect(paths.map(({ ink }) => ink)).not.toContain('data');
+});
+
+test('each length of a bleed prints in words', () => {
+  const lengths = [{ lastDay: '2027-03-09' }, { ongoing: true }, { durationMin: 90 }, {}];
+  const bleeds = lengths.map((length) => ({
+    occurredAt: '2027-03-01T08:00:00Z',
+    type: 'menstrualHeavy',
+    severity: 'mild',
+    ...length,
+  }));
+  expect(rowsOf(requestOf({ bleeds }), 'Bleeds').map((row) => row.at(-1))).toEqual([
+    '9 days, until 9 Mar 2027',
+    'Still going',
+    '1 h 30 min',
+    'Not known',
+  ]);
+});
+
+test('an event is in every summary that it overlaps, dated as it was given', () => {
+  const events = [
+    { type: 'pregnancy', date: '2026-08', endDate: '2027-04-02' },
+    { type: 'splenectomy', date: '2027' },
+    { type: 'infection', date: '2027-02' },
+  ];
+  const request = requestOf({ events }, { sections: ['events'] });
+  expect(rowsOf(request, 'Events')).toEqual([
+    ['August 2026 to 2 Apr 2027', 'Pregnancy'],
+    ['2027', 'Splenectomy'],
+  ]);
+  expect(readCsv(summaryCsv(request)).map((row) => row.Date)).toEqual(['2026-08', '2027']);
+});
+
+test('in the Diary, a month follows its days and a year its months', () => {
+  const events = ['2021', '2020-12-31', '2021-01-01', '2021-01'].map((date) => ({ type: 'note', date }));
+  expect(timeline(diaryOf({ events })).map(({ day, roughDate }) => roughDate ?? day)).toEqual([
+    '2021-01-01',
+    '2021-01',
+    '2021',
+    '2020-12-31',
+  ]);
+});
+
+test('a conflict’s card tells <5 from 5, and names a month as a month', () => {
+  const words = (collection, kept, other) => describeConflict({ collection, kind: 'clash', kept, other }, []);
+  expect(words('platelets', under('2027-03-05', 5), count('2027-03-05', 5))).toMatchObject({
+    subject: 'Platelet count, 5 Mar 2027',
+    kept: [{ text: '<5 ×10⁹/L' }],
+    other: [{ text: '5 ×10⁹/L' }],
+  });
+  expect(
+    words('events', { type: 'injury', date: '2021-05' }, { type: 'injury', date: '2021' }),
+  ).toMatchObject({
+    subject: 'Event, May 2021',
+    other: [{ text: '2021' }],
+  });
+});
