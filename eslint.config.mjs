@@ -48,6 +48,7 @@ const COMPONENT_FOLDERS = [
   'treatments',
   'trends',
   'share',
+  'import',
   'sync',
   'today',
   'account',

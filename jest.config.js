@@ -16,7 +16,7 @@ function phone(platform) {
     testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
     moduleNameMapper: mobileAlias,
     transformIgnorePatterns: transformIgnorePatterns.map((each) =>
-      each.replace('(?!(', '(?!(ensure-string|@exodus/bytes|'),
+      each.replace('(?!(', '(?!(uuid|ensure-string|@exodus/bytes|'),
     ),
     setupFiles: ['<rootDir>/test/phone/setup.ts'],
   };

@@ -163,7 +163,7 @@ test('offline, the full export and the summary hold an unsent entry, and say wha
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   const file = JSON.parse(await exportAll(page, 'JSON'));
-  expect(file).toMatchObject({ formatVersion: 1, caveat: expect.stringContaining('last synced') });
+  expect(file).toMatchObject({ formatVersion: 2, caveat: expect.stringContaining('last synced') });
   expect(file.records.platelets).toMatchObject([{ value: 42 }, { value: 25, sync: 'pending' }]);
   await expect(page.getByRole('group', { name: 'Export my data' })).toContainText('last synced');
   expect(readCsv(await exportAll(page, 'CSV'))[2]).toMatchObject({ 'Platelet count': '25', Sync: 'pending' });

@@ -19,3 +19,8 @@ export async function add(page: Page, kind: string) {
 
 /** The rows on the screen in front. */
 export const entries = (page: Page) => page.getByTestId('entry').filter({ visible: true });
+
+export async function chooseFile(page: Page, name: string, content: string | Buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}

@@ -1,6 +1,7 @@
 // Every screen and dialog, with how to reach it.
 import type { Page } from '@playwright/test';
-import { choose, field, press } from '../steps';
+import { readFileSync } from 'node:fs';
+import { choose, chooseFile, field, press } from '../steps';
 import type { ExampleDiary } from './exampleDiary';
 
 type Step = (page: Page) => Promise<unknown>;
@@ -24,6 +25,14 @@ const text =
   (words: string | RegExp): Step =>
   (page) =>
     page.getByText(words).first().waitFor();
+
+const file =
+  (content: string | Buffer): Step =>
+  (page) =>
+    chooseFile(page, 'platelet counts from the hospital.txt', content);
+
+const COUNTS = 'Date,Platelets (10^9/L)\n2021-05-03,<5\n2021-05-10,clotted\n2021-06-01,1200';
+const EXPORT = readFileSync('mobile/test/data/fixtures/export-format-1.json');
 
 export const SIGNED_OUT: Stop[] = [
   ['Welcome', '/welcome', tap('Send code'), alert],
@@ -97,6 +106,14 @@ export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): S
     ['Email address', '/settings/email'],
     ['Profile', '/settings/profile'],
     ['Your history', '/history'],
+    ['Import counts', '/import/counts'],
+    ['Which columns', '/import/counts', file('When,A,B\n2021-04-03,7,25'), text('Date column')],
+    ['Which date order', '/import/counts', file('Date,Platelets\n03/04/2021,25'), text('Day first')],
+    ['Which unit', '/import/counts', file('Date,Platelets\n2021-04-03,1200'), text('Which unit')],
+    ['Counts to import', '/import/counts', file(COUNTS), text('1 row left out')],
+    ['High counts to import', '/import/counts', file(COUNTS), tap('Import 2 counts'), dialog],
+    ['Import a full export', '/import/diary'],
+    ['An export to import', '/import/diary', file(EXPORT), text('To add')],
     ['Problem log', '/problem-log'],
     ['Credits', '/settings/credits'],
     ['Delete my data', '/settings/delete'],

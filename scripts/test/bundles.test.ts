@@ -1,9 +1,10 @@
 // Each phone's release bundle, run against the real server. It shows nothing of layout or native behaviour.
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { addDays, localDay, toInstant } from '@symptom-diary/core/time';
 import { startTestServer, type TestServer } from '../../server/test/support/testServer';
+import { UNICODE_TEXT, workbookOf } from './bundles/countFiles';
 import { loadBundle, Phone } from './bundles/phone';
 import { FORMS, PLAN, SCREENS } from './bundles/screens';
 import { ROOT } from './support';
@@ -169,6 +170,32 @@ describe.each(['android', 'ios'] as const)('the %s bundle', (platform) => {
       );
       expect(phone.device.shared).toEqual([/\.json$/, /\.pdf$/, /\.csv$/].map(holdingCount));
       expect(phone.device.mailed).toContainEqual(holdingCount(/\.pdf$/));
+    });
+
+    test('previews a long workbook, imports UTF-16 text, and undoes that after a relaunch', async () => {
+      await open('/import/counts');
+      phone.device.chosen = { name: 'long.xlsx', content: workbookOf(6000) };
+      await phone.press('Choose a file');
+      await phone.sees(/6000 new counts.*1 Jan 1980 to .* 5 to 404/);
+
+      phone.device.chosen = { name: 'counts.txt', content: UNICODE_TEXT };
+      await phone.press('Start again', 'Choose a file', 'Import 1 count');
+      await serverHas('platelets', { takenAt: '2021-05-03', value: 5, below: true, note: 'Café' });
+      const ownDocuments = ['content://documents/long.xlsx', 'content://documents/counts.txt'];
+      expect([...phone.device.files.keys()]).toEqual(platform === 'android' ? ownDocuments : []);
+
+      phone = await phone.relaunch();
+      await open('/import/counts');
+      await phone.press(/^Undo import/);
+      await serverHasNo('platelets');
+    });
+
+    test('imports a full export', async () => {
+      const content = readFileSync(path.join(ROOT, 'mobile/test/data/fixtures/export-format-1.json'));
+      phone.device.chosen = { name: 'export.json', content };
+      await open('/import/diary');
+      await phone.press('Choose a file', /^Import \d+ records/);
+      await serverHas('doses', { note: 'Café' });
     });
 
     test('deletes the account at the second try, and leaves nothing on the phone', async () => {

@@ -4,10 +4,10 @@ import { PROFILE_COLUMNS, type Columns } from './columns';
 import { caveatRows, recordRows, rowGroup, timelineRows, wholeTimeline } from './rows';
 import { toCsv } from './sheet';
 
-const EXPORT_FORMAT = 'symptom-diary-export';
+export const EXPORT_FORMAT = 'symptom-diary-export';
 
 /** Raised when a field is renamed, removed or changes its meaning. New fields and types do not raise it. */
-const EXPORT_FORMAT_VERSION = 1;
+export const EXPORT_FORMAT_VERSION = 2;
 
 /** Marks an entry that the server does not have yet. */
 interface Unsent {

@@ -1,3 +1,13 @@
 export * from './types';
 export { MOST_FILE_BYTES } from './files/limits';
 export * from './readCounts';
+export {
+  daysOfCounts,
+  importedCountId,
+  pastImports,
+  planCounts,
+  type CountsPlan,
+  type PastImport,
+} from './countRecords';
+export { MOST_EXPORT_BYTES, readDiaryFile, type DiaryFile, type FileRecord } from './diaryFile';
+export { filledProfile, importOver, planDiaryImport, type DiaryPlan, type RecordOutcome } from './diaryPlan';

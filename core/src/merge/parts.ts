@@ -55,9 +55,11 @@ function isDatedList(target: Target, field: string): boolean {
   return target === 'plans' && DATED_LISTS.some((list) => list === field);
 }
 
+const SET_BY_THE_APP = ['onboardedAt', 'notificationId', 'importedAt'];
+
 /** Whether a person entered it. A clash in anything else is settled without a word. */
 export function isTyped(target: Target, part?: string): boolean {
-  return target !== 'activity' && target !== 'exports' && part !== 'onboardedAt' && part !== 'notificationId';
+  return target !== 'activity' && target !== 'exports' && !SET_BY_THE_APP.includes(part ?? '');
 }
 
 export function toParts(target: Target, fields: object = {}): Parts {

@@ -40,6 +40,8 @@ export const plateletSchema = group('A platelet count', {
   below: flag('Below'),
   source: choice('Source', PLATELET_SOURCES),
   note: note(),
+  // Shared by the counts of one import, so that any device can undo it.
+  importedAt: optional(instant('Time of import')),
 }).check(
   obeying(({ value, below }) =>
     broken([[!!below && value === 0, 'value', 'A count cannot be less than 0.']]),

@@ -51,8 +51,8 @@ const SAMPLES = {
   exports: [{ rangeStart: '2027-03-01', rangeEnd: '2027-03-31', sections: ['platelets'] }],
 };
 
-/** A reminder's id means nothing off the phone that made it. The JSON file has it. */
-const NOT_IN_CSV = ['notificationId'];
+/** These mean nothing outside the app. The JSON file has them. */
+const NOT_IN_CSV = ['notificationId', 'importedAt'];
 
 const profile = {
   ...PROFILE,
@@ -105,7 +105,7 @@ test('the JSON file has a format version, the profile and every record as it is 
   const records = diaryOf(SAMPLES);
   expect(JSON.parse(diaryJson(exported(records, { caveat: 'Not synced.' })))).toEqual({
     format: 'symptom-diary-export',
-    formatVersion: 1,
+    formatVersion: 2,
     exportedAt: LATER,
     caveat: 'Not synced.',
     plateletUnit: '×10⁹/L',

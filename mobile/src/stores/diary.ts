@@ -1,4 +1,5 @@
 import type { LookupHit } from '@symptom-diary/core/api';
+import type { DiaryFile, DiaryPlan } from '@symptom-diary/core/import';
 import {
   COLLECTIONS,
   spansDays,
@@ -12,6 +13,7 @@ import { ALL_DAYS, FIRST_DAY, type DayRange } from '@symptom-diary/core/time';
 import { randomUUID } from 'expo-crypto';
 import type { AppliedEdit, RecordEdit, Reversal } from '../data/diary/batch';
 import type { Conflict } from '../data/diary/conflicts';
+import { importDiary, previewImport } from '../data/diary/importing';
 import type { Target } from '../data/diary/write';
 import type { Entry } from '../data/diary/view';
 import { dismissNotices } from '../data/sync/status';
@@ -51,6 +53,18 @@ export async function applyEdits(edits: RecordEdit[]): Promise<AppliedEdit[]> {
 
 export async function undoEdits(applied: AppliedEdit[]): Promise<Reversal> {
   return currentSession().diary.undo(applied);
+}
+
+export async function previewFullExport(file: DiaryFile): Promise<DiaryPlan> {
+  return previewImport(currentSession().diary, file);
+}
+
+/** Resolves to the number of records written. Safe to repeat or interrupt. */
+export async function importFullExport(
+  file: DiaryFile,
+  onProgress: (share: number) => Promise<void>,
+): Promise<number> {
+  return importDiary(currentSession().diary, file, onProgress);
 }
 
 export async function saveProfile(change: Partial<ProfileFields>, base?: Profile): Promise<void> {

@@ -1,5 +1,6 @@
 import { files } from '@/services/files';
-import { disk } from './doubles/fileSystem';
+import { picker } from './doubles/documentPicker';
+import { disk, File } from './doubles/fileSystem';
 import { mail, print, sharing } from './doubles/outgoing';
 
 const CSV = { name: 'summary', format: 'csv', text: '\uFEFFcafé ×10⁹/L 😀' } as const;
@@ -70,4 +71,22 @@ test('a PDF that finishes after the erasing is removed too', async () => {
   });
   await expect(files.prepareShare(PDF)).rejects.toThrow('removed from this device');
   expect(filesOnDisk()).toEqual([]);
+});
+
+test('a picked file is read unless it is too large, and no copy stays, while the user’s own document does', async () => {
+  const own = process.env.EXPO_OS === 'ios' ? [] : ['content://documents/counts.csv'];
+  const reading = jest.spyOn(File.prototype, 'bytes');
+  expect(await files.pick(3)).toBeUndefined();
+
+  picker.chosen = { name: 'counts.csv', content: Buffer.from([1, 2, 3]) };
+  expect(await files.pick(2)).toEqual({ name: 'counts.csv' });
+  expect(reading).not.toHaveBeenCalled();
+  expect(filesOnDisk()).toEqual(own);
+
+  expect(await files.pick(3)).toEqual({ name: 'counts.csv', bytes: new Uint8Array([1, 2, 3]) });
+  expect(filesOnDisk()).toEqual(own);
+
+  reading.mockRejectedValueOnce(new Error('Unreadable'));
+  await expect(files.pick(3)).rejects.toThrow('Unreadable');
+  expect(filesOnDisk()).toEqual(own);
 });

@@ -15,6 +15,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
 jest.mock('expo-crypto', () => require('./doubles/crypto'));
 jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
+jest.mock('expo-document-picker', () => require('./doubles/documentPicker'));
 jest.mock('expo-print', () => require('./doubles/outgoing').print);
 jest.mock('expo-sharing', () => require('./doubles/outgoing').sharing);
 jest.mock('expo-mail-composer', () => require('./doubles/outgoing').mail);

@@ -25,6 +25,8 @@ export function createDevice(platform: Platform, serverUrl: string) {
     keychain: new Map<string, string>(),
     /** Text by address. A PDF holds the HTML that it was made from. */
     files: new Map<string, string>(),
+    /** What the user chooses in the file picker. Without it, they cancel. */
+    chosen: undefined as { name: string; content: Uint8Array } | undefined,
     reminders: new Map<string, any>(),
     /** The files given to the share sheet, and to the mail composer. */
     shared: [] as { uri: string; text?: string }[],

@@ -26,7 +26,8 @@ class EventEmitter {
   }
 }
 
-function fileModules({ files, shared, mailed }: Device) {
+function fileModules(device: Device) {
+  const { files, shared, mailed } = device;
   const within = (uri: string) => [...files.keys()].filter((file) => file.startsWith(uri));
   const read = (uri: string) => ({ uri, text: files.get(uri) });
 
@@ -43,6 +44,10 @@ function fileModules({ files, shared, mailed }: Device) {
     async text() {
       return files.get(this.uri) ?? readFileSync(new URL(this.uri), 'utf8');
     }
+    async bytes() {
+      if (!this.exists) throw new Error(`${this.uri} does not exist`);
+      return new device.app.Uint8Array(device.chosen.content);
+    }
     delete() {
       for (const file of within(this.uri)) files.delete(file);
     }
@@ -56,6 +61,17 @@ function fileModules({ files, shared, mailed }: Device) {
     FileSystem: { FileSystemFile: Path, FileSystemDirectory: Path, cacheDirectory: 'file:///cache/' },
     // The export names each asset by its hash.
     ExpoAsset: { downloadAsync: async (_uri, hash) => pathToFileURL(`${PHONE_BUNDLES}/assets/${hash}`).href },
+    ExpoDocumentPicker: {
+      async getDocumentAsync({ copyToCacheDirectory }) {
+        if (!device.chosen) return { canceled: true, assets: null };
+        const { name, content } = device.chosen;
+        // iOS hands over a copy, and Android the user's own document.
+        const handed = `${device.platform === 'ios' ? 'file:///tmp/Inbox' : 'content://documents'}/${name}`;
+        const uri = copyToCacheDirectory ? `file:///cache/DocumentPicker/${name}` : handed;
+        files.set(handed, name).set(uri, name);
+        return { canceled: false, assets: [{ uri, name, size: content.length }] };
+      },
+    },
     ExpoPrint: {
       async printToFileAsync({ html }) {
         const uri = `file:///cache/Print/${randomUUID()}.pdf`;

@@ -21,6 +21,8 @@ export const SCREENS = [
   ['/doses?time=08:00', 'Doses'],
   ['/visits', 'Appointments'],
   ['/history', 'Type old counts'],
+  ['/import/counts', 'Or paste rows'],
+  ['/import/diary', 'Move a diary here'],
   ['/conflicts', 'Changes to check'],
   ['/not-synced', 'Not synced'],
   ['/settings/credits', 'Libraries under ISC'],

@@ -19,8 +19,16 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Screen title="Your history">
-      <Text tone="quiet">Add as much as you have, in any order. You can come back to this from Settings.</Text>
+      <Text tone="quiet">
+        Add as much as you have, in any order. You can come back to this from Settings.
+      </Text>
       <Section label="Platelet counts">
+        <Row
+          icon="download-outline"
+          title="Import counts"
+          detail="From a spreadsheet, a CSV file or pasted rows"
+          onPress={linkTo('/import/counts')}
+        />
         <Row
           icon="keypad-outline"
           title="Type old counts"
@@ -35,6 +43,14 @@ export function HistoryScreen(): ReactElement {
           title="About you"
           detail="Date of birth, allergies, other conditions and contacts"
           onPress={linkTo('/settings/profile')}
+        />
+      </Section>
+      <Section label="From another account or server">
+        <Row
+          icon="download-outline"
+          title="Import a full export"
+          detail="A whole diary, from this app’s JSON file"
+          onPress={linkTo('/import/diary')}
         />
       </Section>
     </Screen>

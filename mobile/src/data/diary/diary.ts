@@ -231,7 +231,7 @@ export class Diary {
     return this.serially(() => outbox.removeFinished(() => cache.save(saveOwn)));
   }
 
-  private versionsOf({ collection, id }: Address): { unsent?: Write; cached?: Base } {
+  versionsOf({ collection, id }: Address): { unsent?: Write; cached?: Base } {
     const { cache } = this;
     const item =
       collection === 'profile'
@@ -305,7 +305,8 @@ export class Diary {
     this.announce();
   }
 
-  private announce(): void {
+  /** Redraws the screens and starts sending. */
+  announce(): void {
     this.options.onChange();
     this.options.onWork({ pull: false });
   }

@@ -30,7 +30,7 @@ export interface WriteContent extends Edit {
   base?: Base;
   /** The edits that this one replaced, oldest first. Any may have landed with its answer lost. */
   earlier?: Edit[];
-  /** No new edit, but something that the server has lost. */
+  /** No new edit, but something that the server has lost, or that an export brought. */
   isResend?: boolean;
   /** The server finds it dated in the future, and will take it once that time has come. */
   isEarly?: boolean;

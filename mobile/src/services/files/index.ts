@@ -1,8 +1,10 @@
 import { A4_PAGE } from '@symptom-diary/core/summary';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { logFailure } from '../../data/failureLog';
 import { MEDIA_TYPES, type FileService, type OutgoingFile } from './types';
 
@@ -68,6 +70,19 @@ export const files = {
     return async () => {
       await composeAsync({ subject, attachments });
     };
+  },
+
+  async pick(mostBytes) {
+    const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
+    if (!picked) return undefined;
+    const file = new File(picked.uri);
+    try {
+      const isTooLarge = (picked.size ?? file.size) > mostBytes;
+      return { name: picked.name, bytes: isTooLarge ? undefined : await file.bytes() };
+    } finally {
+      // iOS always hands over a copy. Android hands over the user's own document, which must stay.
+      if (Platform.OS === 'ios' && file.exists) file.delete();
+    }
   },
 
   async erase() {

@@ -3,6 +3,7 @@ import { MEDIA_TYPES, type FileService, type DeliverFiles, type OutgoingFile } f
 // The browser reads these after the click, with no word of when it is done, so the latest of each is kept.
 let downloadUrl: string | undefined;
 let printFrame: HTMLIFrameElement | undefined;
+let fileInput: HTMLInputElement | undefined;
 
 function releaseDownload(): void {
   if (downloadUrl) URL.revokeObjectURL(downloadUrl);
@@ -44,6 +45,21 @@ async function preparePrint({ text }: OutgoingFile): Promise<DeliverFiles> {
   return async () => frame.contentWindow?.print();
 }
 
+async function chooseFile(): Promise<File | undefined> {
+  fileInput?.remove();
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  fileInput = input;
+  await new Promise((closed) => {
+    input.onchange = input.oncancel = closed;
+    // Safari reports no choice from an input outside the page.
+    document.body.append(input);
+    input.click();
+  });
+  input.remove();
+  if (fileInput === input) fileInput = undefined;
+  return input.files?.[0];
+}
+
 export const files = {
   hasShareSheet: false,
 
@@ -53,6 +69,15 @@ export const files = {
   prepareShare: async (file) => (file.format === 'pdf' ? preparePrint(file) : prepareDownload(file)),
 
   prepareEmail: () => Promise.reject(new Error('A browser cannot attach files to an email.')),
+
+  async pick(mostBytes) {
+    const file = await chooseFile();
+    if (!file) return undefined;
+    return {
+      name: file.name,
+      bytes: file.size > mostBytes ? undefined : new Uint8Array(await file.arrayBuffer()),
+    };
+  },
 
   async erase() {
     releaseDownload();

@@ -14,11 +14,22 @@ export const MEDIA_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'ap
  */
 export type DeliverFiles = () => Promise<void>;
 
+export interface PickedFile {
+  name: string;
+  /** Absent for a file over the limit, which is not read. */
+  bytes?: Uint8Array;
+}
+
 export interface FileService {
   /** A phone has a share sheet; a browser downloads and prints. */
   hasShareSheet: boolean;
   canEmail(): Promise<boolean>;
   prepareShare(file: OutgoingFile): Promise<DeliverFiles>;
   prepareEmail(subject: string, attachments: OutgoingFile[]): Promise<DeliverFiles>;
+  /**
+   * Undefined if the user cancels. Every type is offered, because systems disagree on that of a CSV, and the readers go
+   * by content. An older browser never reports a cancel, so nothing may wait on this.
+   */
+  pick(mostBytes: number): Promise<PickedFile | undefined>;
   erase(): Promise<void>;
 }

@@ -46,6 +46,13 @@ export class File extends Place {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return disk.get(this.uri).toString();
   }
+  get size() {
+    return disk.get(this.uri)?.length ?? 0;
+  }
+  async bytes() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return new Uint8Array(disk.get(this.uri));
+  }
   move(target) {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     target.put(disk.get(this.uri), false);

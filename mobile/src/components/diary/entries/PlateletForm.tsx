@@ -68,7 +68,13 @@ function OneCountForm({ entry, run }: PlateletFormProps & { run: Run<CountValues
       source: entry?.source ?? run.last?.source ?? 'lab',
       note: entry?.note ?? '',
     },
-    toFields: (values) => ({ ...values, below: undefined, ...typedCount(values.value) }),
+    // An edited count is the user's own, and stays if its import is undone.
+    toFields: (values) => ({
+      ...values,
+      importedAt: undefined,
+      below: undefined,
+      ...typedCount(values.value),
+    }),
     refuse: ({ value }) => ({ value: plateletCountProblem(value) }),
     beforeSave: async (count) => (await confirmIfRepeated(count)) && confirmIfHigh(count),
     savedMessage: 'Count saved',

@@ -1,0 +1,100 @@
+// From a file's counts to records: which are new, what they are stored as, and which import each came with.
+import { v5 as uuidFromName } from 'uuid';
+import { groupBy } from '../groupBy';
+import { formatCount, type FieldsOf, type RecordOf } from '../records';
+import { dayOf, localMoment, toInstant, type DayRange } from '../time';
+import type { ImportedCount } from './types';
+
+type Count = FieldsOf<'platelets'>;
+type HeldCount = RecordOf<'platelets'>;
+
+export interface CountsPlan {
+  added: Count[];
+  /** In the diary already. */
+  held: Count[];
+  /** Given again by the same file. */
+  repeated: Count[];
+  /** Those of `added` whose day has another value in the diary. */
+  differing: Count[];
+}
+
+export interface PastImport {
+  importedAt: string;
+  counts: HeldCount[];
+}
+
+const ID_NAMESPACE = 'b7f1c0de-5a3e-4c59-9d0b-6e2a41f7c813';
+
+function toCount({ date, time, offset, ...result }: ImportedCount): Count {
+  const instant = time && (offset ? `${date}T${time}:00${offset}` : toInstant(localMoment(date, time)));
+  return { takenAt: instant || date, source: 'lab', ...result };
+}
+
+/** Without the zone, which a file seldom gives. */
+function exactKey(count: Count): string {
+  return `${count.takenAt.slice(0, 16)} ${formatCount(count)}`;
+}
+
+/** A count typed by hand often has the time of typing, and may have 5 for "<5". */
+function dayKey({ takenAt, value }: Count): string {
+  return `${dayOf(takenAt)} ${value}`;
+}
+
+/** The same on each of an account's devices, so two that import one file before they sync make the same records. */
+export function importedCountId(accountId: string, count: Count): string {
+  return uuidFromName(`${accountId} ${exactKey(count)}`, ID_NAMESPACE);
+}
+
+function isNameBased(id: string): boolean {
+  return id[14] === '5';
+}
+
+/** Those that `held` lacks. Each held count stands for one at most, so two equal results of one day are both kept. */
+export function missingCounts<Given extends Count>(given: readonly Given[], held: readonly Count[]): Given[] {
+  let [missing, unmatched] = [[...given], [...held]];
+  for (const keyOf of [exactKey, dayKey]) {
+    const waiting = groupBy(unmatched, keyOf);
+    missing = missing.filter((count) => !waiting.get(keyOf(count))?.pop());
+    unmatched = [...waiting.values()].flat();
+  }
+  return missing;
+}
+
+export function planCounts(
+  counts: readonly ImportedCount[],
+  diary: readonly HeldCount[],
+  accountId: string,
+): CountsPlan {
+  const copies = [...groupBy(counts.map(toCount), exactKey).values()];
+  const distinct = copies.map((same) => same.find(({ note }) => note) ?? same[0]!);
+  // An imported count that was corrected since is still known by its id.
+  const importedIds = new Set(diary.map(({ id }) => id).filter(isNameBased));
+  const added = missingCounts(distinct, diary).filter(
+    (count) => importedIds.size === 0 || !importedIds.has(importedCountId(accountId, count)),
+  );
+  const isAdded = new Set(added);
+  const fileValues = new Set(distinct.map(dayKey));
+  const otherDays = new Set(
+    diary.filter((count) => !fileValues.has(dayKey(count))).map(({ takenAt }) => dayOf(takenAt)),
+  );
+  return {
+    added,
+    held: distinct.filter((count) => !isAdded.has(count)),
+    repeated: copies.flatMap((same) => same.slice(1)),
+    differing: added.filter(({ takenAt }) => otherDays.has(dayOf(takenAt))),
+  };
+}
+
+/** Newest first, each with the counts that undoing it would remove. */
+export function pastImports(diary: readonly HeldCount[]): PastImport[] {
+  const imported = diary.filter(({ importedAt }) => importedAt);
+  return [...groupBy(imported, ({ importedAt }) => importedAt!)]
+    .map(([importedAt, counts]) => ({ importedAt, counts }))
+    .sort((a, b) => Date.parse(b.importedAt) - Date.parse(a.importedAt));
+}
+
+/** Of one count or more. */
+export function daysOfCounts(counts: readonly Count[]): DayRange {
+  const days = counts.map(({ takenAt }) => dayOf(takenAt)).sort();
+  return { from: days[0]!, to: days.at(-1)! };
+}

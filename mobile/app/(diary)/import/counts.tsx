@@ -1,0 +1,1 @@
+export { ImportCountsScreen as default } from '@/components/import/counts/ImportCountsScreen';

@@ -1,0 +1,1 @@
+export { ImportDiaryScreen as default } from '@/components/import/diary/ImportDiaryScreen';

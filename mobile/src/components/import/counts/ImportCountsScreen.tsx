@@ -1,0 +1,203 @@
+import {
+  MOST_FILE_BYTES,
+  planCounts,
+  readCounts,
+  type CountsAnswers,
+  type CountsReading,
+} from '@symptom-diary/core/import';
+import { ALL_DAYS, countOf } from '@symptom-diary/core/time';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { TextField } from '@/components/common/fields/TextField';
+import { useLeaveGuard } from '@/components/common/form/useLeaveGuard';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { goBack } from '@/hooks/navigation';
+import { useProfile } from '@/hooks/profile';
+import { useRecords } from '@/hooks/records';
+import { usePullOnOpening, useSyncCaveat } from '@/hooks/sync';
+import { ImportProgress } from '../ImportProgress';
+import { formatMegabytes, useImportJob, type Source } from '../useImportJob';
+import { confirmHighCounts, saveCounts, undoImport } from './actions';
+import { CountsPreview } from './CountsPreview';
+import { ColumnsQuestion, COUNT_UNITS, CountsQuestion, DATE_ORDERS } from './CountsQuestion';
+import { PastImports } from './PastImports';
+import type { Count } from './wording';
+
+interface Draft {
+  source: Source;
+  answers: CountsAnswers;
+  reading: CountsReading;
+  /** The user has asked for other columns than those that were found. */
+  isChoosingColumns?: boolean;
+}
+
+function describeAnswers({ dateOrder, unit }: CountsAnswers): string {
+  return [dateOrder && DATE_ORDERS[dateOrder], unit && COUNT_UNITS[unit]].filter(Boolean).join(' · ');
+}
+
+export function ImportCountsScreen(): ReactElement {
+  const { run, pickFile, dismissFailure, ...status } = useImportJob();
+  const [pasted, setPasted] = useState('');
+  const [draft, setDraft] = useState<Draft>();
+  const [isDone, setDone] = useState(false);
+  const accountId = useProfile().id;
+  const diary = useRecords('platelets', ALL_DAYS);
+  const caveat = useSyncCaveat();
+  const counts = draft?.reading.counts;
+  const plan = useMemo(
+    () => counts && diary && planCounts(counts, diary, accountId),
+    [counts, diary, accountId],
+  );
+  usePullOnOpening();
+  useLeaveGuard(pasted.trim() !== '');
+
+  const read = (source: Source, answers: CountsAnswers = {}): Promise<void> =>
+    run('Reading', async (onProgress) => {
+      setDraft({ source, answers, reading: await readCounts(source.bytes, answers, { onProgress }) });
+    });
+
+  async function save(added: Count[]): Promise<void> {
+    const confirmed = await confirmHighCounts(added);
+    if (confirmed.length === 0) return;
+    await run('Saving', async () => {
+      await saveCounts(confirmed, accountId);
+      setPasted('');
+      setDraft(undefined);
+      setDone(true);
+    });
+  }
+
+  function startAgain(): void {
+    dismissFailure();
+    setDraft(undefined);
+    setDone(false);
+  }
+
+  // The key opens each step scrolled to its top.
+  const step = (key: string, content: ReactNode, action?: ReactNode): ReactElement => (
+    <Screen
+      key={key}
+      title="Import counts"
+      onBack={draft && startAgain}
+      footer={
+        (action ?? status.progress ?? status.failure) && (
+          <>
+            <ImportProgress {...status} />
+            {action}
+          </>
+        )
+      }
+    >
+      {draft && (
+        <Row
+          title={draft.source.name}
+          detail={describeAnswers(draft.answers)}
+          trailing={<Button compact variant="plain" label="Start again" onPress={startAgain} />}
+        />
+      )}
+      {content}
+    </Screen>
+  );
+
+  const imports = diary && (
+    <PastImports
+      diary={diary}
+      onUndo={(past) => void run('Removing', () => undoImport(past).then(startAgain))}
+    />
+  );
+
+  if (isDone) {
+    return step(
+      'done',
+      <>
+        <Notice
+          tone="done"
+          title="Imported"
+          message="The counts are in your diary. If they look wrong on Trends, come back here to undo the import."
+        />
+        {imports}
+        <Button variant="secondary" label="Import more" onPress={startAgain} />
+      </>,
+      <Button label="Done" onPress={goBack} />,
+    );
+  }
+
+  if (!draft) {
+    return step(
+      'source',
+      <>
+        <Card title="From a file">
+          <Text variant="detail" tone="quiet">
+            {`A CSV, TSV or Excel (.xlsx) file of up to ${formatMegabytes(MOST_FILE_BYTES)}, with dates and platelet counts. It is read on this device, and you see the counts before they are saved.`}
+          </Text>
+          <Button
+            label="Choose a file"
+            onPress={() => void pickFile(MOST_FILE_BYTES).then((file) => file && read(file))}
+          />
+        </Card>
+        <TextField
+          multiline
+          numberOfLines={5}
+          autoCapitalize="none"
+          autoCorrect={false}
+          label="Or paste rows"
+          hint="A date and a count on each line, from a spreadsheet or a results page."
+          value={pasted}
+          onChange={setPasted}
+        />
+        <Button
+          variant="secondary"
+          label="Read pasted rows"
+          disabled={pasted.trim() === ''}
+          onPress={() => void read({ name: 'Pasted rows', bytes: new TextEncoder().encode(pasted) })}
+        />
+        {imports}
+      </>,
+    );
+  }
+
+  const { source, answers, reading } = draft;
+  // The earlier answers were about the other columns, so they are dropped.
+  if (draft.isChoosingColumns)
+    return step(
+      'columns',
+      <ColumnsQuestion reading={reading} onAnswer={(answer) => void read(source, answer)} />,
+    );
+  if (reading.questions[0]) {
+    return step(
+      reading.questions[0],
+      <CountsQuestion
+        reading={reading}
+        onAnswer={(answer) => void read(source, { ...answers, ...answer })}
+      />,
+    );
+  }
+
+  const added = plan?.added ?? [];
+  return step(
+    'preview',
+    <>
+      {!!caveat && added.length > 0 && <Notice tone="quiet" message={caveat} />}
+      {plan && <CountsPreview plan={plan} skipped={reading.skipped} />}
+      {reading.columns.length > 2 && (
+        <Button
+          compact
+          variant="plain"
+          label="Choose other columns"
+          onPress={() => setDraft({ ...draft, isChoosingColumns: true })}
+        />
+      )}
+    </>,
+    added.length > 0 ? (
+      <Button
+        label={`Import ${countOf(added.length, 'count')}`}
+        busy={!!status.progress}
+        onPress={() => void save(added)}
+      />
+    ) : undefined,
+  );
+}
