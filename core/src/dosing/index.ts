@@ -16,6 +16,7 @@ export * from './lifecycle';
 export * from './logLabels';
 export * from './logs';
 export * from './nearby';
+export * from './pastCourses';
 export * from './periods';
 export * from './planChanges';
 export * from './planClock';

@@ -43,6 +43,11 @@ export function endPlanOn(plan: PlanFields, day: string): PlanFields {
     : withEnd(plan, day);
 }
 
+/** A reason goes with the ending that it explains. */
+export function withoutStrayReason(plan: PlanFields): PlanFields {
+  return plan.endReason && !plan.endDate && !lastDayOf(plan) ? { ...plan, endReason: undefined } : plan;
+}
+
 export function canReopen(plan: PlanFields): boolean {
   return (plan.changes?.at(-1) ?? plan).scheduleType !== 'oneOffInfusion';
 }

@@ -1,6 +1,7 @@
 // Numbers as people type them.
 import { PER_MICROLITRE, readNumber, readUnit, readWrittenCount, toE9PerLitre, wholeValue } from '../numbers';
 import { PLATELET_LIMIT, PLATELET_UNIT } from '../records';
+import { monthNumber } from '../time';
 
 /** A count above this is far more often a slip than real, so the form asks first. */
 export const PLATELET_CONFIRM_ABOVE = 1000;
@@ -8,6 +9,11 @@ export const PLATELET_CONFIRM_ABOVE = 1000;
 /** Undefined for blank text, and NaN for anything but a whole number, which a schema then refuses by name. */
 export function typedWholeNumber(text: string): number | undefined {
   return text.trim() === '' ? undefined : wholeValue(readNumber(text));
+}
+
+/** By its number or its name. */
+export function typedMonth(text: string): number | undefined {
+  return monthNumber(text) ?? typedWholeNumber(text);
 }
 
 /** `25`, `<5`, or a result pasted with its unit. The value is undefined or NaN as in `typedWholeNumber`. */

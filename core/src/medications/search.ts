@@ -111,10 +111,15 @@ export function searchMedications(query: string): MedicationMatch[] {
 }
 
 /** By name, so that a typed name meets the listed one, and tablets meet the same medicine's infusion. */
+export function medicineKey(medicine: Medicine): string {
+  return plainWords(planName(medicine)).join('');
+}
+
 export function withSameMedicine<Plan extends Medicine>(medicine: Medicine, plans: readonly Plan[]): Plan[] {
-  const plain = (name: string): string => plainWords(name).join('');
-  const wanted = plain(planName(medicine));
+  const wanted = medicineKey(medicine);
   // A long diary has many plans but few names.
-  const names = [...new Set(plans.map(planName))].filter((name) => plain(name) === wanted);
+  const names = [...new Set(plans.map(planName))].filter(
+    (customName) => medicineKey({ customName }) === wanted,
+  );
   return plans.filter((plan) => names.includes(planName(plan)));
 }

@@ -1,7 +1,31 @@
-import { caveatRows, recordRows, timelineRows } from '../export/rows';
-import { toCsv } from '../export/sheet';
+import { caveatRows, recordRows, rowGroup, timelineRows } from '../export/rows';
+import { toCsv, type RowGroup } from '../export/sheet';
+import { planName } from '../medications';
 import { entriesOf, SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
-import { timelinesOf } from './treatments';
+import { notesOf, timelinesOf } from './treatments';
+
+function treatmentRows(request: SummaryRequest): RowGroup[] {
+  const timelines = timelinesOf(request);
+  const noted = timelines
+    .map(({ plan }) => ({
+      subject: { name: planName(plan), ...notesOf(plan, request) },
+      when: plan.startDate,
+    }))
+    .filter(({ subject }) => subject.note ?? subject.endReason);
+  return [
+    ...timelineRows(timelines),
+    recordRows('doses', entriesOf(request, 'doses'), request.records.plans),
+    rowGroup(
+      'Treatment note',
+      {
+        Treatment: ({ name }) => name,
+        'Why it stopped': ({ endReason }) => endReason,
+        Note: ({ note }) => note,
+      },
+      noted,
+    ),
+  ];
+}
 
 /** The full export's columns without its ids, for the chosen range and sections alone. */
 export function summaryCsv(request: SummaryRequest): string {
@@ -12,7 +36,7 @@ export function summaryCsv(request: SummaryRequest): string {
       .filter((section) => request.sections.includes(section))
       .flatMap((section) =>
         section === 'treatments'
-          ? [...timelineRows(timelinesOf(request)), recordRows('doses', entriesOf(request, 'doses'), plans)]
+          ? treatmentRows(request)
           : recordRows(section, entriesOf(request, section), plans),
       ),
   ]);

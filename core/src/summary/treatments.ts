@@ -1,5 +1,6 @@
 import {
   countDoses,
+  describeEndReason,
   describeLoggedAmount,
   describeLoggedPlace,
   describeStep,
@@ -49,6 +50,16 @@ function describeTreatment({ plan, steps }: PlanTimeline, range: DayRange): stri
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+/** Nothing after the range shows, so a plan that ran on past it has not stopped. */
+export function notesOf(
+  plan: TreatmentPlan,
+  { range, today }: SummaryRequest,
+): Pick<TreatmentPlan, 'note' | 'endReason'> {
+  const lastDay = lastDayOf(plan);
+  const hasStopped = !!lastDay && lastDay <= earliestDay(range.to, today);
+  return { note: plan.note, endReason: hasStopped ? plan.endReason : undefined };
 }
 
 function describeChanges({ plan, steps, pauses }: PlanTimeline): string {
@@ -106,9 +117,12 @@ export function treatmentTable(request: SummaryRequest): Table {
     rows: timelinesOf(request).map((timeline) => {
       const { plan } = timeline;
       const logs = scheduledLogs.filter((log) => log.planId === plan.id && isWithin(doseLogDay(log), range));
+      const notes = notesOf(plan, request);
       return [
         describeTreatment(timeline, range),
-        describeChanges(timeline),
+        [describeChanges(timeline), describeEndReason(notes), notes.note && `Note: ${notes.note}`]
+          .filter(Boolean)
+          .join('\n'),
         describeAmountsTaken(plan, logs),
         describeCounts(plan, logs, request),
       ];

@@ -121,6 +121,20 @@ export const FORMS: Form[] = [
     saved: ['plans', { endDate: expect.any(String) }],
   },
   {
+    link: '/treatments/notes?id=PLAN',
+    fill: (phone) => phone.type('Note', 'With food'),
+    saved: ['plans', { note: 'With food' }],
+  },
+  {
+    link: '/treatments/past',
+    async fill(phone) {
+      await phone.type('Medicine', 'ritux');
+      await phone.press(/^Rituximab/);
+      await phone.type('Date, year', '2021');
+    },
+    saved: ['pastTreatments', { medicationCode: 'rituximab-infusion', date: '2021' }],
+  },
+  {
     link: '/settings/profile',
     fill: (phone) => phone.type('Year of diagnosis', '2019'),
     saved: ['profile', { diagnosisYear: 2019 }],

@@ -12,9 +12,17 @@ import { addDays, formatDay, isDay, LAST_DAY } from '../../time';
 import { checkPlan } from './checkPlan';
 import { firstLaterStep, settleLaterSteps } from '../edits';
 import { laterStepsProblems, type LaterStep, type LaterStepsDraft } from './laterSteps';
-import { endPlanOn, gapBefore, pausePlan, removePause, withEnd, withoutEnding } from '../lifecycle';
+import {
+  endPlanOn,
+  gapBefore,
+  pausePlan,
+  removePause,
+  withEnd,
+  withoutEnding,
+  withoutStrayReason,
+} from '../lifecycle';
 import { calendarDay, storedDay } from '../planClock';
-import { lastDayOf, latestDay, pauseOn } from '../steps';
+import { lastDayOf, latestDay, pauseOn, planStatus } from '../steps';
 import type { TreatmentPlan } from '../types';
 
 /** Each action's date, and its optional second date. */
@@ -37,6 +45,7 @@ export interface DatesEdit {
 export interface DatesDraft extends LaterStepsDraft {
   first: string;
   second: string;
+  endReason: string;
 }
 
 /** The pause that a resume would end. It outlasts the planned end, since a shift can move that too. */
@@ -61,7 +70,9 @@ export function datesDraft(
 ): DatesDraft {
   // A pause with no end has not been asked about the later steps yet.
   const laterChoice = pause?.until ? (pause.shifts ? 'shift' : 'keep') : undefined;
-  const draft: DatesDraft = { first: today, second: '', laterChoice, laterDate: '' };
+  const carriesOn = action === 'reopen' || (action === 'resume' && planStatus(plan, today) === 'ended');
+  const endReason = carriesOn ? '' : (plan.endReason ?? '');
+  const draft: DatesDraft = { first: today, second: '', endReason, laterChoice, laterDate: '' };
   if (action === 'reopen') {
     return plan.endDate && calendarDay(plan, plan.endDate) === today ? { ...draft, second: today } : draft;
   }
@@ -161,6 +172,6 @@ export function planFromDates(draft: DatesDraft, edit: DatesEdit): Checked<PlanF
   if (Object.keys(problems).length > 0) return refusal(problems);
   const edited = editedPlan(draft, edit);
   if (!edited.ok) return edited;
-  const checked = checkPlan(edited.value);
-  return checked.ok ? checked : refusal({ first: checked.message });
+  const checked = checkPlan(withoutStrayReason({ ...edited.value, endReason: draft.endReason }));
+  return checked.ok || checked.fields.endReason ? checked : refusal({ first: checked.message });
 }

@@ -6,7 +6,7 @@ import { regimenDraft } from './regimenDraft';
 import { latestDay, stepOn, stepsOf, storedSteps } from '../steps';
 import type { TreatmentPlan } from '../types';
 
-const UNANSWERED = { anchor: '', endDate: '', carry: true, laterChoice: undefined, laterDate: '' };
+const UNANSWERED = { anchor: '', endDate: '', note: '', carry: true, laterChoice: undefined, laterDate: '' };
 
 export function newPlanDraft(today: string): PlanDraft {
   const blank = regimenDraft({ unit: '', route: '', scheduleType: 'daily', times: [] });

@@ -12,6 +12,7 @@ import { daysBetween, formatDay, isDay, weekdayName, weekdayOf } from '../../tim
 import { checkPlan } from './checkPlan';
 import { changeFrom, correctStep, settleLaterSteps, taperFrom, type NewStep } from '../edits';
 import { laterStepsProblems, readLaterSteps } from './laterSteps';
+import { withoutStrayReason } from '../lifecycle';
 import { storedDay } from '../planClock';
 import { chosenMedicine, correctionDraft } from './planDefaults';
 import {
@@ -25,6 +26,8 @@ import {
 } from './planQuestions';
 import { readRegimen } from './regimenDraft';
 import { lastDayOf, storedSteps } from '../steps';
+
+export const NO_MEDICINE_CHOSEN = 'Choose a medicine from the list, or type its name and tap “Use”.';
 
 function anchorProblem(
   { anchor, from, scheduleType, weekdays }: PlanDraft,
@@ -119,13 +122,15 @@ export function planFromDraft(draft: PlanDraft, opened: PlanEdit): Checked<PlanF
         ? edit.plan.startDate
         : draft.from,
     endDate: (questions.endDate && draft.endDate) || undefined,
+    note: draft.note,
   });
-  if (!chosenMedicine(draft))
-    problems.medicine = 'Choose a medicine from the list, or type its name and tap “Use”.';
+  if (!chosenMedicine(draft)) problems.medicine = NO_MEDICINE_CHOSEN;
   const found = { ...dateProblems(draft, edit, questions), ...byFormField(alone), ...problems };
   if (!alone.ok || Object.keys(found).length > 0) return refusal(found);
   const checked = checkPlan(
-    edit.kind === 'new' ? newPlan(draft, alone.value) : editedPlan(draft, edit, questions),
+    edit.kind === 'new'
+      ? newPlan(draft, alone.value)
+      : withoutStrayReason(editedPlan(draft, edit, questions)),
   );
   if (!checked.ok) return refusal(byFormField(checked));
   if (isLaterStep && questions.later && !isReached(checked.value, edit.index)) {

@@ -25,6 +25,8 @@ export interface PlanDraft extends RegimenDraft, LaterStepsDraft {
   /** "Next dose on". Blank: the rhythm carries on, or a new one counts from `from`. */
   anchor: string;
   endDate: string;
+  /** Of a new plan. An edit to the regimen leaves the saved note alone. */
+  note: string;
   /** Whether other steps take on this one's new schedule. */
   carry: boolean;
 }

@@ -7,10 +7,11 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { ENTRY_KINDS } from '@/components/diary/entries/kinds';
 
 /** Every way of bringing in what happened before the diary. */
 export function HistoryScreen(): ReactElement {
-  const held = useRecordsOfEach(['platelets'], ALL_DAYS);
+  const held = useRecordsOfEach(['platelets', 'pastTreatments', 'events'], ALL_DAYS);
 
   function soFar(collection: Collection): string | undefined {
     const count = held?.[collection]?.length;
@@ -38,6 +39,20 @@ export function HistoryScreen(): ReactElement {
         />
       </Section>
       <Section label="Your story">
+        <Row
+          icon="medkit-outline"
+          title="Past treatments"
+          detail="What was tried, roughly when, and why it stopped"
+          aside={soFar('pastTreatments')}
+          onPress={linkTo('/treatments/past')}
+        />
+        <Row
+          icon={ENTRY_KINDS.events.icon}
+          title="Events"
+          detail="A splenectomy, hospital stays, infections, vaccinations"
+          aside={soFar('events')}
+          onPress={linkTo('/log/event')}
+        />
         <Row
           icon="person-outline"
           title="About you"

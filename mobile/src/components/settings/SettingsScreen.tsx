@@ -1,4 +1,5 @@
-import { PLATELET_UNIT } from '@symptom-diary/core/records';
+import { diagnosisDate, PLATELET_UNIT } from '@symptom-diary/core/records';
+import { formatPartialDate } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { APP_VERSION } from '@/constants/version';
 import { NO_ADVICE_NOTICE } from '@/constants/wording';
@@ -21,7 +22,9 @@ import { askToSignOutOthers } from '@/components/account/askToSignOutOthers';
 const APPEARANCES = { dark: 'Dark', light: 'Light', system: 'System' } as const;
 
 export function SettingsScreen(): ReactElement {
-  const { displayName, diagnosisYear, plateletReference, email, emailChange } = useProfile();
+  const profile = useProfile();
+  const { displayName, plateletReference, email, emailChange } = profile;
+  const diagnosed = diagnosisDate(profile);
   const appearance = usePreferences((preferences) => preferences.appearance);
   return (
     <Screen variant="tab" title="Settings">
@@ -30,7 +33,11 @@ export function SettingsScreen(): ReactElement {
         <Row
           icon="person-outline"
           title={displayName ?? 'Your profile'}
-          detail={diagnosisYear ? `Diagnosed in ${diagnosisYear}` : 'Name and year of diagnosis'}
+          detail={
+            diagnosed
+              ? `Diagnosed in ${formatPartialDate(diagnosed)}`
+              : 'Name, diagnosis, allergies and contacts'
+          }
           onPress={linkTo('/settings/profile')}
         />
         <Row

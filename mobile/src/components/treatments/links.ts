@@ -11,6 +11,15 @@ export function openPlan(id: string): void {
   router.navigate({ pathname: '/treatments/[id]', params: { id } });
 }
 
+export function openPlanNotes(id: string): void {
+  router.navigate({ pathname: '/treatments/notes', params: { id } });
+}
+
+/** Without an id, the form is empty. */
+export function openPastTreatment(id?: string): void {
+  router.navigate({ pathname: '/treatments/past', params: id ? { id } : {} });
+}
+
 export function openFillDays(id: string, { from, to }: DayRange): void {
   router.navigate({ pathname: '/treatments/fill', params: { id, from, to } });
 }

@@ -1,9 +1,10 @@
-import { plateletCountProblem, typedWholeNumber } from '@symptom-diary/core/entries';
+import { plateletCountProblem, typedMonth, typedWholeNumber } from '@symptom-diary/core/entries';
 import {
   checkProfile,
   presentOnDevice,
   refusal,
   type Checked,
+  type Contact,
   type Profile,
   type ProfileFields as Fields,
 } from '@symptom-diary/core/records';
@@ -15,43 +16,64 @@ import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { PlateletCountField } from '@/components/diary/entries/PlateletCountField';
 
-type Typed = Record<'displayName' | 'diagnosisYear' | 'plateletReference', string>;
+type Contacts = Record<'careTeam' | 'emergencyContact', Required<Contact>>;
+type Typed = Record<Exclude<keyof Fields, keyof Contacts | 'onboardedAt'>, string> & Contacts;
+
+export type ProfileForm = CheckedForm<Typed>;
+
+function typedContact({ name = '', phone = '' }: Contact = {}): Required<Contact> {
+  return { name, phone };
+}
 
 function check(typed: Typed): Checked<Fields> {
   const checked = checkProfile(
     {
-      displayName: typed.displayName,
-      diagnosisYear: typedWholeNumber(typed.diagnosisYear),
-      // Null, so that a blank is refused and not quietly given the default.
+      ...typed,
+      // Null, so that a blank clears what was saved, or is refused where the field has a default.
+      diagnosisYear: typedWholeNumber(typed.diagnosisYear) ?? null,
+      diagnosisMonth: typedMonth(typed.diagnosisMonth) ?? null,
       plateletReference: typedWholeNumber(typed.plateletReference) ?? null,
     },
     presentOnDevice(new Date()),
   );
-  if (checked.ok)
-    return { ok: true, value: { displayName: undefined, diagnosisYear: undefined, ...checked.value } };
+  if (checked.ok) return checked;
   const problem = plateletCountProblem(typed.plateletReference, 'Reference value');
   return problem ? refusal({ ...checked.fields, plateletReference: problem }) : checked;
 }
 
 /** `base` is the profile as it stood when the form opened. */
-export function useProfileForm(save: (fields: Fields, base: Profile) => Promise<void>): CheckedForm<Typed> {
+export function useProfileForm(save: (fields: Fields, base: Profile) => Promise<void>): ProfileForm {
   const [profile] = useState(useProfile());
   return useCheckedForm({
     defaultValues: {
       displayName: profile.displayName ?? '',
       diagnosisYear: String(profile.diagnosisYear ?? ''),
+      diagnosisMonth: String(profile.diagnosisMonth ?? ''),
       plateletReference: String(profile.plateletReference),
+      birthDate: profile.birthDate ?? '',
+      allergies: profile.allergies ?? '',
+      otherConditions: profile.otherConditions ?? '',
+      careTeam: typedContact(profile.careTeam),
+      careInstructions: profile.careInstructions ?? '',
+      emergencyContact: typedContact(profile.emergencyContact),
     },
     check,
     save: (fields) => save(fields, profile),
   });
 }
 
-export function ProfileFields({ form }: { form: CheckedForm<Typed> }): ReactElement {
+export function ProfileFields({ form, withMonth }: { form: ProfileForm; withMonth?: boolean }): ReactElement {
   return (
     <>
       <TextField label="Name" placeholder="Optional" autoCapitalize="words" {...form.field('displayName')} />
       <NumberField label="Year of diagnosis" placeholder="Optional" {...form.field('diagnosisYear')} />
+      {withMonth && (
+        <NumberField
+          label="Month of diagnosis"
+          placeholder="Optional, 1 to 12"
+          {...form.field('diagnosisMonth')}
+        />
+      )}
       <Stack gap="sm">
         <PlateletCountField label="Low platelet reference value" {...form.field('plateletReference')} />
         <Text variant="detail" tone="quiet">

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { saveProfile } from '@/stores/diary';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { showSaved } from '@/components/common/toast';
+import { MedicalDetailsFields } from './MedicalDetailsFields';
 import { ProfileFields, useProfileForm } from './ProfileFields';
 
 export function ProfileScreen(): ReactElement {
@@ -11,7 +12,8 @@ export function ProfileScreen(): ReactElement {
   });
   return (
     <FormScreen title="Profile" form={form}>
-      <ProfileFields form={form} />
+      <ProfileFields withMonth form={form} />
+      <MedicalDetailsFields form={form} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
-import { typedWholeNumber } from '@symptom-diary/core/entries';
-import { formatPartialDate, isDay, isPartialDate, monthNumber } from '@symptom-diary/core/time';
+import { typedMonth, typedWholeNumber } from '@symptom-diary/core/entries';
+import { formatPartialDate, isDay, isPartialDate } from '@symptom-diary/core/time';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { textSize } from '@/constants/fonts';
@@ -36,7 +36,7 @@ function toTyped(date: string, precision: Precision): Typed {
 function toDate({ precision, day, month, year }: Typed): string {
   if (precision === 'day') return day;
   const yearText = String(typedWholeNumber(year) ?? '');
-  const number = monthNumber(month) ?? typedWholeNumber(month);
+  const number = typedMonth(month);
   return number === undefined ? yearText : `${yearText}-${String(number).padStart(2, '0')}`;
 }
 

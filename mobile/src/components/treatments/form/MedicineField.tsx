@@ -7,26 +7,36 @@ import { Row } from '@/components/common/Row';
 import { medicineIcon } from '../medicineIcon';
 import type { PlanFormProps } from './types';
 
-interface MedicineFieldProps extends PlanFormProps {
+interface MedicineProps {
   medicine: Medicine;
   /** Absent where the medicine cannot be changed. */
   onSearch?: () => void;
 }
 
-export function MedicineField({ form, medicine, onSearch }: MedicineFieldProps): ReactElement {
+export function MedicineRow({
+  medicine,
+  detail,
+  onSearch,
+}: MedicineProps & { detail?: string }): ReactElement {
+  return (
+    <Row
+      icon={medicineIcon(medicine)}
+      title={planName(medicine)}
+      detail={detail}
+      trailing={
+        onSearch && (
+          <IconButton icon="swap-horizontal" tone="gold" label="Change medicine" onPress={onSearch} />
+        )
+      }
+    />
+  );
+}
+
+export function MedicineField({ form, medicine, onSearch }: MedicineProps & PlanFormProps): ReactElement {
   const listed = findMedication(medicine.medicationCode);
   return (
     <>
-      <Row
-        icon={medicineIcon(medicine)}
-        title={planName(medicine)}
-        detail={MEDICINE_FORMS[planForm(medicine)]}
-        trailing={
-          onSearch && (
-            <IconButton icon="swap-horizontal" tone="gold" label="Change medicine" onPress={onSearch} />
-          )
-        }
-      />
+      <MedicineRow medicine={medicine} detail={MEDICINE_FORMS[planForm(medicine)]} onSearch={onSearch} />
       {!listed && onSearch && (
         <ChoiceField
           label="Form"

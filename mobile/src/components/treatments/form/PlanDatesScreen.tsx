@@ -23,6 +23,7 @@ import { useCheckedForm } from '@/components/common/form/useCheckedForm';
 import { Row } from '@/components/common/Row';
 import { medicineIcon } from '../medicineIcon';
 import { EditEffects } from './EditEffects';
+import { EndReasonField } from './EndReasonField';
 import { LaterStepsField } from './LaterStepsField';
 import { PlanPreview } from './PlanPreview';
 import { removeFromPlan, savePlan } from './savePlan';
@@ -73,6 +74,7 @@ function DatesForm({ edit, draft }: DatesFormProps): ReactElement {
       {labels.second && (
         <DateField clearable label={labels.second} hint={secondHint} {...form.field('second')} />
       )}
+      {action === 'end' && <EndReasonField {...form.field('endReason')} />}
       {later && (
         <LaterStepsField later={later} choice={form.field('laterChoice')} date={form.field('laterDate')} />
       )}

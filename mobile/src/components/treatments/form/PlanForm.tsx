@@ -9,13 +9,14 @@ import {
   type PlanDraft,
   type PlanEdit,
 } from '@symptom-diary/core/dosing';
-import { planName, type Medicine } from '@symptom-diary/core/medications';
+import { planName } from '@symptom-diary/core/medications';
 import type { PlanFields } from '@symptom-diary/core/records';
 import { useState, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { newId, type Entry } from '@/stores/diary';
 import { Button } from '@/components/common/Button';
 import { DateField } from '@/components/common/fields/DateFields';
+import { NoteField } from '@/components/common/fields/NoteField';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useCheckedForm } from '@/components/common/form/useCheckedForm';
 import { Notice } from '@/components/common/Notice';
@@ -30,6 +31,7 @@ import { MoreOptions } from './MoreOptions';
 import { PlanPreview } from './PlanPreview';
 import { removeFromPlan, savePlan } from './savePlan';
 import { ScheduleFields } from './ScheduleFields';
+import { useMedicineSearch } from './useMedicineSearch';
 
 const TITLES = { new: 'New treatment', change: 'Change from a date', correction: 'Correct a mistake' };
 
@@ -51,26 +53,12 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
   });
   const { values } = form;
   const medicine = chosenMedicine(values);
-  // While another is being searched for the form has no medicine, so that Save cannot store the one being replaced.
-  const [replaced, setReplaced] = useState<Medicine>();
-
-  function search(): void {
-    setReplaced(values.medicine);
-    form.set('medicine', {});
-  }
-
-  function chooseMedicine(chosen: Medicine): void {
-    form.set('medicine', chosen);
-  }
+  const search = useMedicineSearch(values.medicine, (chosen) => form.set('medicine', chosen));
 
   if (!medicine) {
     return (
-      <FormScreen form={form} title={TITLES[edit.kind]} onBack={replaced && (() => chooseMedicine(replaced))}>
-        <MedicineSearch
-          initialQuery={replaced ? planName(replaced) : ''}
-          error={form.messages.medicine}
-          onChoose={chooseMedicine}
-        />
+      <FormScreen form={form} title={TITLES[edit.kind]} onBack={search.cancel}>
+        <MedicineSearch {...search.field} error={form.messages.medicine} />
       </FormScreen>
     );
   }
@@ -89,7 +77,11 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
       besideSave={base && <EditEffects before={base} after={preview} />}
       onFinished={startsAgain ? () => returnToPlan(id) : undefined}
     >
-      <MedicineField form={form} medicine={medicine} onSearch={edit.kind === 'change' ? undefined : search} />
+      <MedicineField
+        form={form}
+        medicine={medicine}
+        onSearch={edit.kind === 'change' ? undefined : search.start}
+      />
       {base && !values.unit && !('unit' in form.touched) && (
         <Notice
           message={`The amounts were entered in ${opening.unit}, for ${planName(base)}. Enter the unit that your ${planName(medicine)} prescription gives.`}
@@ -140,6 +132,7 @@ export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
         />
       )}
       <PlanPreview plan={preview.ok ? preview.value : undefined} since={values.from} today={today} />
+      {edit.kind === 'new' && <NoteField {...form.field('note')} />}
       {isLaterStep && (
         <Button
           variant="danger"

@@ -20,6 +20,7 @@ import { Text } from '@/components/common/Text';
 import { showFailure } from '@/components/common/toast';
 import { LastTaken } from '../doses/LastTaken';
 import { openCorrection, openDates, openNewPlan } from '../links';
+import { PlanNotes } from './PlanNotes';
 import { askHowToEdit, askToEnd } from './planActions';
 
 const PHASES = {
@@ -77,6 +78,7 @@ export function PlanSummary({ plan, today }: { plan: Entry<'plans'>; today: stri
           </Text>
         ))}
         <LastTaken plan={plan} />
+        <PlanNotes plan={plan} today={today} />
       </Stack>
       <Inline>
         {actionsFor(plan, today).map(([label, onPress]) => (
