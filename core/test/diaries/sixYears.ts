@@ -73,7 +73,7 @@ function addRomiplostim(writer: Writer): void {
         status: 'taken',
         amount,
         unit,
-        injectionSite: pick(['Left arm', 'Right arm']),
+        injectionSite: pick(['Left upper arm', 'Right upper arm']),
       });
   }
 }

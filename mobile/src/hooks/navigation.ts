@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { currentStage, type Stage } from './stage';
 
 const HOMES: Record<Stage, Href> = { welcome: '/welcome', onboarding: '/onboarding', diary: '/' };
@@ -6,6 +6,11 @@ const HOMES: Record<Stage, Href> = { welcome: '/welcome', onboarding: '/onboardi
 /** A press handler that opens the screen. */
 export function linkTo(path: Href): () => void {
   return () => router.navigate(path);
+}
+
+/** Whether the form was opened for something from before the diary, so that today is no default for its date. */
+export function useIsForHistory(): boolean {
+  return useLocalSearchParams<{ for?: string }>().for === 'history';
 }
 
 export function goHome(): void {

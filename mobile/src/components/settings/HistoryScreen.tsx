@@ -35,7 +35,7 @@ export function HistoryScreen(): ReactElement {
           title="Type old counts"
           detail="One after another, from letters or reports"
           aside={soFar('platelets')}
-          onPress={linkTo('/log/platelets')}
+          onPress={linkTo('/log/platelets?for=history')}
         />
       </Section>
       <Section label="Your story">
@@ -51,7 +51,7 @@ export function HistoryScreen(): ReactElement {
           title="Events"
           detail="A splenectomy, hospital stays, infections, vaccinations"
           aside={soFar('events')}
-          onPress={linkTo('/log/event')}
+          onPress={linkTo('/log/event?for=history')}
         />
         <Row
           icon="person-outline"

@@ -1,6 +1,7 @@
 import { EVENT_TYPES } from '@symptom-diary/core/records';
 import { isDay, localDay } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
+import { useIsForHistory } from '@/hooks/navigation';
 import type { Entry } from '@/hooks/records';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
 import { NoteField } from '@/components/common/fields/NoteField';
@@ -20,12 +21,13 @@ interface EventFormProps {
 }
 
 function OneEventForm({ entry, run }: EventFormProps & { run: Run<EventValues> }): ReactElement {
+  const isForHistory = useIsForHistory();
   const form = useRecordForm<'events', EventValues>({
     collection: 'events',
     entry,
     defaultValues: {
       type: entry?.type,
-      date: entry?.date ?? (run.last ? '' : localDay(new Date())),
+      date: entry?.date ?? (run.last || isForHistory ? '' : localDay(new Date())),
       endDate: entry?.endDate ?? '',
       title: entry?.title ?? '',
       note: entry?.note ?? '',

@@ -8,6 +8,7 @@ import { formatCount, PLATELET_SOURCES, PLATELET_UNIT, type FieldsOf } from '@sy
 import { dayOf, formatWhen, timeOf, toInstant } from '@symptom-diary/core/time';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { useIsForHistory } from '@/hooks/navigation';
 import type { Entry } from '@/hooks/records';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
 import { DateTimeField } from '@/components/common/fields/DateFields';
@@ -34,9 +35,8 @@ function describeSaved({ value: text, takenAt }: CountValues): string {
 }
 
 function OneCountForm({ entry, run }: PlateletFormProps & { run: Run<CountValues> }): ReactElement {
-  const [opening] = useState(
-    () => entry?.takenAt ?? (run.last ? dayOf(run.last.takenAt) : toInstant(new Date())),
-  );
+  const atFirst = useIsForHistory() ? '' : toInstant(new Date());
+  const [opening] = useState(() => entry?.takenAt ?? (run.last ? dayOf(run.last.takenAt) : atFirst));
   const countInput = useRef<TextInput>(null);
 
   async function confirmIfHigh({ value }: FieldsOf<'platelets'>): Promise<boolean> {

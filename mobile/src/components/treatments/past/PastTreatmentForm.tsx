@@ -7,15 +7,24 @@ import { NoteField } from '@/components/common/fields/NoteField';
 import { PartialDateField } from '@/components/common/fields/PartialDateField';
 import { NumberField } from '@/components/common/fields/TextField';
 import { RecordFormScreen } from '@/components/common/form/RecordFormScreen';
+import { useRun, useRunButtons, type Run } from '@/components/common/form/runs';
 import { useRecordForm } from '@/components/common/form/useRecordForm';
 import { EndReasonField } from '../form/EndReasonField';
 import { MedicineRow } from '../form/MedicineField';
 import { MedicineSearch } from '../form/MedicineSearch';
 import { useMedicineSearch } from '../form/useMedicineSearch';
 
-export function PastTreatmentForm({ entry }: { entry?: Entry<'pastTreatments'> }): ReactElement {
+type PastValues = Record<'date' | 'endDate' | 'doseCount' | 'outcome' | 'endReason', string> & {
+  medicine: Medicine;
+};
+
+interface PastTreatmentFormProps {
+  entry?: Entry<'pastTreatments'>;
+}
+
+function OneCourseForm({ entry, run }: PastTreatmentFormProps & { run: Run<PastValues> }): ReactElement {
   const opening: Medicine = { medicationCode: entry?.medicationCode, customName: entry?.customName };
-  const form = useRecordForm({
+  const form = useRecordForm<'pastTreatments', PastValues>({
     collection: 'pastTreatments',
     entry,
     defaultValues: {
@@ -34,12 +43,13 @@ export function PastTreatmentForm({ entry }: { entry?: Entry<'pastTreatments'> }
     }),
     savedMessage: 'Past treatment saved',
   });
+  const buttons = useRunButtons(form, run);
   const { medicine } = form.values;
   const search = useMedicineSearch(medicine, (chosen) => form.set('medicine', chosen));
   const isChosen = !!planName(medicine);
 
   return (
-    <RecordFormScreen form={form} title="Past treatment" onBack={isChosen ? undefined : search.cancel}>
+    <RecordFormScreen {...buttons} title="Past treatment" onBack={isChosen ? undefined : search.cancel}>
       {isChosen ? (
         <>
           <MedicineRow medicine={medicine} onSearch={search.start} />
@@ -58,4 +68,9 @@ export function PastTreatmentForm({ entry }: { entry?: Entry<'pastTreatments'> }
       )}
     </RecordFormScreen>
   );
+}
+
+export function PastTreatmentForm({ entry }: PastTreatmentFormProps): ReactElement {
+  const run = useRun<PastValues>();
+  return <OneCourseForm key={run.saved} entry={entry} run={run} />;
 }
