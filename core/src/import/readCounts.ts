@@ -1,7 +1,8 @@
 import type { UnitKind } from '../numbers';
 import { localDay } from '../time';
+import { columnsOf } from './counts/columns';
 import { mentionsPlatelets } from './counts/headings';
-import { columnsOf, resultsOf } from './counts/layouts';
+import { resultsOf } from './counts/layouts';
 import { readResult, settle, type ReadResult } from './counts/settle';
 import { hasDate, isNumber, tablesOf, type Result, type Table } from './counts/tables';
 import { readSheets } from './files/sheets';
@@ -11,7 +12,7 @@ const RESULTS_AT_A_TIME = 2000;
 const SHARE_OF_PARSING = 0.4;
 
 const holdsResults = ({ rows }: Table): boolean =>
-  rows.some((row) => hasDate(row) && row.cells.some(isNumber));
+  rows.some(hasDate) && rows.some(({ cells }) => cells.some(isNumber));
 
 function isAboutPlatelets({ sheet, titles, headings, rows }: Table): boolean {
   return (

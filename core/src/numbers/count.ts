@@ -18,5 +18,11 @@ export function readWrittenCount(text: string): WrittenCount | undefined {
   const parts = text.length <= LONGEST ? COUNT.exec(plainDigits(text)) : null;
   const number = parts && readNumber(parts[2]!);
   if (!number) return undefined;
-  return { ...number, ...(parts[1] && { below: true }), unit: parts[3]!.replace(FLAGS, '$1').trim() };
+  // Spreadsheets may write 187000 as 1.87E+05.
+  const [, exponent, rest = ''] = /^(E\+0[0-6])?(.*)$/i.exec(parts[3]!)!;
+  return {
+    ...(exponent ? { value: Number(`${number.ifDecimal ?? number.value}${exponent}`) } : number),
+    ...(parts[1] && { below: true }),
+    unit: rest.replace(FLAGS, '$1').trim(),
+  };
 }

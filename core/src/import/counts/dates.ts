@@ -13,7 +13,7 @@ export interface WrittenDate extends Partial<Record<DateOrder, string>> {
 const MONTHS = [
   /^(jan|jän|ene|gen)/,
   /^f[eé][bv]/,
-  /^(m[aä]r|maart|mrt|mrz)/,
+  /^(m[aä]r(?!r)|maart|mrt|mrz)/,
   /^a[pvb]r/,
   /^(ma[yig]|mei)/,
   /^(jun|juin|giu)/,
@@ -71,7 +71,7 @@ function readDay(text: string): WrittenDate {
 /** `HH:mm` as the clock stood where it was written, whatever zone follows. */
 export function readTime(text: string): string | undefined {
   const [, hour, minute, half] = CLOCK.exec(plainDigits(text).toLowerCase()) ?? [];
-  if (!minute && !half) return undefined;
+  if ((!minute && !half) || (half === 'a' && Number(hour) > 12) || Number(hour) > 23) return undefined;
   const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : hour!;
   const time = `${twoDigits(hours)}:${minute ?? '00'}`;
   return isClockTime(time) ? time : undefined;

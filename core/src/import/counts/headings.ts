@@ -5,7 +5,7 @@ const PLATELETS =
   /platelets?|\bplts?\b|\bplat\b|\bthr\b|th?rombo(?:[czs][yi]t(?!op)[a-z]*|s?\b)|plaquet[a-z]+|piastrine|(?:bloed)?plaatjes|blutplättchen|p[łl]ytki(?: krwi)?|тромбоциты|血小板(?:数|计数)?|혈소판|الصفائح(?: الدموية)?/i;
 // Other things that a report says about platelets.
 const NOT_THE_COUNT =
-  /\b(mean|mpv|vpm|vmp|pdw|pct|ipf|lcr|fl|ab|igg|size|units?|flags?|notes?|date|min|max|low|high|goal)\b|vol(?:um|\b)|distrib|width|[ck]rit|immatur|unreif|reticul|fraction|large|giant|ratio\b|anti|morph|estimat|clump|aggreg|function|transfus|\bref|range|normal|limit|target|comment|change|previous|average|%/i;
+  /\b(mean|mpv|vpm|vmp|pdw|pct|ipf|lcr|fl|ab|igg|size|units?|flags?|notes?|date|min|max|low|high|goal)\b|vol(?:um|\b)|distrib|width|[ck]rit|immatur|unreif|reticul|fraction|large|giant|ratio\b|\banti|morph|estimat|clump|aggreg|function|transfus|\bref|range|normal|limit|target|comment|change|previous|average|%/i;
 const FILLER =
   /\b(my|counts?|cnt|results?|values?|levels?|total|number|blood|by|auto(mated)?|edta|citrate|absolute|in|of|de|recuento|contagem)\b/gi;
 const UNIT_LIKE = /\/ ?\D|\b10[ ^*e³⁴⁹]|\bper\b/i;

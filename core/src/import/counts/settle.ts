@@ -32,8 +32,8 @@ export function readResult(text: Result, kinds: Map<string, UnitKind>): ReadResu
   const unit = written.unit || text.unit;
   if (unit && !kinds.has(unit)) kinds.set(unit, readUnit(unit));
   const kind = kinds.get(unit);
-  // Such as `150-400`, `45 (52)` or `1.9E+05`.
-  const isMoreNumbers = kind === 'unknown' && /\d/.test(written.unit);
+  // Such as `150-400` or `45 (52)`.
+  const isMoreNumbers = (kind === 'unknown' && /\d/.test(written.unit)) || Number.isNaN(written.value);
   return { text, date, count: isMoreNumbers ? undefined : { ...written, unit, kind } };
 }
 
@@ -72,18 +72,14 @@ function unitExample(open: Complete[]): Outcome['examples']['unit'] {
 
 /** The results whose unit the file leaves open, and their unit if it can be told. */
 function openUnits(results: Complete[]): { open: Complete[]; unit?: CountUnit } {
-  const unnamed = results.filter(({ count }) => !count.kind);
-  const strange = results.filter(({ count }) => count.kind === 'unknown' || count.kind === 'foreign');
-  if (strange.length === 0) return { open: unnamed, unit: unitBySize(unnamed.map(({ count }) => count)) };
   // One answer cannot speak for several spellings.
-  const isOneSpelling = results.every(
-    ({ count }) => count.kind === 'unknown' && count.unit === results[0]!.count.unit,
-  );
-  if (isOneSpelling) return { open: results };
-  // A remark such as `45 clumped` casts no doubt on the other rows, but lakhs do.
-  const hasForeign = strange.some(({ count }) => count.kind === 'foreign');
-  const mayBeForeign = hasForeign && unnamed.some(({ count }) => count.value < 10);
-  return { open: unnamed, unit: mayBeForeign ? undefined : unitBySize(unnamed.map(({ count }) => count)) };
+  if (results.every(({ count }) => count.kind === 'unknown' && count.unit === results[0]!.count.unit))
+    return { open: results };
+  const open = results.filter(({ count }) => !count.kind);
+  const unit = unitBySize(open.map(({ count }) => count));
+  // Rows in another unit cast doubt on these. A remark, as in `45 clumped`, does not.
+  const isContradicted = results.some(({ count: { kind } }) => kind && kind !== 'unknown' && kind !== unit);
+  return { open, unit: isContradicted ? undefined : unit };
 }
 
 function toCount({ text, date, count }: Complete, day: string, unit: CountUnit): ImportedCount {

@@ -1,8 +1,8 @@
 // A sheet's tables: where each begins, and what stands above it.
+import { plainDigits, readUnit, readWrittenCount } from '../../numbers';
 import type { Sheet } from '../types';
 import { readDate } from './dates';
-import { isHeading, namesPlateletCount, namesResult } from './headings';
-import { readWrittenCount } from '../../numbers';
+import { isHeading, namesPlateletCount, namesResult, unitInTitle } from './headings';
 
 export interface Row {
   number: number;
@@ -31,10 +31,28 @@ export interface Result {
   problem?: string;
 }
 
+const LONGEST_UNIT = 40;
+
 export const hasDate = ({ cells }: Row): boolean => cells.some(readDate);
 
-export const isNumber = (cell: string): boolean =>
-  /^[^:/.\d-]|^\/ ?\D|^$/.test(readWrittenCount(cell)?.unit ?? ':') && !readDate(cell);
+export const isNoResult = (cell: string): boolean => /^(#?n\/?a|[-–—]*)$/i.test(cell);
+
+export function isUnit(cell: string): boolean {
+  if (cell.length > LONGEST_UNIT || isNoResult(cell) || /^[\d.,]+$/.test(cell)) return false;
+  return readUnit(cell) !== 'unknown' || /^[^\d ]*\/[^\d ]+$/.test(plainDigits(cell));
+}
+
+/** Not a date, a time, a range or `10^9/L`, which also begin with digits. */
+export function isNumber(cell: string): boolean {
+  const count = readWrittenCount(cell);
+  return !!count && !/^([:.\d–-]|\/ ?\d|[ap]m$)/i.test(count.unit) && !readDate(cell) && !isUnit(cell);
+}
+
+export const holdsResult = (row: Row): boolean => hasDate(row) && row.cells.some(isNumber);
+
+export function unitInTitles({ titles }: Table): string {
+  return titles.flatMap(({ cells }) => cells.map(unitInTitle)).findLast(Boolean) ?? '';
+}
 
 /** Such as `Date of birth, 1980-02-03`. */
 export const isAboutAnotherDate = ({ cells }: Row): boolean =>
@@ -42,15 +60,17 @@ export const isAboutAnotherDate = ({ cells }: Row): boolean =>
 
 // Spreadsheets are told to keep a cell as text by an apostrophe or by ="…".
 const tidy = (cell: string): string =>
-  cell && cell.trim().replace(/^'(?=\s*[-=+@＝＋－＠<\d])|^="(.*)"$/, '$1');
+  cell && cell.trim().replace(/^'(?=\s*[-=+@＝＋－＠]|<?[\d/.,: -]+$)|^="(.*)"$/, '$1');
 
 function isHeadingRow({ cells }: Row, isFirst: boolean): boolean {
   const filled = cells.filter(Boolean);
-  if (filled.length < 2 || filled.some((cell) => /^\d[\d\s/.,:-]*$/.test(cell) || readDate(cell)))
-    return false;
-  const namesDate = filled.some((cell) => isHeading('date', cell) && !isHeading('otherDate', cell));
+  const isValue = (cell: string): boolean =>
+    /^\d[\d\s/.,:-]*$/.test(cell) || !!readDate(cell) || isNumber(cell);
+  if (filled.length < 2 || filled.some(isValue)) return false;
+  const dates = filled.filter((cell) => isHeading('date', cell) && !isHeading('otherDate', cell));
   const namesCount = filled.some((cell) => namesPlateletCount(cell) || namesResult(cell));
-  return namesDate || (isFirst && namesCount);
+  // A note such as "bad day" starts no table.
+  return namesCount ? isFirst || dates.length > 0 : dates.some((cell) => /^(\w+ )?dat(e|um)$/i.test(cell));
 }
 
 /** A new row of headings starts a new table, whose columns and unit may differ. */

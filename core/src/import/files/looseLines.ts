@@ -7,6 +7,10 @@ const RESULT =
   /^(?:[-–:=] )?(?:(?:platelets|plt):? )?([<>]? ?\d+(?:[.,']\d+)*(?:[ a-z/×].*?)??)(?:(?:,| [-–]) (.*))?$/i;
 
 function splitLine(line: string): string[] | undefined {
+  if (/[\t;]/.test(line)) {
+    const cells = line.split(/[\t;]/);
+    return readDate(cells[0]!) && cells;
+  }
   const words = line.trim().split(/\s+/);
   for (let length = Math.min(words.length, LONGEST_DATE_IN_WORDS); length > 0; length--) {
     const date = words.slice(0, length).join(' ').replace(/:$/, '');
@@ -20,7 +24,9 @@ function splitLine(line: string): string[] | undefined {
 /** Undefined unless the text is mostly such lines. */
 export function splitLooseLines(text: string): string[][] | undefined {
   const sample = text.split('\n', SAMPLE_LINES).filter((line) => /\d/.test(line));
-  const loose = sample.filter((line) => !/[\t;]/.test(line) && splitLine(line));
+  // More columns, or quoted cells, make it a table.
+  if (/[\t;].*[\t;]|(^|[\t;,])"/m.test(text)) return undefined;
+  const loose = sample.filter(splitLine);
   if (loose.length === 0 || loose.length < sample.length / 2) return undefined;
-  return text.split('\n').map((line) => splitLine(line) ?? [line]);
+  return text.split('\n').map((line) => splitLine(line) ?? line.split(/[\t;]/));
 }
