@@ -32,6 +32,7 @@ function check(typed: Typed): Checked<Fields> {
       // Null, so that a blank clears what was saved, or is refused where the field has a default.
       diagnosisYear: typedWholeNumber(typed.diagnosisYear) ?? null,
       diagnosisMonth: typedMonth(typed.diagnosisMonth) ?? null,
+      birthDate: typed.birthDate || null,
       plateletReference: typedWholeNumber(typed.plateletReference) ?? null,
     },
     presentOnDevice(new Date()),
