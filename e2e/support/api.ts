@@ -2,8 +2,8 @@ import type { Collection, RecordOf } from '@symptom-diary/core/records';
 import { toInstant } from '@symptom-diary/core/time';
 import type { DiaryServer } from './server';
 
-/** An account that has finished onboarding, reached as another device would but past the switches. */
-export async function apiFor(server: DiaryServer, email: string) {
+/** An account, reached as another device would but past the switches. Onboarding it replaces its profile. */
+export async function apiFor(server: DiaryServer, email: string, { onboard = true } = {}) {
   const { token } = await server.direct().signIn(email);
 
   /** Resolves to the answer's body, and rejects on any refusal. */
@@ -28,7 +28,7 @@ export async function apiFor(server: DiaryServer, email: string) {
   const create = <C extends Collection>(collection: C, fields: object): Promise<RecordOf<C>> =>
     call('POST', `/${collection}`, fields);
 
-  await call('PUT', '/profile', { onboardedAt: toInstant(new Date()) });
+  if (onboard) await call('PUT', '/profile', { onboardedAt: toInstant(new Date()) });
   return { token, call, list, create };
 }
 
