@@ -24,7 +24,7 @@ test('a count written per µL is refused with its conversion, never guessed at',
 
   await field(page, 'Platelet count').fill(' 47 ');
   await expect(page.getByText('The same as 47,000 per µL')).toBeVisible();
-  await page.getByRole('button', { name: 'Save' }).dblclick();
+  await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
   await expect.poll(() => api.list('platelets')).toMatchObject([{ value: 47 }]);
 });
 

@@ -25,10 +25,11 @@ function titleOf({ collection, fields }: Write): string {
 
 /** Undefined for a write that has no form. */
 function editorOf({ collection, id, fields }: Write): (() => void) | undefined {
-  if (!fields || collection === 'pastTreatments' || collection === 'activity' || collection === 'exports')
-    return undefined;
+  if (!fields || collection === 'activity' || collection === 'exports') return undefined;
   if (collection === 'profile') return () => router.navigate('/settings/profile');
   if (collection === 'plans') return () => router.navigate(`/treatments/${id}`);
+  if (collection === 'pastTreatments')
+    return () => router.navigate({ pathname: '/treatments/past', params: { id } });
   return () => openEntry(collection, id, recordDay(collection, fields));
 }
 

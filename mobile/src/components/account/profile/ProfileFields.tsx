@@ -1,4 +1,4 @@
-import { plateletCountProblem, typedMonth, typedWholeNumber } from '@symptom-diary/core/entries';
+import { plateletCountProblem, typedCount, typedMonth, typedWholeNumber } from '@symptom-diary/core/entries';
 import {
   checkProfile,
   presentOnDevice,
@@ -33,7 +33,7 @@ function check(typed: Typed): Checked<Fields> {
       diagnosisYear: typedWholeNumber(typed.diagnosisYear) ?? null,
       diagnosisMonth: typedMonth(typed.diagnosisMonth) ?? null,
       birthDate: typed.birthDate || null,
-      plateletReference: typedWholeNumber(typed.plateletReference) ?? null,
+      plateletReference: typedCount(typed.plateletReference).value ?? null,
     },
     presentOnDevice(new Date()),
   );
