@@ -17,7 +17,7 @@ const E9_PER_LITRE = RegExp(
   `^(?:${BILLION}(?:/${LITRE})?|10\\?/l|${THOUSAND}(?:/?${MICROLITRE})?|1?/?n(?:l|ano${LITRE}))$`,
 );
 const EACH_MICROLITRE = RegExp(`^(?:1?/?${MICROLITRE}|10e?6/l)$`);
-const FOREIGN = /lakh|^lacs?\b|inlacs?|万|million|^10e?(?:[2-8]|12)\b|%|^fl$|^pg$|\/[dm]l$|mol\//;
+const FOREIGN = /lakh|^lacs?\b|inlacs?|万|million|(?:^|x)10e?(?:[24-8]|12)\b|%|^fl$|^pg$|\/[dm]l$|mol\//;
 
 export function readUnit(text: string): UnitKind {
   // Giga, where g/L is grams.

@@ -76,6 +76,8 @@ describe('units', () => {
     [column('Platelets\tUnit', '45\tK/uL', '2000\t/mm3', '3\tblorps', '25k\t/µL'), [45, 2, 25], [4]],
     [column('Platelets', '27 (L)', '>1000', '-3', '150-400', '45 52', '<0', ''), [27], [3, 4, 5, 6, 7, 8]],
     [column('Hb\tUnit\tPlatelets\tUnit', '130\tG/L\t2000\t/µL'), [2], []],
+    [column('Platelets (/uL)\tUnit', '1000\tK/uL', '2000\t/mm3'), [2], [2]],
+    [column('Platelets (K/uL)\tDose\tUnit', '40\t\tmg'), [40], []],
     ['Date,Platelets,Note\n2024-02-13,1,200\n2024-02-14,41,', [41], [2]],
   ])('%j keeps only what is sure', async (file, values, skippedRows) =>
     expect(await read(file)).toMatchObject({ values, skippedRows, questions: [] }),
@@ -154,6 +156,7 @@ describe('layouts', () => {
     '2024-02-13, 41\n2024-02-27, <5',
     '13.02.2024;41,0\n27.02.2024;<5\n',
     'My counts\n13 Feb 2024: 41 - after a cold\nFeb 27, 2024 <5',
+    'Date,Component,Your Value\n2/13/2024,Platelets,41 K/uL\n2/27/2024,Platelets,<5 K/uL',
     'Date Platelets\n2024-02-13 41,000\n2024-02-27 <5,000',
     'My counts\n\nDatum;Thrombozyten\n13.02.2024;41\n27.02.2024;<5\n',
     'My counts\nDate\tPlatelets\nFeb 13, 2024\t41,000\nFeb 27, 2024\t<5,000\n',
@@ -176,6 +179,14 @@ describe('layouts', () => {
     '2024-02-13,Hb,130',
   ])('%j needs its columns chosen', async (file) =>
     expect(await read(file)).toMatchObject({ questions: ['columns'], counts: [] }),
+  );
+
+  test.each(['Date,Platelets,Note\n2024-02-13,41,after a cold, tired', '2024-02-13 41 after a cold, tired'])(
+    '%j keeps its whole note',
+    async (file) =>
+      expect((await read(file)).counts).toEqual([
+        { date: '2024-02-13', value: 41, note: 'after a cold, tired' },
+      ]),
   );
 
   test('chosen columns are read', async () => {

@@ -1,7 +1,8 @@
 // Which column holds what, by its heading and its cells.
+import { readUnit } from '../../numbers';
 import type { CountsReading } from '../types';
 import { readDate, readTime } from './dates';
-import { isHeading, mentionsPlatelets, namesPlateletCount, namesResult } from './headings';
+import { isHeading, mentionsPlatelets, namesPlateletCount, namesResult, unitInHeading } from './headings';
 import { isNumber, isUnit, type Table } from './tables';
 
 const SAMPLE_ROWS = 100;
@@ -83,14 +84,21 @@ export function countColumn(table: Table, date: number, test: number | undefined
 
 export function unitColumn(table: Table, count: number): number | undefined {
   const named = headed(table, (heading) => isHeading('unit', heading));
-  const found = holding(table, isUnit).filter((place) => !isHeading('note', table.headings[place] ?? ''));
-  const units = [...new Set([...named, ...found])].filter((place) => place !== count);
+  const unheaded = holding(table, isUnit).filter((place) => !table.headings[place]);
+  // Under a heading in another language.
+  const found = holding(
+    table,
+    (cell) => cell.length > 1 && readUnit(cell) !== 'unknown' && !isNumber(cell),
+  ).filter((place) => place === count + 1 && !isHeading('note', table.headings[place] ?? ''));
+  const units = [...new Set([...named, ...unheaded, ...found])].filter((place) => place !== count);
   // Among several tests' columns, a unit belongs to the number before it.
   const others = table.headings.some(namesPlateletCount) ? holding(table, isNumber) : [];
   return (
     units.find((place) => mentionsPlatelets(table.headings[place] ?? '')) ??
     units.find((place) => place === count + 1) ??
-    units.find((place) => !others.includes(place - 1))
+    (isUnit(unitInHeading(table.headings[count] ?? ''))
+      ? undefined
+      : units.find((place) => !others.includes(place - 1)))
   );
 }
 

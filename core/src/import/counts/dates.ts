@@ -38,6 +38,7 @@ const NAMED_MONTH = /^(?:(\d{1,4}) ?([a-zà-ü]{3,10}) ?|([a-zà-ü]{3,10}) (\d\
 const twoDigits = (part: string | number): string => String(part).padStart(2, '0');
 
 function dayFrom(year: string, month: string | number, day: string): string | undefined {
+  if (Number(month) > 12 || Number(day) > 31) return undefined;
   const century = year.length > 2 ? '' : Number(year) < LAST_CENTURY_FROM ? '20' : '19';
   const text = `${century}${year}-${twoDigits(month)}-${twoDigits(day)}`;
   return isDay(text) ? text : undefined;

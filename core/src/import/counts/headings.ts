@@ -16,14 +16,17 @@ const HEADINGS = {
   otherDate: /birth|\bdob\b|\bborn\b|geburt|naissance|na[cs]+im|print|export|creat|updat|\bnext\b|diagnos/i,
   time: /^((collection|collected|sample|draw|test) )?(time|uhrzeit|zeit|heure|hora|ora|tijd)\b(?! ?zone)/i,
   result:
-    /^((test|lab|numeric|observation) )?(counts?|results?|values?|(mess)?wert|ergebnis|r[ée]sulta(t|do)|val(eur|ore?)|uitslag)( value)?\b/i,
+    /^((test|lab|your|numeric|observation) )?(counts?|results?|values?|(mess)?wert|ergebnis|r[ée]sulta(t|do)|val(eur|ore?)|uitslag)( value)?\b/i,
   test: /^(lab )?(test|component|analyte|analy[sz]e|parameter|exam|examen|prueba|observation|item|marker)( name)?$/i,
   unit: /\b(units?|uom|einheit|unidad(es?)?|eenheid)\b|\bunit[éà]/i,
   note: /^(notes?|notas?|notiz(en)?|comments?|commentaires?|comentarios?|kommentar|remarks?|bemerkung(en)?|opmerking(en)?|memo)$/i,
 };
 
+const LONGEST_HEADING = 200;
+
 function asWords(text: string): string {
   return text
+    .slice(0, LONGEST_HEADING)
     .replace(/[_\s]+/g, ' ')
     .replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')
     .replace('[#/volume]', '');
@@ -63,7 +66,7 @@ export function unitInHeading(heading: string): string {
 
 /** A title is mostly about other things, so only what looks like a unit counts. */
 export function unitInTitle(title: string): string {
-  if (title.length > 200) return '';
+  if (title.length > LONGEST_HEADING) return '';
   const unit = unitInHeading(title.replace(/^.*?(\bin |units?:|\()/i, ''));
   if (unit.length < 3 || unit.includes('%')) return '';
   return readUnit(unit) !== 'unknown' || (mentionsPlatelets(title) && UNIT_LIKE.test(unit)) ? unit : '';

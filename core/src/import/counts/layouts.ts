@@ -1,4 +1,5 @@
 // Finds a table's platelet results: in a column, among one row for each test, or under dates running across.
+import { readUnit } from '../../numbers';
 import type { CountsAnswers } from '../types';
 import { resultsAcross } from './across';
 import { countColumn, dateColumn, headed, holding, rowsOfCounts, testColumn, unitColumn } from './columns';
@@ -7,6 +8,18 @@ import { isHeading, unitInHeading } from './headings';
 import { isNumber, isUnit, unitInTitles, type Result, type Table } from './tables';
 
 type Columns = NonNullable<CountsAnswers['columns']>;
+
+/** `1,200` without quotation marks falls into two cells. */
+function splitCount(count: string, next: string, mayBeSplit: boolean): string | undefined {
+  if (next !== '000' && !(mayBeSplit && /^\d{3}$/.test(next))) return undefined;
+  return `The count may be “${count},${next}”, split over two columns. Write it without the comma.`;
+}
+
+function unitClash(inHeading: string, inRow: string): string | undefined {
+  const kinds = new Set([readUnit(inHeading), readUnit(inRow)]);
+  if (kinds.size === 1 || kinds.has('unknown')) return undefined;
+  return `Its unit is “${inRow}”, but the heading says “${inHeading}”.`;
+}
 
 function resultsDown(table: Table, { date, count }: Columns, test: number | undefined): Result[] {
   const { headings } = table;
@@ -29,23 +42,24 @@ function resultsDown(table: Table, { date, count }: Columns, test: number | unde
   const stated = [underHeading, unitInHeading(headings[count] ?? '')].flatMap((each) => each || []);
   const tableUnit = stated.find(isUnit) ?? stated[0] ?? unitInTitles(table);
 
+  const units = new Set(unit === undefined ? [] : rows.map(({ cells }) => cells[unit] ?? ''));
+  const clashes = new Map([...units].map((each) => [each, unitClash(stated[0] ?? '', each)]));
+  const tests = new Set(test === undefined ? [] : rows.map(({ cells }) => cells[test]!));
+  const unitOfTest = new Map([...tests].map((name) => [name, unitInHeading(name)]));
+
   return rows.map(({ number, cells }) => {
     const cell = (place: number | undefined): string => (place === undefined ? '' : (cells[place] ?? ''));
-    // `1,200` without quotation marks falls into two cells.
-    const isSplit =
-      /^\d{3}$/.test(cell(count + 1)) &&
-      (count + 1 === note || cell(count + 1) === '000' || (hasHeadings && cells.length > headings.length));
+    const mayBeSplit = count + 1 === note || (hasHeadings && cells.length > headings.length);
     return {
       row: number,
       date: cell(date),
       count: cell(count),
-      unit: cell(unit) || (test !== undefined && unitInHeading(cell(test))) || tableUnit,
+      unit: cell(unit) || unitOfTest.get(cell(test)) || tableUnit,
       time: cell(time),
       zone: cell(zone),
-      note: cell(note),
-      problem: isSplit
-        ? `The count may be “${cell(count)},${cell(count + 1)}”, split over two columns. Write it without the comma.`
-        : undefined,
+      // A note without quotation marks spills over at its commas.
+      note: note === headings.length - 1 ? cells.slice(note).filter(Boolean).join(', ') : cell(note),
+      problem: splitCount(cell(count), cell(count + 1), mayBeSplit) ?? clashes.get(cell(unit)),
     };
   });
 }

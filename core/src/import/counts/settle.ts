@@ -2,7 +2,7 @@
 import { readUnit, readWrittenCount, toE9PerLitre, type CountUnit, type UnitKind } from '../../numbers';
 import { field, formatCount, PLATELET_UNIT } from '../../records';
 import { FIRST_DAY, localMoment, toInstant } from '../../time';
-import type { CountsAnswers, CountsReading, DateOrder, ExampleRow, ImportedCount } from '../types';
+import type { CountsAnswers, CountsReading, ExampleRow, ImportedCount } from '../types';
 import { dateOrderOf, readDate, readTime, yearMayBeFirst, type WrittenDate } from './dates';
 import { isPlainlyE9, neighboursAmong, scaleProblem, unitBySize, type Measure } from './scale';
 import type { Result } from './tables';

@@ -32,6 +32,7 @@ export interface Result {
 }
 
 const LONGEST_UNIT = 40;
+const NEAREST_TITLES = 20;
 
 export const hasDate = ({ cells }: Row): boolean => cells.some(readDate);
 
@@ -51,7 +52,12 @@ export function isNumber(cell: string): boolean {
 export const holdsResult = (row: Row): boolean => hasDate(row) && row.cells.some(isNumber);
 
 export function unitInTitles({ titles }: Table): string {
-  return titles.flatMap(({ cells }) => cells.map(unitInTitle)).findLast(Boolean) ?? '';
+  return (
+    titles
+      .slice(-NEAREST_TITLES)
+      .flatMap(({ cells }) => cells.map(unitInTitle))
+      .findLast(Boolean) ?? ''
+  );
 }
 
 /** Such as `Date of birth, 1980-02-03`. */

@@ -1,10 +1,13 @@
 // Lines from a notes app or an email, such as `13 Feb 2024: 41 - after a cold`, which have no one delimiter.
+import { readUnit } from '../../numbers';
 import { readDate } from '../counts/dates';
 
 const LONGEST_DATE_IN_WORDS = 7;
 const SAMPLE_LINES = 20;
 const RESULT =
   /^(?:[-–:=] )?(?:(?:platelets|plt):? )?([<>]? ?\d+(?:[.,']\d+)*(?:[ a-z/×].*?)??)(?:(?:,| [-–]) (.*))?$/i;
+// Several plain words are a note. One alone may be a unit.
+const REMARK = /^(<? ?[\d.,']+) (?!.*\bper\b)([a-z]+ [a-z .']+)$/i;
 
 function splitLine(line: string): string[] | undefined {
   if (/[\t;]/.test(line)) {
@@ -16,7 +19,10 @@ function splitLine(line: string): string[] | undefined {
     const date = words.slice(0, length).join(' ').replace(/:$/, '');
     if (!readDate(date)) continue;
     const result = RESULT.exec(words.slice(length).join(' '));
-    return result ? [date, result[1]!, result[2] ?? ''] : undefined;
+    if (!result) return undefined;
+    const [, count, remark] = REMARK.exec(result[1]!) ?? [];
+    if (!remark || readUnit(remark) !== 'unknown') return [date, result[1]!, result[2] ?? ''];
+    return [date, count!, [remark, result[2]].filter(Boolean).join(', ')];
   }
   return undefined;
 }
