@@ -76,6 +76,10 @@ export function leaveOut(
   return { what: `Number ${place} of the ${RECORD_TYPES[collection].many}`, message };
 }
 
+function damaged(cause: string): UnreadableFileError {
+  return new UnreadableFileError(`This export is damaged: ${cause}. Export it again, or use another copy.`);
+}
+
 function parse(bytes: Uint8Array): unknown {
   if (bytes.length > MOST_EXPORT_BYTES)
     throw new UnreadableFileError(
@@ -86,8 +90,9 @@ function parse(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    const damaged = 'This export is damaged or cut short. Export it again, or use another copy.';
-    throw new UnreadableFileError(text.includes(EXPORT_FORMAT) ? damaged : NOT_AN_EXPORT);
+    throw text.includes(EXPORT_FORMAT)
+      ? damaged('it is cut short, or is no longer valid JSON')
+      : new UnreadableFileError(NOT_AN_EXPORT);
   }
 }
 
@@ -99,15 +104,10 @@ function openExport(bytes: Uint8Array): Json & { exportedAt: string; records: Js
     throw new UnreadableFileError(
       'This export was made by a newer version of the app. Update the app, then try again.',
     );
-  if (
-    typeof formatVersion !== 'number' ||
-    typeof exportedAt !== 'string' ||
-    !isInstant(exportedAt) ||
-    !isObject(records)
-  )
-    throw new UnreadableFileError(
-      'This export is damaged: its formatVersion, exportedAt or records cannot be read.',
-    );
+  if (typeof formatVersion !== 'number') throw damaged('its formatVersion is not a number');
+  if (typeof exportedAt !== 'string' || !isInstant(exportedAt))
+    throw damaged('its exportedAt is not written like 2027-04-10T09:30:00+01:00');
+  if (!isObject(records)) throw damaged('its records are missing');
   if (file.plateletUnit !== PLATELET_UNIT)
     throw new UnreadableFileError(
       `This export has been altered: its plateletUnit is not ${PLATELET_UNIT}. Use the file as it was exported.`,

@@ -109,6 +109,14 @@ test('an export of format 1 comes in whole, with the times at which its records 
   expect(phone.diary.profile).toMatchObject({ displayName: 'Zoë', email: world.email });
 });
 
+test.each(['utf8', 'utf16le'] as const)(
+  'an export that Notepad saved as %s reads the same',
+  async (encoding) => {
+    const saved = Buffer.from(`\uFEFF${FORMAT_1.replaceAll('\n', '\r\n')}`, encoding);
+    expect(await readDiaryFile(saved, new Date())).toEqual(await read(FORMAT_1));
+  },
+);
+
 describe('what has changed since the export stands', () => {
   async function exportThenChange() {
     const [phone, stale] = [await world.phone(), await world.phone()];

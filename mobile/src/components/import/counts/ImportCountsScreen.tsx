@@ -43,7 +43,7 @@ export function ImportCountsScreen(): ReactElement {
   const { run, pickFile, dismissFailure, ...status } = useImportJob();
   const [pasted, setPasted] = useState('');
   const [draft, setDraft] = useState<Draft>();
-  const [isDone, setDone] = useState(false);
+  const [justImported, setJustImported] = useState<string>();
   const accountId = useProfile().id;
   const diary = useRecords('platelets', ALL_DAYS);
   const caveat = useSyncCaveat();
@@ -64,17 +64,16 @@ export function ImportCountsScreen(): ReactElement {
     const confirmed = await confirmHighCounts(added);
     if (confirmed.length === 0) return;
     await run('Saving', async () => {
-      await saveCounts(confirmed, accountId);
+      setJustImported(await saveCounts(confirmed, accountId));
       setPasted('');
       setDraft(undefined);
-      setDone(true);
     });
   }
 
   function startAgain(): void {
     dismissFailure();
     setDraft(undefined);
-    setDone(false);
+    setJustImported(undefined);
   }
 
   // The key opens each step scrolled to its top.
@@ -110,7 +109,8 @@ export function ImportCountsScreen(): ReactElement {
     />
   );
 
-  if (isDone) {
+  // Not once the toast has undone it.
+  if (justImported && diary?.some(({ importedAt }) => importedAt === justImported)) {
     return step(
       'done',
       <>

@@ -28,7 +28,8 @@ export async function confirmHighCounts(counts: Count[]): Promise<Count[]> {
   return chosen ?? [];
 }
 
-export async function saveCounts(counts: Count[], accountId: string): Promise<void> {
+/** Resolves to the import's `importedAt`. */
+export async function saveCounts(counts: Count[], accountId: string): Promise<string> {
   const importedAt = toStamp(new Date());
   const applied = await applyEdits(
     counts.map((count) => ({
@@ -42,6 +43,7 @@ export async function saveCounts(counts: Count[], accountId: string): Promise<vo
     label: 'Undo',
     done: 'Import undone',
   });
+  return importedAt;
 }
 
 export async function undoImport({ counts }: PastImport): Promise<void> {
