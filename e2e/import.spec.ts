@@ -32,6 +32,7 @@ test('pasted rows are imported offline after two questions, once, and undone fro
   await press(diary, 'Import more');
   await paste();
   await expect(diary.getByText('Your diary already has these counts.')).toBeVisible();
+  await expect(diary.getByRole('group', { name: /already in your diary/ })).toContainText(/Row 2.*Row 4/);
   await diary.context().setOffline(false);
   await expect.poll(stored).toEqual(['2021-04-03 25', '2021-04-07 1200']);
 

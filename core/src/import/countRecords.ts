@@ -3,19 +3,20 @@ import { v5 as uuidFromName } from 'uuid';
 import { groupBy } from '../groupBy';
 import { formatCount, type FieldsOf, type RecordOf } from '../records';
 import { dayOf, localMoment, toInstant, type DayRange } from '../time';
-import type { ImportedCount } from './types';
+import type { CountsReading, ImportedCount } from './types';
 
 type Count = FieldsOf<'platelets'>;
+type FileCount = Count & { row: number };
 type HeldCount = RecordOf<'platelets'>;
 
 export interface CountsPlan {
-  added: Count[];
+  added: FileCount[];
   /** In the diary already. */
-  held: Count[];
+  held: FileCount[];
   /** Given again by the same file. */
-  repeated: Count[];
+  repeated: FileCount[];
   /** Those of `added` whose day has another value in the diary. */
-  differing: Count[];
+  differing: FileCount[];
 }
 
 export interface PastImport {
@@ -25,9 +26,9 @@ export interface PastImport {
 
 const ID_NAMESPACE = 'b7f1c0de-5a3e-4c59-9d0b-6e2a41f7c813';
 
-function toCount({ date, time, offset, ...result }: ImportedCount): Count {
+function toCount({ date, time, offset, ...result }: ImportedCount, row: number): FileCount {
   const instant = time && (offset ? `${date}T${time}:00${offset}` : toInstant(localMoment(date, time)));
-  return { takenAt: instant || date, source: 'lab', ...result };
+  return { takenAt: instant || date, source: 'lab', row, ...result };
 }
 
 /** Without the zone, which a file seldom gives. */
@@ -61,11 +62,12 @@ export function missingCounts<Given extends Count>(given: readonly Given[], held
 }
 
 export function planCounts(
-  counts: readonly ImportedCount[],
+  { counts, rows }: Pick<CountsReading, 'counts' | 'rows'>,
   diary: readonly HeldCount[],
   accountId: string,
 ): CountsPlan {
-  const copies = [...groupBy(counts.map(toCount), exactKey).values()];
+  const given = counts.map((count, at) => toCount(count, rows[at]!));
+  const copies = [...groupBy(given, exactKey).values()];
   const distinct = copies.map((same) => same.find(({ note }) => note) ?? same[0]!);
   // An imported count that was corrected since is still known by its id.
   const importedIds = new Set(diary.map(({ id }) => id).filter(isNameBased));
@@ -80,7 +82,7 @@ export function planCounts(
   return {
     added,
     held: distinct.filter((count) => !isAdded.has(count)),
-    repeated: copies.flatMap((same) => same.slice(1)),
+    repeated: copies.flatMap((same, at) => same.filter((count) => count !== distinct[at])),
     differing: added.filter(({ takenAt }) => otherDays.has(dayOf(takenAt))),
   };
 }

@@ -1,8 +1,9 @@
 // What a full export adds to a diary. Records keep their ids and stamps, so a second import finds nothing to do.
 import { checkLogAgainstPlan, type DoseLog, type TreatmentPlan } from '../dosing';
 import { merge, sameFields, type Merged, type Revision } from '../merge';
+import { combine } from '../merge/combine';
 import { isMineLater } from '../merge/order';
-import { differingParts, toParts, withParts } from '../merge/parts';
+import { differingParts, toParts } from '../merge/parts';
 import { DEFAULT_PLATELET_REFERENCE, type Collection, type FieldsOf } from '../records';
 import { missingCounts } from './countRecords';
 import { leaveOut, type DiaryFile, type FileRecord, type LeftOut } from './diaryFile';
@@ -62,7 +63,8 @@ export function filledProfile({ profile, exportedAt }: DiaryFile, held: Revision
     const wasClearedSince = isBlank && (held.changedAt?.[part] ?? 0) > Date.parse(exportedAt);
     return onlyAdds && !wasClearedSince;
   });
-  return taken.length > 0 ? withParts('profile', held.fields!, profile, taken) : undefined;
+  const filled = combine('profile', { fields: held.fields!, parts: [] }, { fields: profile, parts: taken });
+  return sameFields(filled, held.fields) ? undefined : filled;
 }
 
 export function planDiaryImport(

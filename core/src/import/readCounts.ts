@@ -67,6 +67,7 @@ export async function readCounts(
 
   const reading: CountsReading = {
     counts: [],
+    rows: [],
     skipped: [],
     questions: [],
     examples: {},
@@ -85,13 +86,14 @@ export async function readCounts(
       if (++done % RESULTS_AT_A_TIME === 0)
         await onProgress?.(SHARE_OF_PARSING + ((1 - SHARE_OF_PARSING) * done) / (total + 1));
     }
-    const { counts, skipped, examples } = settle(read, answers, today);
+    const { counts, rows, skipped, examples } = settle(read, answers, today);
     const where = sheets.length > 1 ? `Sheet “${table.sheet}”: ` : '';
     for (const count of counts) reading.counts.push(count);
+    for (const row of rows) reading.rows.push(row);
     for (const { row, message } of skipped) reading.skipped.push({ row, message: where + message });
     reading.examples = { ...examples, ...reading.examples };
   }
   await onProgress?.(1);
   const questions = (['dateOrder', 'unit'] as const).filter((question) => reading.examples[question]);
-  return questions.length > 0 ? { ...reading, counts: [], skipped: [], questions } : reading;
+  return questions.length > 0 ? { ...reading, counts: [], rows: [], skipped: [], questions } : reading;
 }

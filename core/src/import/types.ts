@@ -40,6 +40,8 @@ export interface ExampleRow {
 export interface CountsReading {
   /** In the file's order, and empty while there are questions. */
   counts: ImportedCount[];
+  /** The row of each count. */
+  rows: number[];
   skipped: SkippedRow[];
   questions: CountsQuestion[];
   /** A row for each open question, with what each answer makes of it: a day, or a count such as `<5` in ×10⁹/L. */

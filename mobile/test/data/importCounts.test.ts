@@ -11,7 +11,11 @@ const FILE = [
 ] as const;
 
 const preview = async (phone, file: any = FILE) =>
-  planCounts(file, await phone.list('platelets'), phone.diary.profile.id);
+  planCounts(
+    { counts: file, rows: file.map((_, at) => at + 2) },
+    await phone.list('platelets'),
+    phone.diary.profile.id,
+  );
 
 async function bringIn(phone, file: any = FILE) {
   const importedAt = toStamp(new Date());
@@ -69,4 +73,5 @@ test('a corrected count does not come back, a repeated row counts once, and anot
     { date: '2024-02-01', value: 51 },
   ]);
   expect([added, repeated, differing].map(values)).toEqual([[51], [25], [51]]);
+  expect(repeated[0].row).toBe(5);
 });

@@ -14,7 +14,7 @@ export interface ReadResult {
 }
 
 type Complete = Required<ReadResult>;
-type Outcome = Pick<CountsReading, 'counts' | 'skipped' | 'examples'>;
+type Outcome = Pick<CountsReading, 'counts' | 'rows' | 'skipped' | 'examples'>;
 
 const LONGEST_QUOTE = 40;
 const ZONE = /^UTC([+-](0\d|1[0-4]):[0-5]\d)$/;
@@ -105,7 +105,7 @@ export function settle(results: ReadResult[], answers: CountsAnswers, today: str
   const { open, unit: bySize } = openUnits(complete);
   const openUnit = answers.unit ?? bySize;
 
-  const outcome: Outcome = { counts: [], skipped: [], examples: {} };
+  const outcome: Outcome = { counts: [], rows: [], skipped: [], examples: {} };
   const dateOrder = order ? undefined : dateExample(complete);
   const unit = openUnit ? undefined : unitExample(open);
   if (dateOrder || unit)
@@ -135,7 +135,10 @@ export function settle(results: ReadResult[], answers: CountsAnswers, today: str
   for (const result of results) {
     const found = unreadable(result) ?? countOrProblem(result as Complete);
     if (typeof found === 'string') outcome.skipped.push({ row: result.text.row, message: found });
-    else outcome.counts.push(found);
+    else {
+      outcome.counts.push(found);
+      outcome.rows.push(result.text.row);
+    }
   }
   return outcome;
 }

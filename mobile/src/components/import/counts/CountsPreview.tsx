@@ -65,12 +65,15 @@ export const CountsPreview = memo(function CountsPreview({
       <LeftOutCard
         title={`${countOf(held.length, 'count')} already in your diary`}
         items={held}
-        describe={(count) => ({ title: describeCount(count) })}
+        describe={(count) => ({ title: `Row ${count.row}`, detail: describeCount(count) })}
       />
       <LeftOutCard
         title={`${countOf(repeated.length, 'repeat')} left out`}
         items={repeated}
-        describe={(count) => ({ title: describeCount(count), detail: 'An earlier row says the same.' })}
+        describe={(count) => ({
+          title: `Row ${count.row}`,
+          detail: `Another row also has ${describeCount(count)}.`,
+        })}
       />
     </>
   );

@@ -47,10 +47,9 @@ export function ImportCountsScreen(): ReactElement {
   const accountId = useProfile().id;
   const diary = useRecords('platelets', ALL_DAYS);
   const caveat = useSyncCaveat();
-  const counts = draft?.reading.counts;
   const plan = useMemo(
-    () => counts && diary && planCounts(counts, diary, accountId),
-    [counts, diary, accountId],
+    () => draft && diary && planCounts(draft.reading, diary, accountId),
+    [draft, diary, accountId],
   );
   usePullOnOpening();
   useLeaveGuard(pasted.trim() !== '');
