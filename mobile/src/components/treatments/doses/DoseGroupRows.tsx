@@ -7,9 +7,10 @@ import { themedStyles } from '@/hooks/theme';
 import { Button } from '@/components/common/Button';
 import { Inline, Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { takeGroup, type Group } from './answerDose';
+import { takeGroup } from './answerDose';
 import { DoseRow } from './DoseRow';
 import { openGroupTime } from './links';
+import type { Group } from './types';
 import { undoLogs } from './undoDose';
 import { useOneAtATime } from './useOneAtATime';
 

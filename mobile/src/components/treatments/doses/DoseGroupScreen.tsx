@@ -10,7 +10,7 @@ import { Card } from '@/components/common/Card';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
-import type { Group } from './answerDose';
+import type { Group } from './types';
 import { DoseGroupRows } from './DoseGroupRows';
 import { LastSynced } from './LastSynced';
 import type { DoseLink } from './links';

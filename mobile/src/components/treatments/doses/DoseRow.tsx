@@ -18,10 +18,11 @@ import { Icon } from '@/components/common/Icon';
 import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { passOverDose, takeDose, type Dose } from './answerDose';
+import { passOverDose, takeDose } from './answerDose';
 import { DoseMark, markTone } from './DoseMark';
 import { LastTaken } from './LastTaken';
 import { openDose, openLog } from './links';
+import type { Dose } from './types';
 import { undoDose } from './undoDose';
 import { useOneAtATime } from './useOneAtATime';
 

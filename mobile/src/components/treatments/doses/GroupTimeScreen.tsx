@@ -17,7 +17,7 @@ import { MultiChoiceField } from '@/components/common/fields/ChoiceField';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useCheckedForm } from '@/components/common/form/useCheckedForm';
 import { showUndoable } from '@/components/common/showUndoable';
-import type { Group } from './answerDose';
+import type { Group } from './types';
 import { confirmIfEarly } from './confirmIfEarly';
 import { DoseGroupScreen, useLinkedGroup } from './DoseGroupScreen';
 import { DoseTimeField } from './DoseTimeField';

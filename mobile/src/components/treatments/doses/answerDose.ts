@@ -9,9 +9,7 @@ import {
   needsForm,
   recentDays,
   untakenMoment,
-  type DoseGroup,
   type DoseLog,
-  type DueDose,
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
 import { countOf, localDay } from '@symptom-diary/core/time';
@@ -23,11 +21,10 @@ import { confirmIfEarly } from './confirmIfEarly';
 import { openDose, openGroupTime } from './links';
 import { confirmSecondLog, logsAnswering, useLoggedWarning } from './loggedMeanwhile';
 import { noteTicks } from './ownTicks';
+import type { Dose, Group } from './types';
 import { undoLogs } from './undoDose';
 
 type Plan = Entry<'plans'>;
-export type Dose = DueDose<Entry<'doses'>>;
-export type Group = DoseGroup<Plan, Entry<'doses'>>;
 /** One or more doses that share a date and a time. */
 type Lines = Group['lines'];
 

@@ -5,7 +5,7 @@ import { applyEdits, readDoseLogs } from '@/stores/diary';
 import { choose, type Question } from '@/components/common/questions';
 import { showUndoable } from '@/components/common/showUndoable';
 import { showToast } from '@/components/common/toast';
-import type { Dose } from './answerDose';
+import type { Dose } from './types';
 import { useLogsAnswering } from './loggedMeanwhile';
 import { isOwnFreshTick } from './ownTicks';
 
