@@ -45,6 +45,7 @@ export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | '
       await visit(SIGNED_OUT);
 
       await page.goto('/app/');
+      await press(page, 'Change address');
       await signIn(page, 'new@example.org');
       await visit(ONBOARDING);
       await openSettings();
