@@ -5,7 +5,6 @@ import { Button } from '../Button';
 import { ReportError } from '../fields/Field';
 import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from '../Screen';
-import { Inline } from '../Stack';
 import type { FormStatus } from './useCheckedForm';
 import { useErrorsInView } from './useErrorsInView';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -16,7 +15,7 @@ export interface FormScreenProps extends Pick<
 > {
   form: FormStatus;
   saveLabel?: string;
-  /** A second way of saving, which shares the row of the first. */
+  /** A second way of saving, above the main one. */
   otherSave?: { label: string; onPress: () => void };
   /** Stays in view above the Save button, also with the keyboard open, so keep it to a few lines. */
   besideSave?: ReactNode;
@@ -47,10 +46,8 @@ export function FormScreen(props: FormScreenProps): ReactElement {
         <>
           {besideSave}
           {!!problem && <Notice tone="danger" message={problem} />}
-          <Inline>
-            {otherSave && <Button variant="secondary" {...otherSave} style={styles.save} />}
-            <Button label={saveLabel} busy={form.busy} onPress={form.submit} style={styles.save} />
-          </Inline>
+          {otherSave && <Button compact variant="secondary" {...otherSave} />}
+          <Button label={saveLabel} busy={form.busy} onPress={form.submit} />
         </>
       }
     >
@@ -61,4 +58,4 @@ export function FormScreen(props: FormScreenProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: 20 }, save: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fields: { gap: 20 } });
