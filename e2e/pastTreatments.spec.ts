@@ -51,6 +51,14 @@ test('a past treatment is added, joins its medicine’s plan, and is edited and 
   await expect.poll(() => api.list('pastTreatments')).toEqual([]);
 });
 
+test('a splenectomy searched for as a medicine leads to the event form', async ({ diary }) => {
+  await openTab(diary, 'Treatments');
+  await press(diary, 'Add a past treatment');
+  await field(diary, 'Medicine').fill('Spleen removed');
+  await press(diary, /^Splenectomy/);
+  await expect(field(diary, 'Date, year')).toHaveValue('');
+});
+
 test('a plan that ran out takes a reason, which Reopen clears', async ({ page, api, signIn }) => {
   const stored = async () => (await api.list('plans')).flatMap(({ note, endReason }) => [note, endReason]);
   await api.create('plans', planFields({ endDate: '2026-06-20' }));

@@ -44,7 +44,6 @@ function addRomiplostim(writer: Writer): void {
       unit,
       route,
       scheduleType: 'weekly',
-      weekdays: [2],
       times: ['14:00'],
       startDate: BEGUN,
       status: 'active',
@@ -61,8 +60,8 @@ function addRomiplostim(writer: Writer): void {
     add('platelets', { takenAt: day, value, source: 'lab' }, at(day, '13:00'));
     addWeeksSkin(writer, day, value);
 
-    if (value < 35) amount += amount < 210 ? 70 : 35;
-    else if (value > 60) amount -= 35;
+    if (value < 45) amount += amount < 210 ? 70 : 35;
+    else if (value > 55) amount -= 35;
     const slot = { planId, at: at(day, '14:00'), scheduledDate: day, scheduledTime: '14:00' };
     if (week === SKIPPED_WEEK) add('doses', { ...slot, status: 'skipped', note: 'Held by the clinic' });
     else if (week === MISSED_WEEK)
@@ -88,7 +87,7 @@ function addWeeksSkin({ add, between, random }: Writer, day: string, count: numb
       size: count < 20 ? 'large' : 'small',
       areas: ['arms', 'legs'],
     });
-  else if (random() < 0.4) add('events', { type: 'clearDay', date: day }, occurredAt);
+  else if (random() < 0.7) add('events', { type: 'clearDay', date: day }, occurredAt);
 }
 
 function addPeriods({ add, between, records }: Writer): void {

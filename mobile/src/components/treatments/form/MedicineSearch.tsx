@@ -1,9 +1,11 @@
 import { searchMedications, type Medicine } from '@symptom-diary/core/medications';
 import { MEDICINE_FORMS } from '@symptom-diary/core/records';
+import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { TextField } from '@/components/common/fields/TextField';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
+import { ENTRY_KINDS } from '@/components/diary/entries/kinds';
 import { medicineIcon } from '../medicineIcon';
 import { OnlineLookup } from './OnlineLookup';
 
@@ -43,6 +45,14 @@ export function MedicineSearch({ initialQuery, error, onChoose }: MedicineSearch
           onPress={() => onChoose({ medicationCode: code })}
         />
       ))}
+      {/^sple+n/i.test(query) && (
+        <Row
+          icon={ENTRY_KINDS.events.icon}
+          title="Splenectomy"
+          detail="Record it as an event"
+          onPress={() => router.replace('/log/event?for=history')}
+        />
+      )}
       {!!query && (
         <Row
           icon="create-outline"
