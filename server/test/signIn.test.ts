@@ -56,10 +56,11 @@ test('the emailed code signs in, and neither the email nor the log gives anythin
   expect(await ask('first@example.com')).toEqual(await ask('unknown@example.com'));
 });
 
-test('case and stray spaces reach the same account', async () => {
+test('case, stray spaces and Arabic digits reach the same account', async () => {
   const { profile } = await signIn('case@example.com');
   const code = await mailedCode(' Case@Example.COM ');
-  const pasted = ` ${code.slice(0, 3)} ${code.slice(3)}\n`;
+  const arabic = code.slice(3).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[Number(digit)]);
+  const pasted = ` ${code.slice(0, 3)} ${arabic}\n`;
   expect(await verify('CASE@example.com', pasted)).toMatchObject({ status: 200, profile });
 });
 

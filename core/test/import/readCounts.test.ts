@@ -78,6 +78,7 @@ describe('units', () => {
     [column('Hb\tUnit\tPlatelets\tUnit', '130\tG/L\t2000\t/µL'), [2], []],
     [column('Platelets (/uL)\tUnit', '1000\tK/uL', '2000\t/mm3'), [2], [2]],
     [column('Platelets (K/uL)\tDose\tUnit', '40\t\tmg'), [40], []],
+    ['2024-02-13,1000 /µL', [1], []],
     ['Date,Platelets,Note\n2024-02-13,1,200\n2024-02-14,41,', [41], [2]],
   ])('%j keeps only what is sure', async (file, values, skippedRows) =>
     expect(await read(file)).toMatchObject({ values, skippedRows, questions: [] }),

@@ -40,6 +40,8 @@ export const isNoResult = (cell: string): boolean => /^(#?n\/?a|[-–—]*)$/i.t
 
 export function isUnit(cell: string): boolean {
   if (cell.length > LONGEST_UNIT || isNoResult(cell) || /^[\d.,]+$/.test(cell)) return false;
+  // `1000/µl` is a German unit, but `1,000/µL` and `1000 /µL` are results.
+  if (/^1(\D000|000 )/.test(plainDigits(cell))) return false;
   return readUnit(cell) !== 'unknown' || /^[^\d ]*\/[^\d ]+$/.test(plainDigits(cell));
 }
 
