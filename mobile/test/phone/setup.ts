@@ -20,6 +20,8 @@ jest.mock('expo-print', () => require('./doubles/outgoing').print);
 jest.mock('expo-sharing', () => require('./doubles/outgoing').sharing);
 jest.mock('expo-mail-composer', () => require('./doubles/outgoing').mail);
 jest.mock('expo-notifications', () => require('./doubles/notifications'));
+// Seeing Node's Buffer, it takes Expo's decoder for a complete one. The bundles stage runs the real library.
+jest.mock('@exodus/bytes/encoding-lite.js', () => require('node:util'));
 
 // These stand below their library's JavaScript, which runs for real.
 const { NativeModules } = require('react-native');
