@@ -34,6 +34,7 @@ export function summaryCsv(request: SummaryRequest): string {
     ...caveatRows(request.caveat, request.today),
     ...(Object.keys(SUMMARY_SECTIONS) as SummarySection[])
       .filter((section) => request.sections.includes(section))
+      .filter((section) => section !== 'background')
       .flatMap((section) =>
         section === 'treatments'
           ? treatmentRows(request)

@@ -2,5 +2,11 @@ export * from './csv';
 export type { Figure } from './figures';
 export * from './html';
 export * from './model';
-export { A4_PAGE } from './paper';
-export { checkSummaryChoice, SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
+export { PAPERS, type Paper } from './paper';
+export {
+  checkSummaryChoice,
+  SUMMARY_SECTIONS,
+  type SummaryOptions,
+  type SummaryRequest,
+  type SummarySection,
+} from './request';

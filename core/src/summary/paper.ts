@@ -1,7 +1,11 @@
 import { CHART_TEXT_SIZE, type Ink } from '../trends';
 
 /** In points. */
-export const A4_PAGE = { width: 595, height: 842, margin: 36 };
+export const PAPERS = {
+  A4: { width: 595, height: 842, margin: 36 },
+  Letter: { width: 612, height: 792, margin: 36 },
+};
+export type Paper = keyof typeof PAPERS;
 
 /** Chosen to stay apart on a black-and-white printer. */
 export const PAPER_INKS: Record<Ink, string> = {
@@ -27,7 +31,7 @@ export function paperStyle(name: string): string {
   return `
 @page {
   size: A4;
-  margin: ${A4_PAGE.margin}pt;
+  margin: ${PAPERS.A4.margin}pt;
   @bottom-left { content: ${cssString(name)}; ${FOOTER} }
   @bottom-right { content: counter(page) " of " counter(pages); ${FOOTER} }
 }

@@ -13,9 +13,10 @@ import {
   type RecordsByCollection,
 } from '../records';
 import { addDays, momentOf, overlaps, type DayRange } from '../time';
+import type { Paper } from './paper';
 
-/** Plans and their dose logs share one section. */
-export type SummarySection = Exclude<Collection, 'plans' | 'doses' | 'exports'> | 'treatments';
+/** Plans and their dose logs share one section. `background` is the one source of what lies outside the range. */
+export type SummarySection = Exclude<Collection, 'plans' | 'doses' | 'exports'> | 'treatments' | 'background';
 
 export const SUMMARY_SECTIONS: Record<SummarySection, string> = {
   platelets: 'Platelet counts',
@@ -28,9 +29,21 @@ export const SUMMARY_SECTIONS: Record<SummarySection, string> = {
   wellbeing: 'Fatigue & mood',
   appointments: 'Appointments',
   activity: 'Activity',
+  background: 'Background',
 };
 
-export interface SummaryRequest {
+export interface SummaryOptions {
+  /** A4 unless given. */
+  paper?: Paper;
+  /** Adds the tables of every entry. Off unless given. */
+  appendix?: boolean;
+  /** With `false`, the entries' notes are left out of the pages and the CSV. */
+  notes?: boolean;
+  /** Printed as given, and `''` is none. Unless given, Background brings the next haematology appointment's notes. */
+  questions?: string;
+}
+
+export interface SummaryRequest extends SummaryOptions {
   range: DayRange;
   sections: readonly SummarySection[];
   today: string;

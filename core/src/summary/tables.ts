@@ -5,7 +5,7 @@ import { formatPartialDates, formatWhen } from '../time';
 import type { Table } from '../trends';
 import { entriesOf, SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
 
-const WITH_OWN_TABLE = ['treatments', 'wellbeing', 'activity'] as const;
+const WITH_OWN_TABLE = ['treatments', 'wellbeing', 'activity', 'background'] as const;
 
 export type ListedSection = Exclude<SummarySection, (typeof WITH_OWN_TABLE)[number]>;
 

@@ -1,4 +1,4 @@
-import { A4_PAGE } from '@symptom-diary/core/summary';
+import { PAPERS } from '@symptom-diary/core/summary';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
@@ -25,7 +25,7 @@ function emptyPlaceFor({ name, format }: OutgoingFile): File {
 }
 
 async function renderPdf(html: string): Promise<File> {
-  const { width, height, margin } = A4_PAGE;
+  const { width, height, margin } = PAPERS.A4;
   const erasuresBefore = erasures;
   const { uri } = await printToFileAsync({
     html,
