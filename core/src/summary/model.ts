@@ -9,7 +9,6 @@ import {
   laneKey,
   plateletChart,
   symptomChart,
-  treatmentLanes,
   wellbeingChart,
   withoutEmptyColumns,
   type Chart,
@@ -56,11 +55,16 @@ function chartBlocks(chart: Chart, caption?: string): SummaryBlock[] {
 
 function openingChart(request: SummaryRequest): SummaryBlock[] {
   const { sections, records, scheduledLogs, range, profile, today } = request;
-  const lanes = sections.includes('treatments')
-    ? treatmentLanes(records.plans, [...records.doses, ...scheduledLogs], range, today)
-    : [];
+  const treatments = sections.includes('treatments') && {
+    plans: records.plans,
+    doses: [...records.doses, ...scheduledLogs],
+  };
   const readings = sections.includes('platelets') ? records.platelets : [];
-  const chart = plateletChart(readings, profile.plateletReference, lanes, range);
+  const chart = plateletChart(
+    { platelets: readings, ...treatments },
+    { range, today, reference: profile.plateletReference },
+  );
+  const { lanes } = chart;
   if (!hasEntries(chart))
     return chartBlocks({ ...chart, title: 'Treatment periods', panels: [] }, laneKey(lanes));
   const title = lanes.length > 0 ? 'Platelets and treatment' : chart.title;

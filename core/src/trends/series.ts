@@ -1,7 +1,7 @@
-import { formatCount, MOODS, PLATELET_UNIT, recordDay, type FieldsOf } from '../records';
-import { dayFromNumber, dayNumber, formatDay, formatWhen, isWithin, timeOf, type DayRange } from '../time';
+import { MOODS, recordDay, type FieldsOf } from '../records';
+import { dayFromNumber, dayNumber, formatDay, isWithin, type DayRange } from '../time';
 import { valueTicks } from './axes';
-import { formatThousands, type Chart, type Lane, type Point } from './chart';
+import { formatThousands, type Chart, type Point } from './chart';
 import { isoWeek, weekStart } from './weeks';
 
 const SYMPTOMS = { bruises: 'Bruises', petechiae: 'Petechiae', bleeds: 'Bleeds' } as const;
@@ -9,11 +9,6 @@ type Symptom = keyof typeof SYMPTOMS;
 
 /** A symptom that is left out gets no panel and no column. */
 export type SymptomEntries = { [S in Symptom]?: readonly { occurredAt: string }[] };
-
-function positionOf(when: string): number {
-  const time = timeOf(when);
-  return time ? dayNumber(when) + (+time.slice(0, 2) * 60 + +time.slice(3)) / 1440 : middleOf(when);
-}
 
 function middleOf(day: string): number {
   return dayNumber(day) + 0.5;
@@ -31,29 +26,6 @@ function pointsOf<Day extends { date: string }>(
     const value = valueOf(day);
     return value === undefined ? [] : { at: middleOf(day.date), value };
   });
-}
-
-export function plateletChart(
-  readings: readonly FieldsOf<'platelets'>[],
-  reference: number,
-  lanes: Lane[],
-  range: DayRange,
-): Chart {
-  const points = readings
-    .filter((reading) => isWithin(recordDay('platelets', reading), range))
-    .map(({ takenAt, value, below }) => ({ at: positionOf(takenAt), value, below, takenAt }))
-    .sort((a, b) => a.at - b.at);
-  return {
-    title: 'Platelets',
-    range,
-    panels: [{ label: PLATELET_UNIT, style: 'readings', points, reference, height: 168 }],
-    lanes,
-    table: {
-      columns: ['Date', 'Count'],
-      rows: points.map((point) => [formatWhen(point.takenAt), `${formatCount(point)} ${PLATELET_UNIT}`]),
-    },
-    rowsAt: points.map(({ at }) => at),
-  };
 }
 
 /** Counts entries, not bruises, by the ISO week of each entry's own day. Days outside the range are left out. */

@@ -2,17 +2,14 @@
 import type { DayRange } from '@symptom-diary/core/time';
 import {
   activityChart,
-  plateletChart,
   rangeOfSpan,
   symptomChart,
-  treatmentLanes,
   wellbeingChart,
   wholeWeeks,
   type Chart,
 } from '@symptom-diary/core/trends';
 import { useMemo } from 'react';
-import { useProfile } from '@/hooks/profile';
-import { useDoseLogs, usePlans, useRecords } from '@/hooks/records';
+import { useRecords } from '@/hooks/records';
 import { readRecords } from '@/stores/diary';
 import { logFailure } from '@/stores/failures';
 
@@ -24,22 +21,6 @@ export async function readChartedYear(today: string): Promise<void> {
   // A month that fails here is asked for again by the chart that needs it.
   await Promise.all(CHARTED.map((collection) => readRecords(collection, range))).catch((error) =>
     logFailure('Reading ahead for Trends', error),
-  );
-}
-
-export function usePlateletChart(range: DayRange): Chart | undefined {
-  const { plateletReference } = useProfile();
-  const readings = useRecords('platelets', range);
-  const plans = usePlans();
-  const logs = useRecords('doses', range);
-  const scheduledLogs = useDoseLogs(range);
-  const lanes = useMemo(
-    () => logs && scheduledLogs && treatmentLanes(plans, [...logs, ...scheduledLogs], range, range.to),
-    [plans, logs, scheduledLogs, range],
-  );
-  return useMemo(
-    () => readings && lanes && plateletChart(readings, plateletReference, lanes, range),
-    [readings, plateletReference, lanes, range],
   );
 }
 

@@ -5,7 +5,8 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { Segmented } from '@/components/common/Segmented';
 import { useToday } from '@/hooks/clock';
-import { ActivityCard, PlateletCard, SymptomCard, WellbeingCard } from './cards';
+import { ActivityCard, SymptomCard, WellbeingCard } from './cards';
+import { PlateletCard } from './PlateletCard';
 
 export function TrendsScreen(): ReactElement {
   const today = useToday();

@@ -6,27 +6,10 @@ import { ChartCard } from './charts/ChartCard';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { choose } from '@/components/common/questions';
 import { useActivityConnected } from '@/hooks/activity';
-import { useActivityChart, usePlateletChart, useSymptomChart, useWellbeingChart } from '@/hooks/trends';
+import { useActivityChart, useSymptomChart, useWellbeingChart } from '@/hooks/trends';
 
 interface CardProps {
   range: DayRange;
-}
-
-export function PlateletCard({ range }: CardProps): ReactElement {
-  return (
-    <ChartCard
-      title="Platelets"
-      chart={usePlateletChart(range)}
-      empty={
-        <EmptyPrompt
-          compact
-          icon="flask-outline"
-          title="No counts in this range"
-          action={{ label: 'Add a platelet count', onPress: () => router.navigate('/log/platelets') }}
-        />
-      }
-    />
-  );
 }
 
 export function SymptomCard({ range }: CardProps): ReactElement {

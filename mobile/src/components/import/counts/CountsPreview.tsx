@@ -19,7 +19,7 @@ function NewCounts({ counts }: { counts: Count[] }): ReactElement {
   return (
     <ChartCard
       title={countOf(counts.length, 'new count')}
-      chart={plateletChart(counts, plateletReference, [], range)}
+      chart={plateletChart({ platelets: counts }, { range, today: range.to, reference: plateletReference })}
       empty={null}
     >
       <Text variant="detail">{describeSpan(counts)}</Text>

@@ -1,0 +1,102 @@
+import {
+  amountLabel,
+  describeLoggedAmount,
+  lastDayOf,
+  pauseOn,
+  stepOn,
+  type DoseLog,
+  type PastTreatment,
+  type TreatmentPlan,
+} from '../dosing';
+import { groupBy } from '../groupBy';
+import { planName } from '../medications';
+import { recordDays } from '../records';
+import {
+  addDays,
+  dayOf,
+  daysBetween,
+  formatPartialDates,
+  isWithin,
+  LAST_DAY,
+  timeOf,
+  type DayRange,
+} from '../time';
+
+export interface TreatmentRecords {
+  plans?: readonly TreatmentPlan[];
+  /** Those made in `withDosesBefore(range)` and those that answer the range's doses. One may be there twice. */
+  doses?: readonly DoseLog[];
+  pastTreatments?: readonly PastTreatment[];
+}
+
+export interface DoseAtCount {
+  medicine: string;
+  /** `50 mg`, `250 µg, 7 days before`, `20 mg as planned`, `paused`, `(May 2021)` */
+  detail: string;
+}
+
+const DAYS_LOOKED_BACK = 28;
+
+/** The days whose dose logs bear on the range's counts. */
+export function withDosesBefore({ from, to }: DayRange): DayRange {
+  return { from: addDays(from, -DAYS_LOOKED_BACK), to };
+}
+
+/** `taken` is in order of each log's own clock. A count with no time comes before its day's doses, as blood is drawn first. */
+function lastBefore(taken: DoseLog[], when: string): DoseLog | undefined {
+  let [low, high] = [0, taken.length];
+  const limit = timeOf(when) ? when.slice(0, 16) : dayOf(when);
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((taken[middle]?.at ?? '') < limit) low = middle + 1;
+    else high = middle;
+  }
+  return taken[low - 1];
+}
+
+function describeDose(plan: TreatmentPlan, days: DayRange, day: string, log?: DoseLog): string | undefined {
+  const daysSince = log ? daysBetween(dayOf(log.at), day) : Infinity;
+  const step = isWithin(day, days) ? stepOn(plan, day) : undefined;
+  const isPaused = !!step && !!pauseOn(plan, day);
+  const isRegular = !!step && !['asNeeded', 'oneOffInfusion'].includes(step.regimen.scheduleType);
+  // An old log of an earlier step would pass for the dose of someone who stopped logging during a taper.
+  const isOutdated = isRegular && !isPaused && !!log && dayOf(log.at) < step.from && step.from < day;
+  if (log && daysSince <= DAYS_LOOKED_BACK && !(isOutdated && step.regimen.scheduleType === 'daily')) {
+    const amount = describeLoggedAmount(log, plan) ?? 'taken';
+    if (daysSince <= 1 && step?.regimen.scheduleType === 'daily') return amount;
+    return `${amount}, ${['the same day', 'the day before'][daysSince] ?? `${daysSince} days before`}`;
+  }
+  if (!isRegular || day === plan.startDate) return undefined;
+  if (isPaused) return 'paused';
+  return step.regimen.dose === undefined ? 'planned' : `${amountLabel(step.regimen)} planned`;
+}
+
+/**
+ * Makes a look-up of the treatment at the time of a count: each medicine's last dose taken in the four weeks
+ * before it, or else what its plan or a past treatment says.
+ */
+export function dosesAtCounts(records: TreatmentRecords): (takenAt: string) => DoseAtCount[] {
+  const taken = groupBy(
+    (records.doses ?? []).filter(({ status }) => status === 'taken'),
+    ({ planId }) => planId,
+  );
+  const plans = (records.plans ?? []).map((plan) => ({
+    plan,
+    medicine: planName(plan),
+    days: { from: plan.startDate, to: lastDayOf(plan) ?? LAST_DAY },
+    logs: (taken.get(plan.id ?? '') ?? []).sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at)),
+  }));
+  const recalled = (records.pastTreatments ?? []).map((course) => ({
+    days: recordDays('pastTreatments', course),
+    dose: { medicine: planName(course), detail: `(${formatPartialDates(course.date, course.endDate)})` },
+  }));
+  return (takenAt) => {
+    const day = dayOf(takenAt);
+    const doses: DoseAtCount[] = [];
+    for (const { plan, medicine, days, logs } of plans) {
+      const detail = describeDose(plan, days, day, lastBefore(logs, takenAt));
+      if (detail) doses.push({ medicine, detail });
+    }
+    return doses.concat(recalled.filter(({ days }) => isWithin(day, days)).map(({ dose }) => dose));
+  };
+}

@@ -1,0 +1,21 @@
+import type { DayRange } from '@symptom-diary/core/time';
+import { plateletChart, withDosesBefore, type Chart } from '@symptom-diary/core/trends';
+import { useMemo } from 'react';
+import { useToday } from '@/hooks/clock';
+import { useProfile } from '@/hooks/profile';
+import { useDoseLogs, usePlans, useRecordsOfEach } from '@/hooks/records';
+
+/** Undefined means still loading. */
+export function usePlateletChart(range: DayRange): Chart | undefined {
+  const { plateletReference: reference } = useProfile();
+  const today = useToday();
+  const plans = usePlans();
+  const reach = useMemo(() => withDosesBefore(range), [range]);
+  const records = useRecordsOfEach(['platelets', 'doses', 'pastTreatments', 'bleeds', 'events'], reach);
+  const scheduledLogs = useDoseLogs(range);
+  return useMemo(() => {
+    if (!records || !scheduledLogs) return undefined;
+    const doses = [...new Set([...(records.doses ?? []), ...scheduledLogs])];
+    return plateletChart({ ...records, plans, doses }, { range, today, reference });
+  }, [records, scheduledLogs, plans, range, today, reference]);
+}
