@@ -1,3 +1,4 @@
 export * from './describe';
+export * from './looks';
 export * from './timeline';
 export * from './typed';

@@ -1,3 +1,4 @@
+import { kindColors } from '../entries';
 import { CHART_TEXT_SIZE, type Ink } from '../trends';
 
 /** In points. */
@@ -9,6 +10,7 @@ export type Paper = keyof typeof PAPERS;
 
 /** Chosen to stay apart on a black-and-white printer. */
 export const PAPER_INKS: Record<Ink, string> = {
+  ...kindColors('light'),
   grid: '#E4E5EC',
   quiet: '#5A5D6B',
   text: '#1E2761',

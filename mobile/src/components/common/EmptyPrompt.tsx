@@ -1,14 +1,18 @@
+import type { Kind } from '@symptom-diary/core/entries';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { Button } from './Button';
 import { IconDisc, type IconName } from './Icon';
+import { KindIcon } from './KindIcon';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 interface EmptyPromptProps {
-  icon: IconName;
+  icon?: IconName;
+  /** A kind of entry, whose own icon takes the place of `icon`. */
+  kind?: Kind;
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void };
@@ -16,10 +20,10 @@ interface EmptyPromptProps {
   compact?: boolean;
 }
 
-export function EmptyPrompt({ icon, title, message, action, compact }: EmptyPromptProps): ReactElement {
+export function EmptyPrompt({ icon, kind, title, message, action, compact }: EmptyPromptProps): ReactElement {
   if (compact) {
     return (
-      <Row bare icon={icon} title={title} detail={message} onPress={action?.onPress}>
+      <Row bare icon={icon} kind={kind} title={title} detail={message} onPress={action?.onPress}>
         {action && (
           <Text variant="detail" tone="gold">
             {action.label}
@@ -30,7 +34,7 @@ export function EmptyPrompt({ icon, title, message, action, compact }: EmptyProm
   }
   return (
     <Stack style={styles.prompt}>
-      <IconDisc name={icon} size={56} />
+      {kind ? <KindIcon kind={kind} size={56} /> : icon && <IconDisc name={icon} size={56} />}
       <Stack gap="xs" style={styles.words}>
         <Text variant="strong" centred>
           {title}

@@ -18,9 +18,15 @@ interface IconProps {
  * Decoration only. Its box is fixed, so nothing moves when the icon font arrives.
  * The library's own component would check for the font, and be drawn twice, for every icon.
  */
-export function Icon({ name, size = 22, tone = 'gold' }: IconProps): ReactElement {
+export function Icon({
+  name,
+  size = 22,
+  tone = 'gold',
+  ...own
+}: IconProps & { color?: string }): ReactElement {
   const styles = useStyles();
-  const color = useColors()[TONES[tone]];
+  const colors = useColors();
+  const color = own.color ?? colors[TONES[tone]];
   return (
     <Text
       aria-hidden

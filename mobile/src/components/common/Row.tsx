@@ -1,9 +1,11 @@
+import type { Kind } from '@symptom-diary/core/entries';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 import { Icon, IconDisc, type IconName } from './Icon';
+import { KindIcon } from './KindIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,6 +15,8 @@ export interface RowProps {
   /** Small text opposite the title, such as a time. */
   aside?: string;
   icon?: IconName;
+  /** A kind of entry, whose own icon takes the place of `icon`. */
+  kind?: Kind;
   danger?: boolean;
   /** With no ground or side padding of its own, for use inside a card or dialog. */
   bare?: boolean;
@@ -25,14 +29,18 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { title, detail, aside, icon, danger, bare, onPress, trailing, children, testID } = props;
+  const { title, detail, aside, icon, kind, danger, bare, onPress, trailing, children, testID } = props;
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame testID={testID} {...(onPress && { onPress })} style={[styles.row, !bare && styles.ground]}>
-      {icon && (
+      {(kind ?? icon) && (
         <View style={styles.icon}>
-          <IconDisc name={icon} tone={danger ? 'danger' : 'gold'} />
+          {kind ? (
+            <KindIcon kind={kind} />
+          ) : (
+            icon && <IconDisc name={icon} tone={danger ? 'danger' : 'gold'} />
+          )}
         </View>
       )}
       <View style={styles.words}>

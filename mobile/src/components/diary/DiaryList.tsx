@@ -6,13 +6,14 @@ import { useToday } from '@/hooks/clock';
 import { usePagedTimeline } from '@/hooks/timeline';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { EntryList } from './entries/EntryList';
-import { addEntry, ENTRY_KINDS } from './entries/kinds';
+import { addEntry } from './entries/kinds';
 
 function NoEntries({ filter }: { filter?: EntryCollection }): ReactElement {
   const first = filter ?? 'platelets';
   return (
     <EmptyPrompt
-      icon={filter ? ENTRY_KINDS[filter].icon : 'book-outline'}
+      icon="book-outline"
+      kind={filter}
       title={filter ? `No ${RECORD_TYPES[filter].many} yet` : 'Your diary is empty'}
       message="Everything that you record appears here, day by day."
       action={{ label: `Add your first ${RECORD_TYPES[first].one}`, onPress: () => addEntry(first) }}

@@ -7,7 +7,6 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { ENTRY_KINDS } from '@/components/diary/entries/kinds';
 
 /** Every way of bringing in what happened before the diary. */
 export function HistoryScreen(): ReactElement {
@@ -47,7 +46,7 @@ export function HistoryScreen(): ReactElement {
           onPress={linkTo('/treatments/past')}
         />
         <Row
-          icon={ENTRY_KINDS.events.icon}
+          kind="events"
           title="Events"
           detail="A splenectomy, hospital stays, infections, vaccinations"
           aside={soFar('events')}

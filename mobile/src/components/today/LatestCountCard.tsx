@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { addEntry, ENTRY_KINDS, openEntry } from '@/components/diary/entries/kinds';
+import { addEntry, openEntry } from '@/components/diary/entries/kinds';
 
 function Count({ count }: { count: Entry<'platelets'> }): ReactElement {
   const today = useToday();
@@ -45,7 +45,7 @@ export function LatestCountCard(): ReactElement {
       {!loading && !latest && (
         <EmptyPrompt
           compact
-          icon={ENTRY_KINDS.platelets.icon}
+          kind="platelets"
           title="No count yet"
           action={{ label: 'Add your first count', onPress: () => addEntry('platelets') }}
         />

@@ -10,7 +10,7 @@ import { Card } from '@/components/common/Card';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Skeleton } from '@/components/common/Skeleton';
 import { EntryRow } from '@/components/diary/entries/EntryRow';
-import { addEntry, ENTRY_KINDS } from '@/components/diary/entries/kinds';
+import { addEntry } from '@/components/diary/entries/kinds';
 
 export function NextAppointmentCard(): ReactElement {
   const today = useToday();
@@ -36,7 +36,7 @@ export function NextAppointmentCard(): ReactElement {
       {!next && !loading && (
         <EmptyPrompt
           compact
-          icon={ENTRY_KINDS.appointments.icon}
+          kind="appointments"
           title="None coming up"
           action={{ label: 'Add an appointment', onPress: () => addEntry('appointments') }}
         />

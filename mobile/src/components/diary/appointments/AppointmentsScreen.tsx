@@ -32,7 +32,7 @@ export function AppointmentsScreen(): ReactElement {
         whenOf={(item) => appointmentTime(item, today)}
         empty={
           <EmptyPrompt
-            icon="calendar-outline"
+            kind="appointments"
             title="No appointments yet"
             message="Add your first one, and Today will show what is next."
           />

@@ -33,7 +33,7 @@ export function AddMenu({ onClose }: { onClose: () => void }): ReactElement {
               <RiseIn key={collection} step={index + 1}>
                 <Row
                   bare
-                  icon={ENTRY_KINDS[collection].icon}
+                  kind={collection}
                   title={ENTRY_KINDS[collection].name}
                   onPress={() => {
                     onClose();

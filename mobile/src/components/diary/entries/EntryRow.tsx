@@ -6,7 +6,7 @@ import type { DiaryItem } from '@/hooks/timeline';
 import { SyncBadge } from '@/components/common/Badge';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
-import { ENTRY_KINDS, openEntry } from './kinds';
+import { openEntry } from './kinds';
 
 interface EntryRowProps<Item = DiaryItem> {
   item: Item;
@@ -21,7 +21,7 @@ function WordedRow({ item, words, bare, when }: EntryRowProps & { words: EntryWo
     <Row
       testID="entry"
       bare={bare}
-      icon={ENTRY_KINDS[collection].icon}
+      kind={collection}
       title={words.title}
       aside={when ? undefined : time}
       detail={[when, words.detail].filter(Boolean).join(' · ')}

@@ -1,27 +1,25 @@
 import type { EntryCollection } from '@symptom-diary/core/entries';
 import { router, type Route } from 'expo-router';
-import type { IconName } from '@/components/common/Icon';
 
 interface EntryKind {
   /** In the Add menu, and as its form's title. */
   name: string;
   /** On the Diary's filter chip. */
   plural: string;
-  icon: IconName;
   /** Compiles only if the form's route exists. */
   path: Extract<Route, `/log/${string}`>;
 }
 
 // prettier-ignore
 export const ENTRY_KINDS: Record<EntryCollection, EntryKind> = {
-  platelets:    { name: 'Platelet count',  plural: 'Platelets',      icon: 'flask-outline',    path: '/log/platelets' },
-  bruises:      { name: 'Bruise',          plural: 'Bruises',        icon: 'bandage-outline',  path: '/log/bruise' },
-  petechiae:    { name: 'Petechiae',       plural: 'Petechiae',      icon: 'keypad-outline',   path: '/log/petechiae' },
-  bleeds:       { name: 'Bleed',           plural: 'Bleeds',         icon: 'water-outline',    path: '/log/bleed' },
-  wellbeing:    { name: 'Fatigue & mood',  plural: 'Fatigue & mood', icon: 'happy-outline',    path: '/log/wellbeing' },
-  doses:        { name: 'Medication dose', plural: 'Doses',          icon: 'medkit-outline',   path: '/log/dose' },
-  appointments: { name: 'Appointment',     plural: 'Appointments',   icon: 'calendar-outline', path: '/log/appointment' },
-  events:       { name: 'Event or note',   plural: 'Events',         icon: 'flag-outline',     path: '/log/event' },
+  platelets:    { name: 'Platelet count',  plural: 'Platelets',      path: '/log/platelets' },
+  bruises:      { name: 'Bruise',          plural: 'Bruises',        path: '/log/bruise' },
+  petechiae:    { name: 'Petechiae',       plural: 'Petechiae',      path: '/log/petechiae' },
+  bleeds:       { name: 'Bleed',           plural: 'Bleeds',         path: '/log/bleed' },
+  wellbeing:    { name: 'Fatigue & mood',  plural: 'Fatigue & mood', path: '/log/wellbeing' },
+  doses:        { name: 'Medication dose', plural: 'Doses',          path: '/log/dose' },
+  appointments: { name: 'Appointment',     plural: 'Appointments',   path: '/log/appointment' },
+  events:       { name: 'Event or note',   plural: 'Events',         path: '/log/event' },
 };
 
 export function addEntry(collection: EntryCollection): void {

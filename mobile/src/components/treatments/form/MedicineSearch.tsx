@@ -5,7 +5,6 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { TextField } from '@/components/common/fields/TextField';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
-import { ENTRY_KINDS } from '@/components/diary/entries/kinds';
 import { medicineIcon } from '../medicineIcon';
 import { OnlineLookup } from './OnlineLookup';
 
@@ -47,7 +46,7 @@ export function MedicineSearch({ initialQuery, error, onChoose }: MedicineSearch
       ))}
       {/^sple+n/i.test(query) && (
         <Row
-          icon={ENTRY_KINDS.events.icon}
+          kind="events"
           title="Splenectomy"
           detail="Record it as an event"
           onPress={() => router.replace('/log/event?for=history')}

@@ -1,3 +1,4 @@
+import { kindColors } from '@symptom-diary/core/entries';
 import {
   CHART_TEXT_SIZE,
   drawChart,
@@ -27,6 +28,7 @@ const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactE
   const colors = useColors();
   const isDark = useScheme() === 'dark';
   const inks: Record<Ink, string> = {
+    ...kindColors(isDark ? 'dark' : 'light'),
     grid: colors.hairline,
     quiet: colors.quiet,
     text: colors.text,
