@@ -30,7 +30,16 @@ function broughtAlong({ platelets, pastTreatments, events, plans, doses, bleeds,
   };
 }
 
-const NOT_ENTERED = ['id', 'planId', 'importedAt', 'injectionSite', 'createdAt', 'updatedAt', 'version'];
+const NOT_ENTERED = [
+  'id',
+  'planId',
+  'importedAt',
+  'importedAs',
+  'injectionSite',
+  'createdAt',
+  'updatedAt',
+  'version',
+];
 
 function contents(records: object[]) {
   return records

@@ -32,8 +32,12 @@ function toCount({ date, time, offset, ...result }: ImportedCount, row: number):
 }
 
 /** Without the zone, which a file seldom gives. */
+function momentOf({ takenAt }: Count): string {
+  return takenAt.slice(0, 16);
+}
+
 function exactKey(count: Count): string {
-  return `${count.takenAt.slice(0, 16)} ${formatCount(count)}`;
+  return `${momentOf(count)} ${formatCount(count)}`;
 }
 
 /** A count typed by hand often has the time of typing, and may have 5 for "<5". */
@@ -41,13 +45,29 @@ function dayKey({ takenAt, value }: Count): string {
   return `${dayOf(takenAt)} ${value}`;
 }
 
-/** The same on each of an account's devices, so two that import one file before they sync make the same records. */
-export function importedCountId(accountId: string, count: Count): string {
-  return uuidFromName(`${accountId} ${exactKey(count)}`, ID_NAMESPACE);
-}
-
-function isNameBased(id: string): boolean {
-  return id[14] === '5';
+/**
+ * Ids are the same on each of an account's devices, so two that import one file before they sync make the same records.
+ * The value has no part in them, since a deleted record's id is kept.
+ */
+export function importedRecords(
+  counts: readonly Count[],
+  diary: readonly HeldCount[],
+  { accountId, importedAt }: { accountId: string; importedAt: string },
+): { id: string; fields: Count }[] {
+  const taken = new Set(diary.map(({ id }) => id));
+  const tried = new Map<string, number>();
+  function freeId(moment: string): string {
+    for (;;) {
+      const ordinal = (tried.get(moment) ?? 0) + 1;
+      tried.set(moment, ordinal);
+      const id = uuidFromName(`${accountId} ${moment} ${ordinal}`, ID_NAMESPACE);
+      if (!taken.has(id)) return id;
+    }
+  }
+  return counts.map((count) => ({
+    id: freeId(momentOf(count)),
+    fields: { ...count, importedAt, importedAs: exactKey(count) },
+  }));
 }
 
 /** Those that `held` lacks. Each held count stands for one at most, so two equal results of one day are both kept. */
@@ -64,16 +84,13 @@ export function missingCounts<Given extends Count>(given: readonly Given[], held
 export function planCounts(
   { counts, rows }: Pick<CountsReading, 'counts' | 'rows'>,
   diary: readonly HeldCount[],
-  accountId: string,
 ): CountsPlan {
   const given = counts.map((count, at) => toCount(count, rows[at]!));
   const copies = [...groupBy(given, exactKey).values()];
   const distinct = copies.map((same) => same.find(({ note }) => note) ?? same[0]!);
-  // An imported count that was corrected since is still known by its id.
-  const importedIds = new Set(diary.map(({ id }) => id).filter(isNameBased));
-  const added = missingCounts(distinct, diary).filter(
-    (count) => importedIds.size === 0 || !importedIds.has(importedCountId(accountId, count)),
-  );
+  // Also those that have been corrected since.
+  const imported = new Set(diary.map(({ importedAs }) => importedAs));
+  const added = missingCounts(distinct, diary).filter((count) => !imported.has(exactKey(count)));
   const isAdded = new Set(added);
   const fileValues = new Set(distinct.map(dayKey));
   const otherDays = new Set(

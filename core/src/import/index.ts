@@ -3,7 +3,7 @@ export { MOST_FILE_BYTES } from './files/limits';
 export * from './readCounts';
 export {
   daysOfCounts,
-  importedCountId,
+  importedRecords,
   pastImports,
   planCounts,
   type CountsPlan,

@@ -55,7 +55,7 @@ function isDatedList(target: Target, field: string): boolean {
   return target === 'plans' && DATED_LISTS.some((list) => list === field);
 }
 
-const SET_BY_THE_APP = ['onboardedAt', 'notificationId', 'importedAt'];
+const SET_BY_THE_APP = ['onboardedAt', 'notificationId', 'importedAt', 'importedAs'];
 
 /** Whether a person entered it. A clash in anything else is settled without a word. */
 export function isTyped(target: Target, part?: string): boolean {

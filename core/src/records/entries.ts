@@ -42,6 +42,8 @@ export const plateletSchema = group('A platelet count', {
   note: note(),
   // Shared by the counts of one import, so that any device can undo it.
   importedAt: optional(instant('Time of import')),
+  // The row that it came from, so that a corrected count is not imported again.
+  importedAs: optionalText('Imported row'),
 }).check(
   obeying(({ value, below }) =>
     broken([[!!below && value === 0, 'value', 'A count cannot be less than 0.']]),

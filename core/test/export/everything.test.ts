@@ -52,7 +52,7 @@ const SAMPLES = {
 };
 
 /** These mean nothing outside the app. The JSON file has them. */
-const NOT_IN_CSV = ['notificationId', 'importedAt'];
+const NOT_IN_CSV = ['notificationId', 'importedAt', 'importedAs'];
 
 const profile = {
   ...PROFILE,

@@ -1,4 +1,4 @@
-import { importedCountId, pastImports, planCounts } from '@symptom-diary/core/import';
+import { importedRecords, pastImports, planCounts } from '@symptom-diary/core/import';
 import { toStamp } from '@symptom-diary/core/time';
 import { count, setUpWorld, syncAll, values } from './support/world';
 
@@ -11,22 +11,14 @@ const FILE = [
 ] as const;
 
 const preview = async (phone, file: any = FILE) =>
-  planCounts(
-    { counts: file, rows: file.map((_, at) => at + 2) },
-    await phone.list('platelets'),
-    phone.diary.profile.id,
-  );
+  planCounts({ counts: file, rows: file.map((_, at) => at + 2) }, await phone.list('platelets'));
 
 async function bringIn(phone, file: any = FILE) {
   const importedAt = toStamp(new Date());
   const { added } = await preview(phone, file);
-  const edits = added.map((fields) => ({
-    collection: 'platelets',
-    id: importedCountId(phone.diary.profile.id, fields),
-    fields: { ...fields, importedAt },
-    opened: null,
-  }));
-  return phone.diary.apply(edits);
+  const accountId = phone.diary.profile.id;
+  const records = importedRecords(added, await phone.list('platelets'), { accountId, importedAt });
+  return phone.diary.apply(records.map((record) => ({ collection: 'platelets', ...record, opened: null })));
 }
 
 test('two devices that import one file before they sync leave one of each count, and no clash', async () => {
@@ -66,7 +58,8 @@ test('a count typed by hand stands for one of the file’s on its day, whatever 
 test('a corrected count does not come back, a repeated row counts once, and another value is pointed out', async () => {
   const phone = await world.phone();
   const [first] = await bringIn(phone);
-  await phone.save('platelets', count(50, '2024-02-01'), first.id);
+  const { importedAs } = (await phone.list('platelets')).find(({ id }) => id === first.id);
+  await phone.save('platelets', { ...count(50, '2024-02-01'), importedAs }, first.id);
   const { added, repeated, differing } = await preview(phone, [
     ...FILE,
     FILE[1],
@@ -74,4 +67,17 @@ test('a corrected count does not come back, a repeated row counts once, and anot
   ]);
   expect([added, repeated, differing].map(values)).toEqual([[51], [25], [51]]);
   expect(repeated[0].row).toBe(5);
+});
+
+test('the id, which a deletion leaves, tells nothing of the value, and a second value takes no count’s place', async () => {
+  const phone = await world.phone();
+  const only = (value) => [{ date: '2024-03-01', value }];
+  const undone = await bringIn(phone, only(7));
+  await phone.diary.undo(undone);
+  const [other] = await bringIn(phone, only(80));
+  expect(other.id).toBe(undone[0].id);
+
+  await bringIn(phone, only(7));
+  await phone.sync();
+  expect(values(await world.onServer('platelets')).sort()).toEqual([7, 80]);
 });

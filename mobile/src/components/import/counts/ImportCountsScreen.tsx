@@ -47,10 +47,7 @@ export function ImportCountsScreen(): ReactElement {
   const accountId = useProfile().id;
   const diary = useRecords('platelets', ALL_DAYS);
   const caveat = useSyncCaveat();
-  const plan = useMemo(
-    () => draft && diary && planCounts(draft.reading, diary, accountId),
-    [draft, diary, accountId],
-  );
+  const plan = useMemo(() => draft && diary && planCounts(draft.reading, diary), [draft, diary]);
   usePullOnOpening();
   useLeaveGuard(pasted.trim() !== '');
 
@@ -63,7 +60,7 @@ export function ImportCountsScreen(): ReactElement {
     const confirmed = await confirmHighCounts(added);
     if (confirmed.length === 0) return;
     await run('Saving', async () => {
-      setJustImported(await saveCounts(confirmed, accountId));
+      setJustImported(await saveCounts(confirmed, diary ?? [], accountId));
       setPasted('');
       setDraft(undefined);
     });

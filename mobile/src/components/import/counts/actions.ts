@@ -1,6 +1,6 @@
 import { PLATELET_CONFIRM_ABOVE } from '@symptom-diary/core/entries';
-import { importedCountId, type PastImport } from '@symptom-diary/core/import';
-import { PLATELET_UNIT } from '@symptom-diary/core/records';
+import { importedRecords, type PastImport } from '@symptom-diary/core/import';
+import { PLATELET_UNIT, type RecordOf } from '@symptom-diary/core/records';
 import { countOf, toStamp } from '@symptom-diary/core/time';
 import { choose } from '@/components/common/questions';
 import { showUndoable } from '@/components/common/showUndoable';
@@ -29,13 +29,16 @@ export async function confirmHighCounts(counts: Count[]): Promise<Count[]> {
 }
 
 /** Resolves to the import's `importedAt`. */
-export async function saveCounts(counts: Count[], accountId: string): Promise<string> {
+export async function saveCounts(
+  counts: Count[],
+  diary: readonly RecordOf<'platelets'>[],
+  accountId: string,
+): Promise<string> {
   const importedAt = toStamp(new Date());
   const applied = await applyEdits(
-    counts.map((count) => ({
+    importedRecords(counts, diary, { accountId, importedAt }).map((record) => ({
       collection: 'platelets',
-      id: importedCountId(accountId, count),
-      fields: { ...count, importedAt },
+      ...record,
       opened: null,
     })),
   );
