@@ -1,3 +1,4 @@
+export * from './appointments';
 export * from './describe';
 export * from './looks';
 export * from './timeline';

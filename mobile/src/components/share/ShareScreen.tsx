@@ -2,8 +2,10 @@ import {
   buildSummary,
   checkSummaryChoice,
   SUMMARY_SECTIONS,
+  type SummaryOptions,
   type SummarySection,
 } from '@symptom-diary/core/summary';
+import type { DayRange } from '@symptom-diary/core/time';
 import { rangeOfSpan, SPANS, type Span } from '@symptom-diary/core/trends';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
@@ -15,13 +17,17 @@ import { SectionLabel } from '@/components/common/Section';
 import { Segmented } from '@/components/common/Segmented';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Inline } from '@/components/common/Stack';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { textSize } from '@/constants/fonts';
 import { useToday } from '@/hooks/clock';
 import { useProfile } from '@/hooks/profile';
 import { pullAndRead, useSummaryEntries } from '@/hooks/summary';
 import { useSyncCaveat } from '@/hooks/sync';
+import { useVisit } from '@/hooks/visit';
+import { localPaper } from '@/services/files/paper';
 import { ShareActions } from './ShareActions';
 import { SummaryPreview } from './SummaryPreview';
+import { VisitCard } from './VisitCard';
 
 const ALL_SPANS = Object.keys(SPANS) as Span[];
 
@@ -29,20 +35,36 @@ export function ShareScreen(): ReactElement {
   const today = useToday();
   const profile = useProfile();
   const caveat = useSyncCaveat();
-  const params = useLocalSearchParams<{ span?: string }>();
-  const [range, setRange] = useState(() =>
-    rangeOfSpan(ALL_SPANS.find((span) => span === params.span) ?? 'threeMonths', today),
+  const params = useLocalSearchParams<{ span?: string; visit?: string }>();
+  const visit = useVisit(params.visit);
+  const usual = rangeOfSpan(
+    ALL_SPANS.find((span) => span === params.span) ?? 'threeMonths',
+    visit?.to ?? today,
   );
+  const [chosenRange, setRange] = useState<DayRange>();
+  const { from, to } = chosenRange ?? { from: visit?.from ?? usual.from, to: usual.to };
+  const range = useMemo(() => ({ from, to }), [from, to]);
   const [sections, setSections] = useState(Object.keys(SUMMARY_SECTIONS) as SummarySection[]);
+  const [notes, setNotes] = useState(true);
+  const [appendix, setAppendix] = useState(false);
+  const questions = visit ? (visit.appointment.notes ?? '') : undefined;
+  const options = useMemo(
+    (): SummaryOptions => ({ notes, appendix, questions, paper: localPaper() }),
+    [notes, appendix, questions],
+  );
 
   const checked = checkSummaryChoice(range, sections, today);
   const errors = checked.ok ? {} : checked.fields;
-  const entries = useSummaryEntries(checked.ok ? range : undefined);
+  const choice = checked.ok && visit !== undefined ? checked.value : undefined;
+  const entries = useSummaryEntries(choice && range);
   // Deferred, so that a pill answers its tap before the preview is rebuilt.
   const shownSections = useDeferredValue(sections);
+  const shownOptions = useDeferredValue(options);
   const summary = useMemo(
-    () => entries && buildSummary({ ...entries, sections: shownSections, profile, today, caveat }),
-    [entries, shownSections, profile, today, caveat],
+    () =>
+      entries &&
+      buildSummary({ ...entries, ...shownOptions, sections: shownSections, profile, today, caveat }),
+    [entries, shownOptions, shownSections, profile, today, caveat],
   );
   const matchingSpan = ALL_SPANS.find(
     (span) => range.to === today && range.from === rangeOfSpan(span, today).from,
@@ -53,11 +75,12 @@ export function ShareScreen(): ReactElement {
       title="Share summary"
       footer={
         <ShareActions
-          choice={checked.ok ? checked.value : undefined}
-          readRequest={async () => ({ ...(await pullAndRead(range)), sections, today })}
+          choice={choice}
+          readRequest={async () => ({ ...(await pullAndRead(range)), ...options, sections, today })}
         />
       }
     >
+      {!!params.visit && visit !== undefined && <VisitCard visit={visit} />}
       <Segmented<string>
         label="Range"
         options={SPANS}
@@ -86,6 +109,18 @@ export function ShareScreen(): ReactElement {
         value={sections}
         onChange={setSections}
         error={errors.sections}
+      />
+      <SwitchRow
+        title="Notes"
+        detail="What you wrote beside your entries"
+        value={notes}
+        onChange={setNotes}
+      />
+      <SwitchRow
+        title="Appendix"
+        detail="Tables of every entry, on extra pages"
+        value={appendix}
+        onChange={setAppendix}
       />
       {checked.ok && (
         <>

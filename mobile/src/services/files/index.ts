@@ -6,6 +6,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { logFailure } from '../../data/failureLog';
+import { localPaper } from './paper';
 import { MEDIA_TYPES, type FileService, type OutgoingFile } from './types';
 
 // Both are in the cache, which is never backed up. `Print` is where expo-print puts what it renders.
@@ -25,7 +26,7 @@ function emptyPlaceFor({ name, format }: OutgoingFile): File {
 }
 
 async function renderPdf(html: string): Promise<File> {
-  const { width, height, margin } = PAPERS.A4;
+  const { width, height, margin } = PAPERS[localPaper()];
   const erasuresBefore = erasures;
   const { uri } = await printToFileAsync({
     html,

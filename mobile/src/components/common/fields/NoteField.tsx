@@ -9,7 +9,7 @@ const COUNT_FROM = field.NOTE_LIMIT * 0.8;
 export function NoteField({
   label = 'Note',
   ...note
-}: Omit<FieldProps<string>, 'label'> & { label?: string }): ReactElement {
+}: Omit<FieldProps<string>, 'label'> & { label?: string; placeholder?: string }): ReactElement {
   const length = [...note.value].length;
   const hint = length < COUNT_FROM ? undefined : `${length} of ${field.NOTE_LIMIT} characters`;
   return <TextField multiline label={label} placeholder="Optional" hint={hint} {...note} />;

@@ -29,6 +29,8 @@ interface RecordFormOptions<C extends Collection, Values> {
   refuse?: (values: Values) => Record<string, string | undefined>;
   /** A last question. Resolve false to stay on the form. */
   beforeSave?: (fields: FieldsOf<C>) => Promise<boolean>;
+  /** For values that stand for more than the one record. Return nothing to have it saved as usual. */
+  saveInstead?: (fields: FieldsOf<C>, values: Values, id: string) => Promise<void> | undefined;
   savedMessage?: string;
 }
 
@@ -64,8 +66,10 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
     return refusal({ ...(checked.ok ? {} : checked.fields), ...typed });
   }
 
-  async function save(fields: FieldsOf<C>): Promise<boolean> {
+  async function save(fields: FieldsOf<C>): Promise<boolean | void> {
     if (beforeSave && !(await beforeSave(fields))) return false;
+    const savingInstead = options.saveInstead?.(fields, form.values, id);
+    if (savingInstead) return savingInstead;
     const isByDate = RECORD_TYPES[collection].addressedBy === 'date';
     if (isByDate && base && recordDay(collection, base) !== recordDay(collection, fields)) {
       // The date is its address, so it moves. Written first, so that a failure in between loses nothing.
@@ -78,5 +82,6 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
     return true;
   }
 
-  return { ...useCheckedForm({ defaultValues, check, save }), collection, entry, base, id };
+  const form = useCheckedForm({ defaultValues, check, save });
+  return { ...form, collection, entry, base, id };
 }
