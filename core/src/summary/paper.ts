@@ -1,3 +1,4 @@
+import { escape } from 'html-escaper';
 import { kindColors } from '../entries';
 import { CHART_TEXT_SIZE, type Ink } from '../trends';
 
@@ -65,4 +66,33 @@ td.short { white-space: pre; }
 td.long { min-width: 70pt; overflow-wrap: anywhere; }
 td:first-child::first-line { font-weight: 600; color: ${text}; }
 `;
+}
+
+interface PaperDocument {
+  title: string;
+  paper: Paper;
+  style: string;
+  /** HTML, with its text already escaped. */
+  body: string;
+}
+
+/** A static page that loads nothing. Its fonts are those that `layout/text` measures. */
+export function paperDocument({ title, paper, style, body }: PaperDocument): string {
+  return `<!doctype html>
+<html lang="en-GB">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${escape(title)}</title>
+<style>
+@page { size: ${paper}; margin: ${PAPERS[paper].margin}pt; }
+html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
+body { margin: 0; color: #1B1D29; background: #FFF; font-family: Helvetica, Roboto, Arial, sans-serif; }
+p, h1, h2, dl, dd { margin: 0; }
+${style}</style>
+</head>
+<body>
+${body}
+</body>
+</html>`;
 }

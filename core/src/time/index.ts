@@ -1,3 +1,4 @@
+export * from './ages';
 export * from './days';
 export * from './instants';
 export * from './partialDates';
