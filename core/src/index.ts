@@ -1,4 +1,5 @@
 export * from './api';
+export * from './card';
 export * from './dosing';
 export * from './entries';
 export * from './export';

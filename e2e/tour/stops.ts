@@ -102,6 +102,7 @@ export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): S
     ['Trends', '/trends'],
     ['Chart as a table', '/trends', tap('View as table: Platelets')],
     ['Share summary', '/share'],
+    ['Medical card', '/card'],
     ['Settings', '/settings'],
     ['Sign out', '/settings', tap(/^Sign out(?! other)/), dialog],
     ['Sign out other devices', '/settings', tap(/^Sign out other/), dialog],

@@ -31,7 +31,7 @@ export function amountLabel(regimen: Regimen): string {
   return scheduleType === 'asNeeded' ? `${label} as needed` : label;
 }
 
-function describeDays({ regimen, anchor }: Step): string {
+export function describeDays({ regimen, anchor }: Step): string {
   const { cycle, weekdays = [weekdayOf(anchor)], intervalDays, alternateDose } = regimen;
   switch (regimen.scheduleType) {
     case 'daily':

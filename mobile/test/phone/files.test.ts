@@ -1,7 +1,10 @@
+import { getLocales } from 'expo-localization';
 import { files } from '@/services/files';
 import { picker } from './doubles/documentPicker';
 import { disk, File } from './doubles/fileSystem';
 import { mail, print, sharing } from './doubles/outgoing';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ regionCode: 'GB' }]) }));
 
 const CSV = { name: 'summary', format: 'csv', text: '\uFEFFcafé ×10⁹/L 😀' } as const;
 const PDF = { name: 'summary', format: 'pdf', text: '<p>pages</p>' } as const;
@@ -33,6 +36,16 @@ test('a PDF is A4 with margins and gets its name, also when one of that name was
   );
   expect(filesOnDisk()).toEqual([PDF_URI]);
   expect(String(disk.get(PDF_URI))).toBe('newer');
+});
+
+test.each([
+  ['US', 612],
+  ['MX', 612],
+  [null, 595],
+])('in the region %s a PDF is %d points wide', async (regionCode, width) => {
+  jest.mocked(getLocales).mockReturnValueOnce([{ regionCode } as any]);
+  await files.prepareShare(PDF);
+  expect(print.printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width }));
 });
 
 test('an email has both attachments, which stay for the mail app to read', async () => {

@@ -20,6 +20,7 @@ export const SCREENS = [
   ['/treatments/PLAN', 'Delete treatment'],
   ['/doses?time=08:00', 'Doses'],
   ['/visits', 'Appointments'],
+  ['/card', 'Current medicines'],
   ['/history', 'Type old counts'],
   ['/import/counts', 'Or paste rows'],
   ['/import/diary', 'Move a diary here'],

@@ -13,6 +13,7 @@ import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Segmented } from '@/components/common/Segmented';
 import { showFailure } from '@/components/common/toast';
+import { MedicalCardRow } from '@/components/share/card/MedicalCardRow';
 import { DataExport } from '@/components/share/DataExport';
 import { HeldSettings } from '@/components/account/held/HeldSettings';
 import { ReminderSettings } from '@/components/treatments/reminders/ReminderSettings';
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
           detail={`${plateletReference} ${PLATELET_UNIT}`}
           onPress={linkTo('/settings/profile')}
         />
+        <MedicalCardRow />
       </Section>
       <Section label="Appearance">
         <Segmented

@@ -7,6 +7,7 @@ import { Deferred } from '@/components/common/Deferred';
 import { FirstConflict } from '@/components/sync/FirstConflict';
 import { DueDosesCard } from '@/components/treatments/doses/DueDosesCard';
 import { AddButton } from '@/components/diary/entries/AddButton';
+import { MedicalCardRow } from '@/components/share/card/MedicalCardRow';
 import { Greeting } from './Greeting';
 import { HistoryOffer } from './HistoryOffer';
 import { SyncNowButton } from '@/components/sync/SyncNowButton';
@@ -36,6 +37,7 @@ export function TodayScreen(): ReactElement {
         <HistoryOffer />
         <TodaysEntriesCard />
         <NextAppointmentCard />
+        <MedicalCardRow />
         <SyncNowButton refreshing={refreshing} onRefresh={() => void refresh()} />
       </Deferred>
     </Screen>
