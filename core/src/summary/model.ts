@@ -6,7 +6,6 @@ import {
   activityChart,
   formatRange,
   hasEntries,
-  laneKey,
   plateletChart,
   symptomChart,
   wellbeingChart,
@@ -65,13 +64,9 @@ function openingChart(request: SummaryRequest): SummaryBlock[] {
     { range, today, reference: profile.plateletReference },
   );
   const { lanes } = chart;
-  if (!hasEntries(chart))
-    return chartBlocks({ ...chart, title: 'Treatment periods', panels: [] }, laneKey(lanes));
+  if (!hasEntries(chart)) return chartBlocks({ ...chart, title: 'Treatment periods', panels: [] });
   const title = lanes.length > 0 ? 'Platelets and treatment' : chart.title;
-  return chartBlocks(
-    { ...chart, title },
-    `The dashed line is the patient’s own reference value. ${laneKey(lanes)}`.trim(),
-  );
+  return chartBlocks({ ...chart, title }, 'The dashed line is the patient’s own reference value.');
 }
 
 function blocksOf(request: SummaryRequest): SummaryBlock[] {

@@ -4,6 +4,8 @@ import { formatDay, type DayRange } from '../time';
 export interface Table {
   columns: string[];
   rows: string[][];
+  /** The lines that go under a row's cells, worked out only for the rows that are shown. */
+  details?: (row: number) => string[];
 }
 
 export interface Point {
@@ -12,6 +14,8 @@ export interface Point {
   /** The true value lies somewhere under this one. */
   below?: boolean;
 }
+
+export type CountScale = 'linear' | 'log';
 
 export interface Panel {
   label: string;
@@ -24,15 +28,51 @@ export interface Panel {
   /** A fixed scale. Without one it runs from 0 to a round number above the highest value. */
   ticks?: number[];
   reference?: number;
+  scale?: CountScale;
   height: number;
+}
+
+export interface LaneBar extends DayRange {
+  /** `planned` has no log, and `recalled` is a past treatment. */
+  state: 'taken' | 'planned' | 'recalled';
+  label: string;
+  /** Of one dose, and the largest where the plan varies it. */
+  amount?: number;
+  unit?: string;
+  /** In words, where they were given less exactly than by day. */
+  dates?: string;
+}
+
+/** An infusion or an as-needed dose, or any dose that was not taken. Only an infusion is marked without a log. */
+export interface LaneMark {
+  day: string;
+  state: 'taken' | 'missed' | 'skipped' | 'notLogged' | 'beforeDiary';
+  label: string;
+  isDaily?: boolean;
 }
 
 /** One medicine's row under the platelet chart. */
 export interface Lane {
+  /** The same for every course of the medicine. */
+  id: string;
   label: string;
-  bars: (DayRange & { label: string })[];
-  /** Days of infusions and as-needed doses. Only an infusion is marked without a log. */
-  marks: { day: string; state: 'taken' | 'notLogged' | 'beforeDiary'; label: string }[];
+  isSupportive: boolean;
+  /** Oldest first. */
+  bars: LaneBar[];
+  marks: LaneMark[];
+}
+
+/** A bleed or an event on the platelet chart's time axis. */
+export interface Happening extends DayRange {
+  kind: 'bleeds' | 'events';
+  /** Its instant or partial date. */
+  when: string;
+  /** Known only by month or year. */
+  isVague?: boolean;
+  /** Short, for beside its mark. */
+  label: string;
+  /** In full, for the readout and the table. */
+  words: string;
 }
 
 export interface Chart {
@@ -40,6 +80,10 @@ export interface Chart {
   range: DayRange;
   panels: Panel[];
   lanes: Lane[];
+  /** The medicines for which there was no room. */
+  lanesLeftOut?: string[];
+  happenings?: Happening[];
+  overview?: boolean;
   table: Table;
   /** The position of each row of the table, so that a tap can find its row. */
   rowsAt: number[];
@@ -55,8 +99,8 @@ export function formatRange({ from, to }: DayRange): string {
   return from === to ? formatDay(from) : `${formatDay(from)} to ${formatDay(to)}`;
 }
 
-export function withoutEmptyColumns({ columns, rows }: Table): Table {
+export function withoutEmptyColumns({ columns, rows, details }: Table): Table {
   const isUsed = columns.map((_, index) => rows.some((row) => row[index]));
   const used = (cells: string[]): string[] => cells.filter((_, index) => isUsed[index]);
-  return { columns: used(columns), rows: rows.map(used) };
+  return { columns: used(columns), rows: rows.map(used), details };
 }

@@ -1,14 +1,17 @@
 import type { DayRange } from '@symptom-diary/core/time';
-import { plateletChart, withDosesBefore, type Chart } from '@symptom-diary/core/trends';
+import { plateletChart, withDosesBefore, type PlateletChart } from '@symptom-diary/core/trends';
 import { useMemo } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useProfile } from '@/hooks/profile';
 import { useDoseLogs, usePlans, useRecordsOfEach } from '@/hooks/records';
+import { usePreferences } from '@/stores/preferences';
 
 /** Undefined means still loading. */
-export function usePlateletChart(range: DayRange): Chart | undefined {
+export function usePlateletChart(range: DayRange): PlateletChart | undefined {
   const { plateletReference: reference } = useProfile();
   const today = useToday();
+  const scale = usePreferences(({ countScale }) => (countScale === 'automatic' ? undefined : countScale));
+  const hiddenLanes = usePreferences((preferences) => preferences.hiddenLanes);
   const plans = usePlans();
   const reach = useMemo(() => withDosesBefore(range), [range]);
   const records = useRecordsOfEach(['platelets', 'doses', 'pastTreatments', 'bleeds', 'events'], reach);
@@ -16,6 +19,6 @@ export function usePlateletChart(range: DayRange): Chart | undefined {
   return useMemo(() => {
     if (!records || !scheduledLogs) return undefined;
     const doses = [...new Set([...(records.doses ?? []), ...scheduledLogs])];
-    return plateletChart({ ...records, plans, doses }, { range, today, reference });
-  }, [records, scheduledLogs, plans, range, today, reference]);
+    return plateletChart({ ...records, plans, doses }, { range, today, reference, scale, hiddenLanes });
+  }, [records, scheduledLogs, plans, range, today, reference, scale, hiddenLanes]);
 }

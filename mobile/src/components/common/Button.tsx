@@ -28,6 +28,7 @@ interface ButtonProps {
   disabled?: boolean;
   /** A fuller name, where the label alone would not tell two buttons apart. */
   'aria-label'?: string;
+  'aria-expanded'?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
     <Touchable
       aria-label={props['aria-label'] ?? label}
       aria-busy={busy}
+      aria-expanded={props['aria-expanded']}
       disabled={disabled}
       onPress={() => !busy && onPress()}
       style={[styles.button, styles[variant], compact ? styles.compact : styles.full, style]}

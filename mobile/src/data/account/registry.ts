@@ -19,6 +19,9 @@ export interface Preferences {
   activityConnected: boolean;
   /** Whether Today offers to bring in a history. */
   offersHistory: boolean;
+  countScale: 'automatic' | 'linear' | 'log';
+  /** The medicines that the platelet chart on Trends leaves out. */
+  hiddenLanes: string[];
   /** The codes for a change of address that the user has gone to fetch. */
   emailCodes?: EmailCodesAnswer & { sentMs: number };
 }
@@ -30,6 +33,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
   appointmentReminders: true,
   activityConnected: false,
   offersHistory: true,
+  countScale: 'automatic',
+  hiddenLanes: [],
 };
 
 export interface Account {

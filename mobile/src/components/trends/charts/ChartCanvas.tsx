@@ -13,6 +13,7 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { FONTS } from '@/constants/fonts';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { themedStyles, useColors, useScheme } from '@/hooks/theme';
+import { Scrubber } from './Scrubber';
 
 interface ChartCanvasProps {
   chart: Chart;
@@ -78,15 +79,14 @@ export function ChartCanvas({ chart, selectedRow, onSelectRow }: ChartCanvasProp
   const drawing = useMemo(() => drawChart(chart, width), [chart, width]);
   const cursorX = selectedRow === undefined ? undefined : drawing.rowsX[selectedRow];
   return (
-    <View
+    <Scrubber
       accessible
       role="img"
       aria-label={`${chart.title} chart`}
       style={{ height: drawing.height }}
       // A tab that is out of sight measures 0.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.round(layout.width))}
-      onStartShouldSetResponder={() => !!onSelectRow}
-      onResponderRelease={({ nativeEvent }) => onSelectRow?.(nearestRow(drawing, nativeEvent.locationX))}
+      onPoint={onSelectRow && ((x) => onSelectRow(nearestRow(drawing, x)))}
     >
       {cursorX !== undefined && (
         <View
@@ -99,7 +99,7 @@ export function ChartCanvas({ chart, selectedRow, onSelectRow }: ChartCanvasProp
       <View aria-hidden style={styles.picture}>
         <Picture drawing={drawing} />
       </View>
-    </View>
+    </Scrubber>
   );
 }
 

@@ -1,4 +1,4 @@
-import { hasEntries, laneKey, laneTable, withoutEmptyColumns, type Chart } from '@symptom-diary/core/trends';
+import { hasEntries, laneTable, withoutEmptyColumns, type Chart } from '@symptom-diary/core/trends';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -25,21 +25,21 @@ function TappableChart({ chart }: { chart: Chart }): ReactElement {
   const [selectedAt, setSelectedAt] = useState<number>();
   const found = chart.rowsAt.findIndex((at) => at === selectedAt);
   const selectedRow = found < 0 ? undefined : found;
-  const row = chart.table.rows.at(selectedRow ?? -1);
+  const select = (row?: number): void => setSelectedAt(row === undefined ? undefined : chart.rowsAt[row]);
+  // A bleed or an event has a row too, but the readout opens on the latest value.
+  const row = selectedRow ?? chart.table.rows.map(([, ...cells]) => cells.some(Boolean)).lastIndexOf(true);
   const needsPoints = chart.panels.some(({ style, points }) => style !== 'bars' && points.length === 1);
   return (
     <>
-      {row && <Readout columns={chart.table.columns} row={row} />}
-      <ChartCanvas
-        chart={chart}
-        selectedRow={selectedRow}
-        onSelectRow={(tapped) => setSelectedAt(tapped === undefined ? undefined : chart.rowsAt[tapped])}
-      />
-      {chart.lanes.length > 0 && (
-        <Text variant="caption" tone="quiet">
-          {laneKey(chart.lanes)}
-        </Text>
+      {row >= 0 && (
+        <Readout
+          table={chart.table}
+          row={row}
+          hasDetails={chart.lanes.length > 0 || !!chart.happenings?.length}
+          onSelectRow={select}
+        />
       )}
+      <ChartCanvas chart={chart} selectedRow={selectedRow} onSelectRow={select} />
       {needsPoints && (
         <Text variant="detail" tone="quiet">
           You need 2 points in this range to draw a line.
@@ -52,7 +52,9 @@ function TappableChart({ chart }: { chart: Chart }): ReactElement {
 function ChartTables({ chart }: { chart: Chart }): ReactElement {
   return (
     <>
-      {hasEntries(chart) && <ChartTable label={chart.title} table={withoutEmptyColumns(chart.table)} />}
+      {(hasEntries(chart) || !!chart.happenings?.length) && (
+        <ChartTable label={chart.title} table={withoutEmptyColumns(chart.table)} />
+      )}
       {chart.lanes.length > 0 && <ChartTable label="Treatment periods" table={laneTable(chart.lanes)} />}
     </>
   );

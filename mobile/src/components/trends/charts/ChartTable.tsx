@@ -6,25 +6,40 @@ import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 
-function TableRow({ cells, columns }: { cells: string[]; columns?: string[] }): ReactElement {
+/** A phone's screen reader knows no tables, so each row is read whole, with its headings. */
+export function spokenRow({ columns, rows, details }: Table, row: number): string {
+  const cells = rows[row]?.map((cell, index) => (index > 0 ? `${columns[index]} ${cell || 'none'}` : cell));
+  return [...(cells ?? []), ...(details?.(row) ?? [])].join(', ');
+}
+
+/** Without a row, the headings. */
+function TableRow({ table, row }: { table: Table; row?: number }): ReactElement {
   const styles = useStyles();
-  // A phone's screen reader knows no tables, so each row is read whole, with its headings.
-  const spoken = cells.map((cell, index) =>
-    columns && index > 0 ? `${columns[index]} ${cell || 'none'}` : cell,
-  );
+  const isHead = row === undefined;
+  const details = isHead ? '' : table.details?.(row).join('\n');
   return (
-    <View accessible role="row" aria-label={spoken.join(', ')} style={styles.row}>
-      {cells.map((cell, index) => (
+    <View
+      accessible
+      role="row"
+      aria-label={isHead ? table.columns.join(', ') : spokenRow(table, row)}
+      style={styles.row}
+    >
+      {(isHead ? table.columns : table.rows[row])?.map((cell, index) => (
         <Text
           key={index}
-          role={columns ? 'cell' : 'columnheader'}
-          variant={columns ? 'detail' : 'caption'}
-          tone={columns ? 'normal' : 'quiet'}
+          role={isHead ? 'columnheader' : 'cell'}
+          variant={isHead ? 'caption' : 'detail'}
+          tone={isHead ? 'quiet' : 'normal'}
           style={index === 0 ? styles.first : styles.other}
         >
           {cell}
         </Text>
       ))}
+      {!!details && (
+        <Text role="cell" variant="caption" tone="quiet" style={styles.details}>
+          {details}
+        </Text>
+      )}
     </View>
   );
 }
@@ -32,12 +47,12 @@ function TableRow({ cells, columns }: { cells: string[]; columns?: string[] }): 
 /** Takes rows oldest first, and shows the newest first. */
 export function ChartTable({ label, table }: { label: string; table: Table }): ReactElement {
   return (
-    <PagedRows rows={[...table.rows].reverse()} firstPage={14}>
+    <PagedRows rows={[...table.rows.keys()].reverse()} firstPage={14}>
       {(rows) => (
         <View role="table" aria-label={label}>
-          <TableRow cells={table.columns} />
-          {rows.map((cells, index) => (
-            <TableRow key={index} cells={cells} columns={table.columns} />
+          <TableRow table={table} />
+          {rows.map((row) => (
+            <TableRow key={row} table={table} row={row} />
           ))}
         </View>
       )}
@@ -48,11 +63,13 @@ export function ChartTable({ label, table }: { label: string; table: Table }): R
 const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
-    gap: SPACE.sm,
+    flexWrap: 'wrap',
+    columnGap: SPACE.sm,
     paddingVertical: SPACE.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  details: { width: '100%' },
   first: { flex: 1.5, minWidth: 0, fontVariant: ['tabular-nums'] },
   other: { flex: 1, minWidth: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

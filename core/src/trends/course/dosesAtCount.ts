@@ -7,20 +7,22 @@ import {
   type DoseLog,
   type PastTreatment,
   type TreatmentPlan,
-} from '../dosing';
-import { groupBy } from '../groupBy';
-import { planName } from '../medications';
-import { recordDays } from '../records';
+} from '../../dosing';
+import { groupBy } from '../../groupBy';
+import { planName } from '../../medications';
+import { recordDays } from '../../records';
 import {
   addDays,
+  addMonths,
   dayOf,
   daysBetween,
   formatPartialDates,
   isWithin,
   LAST_DAY,
+  monthOf,
   timeOf,
   type DayRange,
-} from '../time';
+} from '../../time';
 
 export interface TreatmentRecords {
   plans?: readonly TreatmentPlan[];
@@ -42,16 +44,13 @@ export function withDosesBefore({ from, to }: DayRange): DayRange {
   return { from: addDays(from, -DAYS_LOOKED_BACK), to };
 }
 
-/** `taken` is in order of each log's own clock. A count with no time comes before its day's doses, as blood is drawn first. */
-function lastBefore(taken: DoseLog[], when: string): DoseLog | undefined {
-  let [low, high] = [0, taken.length];
+/** By each one's own clock. A count with no time comes before its day's doses, as blood is drawn first. */
+function lastTakenBefore(logs: DoseLog[], when: string): DoseLog | undefined {
   const limit = timeOf(when) ? when.slice(0, 16) : dayOf(when);
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((taken[middle]?.at ?? '') < limit) low = middle + 1;
-    else high = middle;
-  }
-  return taken[low - 1];
+  let last: DoseLog | undefined;
+  for (const log of logs)
+    if (log.status === 'taken' && log.at < limit && log.at > (last?.at ?? '')) last = log;
+  return last;
 }
 
 function describeDose(plan: TreatmentPlan, days: DayRange, day: string, log?: DoseLog): string | undefined {
@@ -76,15 +75,11 @@ function describeDose(plan: TreatmentPlan, days: DayRange, day: string, log?: Do
  * before it, or else what its plan or a past treatment says.
  */
 export function dosesAtCounts(records: TreatmentRecords): (takenAt: string) => DoseAtCount[] {
-  const taken = groupBy(
-    (records.doses ?? []).filter(({ status }) => status === 'taken'),
-    ({ planId }) => planId,
-  );
+  const logsByMonth = groupBy(records.doses ?? [], ({ at }) => monthOf(at));
   const plans = (records.plans ?? []).map((plan) => ({
     plan,
     medicine: planName(plan),
     days: { from: plan.startDate, to: lastDayOf(plan) ?? LAST_DAY },
-    logs: (taken.get(plan.id ?? '') ?? []).sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at)),
   }));
   const recalled = (records.pastTreatments ?? []).map((course) => ({
     days: recordDays('pastTreatments', course),
@@ -93,8 +88,15 @@ export function dosesAtCounts(records: TreatmentRecords): (takenAt: string) => D
   return (takenAt) => {
     const day = dayOf(takenAt);
     const doses: DoseAtCount[] = [];
-    for (const { plan, medicine, days, logs } of plans) {
-      const detail = describeDose(plan, days, day, lastBefore(logs, takenAt));
+    const recent = [-1, 0].flatMap((back) => logsByMonth.get(addMonths(monthOf(day), back)) ?? []);
+    const logsByPlan = groupBy(recent, ({ planId }) => planId);
+    for (const { plan, medicine, days } of plans) {
+      const detail = describeDose(
+        plan,
+        days,
+        day,
+        lastTakenBefore(logsByPlan.get(plan.id ?? '') ?? [], takenAt),
+      );
       if (detail) doses.push({ medicine, detail });
     }
     return doses.concat(recalled.filter(({ days }) => isWithin(day, days)).map(({ dose }) => dose));

@@ -1,0 +1,130 @@
+// A regular medicine as stretches at one amount: those that were taken, and what the plan says of the rest.
+import {
+  amountsOf,
+  doseLogDay,
+  formatAmount,
+  stepOn,
+  stepsOf,
+  type DoseLog,
+  type Step,
+  type TreatmentPeriod,
+  type TreatmentPlan,
+} from '../../dosing';
+import type { Regimen } from '../../records';
+import { dayFromNumber, dayNumber, weekdayOf, type DayRange } from '../../time';
+import type { LaneBar } from '../chart';
+
+/** In day numbers, since ten years hold thousands of doses. */
+interface Run extends Pick<LaneBar, 'label' | 'amount' | 'unit'> {
+  first: number;
+  last: number;
+}
+
+interface LoggedRun extends Run {
+  isTaken: boolean;
+  due: number;
+}
+
+interface PlannedRun extends Run {
+  amounts: number[];
+}
+
+function daysToNextDose({ scheduleType, intervalDays = 1, weekdays }: Regimen, log: DoseLog): number {
+  if (scheduleType !== 'weekly') return scheduleType === 'everyNDays' ? intervalDays : 1;
+  const weekday = weekdayOf(doseLogDay(log));
+  return Math.min(7, ...(weekdays ?? []).map((next) => (next - weekday + 7) % 7 || 7));
+}
+
+function plannedRun(plan: TreatmentPlan, { from, to, label }: TreatmentPeriod): PlannedRun {
+  const { regimen } = stepOn(plan, from);
+  const amounts = amountsOf(regimen);
+  const amount = amounts.length > 0 ? Math.max(...amounts) : undefined;
+  return { first: dayNumber(from), last: dayNumber(to), label, amount, unit: regimen.unit, amounts };
+}
+
+/** A dose stands until the next one is due, or until the plan pauses or ends. */
+function loggedRun(log: DoseLog, plan: TreatmentPlan, planned: PlannedRun[], steps: Step[]): LoggedRun {
+  const day = doseLogDay(log);
+  const due = dayNumber(day);
+  const period = planned.find(({ first, last }) => first <= due && due <= last);
+  const regimen = steps.find(({ nextFrom }) => !nextFrom || day < nextFrom)?.regimen ?? plan;
+  const days = daysToNextDose(regimen, log);
+  // A bedtime tablet taken after midnight belongs to its evening.
+  const first = days === 1 ? due : dayNumber(log.at);
+  const stop =
+    days > 1 ? planned.find(({ last }, at) => last >= due && planned[at + 1]?.first !== last + 1) : undefined;
+  const last = Math.max(first, Math.min(due + days - 1, stop?.last ?? due));
+  const { amount, unit = regimen.unit } = log;
+  const isTaken = log.status === 'taken';
+  // Amounts that alternate by plan are one step, not a saw.
+  if (period && amount !== undefined && unit === period.unit && period.amounts.includes(amount))
+    return { first, last, due, isTaken, unit, label: period.label, amount: period.amount };
+  return {
+    first,
+    last,
+    due,
+    isTaken,
+    unit,
+    amount,
+    label: amount === undefined ? 'Dose' : formatAmount(amount, unit),
+  };
+}
+
+function joined(runs: LoggedRun[]): LoggedRun[] {
+  const steps: LoggedRun[] = [];
+  for (const run of runs.sort((a, b) => a.first - b.first)) {
+    const step = steps.at(-1);
+    // Missing one of a day's doses leaves the others taken.
+    if (step?.isTaken && !run.isTaken && run.last <= step.last) continue;
+    if (step && step.isTaken === run.isTaken && step.label === run.label && run.first <= step.last + 1) {
+      step.last = Math.max(step.last, run.last);
+      continue;
+    }
+    if (step) step.last = Math.max(step.first, Math.min(step.last, run.first - 1));
+    steps.push(run);
+  }
+  return steps;
+}
+
+function withoutLogged(period: Run, logged: Run[]): Run[] {
+  const left: Run[] = [];
+  let { first } = period;
+  for (const run of logged) {
+    if (run.first > period.last) break;
+    if (run.first > first) left.push({ ...period, first, last: run.first - 1 });
+    first = Math.max(first, run.last + 1);
+  }
+  return first <= period.last ? [...left, { ...period, first }] : left;
+}
+
+/** `periods` and `logs` are the plan's own. */
+export function doseSteps(
+  plan: TreatmentPlan,
+  periods: TreatmentPeriod[],
+  logs: readonly DoseLog[],
+  range: DayRange,
+  today: string,
+): LaneBar[] {
+  const [start, end, now] = [dayNumber(range.from), dayNumber(range.to), dayNumber(today)];
+  const planned = periods.map((period) => plannedRun(plan, period));
+  const steps = stepsOf(plan);
+  const runs = logs.map((log) => loggedRun(log, plan, planned, steps));
+  // The days that a late dose was waited for are a gap, and not days without a log.
+  const waits = runs.filter(({ due, first }) => due < first).map((run) => ({ ...run, first: run.due }));
+  const logged = joined(runs);
+  const answered = [...logged, ...waits].sort((a, b) => a.first - b.first);
+  const unanswered = planned
+    .flatMap((period) => withoutLogged(period, answered))
+    // Today's dose may be still to come.
+    .filter(({ first, last }) => logged.length === 0 || first !== now || last !== now);
+
+  const bars = (state: LaneBar['state'], all: Run[], until: number): LaneBar[] =>
+    all
+      .filter(({ first, last }) => Math.max(first, start) <= Math.min(last, until))
+      .map(({ first, last, label, amount, unit }) => {
+        const [from, to] = [dayFromNumber(Math.max(first, start)), dayFromNumber(Math.min(last, until))];
+        return { state, from, to, label, amount, unit };
+      });
+  const taken = logged.filter(({ isTaken }) => isTaken);
+  return [...bars('taken', taken, Math.min(end, now)), ...bars('planned', unanswered, end)];
+}
