@@ -15,10 +15,11 @@ export function usePlateletChart(range: DayRange): PlateletChart | undefined {
   const plans = usePlans();
   const reach = useMemo(() => withDosesBefore(range), [range]);
   const records = useRecordsOfEach(['platelets', 'doses', 'pastTreatments', 'bleeds', 'events'], reach);
-  const scheduledLogs = useDoseLogs(range);
+  // Only the doses of a range that has ended can have been logged after it.
+  const scheduledLogs = useDoseLogs(range.to < today ? range : { from: today, to: today });
   return useMemo(() => {
     if (!records || !scheduledLogs) return undefined;
-    const doses = [...new Set([...(records.doses ?? []), ...scheduledLogs])];
+    const doses = (records.doses ?? []).concat(scheduledLogs);
     return plateletChart({ ...records, plans, doses }, { range, today, reference, scale, hiddenLanes });
   }, [records, scheduledLogs, plans, range, today, reference, scale, hiddenLanes]);
 }

@@ -23,6 +23,10 @@ interface Run extends Pick<LaneBar, 'label' | 'amount' | 'unit'> {
 interface LoggedRun extends Run {
   isTaken: boolean;
   due: number;
+  /** The one that began it. */
+  log: DoseLog;
+  /** The last day of the daily regimen that it belongs to, or else its own. */
+  dailyUntil: number;
 }
 
 interface PlannedRun extends Run {
@@ -56,23 +60,31 @@ function loggedRun(log: DoseLog, plan: TreatmentPlan, planned: PlannedRun[], ste
   const last = Math.max(first, Math.min(due + days - 1, stop?.last ?? due));
   const { amount, unit = regimen.unit } = log;
   const isTaken = log.status === 'taken';
+  const run = { first, last, due, log, isTaken, unit, dailyUntil: days === 1 && period ? period.last : due };
   // Amounts that alternate by plan are one step, not a saw.
   if (period && amount !== undefined && unit === period.unit && period.amounts.includes(amount))
-    return { first, last, due, isTaken, unit, label: period.label, amount: period.amount };
-  return {
-    first,
-    last,
-    due,
-    isTaken,
-    unit,
-    amount,
-    label: amount === undefined ? 'Dose' : formatAmount(amount, unit),
-  };
+    return { ...run, label: period.label, amount: period.amount };
+  return { ...run, amount, label: amount === undefined ? 'Dose' : formatAmount(amount, unit) };
+}
+
+/** Most logs repeat the one before, so they only lengthen its run. */
+function loggedRuns(logs: readonly DoseLog[], plan: TreatmentPlan, planned: PlannedRun[]): LoggedRun[] {
+  const steps = stepsOf(plan);
+  const runs: LoggedRun[] = [];
+  let run: LoggedRun | undefined;
+  for (const log of logs) {
+    const due = dayNumber(doseLogDay(log));
+    const isRepeat =
+      run?.log.status === log.status && run.log.amount === log.amount && run.log.unit === log.unit;
+    if (run && isRepeat && due >= run.last && due <= Math.min(run.last + 1, run.dailyUntil)) run.last = due;
+    else runs.push((run = loggedRun(log, plan, planned, steps)));
+  }
+  return runs;
 }
 
 function joined(runs: LoggedRun[]): LoggedRun[] {
   const steps: LoggedRun[] = [];
-  for (const run of runs.sort((a, b) => a.first - b.first)) {
+  for (const run of runs.sort((a, b) => a.first - b.first || Number(b.isTaken) - Number(a.isTaken))) {
     const step = steps.at(-1);
     // Missing one of a day's doses leaves the others taken.
     if (step?.isTaken && !run.isTaken && run.last <= step.last) continue;
@@ -80,7 +92,8 @@ function joined(runs: LoggedRun[]): LoggedRun[] {
       step.last = Math.max(step.last, run.last);
       continue;
     }
-    if (step) step.last = Math.max(step.first, Math.min(step.last, run.first - 1));
+    // A dose that was not taken never cuts short one that was.
+    if (step && run.isTaken) step.last = Math.max(step.first, Math.min(step.last, run.first - 1));
     steps.push(run);
   }
   return steps;
@@ -107,8 +120,7 @@ export function doseSteps(
 ): LaneBar[] {
   const [start, end, now] = [dayNumber(range.from), dayNumber(range.to), dayNumber(today)];
   const planned = periods.map((period) => plannedRun(plan, period));
-  const steps = stepsOf(plan);
-  const runs = logs.map((log) => loggedRun(log, plan, planned, steps));
+  const runs = loggedRuns(logs, plan, planned);
   // The days that a late dose was waited for are a gap, and not days without a log.
   const waits = runs.filter(({ due, first }) => due < first).map((run) => ({ ...run, first: run.due }));
   const logged = joined(runs);

@@ -8,18 +8,15 @@ import {
   type PastTreatment,
   type TreatmentPlan,
 } from '../../dosing';
-import { groupBy } from '../../groupBy';
 import { planName } from '../../medications';
 import { recordDays } from '../../records';
 import {
   addDays,
-  addMonths,
   dayOf,
   daysBetween,
   formatPartialDates,
   isWithin,
   LAST_DAY,
-  monthOf,
   timeOf,
   type DayRange,
 } from '../../time';
@@ -44,12 +41,12 @@ export function withDosesBefore({ from, to }: DayRange): DayRange {
   return { from: addDays(from, -DAYS_LOOKED_BACK), to };
 }
 
-/** By each one's own clock. A count with no time comes before its day's doses, as blood is drawn first. */
-function lastTakenBefore(logs: DoseLog[], when: string): DoseLog | undefined {
-  const limit = timeOf(when) ? when.slice(0, 16) : dayOf(when);
-  let last: DoseLog | undefined;
-  for (const log of logs)
-    if (log.status === 'taken' && log.at < limit && log.at > (last?.at ?? '')) last = log;
+/** By plan, and by each record's own clock. A count with no time comes before its day's doses, as blood is drawn first. */
+function lastTaken(logs: readonly DoseLog[], from: string, before: string): Map<string, DoseLog> {
+  const limit = timeOf(before) ? before.slice(0, 16) : dayOf(before);
+  const last = new Map<string, DoseLog>();
+  for (const log of logs.filter(({ at, status }) => at > from && at < limit && status === 'taken'))
+    if (log.at > (last.get(log.planId)?.at ?? '')) last.set(log.planId, log);
   return last;
 }
 
@@ -60,7 +57,7 @@ function describeDose(plan: TreatmentPlan, days: DayRange, day: string, log?: Do
   const isRegular = !!step && !['asNeeded', 'oneOffInfusion'].includes(step.regimen.scheduleType);
   // An old log of an earlier step would pass for the dose of someone who stopped logging during a taper.
   const isOutdated = isRegular && !isPaused && !!log && dayOf(log.at) < step.from && step.from < day;
-  if (log && daysSince <= DAYS_LOOKED_BACK && !(isOutdated && step.regimen.scheduleType === 'daily')) {
+  if (log && !(isOutdated && step.regimen.scheduleType === 'daily')) {
     const amount = describeLoggedAmount(log, plan) ?? 'taken';
     if (daysSince <= 1 && step?.regimen.scheduleType === 'daily') return amount;
     return `${amount}, ${['the same day', 'the day before'][daysSince] ?? `${daysSince} days before`}`;
@@ -75,7 +72,6 @@ function describeDose(plan: TreatmentPlan, days: DayRange, day: string, log?: Do
  * before it, or else what its plan or a past treatment says.
  */
 export function dosesAtCounts(records: TreatmentRecords): (takenAt: string) => DoseAtCount[] {
-  const logsByMonth = groupBy(records.doses ?? [], ({ at }) => monthOf(at));
   const plans = (records.plans ?? []).map((plan) => ({
     plan,
     medicine: planName(plan),
@@ -88,15 +84,10 @@ export function dosesAtCounts(records: TreatmentRecords): (takenAt: string) => D
   return (takenAt) => {
     const day = dayOf(takenAt);
     const doses: DoseAtCount[] = [];
-    const recent = [-1, 0].flatMap((back) => logsByMonth.get(addMonths(monthOf(day), back)) ?? []);
-    const logsByPlan = groupBy(recent, ({ planId }) => planId);
+    const { from } = withDosesBefore({ from: day, to: day });
+    const lastLogs = lastTaken(records.doses ?? [], from, takenAt);
     for (const { plan, medicine, days } of plans) {
-      const detail = describeDose(
-        plan,
-        days,
-        day,
-        lastTakenBefore(logsByPlan.get(plan.id ?? '') ?? [], takenAt),
-      );
+      const detail = describeDose(plan, days, day, lastLogs.get(plan.id ?? ''));
       if (detail) doses.push({ medicine, detail });
     }
     return doses.concat(recalled.filter(({ days }) => isWithin(day, days)).map(({ dose }) => dose));

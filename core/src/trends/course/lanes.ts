@@ -15,7 +15,15 @@ import {
 import { groupBy } from '../../groupBy';
 import { findMedication, medicineKey, planForm, planName, type Medicine } from '../../medications';
 import { recordDays } from '../../records';
-import { dayOf, formatDay, formatPartialDates, isWithin, overlaps, type DayRange } from '../../time';
+import {
+  dayOf,
+  formatDay,
+  formatPartialDates,
+  isWithin,
+  LAST_DAY,
+  overlaps,
+  type DayRange,
+} from '../../time';
 import { formatRange, type Lane, type LaneBar, type LaneMark, type Table } from '../chart';
 import type { TreatmentRecords } from './dosesAtCount';
 import { doseSteps } from './doseSteps';
@@ -46,8 +54,8 @@ function planCourse(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRan
   const isStep = (day: string): boolean => !hasMarks || !isMarked(stepOn(plan, day));
 
   const periods = treatmentPeriods(plan, range);
-  const logged = logs
-    .filter((log) => log.status !== 'taken' || !isStep(doseLogDay(log)))
+  const marked = logs.filter((log) => log.status !== 'taken' || (hasMarks && !isStep(doseLogDay(log))));
+  const logged = [...new Map(marked.map((log) => [log.id ?? log, log])).values()]
     .map((log): LaneMark => ({
       day: log.status === 'taken' ? dayOf(log.at) : doseLogDay(log),
       state: log.status,
@@ -67,7 +75,7 @@ function planCourse(plan: TreatmentPlan, logs: readonly DoseLog[], range: DayRan
         })),
     );
   const stepped = periods.filter(({ from }) => isStep(from));
-  const stepLogs = logs.filter((log) => isStep(doseLogDay(log)));
+  const stepLogs = hasMarks ? logs.filter((log) => isStep(doseLogDay(log))) : logs;
   return {
     medicine: plan,
     bars: doseSteps(plan, stepped, stepLogs, range, today),
@@ -87,22 +95,24 @@ function recalledCourse(past: PastTreatment, range: DayRange): Course {
 
 /** From the first thing in the lane to the last. */
 export function daysOfLane({ bars, marks }: Pick<Lane, 'bars' | 'marks'>): DayRange {
-  const days = [...bars.flatMap(({ from, to }) => [from, to]), ...marks.map(({ day }) => day)].sort();
-  return { from: days[0] ?? '', to: days.at(-1) ?? '' };
+  const days = { from: LAST_DAY, to: '' };
+  for (const { from, to } of [...bars, ...marks.map(({ day }) => ({ from: day, to: day }))]) {
+    if (from < days.from) days.from = from;
+    if (to > days.to) days.to = to;
+  }
+  return days;
 }
 
 /** A lane for each medicine, in order of first use. Its courses share the lane unless their steps would overlap. */
 export function treatmentLanes(records: TreatmentRecords, range: DayRange, today: string): Lane[] {
   const { plans = [], doses = [], pastTreatments = [] } = records;
-  const logs = new Map<unknown, DoseLog>();
-  for (const log of doses) logs.set(log.id ?? log, log);
-  const logsByPlan = groupBy([...logs.values()], ({ planId }) => planId);
+  const logsByPlan = groupBy(doses, ({ planId }) => planId);
   const courses = [
     ...plans.map((plan) => planCourse(plan, logsByPlan.get(plan.id ?? '') ?? [], range, today)),
     ...pastTreatments.map((past) => recalledCourse(past, range)),
   ]
     .map((course) => ({ ...course, from: daysOfLane(course).from }))
-    .filter(({ from }) => from)
+    .filter(({ bars, marks }) => bars.length + marks.length > 0)
     .sort((a, b) => inOrder(a.from, b.from));
 
   const lanes: Lane[] = [];
