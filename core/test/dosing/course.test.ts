@@ -8,13 +8,11 @@ import {
   doseAgenda,
   drawChart,
   dueDoses,
-  laneKey,
   laneTable,
   logLabel,
   numberRepeats,
   plateletChart,
   summaryCsv,
-  treatmentLanes,
 } from '../../src';
 import { timelineRows, wholeTimeline } from '../../src/export/rows';
 import { readCsv, requestOf } from '../summary/diary';
@@ -118,9 +116,9 @@ describe('a treatment from before the diary', () => {
 
   test('has its own mark on the chart', () => {
     const plan = course([1], { unit: 'g/kg', scheduleType: 'oneOffInfusion', createdAt });
-    const lanes = treatmentLanes([plan], [], SPRING, '2027-04-10');
-    expect(laneKey(lanes)).toBe('A dot is an infusion from before this diary.');
-    expect(laneTable(lanes).rows).toEqual([['Prednisolone\n1 g/kg before this diary', '8 Feb 2027']]);
+    const chart = plateletChart({ plans: [plan] }, { range: SPRING, today: '2027-04-10', reference: 30 });
+    expect(drawChart(chart, 280).labels.map(({ text }) => text)).toContain('Before this diary');
+    expect(laneTable(chart.lanes).rows).toEqual([['Prednisolone\n1 g/kg before this diary', '8 Feb 2027']]);
   });
 });
 
@@ -128,8 +126,10 @@ test('the calendar keeps a day’s amounts apart, and a long name leaves a lane 
   const twice = course([1000], { times: ['08:00', '20:00'], amounts: [{ time: '20:00', dose: 500 }] });
   expect(calendarDays(twice, [], oneDay(TODAY), TODAY, TODAY)[0].amounts).toEqual([1000, 500]);
   const plan = taper({ medicationCode: undefined, customName: 'A very long name '.repeat(4) });
-  const lanes = treatmentLanes([plan], [], SPRING, TODAY);
-  const { labels } = drawChart(plateletChart([], 30, lanes, SPRING), 280);
+  const { labels } = drawChart(
+    plateletChart({ plans: [plan] }, { range: SPRING, today: TODAY, reference: 30 }),
+    280,
+  );
   expect(labels.find(({ text }) => text.startsWith('A very')).text).toMatch(/…, mg$/);
 });
 

@@ -33,11 +33,15 @@ test('a count with no time is later than the evening before in California', () =
 });
 
 test('a chart gives a limit its own mark, label and key', () => {
-  const chart = plateletChart(diaryOf({ platelets: [under('2027-03-05', 5)] }).platelets, 30, [], MARCH);
+  const chart = plateletChart(diaryOf({ platelets: [under('2027-03-05', 5)] }), {
+    range: MARCH,
+    today: MARCH.to,
+    reference: 30,
+  });
   const { labels, paths } = drawChart(chart, 360);
   expect(chart.table.rows).toEqual([['5 Mar 2027', '<5 ×10⁹/L']]);
   expect(labels.map(({ text }) => text)).toEqual(expect.arrayContaining(['<5', 'Less than']));
-  expect(paths.map(({ ink }) => ink)).not.toContain('data');
+  expect(paths.map(({ ink }) => ink)).not.toContain('platelets');
 });
 
 test('each length of a bleed prints in words', () => {

@@ -46,6 +46,18 @@ function plannedRun(plan: TreatmentPlan, { from, to, label }: TreatmentPeriod): 
   return { first: dayNumber(from), last: dayNumber(to), label, amount, unit: regimen.unit, amounts };
 }
 
+/** Amounts that alternate by plan are one step, not a saw. */
+function levelOf(
+  amount: number | undefined,
+  unit: string,
+  period?: PlannedRun,
+): Pick<Run, 'label' | 'amount'> {
+  if (amount === undefined) return { label: 'Dose' };
+  return unit === period?.unit && period.amounts.includes(amount)
+    ? period
+    : { label: formatAmount(amount, unit), amount };
+}
+
 /** A dose stands until the next one is due, or until the plan pauses or ends. */
 function loggedRun(log: DoseLog, plan: TreatmentPlan, planned: PlannedRun[], steps: Step[]): LoggedRun {
   const day = doseLogDay(log);
@@ -58,13 +70,10 @@ function loggedRun(log: DoseLog, plan: TreatmentPlan, planned: PlannedRun[], ste
   const stop =
     days > 1 ? planned.find(({ last }, at) => last >= due && planned[at + 1]?.first !== last + 1) : undefined;
   const last = Math.max(first, Math.min(due + days - 1, stop?.last ?? due));
-  const { amount, unit = regimen.unit } = log;
-  const isTaken = log.status === 'taken';
-  const run = { first, last, due, log, isTaken, unit, dailyUntil: days === 1 && period ? period.last : due };
-  // Amounts that alternate by plan are one step, not a saw.
-  if (period && amount !== undefined && unit === period.unit && period.amounts.includes(amount))
-    return { ...run, label: period.label, amount: period.amount };
-  return { ...run, amount, label: amount === undefined ? 'Dose' : formatAmount(amount, unit) };
+  const { unit = regimen.unit } = log;
+  const { label, amount } = levelOf(log.amount, unit, period);
+  const dailyUntil = days === 1 && period ? period.last : due;
+  return { first, last, label, amount, unit, due, log, dailyUntil, isTaken: log.status === 'taken' };
 }
 
 /** Most logs repeat the one before, so they only lengthen its run. */
@@ -99,15 +108,16 @@ function joined(runs: LoggedRun[]): LoggedRun[] {
   return steps;
 }
 
-function withoutLogged(period: Run, logged: Run[]): Run[] {
+function withoutLogged({ first, last, label, amount, unit }: Run, logged: Run[]): Run[] {
   const left: Run[] = [];
-  let { first } = period;
+  let next = first;
   for (const run of logged) {
-    if (run.first > period.last) break;
-    if (run.first > first) left.push({ ...period, first, last: run.first - 1 });
-    first = Math.max(first, run.last + 1);
+    if (run.first > last) break;
+    if (run.first > next) left.push({ first: next, last: run.first - 1, label, amount, unit });
+    next = Math.max(next, run.last + 1);
   }
-  return first <= period.last ? [...left, { ...period, first }] : left;
+  if (next <= last) left.push({ first: next, last, label, amount, unit });
+  return left;
 }
 
 /** `periods` and `logs` are the plan's own. */

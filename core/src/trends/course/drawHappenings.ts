@@ -4,7 +4,7 @@ import type { Band, KeyEntry } from '../key';
 import { box, fitText, tenths, type ChartPath, type Frame } from '../shapes';
 import { extentOf, LEAST_SPAN, onePerPlace, ROW_HEIGHT, Rows, spanBox, type Extent } from './packing';
 
-type Placed = Happening & Extent & { y?: number };
+type Placed = Pick<Happening, 'kind' | 'label' | 'isVague'> & Extent & { y?: number };
 
 const RADIUS = 4;
 const CROWDED_RADIUS = 2.5;
@@ -15,11 +15,12 @@ const vaguePath = (d: string): ChartPath => ({ d, ink: 'events', strokeWidth: 1.
 
 /** A mark stands on the first day, and a bar runs on to the last. */
 function withExtent(happening: Happening, frame: Frame): Placed {
-  if (happening.isVague) return { ...happening, ...extentOf(happening, frame, LEAST_SPAN) };
+  const { kind, label, isVague } = happening;
+  if (isVague) return { kind, label, isVague, ...extentOf(happening, frame, LEAST_SPAN) };
   const day = extentOf({ from: happening.from, to: happening.from }, frame, 0);
   const x = (day.left + day.right) / 2;
   const end = happening.to > happening.from ? extentOf(happening, frame, 0).right : x;
-  return { ...happening, left: x - RADIUS, right: Math.max(end, x + RADIUS) };
+  return { kind, label, left: x - RADIUS, right: Math.max(end, x + RADIUS) };
 }
 
 /** Names them all if `mostRows` allow. Otherwise the last row holds those that go without a name. */
@@ -40,7 +41,7 @@ function inRows(
   const named = mayFit ? attempt(mostRows) : undefined;
   if (named?.placed.every(({ y }) => y !== undefined)) return named;
   // Naming only some bleeds would single them out.
-  return attempt(all[0]?.kind === 'bleeds' ? 0 : mostRows - 1);
+  return all[0]?.kind === 'bleeds' ? { rows: new Rows(frame, top, 0), placed: all } : attempt(mostRows - 1);
 }
 
 export function drawHappenings(
@@ -57,7 +58,11 @@ export function drawHappenings(
   const lastRow = top + rows.height + ROW_HEIGHT / 2;
 
   let [exact, vague] = ['', ''];
-  const shown = onePerPlace(placed, 2, ({ left, right, y, isVague }) => [left, right, `${y} ${isVague}`]);
+  const shown = onePerPlace(placed, isCrowded ? RADIUS : 2, ({ left, right, y, isVague }) => [
+    left,
+    right,
+    `${y} ${isVague}`,
+  ]);
   for (const { left, right, isVague, y = lastRow } of shown) {
     const x = tenths(left + RADIUS);
     if (isVague) vague += spanBox({ left, right }, y);

@@ -83,7 +83,7 @@ export function drawPackedLanes(lanes: Lane[], frame: Frame, top: number): Band 
     const { left, right } = extentOf(daysOfLane(lane), frame, LEAST_SPAN);
     const extent = { left: left - 2, right: right + 2 };
     const name = fitText(lane.label, (frame.right - frame.left) / 2);
-    const y = rows.place(extent, name) ?? rows.placeUnderName(extent, name);
+    const y = rows.place(extent, name);
     if (y === undefined) leftOut.push(lane.label);
     else {
       const marks = lane.marks.filter(({ state }) => state !== 'missed' && state !== 'skipped');

@@ -57,13 +57,13 @@ export class Rows {
 
   /** The middle of the first row with room for the thing and its name. The name keeps clear of `others` if it can. */
   place({ left, right }: Extent, text: string, others: Extent[] = []): number | undefined {
-    if (this.most === 0) return undefined;
     const width = text ? textWidth(text) + LABEL_GAP : 0;
     const sides = [
       { left: left - 2, right: right + width, x: right + LABEL_GAP, anchor: 'start' as const },
       // Well clear of its left-hand neighbour, whose name it would otherwise seem to be.
       { left: left - width - 8, right: right + 2, x: left - LABEL_GAP, anchor: 'end' as const },
     ].filter((side) => !text || (side.anchor === 'start' ? side.right <= this.frame.right : side.left >= 0));
+    if (sides.length === 0) return this.placeUnderName({ left, right }, text);
     const covered = (side: Extent): number => others.filter((other) => meet(side, other)).length;
     sides.sort((a, b) => covered(a) - covered(b));
     for (let row = 0; row < this.most; row++) {
@@ -78,7 +78,7 @@ export class Rows {
   }
 
   /** For a thing too long to have its name beside it. It takes two new rows. */
-  placeUnderName(extent: Extent, text: string): number | undefined {
+  private placeUnderName(extent: Extent, text: string): number | undefined {
     if (this.taken.length + 2 > this.most) return undefined;
     const { left } = extent;
     this.taken.push([{ left, right: left + textWidth(text) + LABEL_GAP }], [extent]);

@@ -58,7 +58,7 @@ function rowsOf(counts: (Point & { when: string })[], happenings: Happening[], r
   for (const happening of happenings) {
     const { from, to, when, isVague } = happening;
     if (isVague || from < range.from) {
-      const at = (Math.max(dayNumber(from), start) + Math.min(dayNumber(to) + 1, end)) / 2;
+      const at = isVague ? (Math.max(dayNumber(from), start) + Math.min(dayNumber(to) + 1, end)) / 2 : start;
       rows.push({ at, when, only: happening });
     } else if (!days.has(from)) {
       days.add(from);

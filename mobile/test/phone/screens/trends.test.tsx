@@ -25,7 +25,10 @@ test('a tap on the chart gives the nearest count, and the table has both', async
   await launchSignedIn('/trends');
   const chart = await screen.findByLabelText('Platelets chart');
   expect(screen.getByText('48 ×10⁹/L')).toBeOnTheScreen();
-  await act(async () => fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 40 } }));
+  const touch = { nativeEvent: { locationX: 40, pageX: 73, pageY: 300 } };
+  const surface = chart.find(({ props }) => !!props.onResponderRelease);
+  for (const event of ['responderGrant', 'responderRelease'])
+    await act(async () => fireEvent(surface, event, touch));
   expect(screen.getByText('12 ×10⁹/L')).toBeOnTheScreen();
   await press('View as table: Platelets');
   expect(screen.getAllByRole('row', { name: /Count \d+/ })).toHaveLength(2);
