@@ -88,7 +88,7 @@ export function Readout({ hasDetails, ...props }: ReadoutProps & { hasDetails: b
         </Text>
         <Inline gap="xl" style={styles.values}>
           {cells.length === 1 ? (
-            <Value cell={cells[0] || `– no ${names[0]?.toLowerCase()}`} />
+            <Value cell={cells[0] || '–'} />
           ) : (
             cells.map((cell, index) => cell !== '' && <Value key={index} cell={cell} name={names[index]} />)
           )}
