@@ -1,8 +1,11 @@
 // Fitting facts into a box of fixed size. Nothing is cut short, since half an instruction can say its opposite.
 import { heightOf, type Font } from '../summary/layout/text';
-import type { CardFact, CardLine } from './types';
+import type { CardFact, CardLine, CardTopic } from './types';
 
 export const LINE_HEIGHT = 1.25;
+
+/** These may be that many times as long as another fact before they give way to it. */
+const WORTH: Partial<Record<CardTopic, number>> = { allergies: 4, instructions: 4, medicines: 2 };
 
 /** In points. */
 export interface Box {
@@ -27,9 +30,14 @@ export function fontOf(size: number, bold?: boolean): Font {
   return { size, line: size * LINE_HEIGHT, bold };
 }
 
-function heightOfFact({ label, lines }: CardFact, box: Box, size: number): number {
-  return lines.reduce((height, { lead, detail }, index) => {
-    const text = [box.runsIn && index === 0 && `${label}:`, lead, detail].filter(Boolean).join(' ');
+export function runInLabel({ label, lines }: CardFact): string {
+  return `${label}:${lines.length > 1 ? '\n' : ' '}`;
+}
+
+function heightOfFact(fact: CardFact, box: Box, size: number): number {
+  return fact.lines.reduce((height, { lead, detail }, index) => {
+    const text =
+      (box.runsIn && index === 0 ? runInLabel(fact) : '') + [lead, detail].filter(Boolean).join(' ');
     return height + heightOf(text, box.width, fontOf(size, !!lead));
   }, box.gap * size);
 }
@@ -74,8 +82,9 @@ export function fitFacts(whole: CardFact[], box: Box): Fitted {
     height: heightOfFact(foldLineBreaks(fact), box, smallest),
   });
   const slots = whole.map((fact) => ({ ...measured(fact), shorter: shorterForms(fact, box) }));
+  const excess = ({ fact, height }: (typeof slots)[number]): number => height / (WORTH[fact.topic] ?? 1);
   while (slots.reduce((sum, { height }) => sum + height, 0) > box.height) {
-    const [longest] = slots.filter(({ shorter }) => shorter.length > 0).sort((a, b) => b.height - a.height);
+    const [longest] = slots.filter(({ shorter }) => shorter.length > 0).sort((a, b) => excess(b) - excess(a));
     if (!longest) break;
     Object.assign(longest, measured({ ...longest.fact, lines: longest.shorter.splice(0, 1) }));
   }

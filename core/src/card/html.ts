@@ -3,7 +3,7 @@ import { escape } from 'html-escaper';
 import { MAY_BE_PARTIAL } from '../export/rows';
 import { heightOf } from '../summary/layout/text';
 import { PAPER_INKS, paperDocument, PAPERS, type Paper } from '../summary/paper';
-import { fitFacts, fontOf, LINE_HEIGHT } from './fit';
+import { fitFacts, fontOf, LINE_HEIGHT, runInLabel } from './fit';
 import type { CardFact, CardLine, CardTopic, MedicalCard } from './types';
 
 /** WebKit can print a page a fifteenth larger than it is, so the sheet is laid out that much smaller than the paper. */
@@ -11,9 +11,9 @@ const IOS_ENLARGEMENT = 16 / 15;
 const LABEL_WIDTH = 132;
 const SHEET_GAP = 1.1;
 /** The title, the age, the condition and the rule under them. */
-const HEADER_HEIGHT = 64;
+const HEADER_HEIGHT = 76;
 /** The line that says who entered it, and the one over the wallet card. */
-const CAPTIONS_HEIGHT = 52;
+const CAPTIONS_HEIGHT = 42;
 const CAPTION = fontOf(8, true);
 
 /** Each side is a bank card, 85.6 by 54 mm. */
@@ -24,7 +24,7 @@ const { grid, quiet, text: navy, data: gold } = PAPER_INKS;
 
 const STYLE = `
 body { line-height: ${LINE_HEIGHT}; overflow-wrap: anywhere; }
-main { overflow: hidden; }
+main { display: flex; flex-direction: column; overflow: hidden; }
 header { padding-bottom: 8pt; border-bottom: 1.5pt solid ${gold}; font-size: 12pt; }
 h1, b { color: ${navy}; }
 dt, .title { font-size: 7.5pt; font-weight: 700; letter-spacing: 0.04em; text-transform: uppercase; }
@@ -36,11 +36,10 @@ dt { flex: 0 0 ${LABEL_WIDTH}pt; line-height: 1; }
 dd { min-width: 0; }
 dd, .facts p { white-space: pre-line; }
 .caption { margin-top: 5pt; font-size: ${CAPTION.size}pt; }
-.cut { margin: 20pt 0 4pt; }
-.wallet { display: flex; }
-.side { flex: none; display: flex; flex-direction: column; box-sizing: border-box; width: ${WALLET.width}pt; height: ${WALLET.height}pt; padding: ${WALLET.padding - 1}pt; border: 0.75pt solid ${navy}; overflow: hidden; }
-.side:first-child { border-right-style: dashed; }
-.side:last-child { border-left: 0; }
+.cut { margin: auto 0 4pt; }
+.wallet { display: flex; align-self: flex-start; margin: 1pt; border: 0.75pt solid ${navy}; }
+.side { flex: none; display: flex; flex-direction: column; box-sizing: border-box; width: ${WALLET.width}pt; height: ${WALLET.height}pt; padding: ${WALLET.padding - 1}pt; overflow: hidden; }
+.side:first-child { border-right: 0.75pt dashed ${navy}; }
 .head { flex: none; box-sizing: border-box; height: ${WALLET.headHeight}pt; border-bottom: 1pt solid ${gold}; font-size: 8.5pt; }
 .head p, .foot { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .name { font-size: 11pt; }
@@ -62,13 +61,14 @@ function linesHtml(lines: CardLine[]): string {
 }
 
 function sheetHtml(card: MedicalCard, width: number, height: number): string {
-  const { name = '', age, condition, diagnosed = '', caveat } = card;
+  const { age, condition, about, caveat } = card;
+  const name = card.name?.replace(/\s+/g, ' ') ?? '';
   const nameFont = fontOf(name.length > 30 ? 11 : 24, true);
   const caveatHeight = caveat ? heightOf(caveat, width, CAPTION) + 5 : 0;
   const { facts, size } = fitFacts(card.facts, {
     width: width - LABEL_WIDTH,
     height: height - heightOf(name, width, nameFont) - HEADER_HEIGHT - caveatHeight,
-    sizes: [13, 12, 11, 10, 9, 8, 7],
+    sizes: [15, 14, 13, 12, 11, 10, 9, 8, 7, 6.5],
     gap: SHEET_GAP,
     elsewhere: 'in the app',
   });
@@ -76,7 +76,7 @@ function sheetHtml(card: MedicalCard, width: number, height: number): string {
 <p class="title">Medical card</p>
 ${name && `<h1 style="font-size: ${nameFont.size}pt">${escape(name)}</h1>`}
 ${paragraph('age', age)}
-<p class="condition"><b>${escape(condition)}</b> &nbsp;${escape(diagnosed)}</p>
+<p class="condition"><b>${escape(condition)}</b><br>${escape(about)}</p>
 </header>
 <dl style="font-size: ${size}pt">
 ${facts.map(({ label, lines }) => `<div><dt>${escape(label)}</dt><dd>${linesHtml(lines)}</dd></div>`).join('\n')}
@@ -99,7 +99,7 @@ function walletFactsHtml(whole: CardFact[], heightTaken: number): string {
     elsewhere: 'on the full card',
   });
   const paragraphs = facts.map(
-    ({ label, lines }) => `<p><span class="quiet">${escape(label)}:</span> ${linesHtml(lines)}</p>`,
+    (fact) => `<p><span class="quiet">${escape(runInLabel(fact))}</span>${linesHtml(fact.lines)}</p>`,
   );
   return `<div class="facts" style="font-size: ${size}pt">${paragraphs.join('')}</div>`;
 }
@@ -122,7 +122,7 @@ ${paragraph('foot quiet', `Made on ${madeOn} by the patient or a carer.${caveat 
 export function cardHtml(card: MedicalCard, paper: Paper): string {
   const { width, height, margin } = PAPERS[paper];
   const printable = (length: number): number => Math.floor((length - 2 * margin) / IOS_ENLARGEMENT);
-  const body = `<main style="max-height: ${printable(height)}pt">
+  const body = `<main style="height: ${printable(height)}pt">
 ${sheetHtml(card, printable(width), printable(height) - WALLET.height - CAPTIONS_HEIGHT)}
 ${paragraph('caption quiet cut', 'For a wallet: cut along the solid line and fold along the dashed one.')}
 ${walletHtml(card)}

@@ -49,10 +49,11 @@ function describeBriefly(plan: TreatmentPlan, day: string): string {
 function medicineLine(plan: TreatmentPlan, request: CardRequest): CardLine {
   const { today } = request;
   const step = stepOn(plan, today);
-  const sentences = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join('. ');
   // No regimen, which a hurried reader would take for what is being taken.
   if (planPhase(plan, today) === 'paused') {
-    const detail = sentences(describePlanDates(plan, today), describeLastTaken(plan, request));
+    const detail = [describePlanDates(plan, today), describeLastTaken(plan, request)]
+      .filter(Boolean)
+      .join('\n');
     return { lead: `${planName(plan)} (paused)`, detail, brief: '' };
   }
   const hasNoAmount = step.regimen.dose === undefined;
@@ -60,8 +61,8 @@ function medicineLine(plan: TreatmentPlan, request: CardRequest): CardLine {
   const change = step.regimen.scheduleType !== 'oneOffInfusion' && describeNextChange(plan, today);
   return {
     lead: planName(plan),
-    detail: sentences(describeStep(step), lastTaken, change),
-    brief: sentences(describeBriefly(plan, today), hasNoAmount && lastTaken, change),
+    detail: [describeStep(step), lastTaken, change].filter(Boolean).join('\n'),
+    brief: [describeBriefly(plan, today), hasNoAmount && lastTaken, change].filter(Boolean).join('. '),
   };
 }
 

@@ -59,7 +59,7 @@ export function buildCard(request: CardRequest): MedicalCard {
     name: displayName,
     age: birthDate && `Age ${describeAge(birthDate, today)}, born ${formatDay(birthDate)}`,
     condition: 'Immune thrombocytopenia (ITP)',
-    diagnosed: diagnosed && `Diagnosed in ${formatPartialDate(diagnosed)}`,
+    about: `A bleeding disorder${diagnosed ? `, diagnosed in ${formatPartialDate(diagnosed)}` : ''}`,
     facts: factsOf(request),
     madeOn: formatDay(today),
     provenance: 'Entered by the patient or a carer, not checked by a clinician.',

@@ -45,7 +45,8 @@ export interface MedicalCard {
   name?: string;
   age?: string;
   condition: string;
-  diagnosed?: string;
+  /** For a reader who has not heard of it. */
+  about: string;
   /** Only what was recorded. */
   facts: CardFact[];
   madeOn: string;

@@ -50,7 +50,7 @@ test('an old count says its age on the screen, and only its date on paper', () =
 });
 
 test('a taper gives today’s amount and the next, also after a pause has shifted it', () => {
-  expect(medicines(TAPER)).toMatchObject([{ detail: '40 mg daily at 08:00. From 16 Dec 2026: 20 mg daily' }]);
+  expect(medicines(TAPER)).toMatchObject([{ detail: '40 mg daily at 08:00\nFrom 16 Dec 2026: 20 mg daily' }]);
   const pauses = [{ from: '2026-11-27', until: '2026-12-06', shifts: true }];
   expect(medicines({ ...TAPER, pauses })).toMatchObject([
     { brief: '60 mg daily. From 12 Dec 2026: 40 mg daily' },

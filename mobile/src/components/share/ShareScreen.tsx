@@ -105,6 +105,7 @@ export function ShareScreen(): ReactElement {
       </Inline>
       <MultiChoiceField
         label="Sections"
+        hint="Background adds your medical details and your history from before these dates."
         options={SUMMARY_SECTIONS}
         value={sections}
         onChange={setSections}

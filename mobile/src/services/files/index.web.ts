@@ -25,7 +25,7 @@ function prepareDownload({ name, format, text }: OutgoingFile): DeliverFiles {
   return async () => link.click();
 }
 
-/** expo-print would print the app's own page, so the summary gets a frame of its own, where no script can run. */
+/** expo-print would print the app's own page, so the document gets a frame of its own, where no script can run. */
 async function preparePrint({ text }: OutgoingFile): Promise<DeliverFiles> {
   releasePrint();
   const frame = Object.assign(document.createElement('iframe'), {

@@ -72,8 +72,8 @@ export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): R
         />
       )}
       <TextField label="Place" placeholder="Optional" {...form.field('place')} />
-      <ReminderField label="Reminder" {...form.field('reminder')} />
       <NoteField label="Notes" placeholder="Optional, such as questions to ask" {...form.field('notes')} />
+      <ReminderField label="Reminder" {...form.field('reminder')} />
     </RecordFormScreen>
   );
 }

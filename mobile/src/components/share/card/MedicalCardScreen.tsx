@@ -21,7 +21,7 @@ export function MedicalCardScreen(): ReactElement {
   const { card, isRead } = useMedicalCard();
   const hasArrived = useSyncStatus(({ complete }) => complete);
   const { job, run, ...status } = useExportJob<'pdf'>();
-  const { name, age, condition, diagnosed, facts, caveat } = card;
+  const { name, age, condition, about, facts, caveat } = card;
 
   const print = (): Promise<boolean> =>
     run('pdf', async (beginStep) => {
@@ -54,11 +54,9 @@ export function MedicalCardScreen(): ReactElement {
           <Text role="heading" aria-level={2} variant="strong" maxFontSizeMultiplier={1.5}>
             {condition}
           </Text>
-          {!!diagnosed && (
-            <Text variant="detail" tone="quiet">
-              {diagnosed}
-            </Text>
-          )}
+          <Text variant="detail" tone="quiet">
+            {about}
+          </Text>
         </Stack>
         {facts.map((fact) => (
           <Fact key={fact.topic} fact={fact} />
