@@ -19,15 +19,17 @@ const AWAITED_KEY = 'awaitedCode';
 export const useCodeSentTo = create<Partial<Record<SignInFor, string>>>(() => ({}));
 
 /** A phone may close the app while its owner fetches the email. Signing in works without this, so it never rejects. */
-async function noteAwaitedCode(purpose: SignInFor, email: string | undefined): Promise<void> {
+async function storeAwaitedCode(email: string | undefined): Promise<void> {
   const { store, now } = thisPlatform;
-  if (purpose === 'diary') {
-    const expiresMs = now().getTime() + CODE_MINUTES * 60_000;
-    const noting = email
-      ? store.write([[AWAITED_KEY, JSON.stringify({ email, expiresMs })]])
-      : store.remove([AWAITED_KEY]);
-    await noting.catch((error) => logFailure('Noting an awaited code', error));
-  }
+  const expiresMs = now().getTime() + CODE_MINUTES * 60_000;
+  const storing = email
+    ? store.write([[AWAITED_KEY, JSON.stringify({ email, expiresMs })]])
+    : store.remove([AWAITED_KEY]);
+  await storing.catch((error) => logFailure('Noting an awaited code', error));
+}
+
+async function noteAwaitedCode(purpose: SignInFor, email: string | undefined): Promise<void> {
+  if (purpose === 'diary') await storeAwaitedCode(email);
   useCodeSentTo.setState({ [purpose]: email });
 }
 
@@ -55,8 +57,10 @@ export async function requestEmailCode(purpose: SignInFor, email: string): Promi
 async function signIn(purpose: SignInFor, path: string, proof: object): Promise<void> {
   const body = { ...proof, createAccount: purpose === 'diary' };
   const { data } = await thisPlatform.api<SignInAnswer>({ method: 'POST', path, body });
+  // First, or an app closed just after the sign-in would show the address again after a sign-out.
+  await storeAwaitedCode(undefined);
   await (purpose === 'diary' ? accountManager.signIn(data) : accountManager.visit(data));
-  await Promise.all([forgetAwaitedCode('diary'), forgetAwaitedCode('deletion')]);
+  useCodeSentTo.setState({}, true);
 }
 
 export function signInWithCode(purpose: SignInFor, email: string, code: string): Promise<void> {
