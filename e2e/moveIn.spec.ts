@@ -14,7 +14,7 @@ import {
 import { apiFor, EMAIL, expect } from './support';
 import { test } from './support/sampleDiary';
 
-const MOST_ACTIONS = 260;
+const MOST_ACTIONS = 208;
 
 /** Nobody recalls a year of daily entries, so doses and periods go back eight weeks, and fatigue and skin start afresh. */
 function broughtAlong({ platelets, pastTreatments, events, plans, doses, bleeds, appointments }) {
@@ -80,7 +80,12 @@ test('six years of ITP are entered through the screens', async ({ page, signIn, 
     for (const period of history.bleeds) await enterPeriod(user, period);
   });
   await user.part('Appointments', async () => {
-    for (const appointment of history.appointments) await enterAppointment(user, appointment);
+    const bloodTests = history.appointments.filter(({ type }) => type === 'labDraw');
+    await enterAppointment(user, bloodTests[0], bloodTests.length);
+    await enterAppointment(
+      user,
+      history.appointments.find(({ type }) => type === 'haematology'),
+    );
   });
 
   const total = Object.values(user.actions).reduce((sum, count) => sum + count);

@@ -25,6 +25,7 @@ export function countingUser(page: Page) {
     },
     press: counted(press),
     choose: counted(choose),
+    switchOn: counted((_, name: string) => page.getByRole('switch', { name }).click()),
     openTab: counted(openTab),
     chooseFile: counted(chooseFile),
     /** By label. A field with no value is passed over. */

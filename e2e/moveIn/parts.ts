@@ -103,10 +103,21 @@ export async function enterPeriod(user: User, { severity, type, occurredAt, last
   await user.press('Save');
 }
 
-export async function enterAppointment(user: User, { type, at, place, notes }: FieldsOf<'appointments'>) {
+export async function enterAppointment(
+  user: User,
+  { type, at, place, notes }: FieldsOf<'appointments'>,
+  weeks?: number,
+) {
   await user.press('Add');
   await user.press('Appointment');
   await user.choose(APPOINTMENT_TYPES[type]);
-  await user.fill({ Date: dayOf(at), Time: timeOf(at), Place: place, Notes: notes });
+  if (weeks) await user.switchOn('Repeat weekly');
+  await user.fill({
+    Date: dayOf(at),
+    Time: timeOf(at),
+    'Number of weeks': weeks,
+    Place: place,
+    Notes: notes,
+  });
   await user.press('Save');
 }

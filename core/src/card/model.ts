@@ -52,7 +52,7 @@ function factsOf(request: CardRequest): CardFact[] {
 }
 
 export function buildCard(request: CardRequest): MedicalCard {
-  const { profile, latestCount, today, caveat } = request;
+  const { profile, today, caveat } = request;
   const { displayName, birthDate } = profile;
   const diagnosed = diagnosisDate(profile);
   return {
