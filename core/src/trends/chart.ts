@@ -65,7 +65,7 @@ export interface Lane {
 /** A bleed or an event on the platelet chart's time axis. */
 export interface Happening extends DayRange {
   kind: 'bleeds' | 'events';
-  /** Its instant or partial date. */
+  /** The partial date on which it began. */
   when: string;
   /** Known only by month or year. */
   isVague?: boolean;

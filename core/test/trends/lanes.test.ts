@@ -117,6 +117,12 @@ describe('marks', () => {
     );
   });
 
+  test('infusions of different amounts each show theirs', () => {
+    const plans = [plan({ form: 'infusion', scheduleType: 'weekly', endDate: '2027-03-08' })];
+    const doses = [taken('2027-03-01', 700), taken('2027-03-08', 650)];
+    expect(wordsOn(chartOf({ plans, doses }))).toEqual(expect.arrayContaining(['700 mg', '650 mg']));
+  });
+
   test('a one-off infusion given on a later day than planned is still marked', () => {
     const oneOff = plan({ scheduleType: 'oneOffInfusion', startDate: '2027-02-28' });
     const doses = [taken('2027-02-28', 70, { at: '2027-03-01T10:00:00Z' })];

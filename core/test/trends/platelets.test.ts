@@ -100,12 +100,18 @@ describe('bleeds and events', () => {
   );
 
   test('are read out with the counts of their days, and have rows of their own', () => {
-    const period = 'Bleed: Heavy period · Moderate · 9 days, until 6 Mar 2027';
+    const period = 'Bleed: Heavy period · Moderate · 9 days';
     expect(chart.table.rows.map((cells, row) => [...cells, ...chart.table.details(row)])).toEqual([
-      ['26 Feb 2027, 08:00', '', period],
+      ['26 Feb 2027', '', period],
       ['3 Mar 2027', '9 ×10⁹/L', period, 'Splenectomy (March 2027)'],
       ['March 2027', '', 'Splenectomy (March 2027)'],
-      ['25 Mar 2027', '', 'Bleed: Nose · Mild · 20 min', 'Splenectomy (March 2027)'],
+      [
+        '25 Mar 2027',
+        '',
+        'Bleed: Nose · Mild · 20 min',
+        'Splenectomy (March 2027)',
+        'Last count 9, on 3 Mar 2027',
+      ],
     ]);
   });
 

@@ -10,10 +10,12 @@ const STEPS_HEIGHT = 20;
 const LANE_GAP = 4;
 const MOST_OVERVIEW_ROWS = 5;
 
+type Amount = Pick<DrawnStep, 'left' | 'right' | 'top' | 'label'>;
+
 /** The latest amount first, then the largest, then those that held longest, wherever there is room. */
-function amountLabels(steps: DrawnStep[], frame: Frame, unit: string): ChartLabel[] {
-  const runs: DrawnStep[] = [];
-  for (const step of steps.filter(({ amount }) => amount)) {
+function amountLabels(steps: Amount[], frame: Frame, unit: string): ChartLabel[] {
+  const runs: Amount[] = [];
+  for (const step of steps.sort((a, b) => a.left - b.left)) {
     const run = runs.at(-1);
     if (run?.label === step.label && step.left - run.right < 12) run.right = Math.max(run.right, step.right);
     else runs.push({ ...step });
@@ -23,7 +25,7 @@ function amountLabels(steps: DrawnStep[], frame: Frame, unit: string): ChartLabe
   const placed: (Extent & { label: ChartLabel })[] = [];
   for (const run of new Set([runs.at(-1), largest, ...widest])) {
     if (!run) continue;
-    const text = unit ? (run.label.split(' ')[0] ?? '') : run.label;
+    const text = unit && run.label.endsWith(` ${unit}`) ? (run.label.split(' ')[0] ?? '') : run.label;
     const half = textWidth(text) / 2;
     const x = tenths(
       Math.min(Math.max((run.left + run.right) / 2, frame.left + half), frame.right + 3 - half),
@@ -57,15 +59,24 @@ export function drawLanes(lanes: Lane[], frame: Frame, top: number): Band {
     const amount = isAllKnown ? onlyValue([...measured, ...given].map(({ label }) => label)) : '';
     const unit = onlyValue(measured.map((bar) => bar.unit));
     const hasSteps = measured.length > 0 && !amount;
-    const floor = y + HEADING_HEIGHT + (hasSteps ? CHART_TEXT_SIZE + STEPS_HEIGHT : FLAT_HEIGHT);
-    const steps = shapes.addLane(lane, floor, hasSteps ? STEPS_HEIGHT : FLAT_HEIGHT);
+    const hasFigures = hasSteps || (given.length > 0 && !amount);
+    const height = hasSteps ? STEPS_HEIGHT : FLAT_HEIGHT;
+    const floor = y + HEADING_HEIGHT + (hasFigures ? CHART_TEXT_SIZE : 0) + height;
+    const steps = shapes.addLane(lane, floor, height).filter((step) => step.amount);
 
     // A long name gives way, since the steps' figures mean nothing without their unit.
     const width = frame.right - frame.left;
     const ending = amount || unit ? fitText(`, ${amount || unit}`, width / 2) : '';
     const text = fitText(lane.label, width - textWidth(ending)) + ending;
     labels.push({ text, x: frame.left, y: y + CHART_TEXT_SIZE, ink: 'text', anchor: 'start', strong: true });
-    if (hasSteps) labels.push(...amountLabels(steps, frame, unit));
+    if (hasFigures) {
+      const singles = given.map(({ day, label }) => ({
+        ...extentOf({ from: day, to: day }, frame, 0),
+        top: floor - FLAT_HEIGHT,
+        label,
+      }));
+      labels.push(...amountLabels([...steps, ...singles], frame, unit));
+    }
     tracks += `M${frame.left} ${floor}H${frame.right}`;
     y = floor + LANE_GAP;
   }

@@ -1,5 +1,5 @@
-import { describeBleedLength, describeEntry } from '../../entries';
-import { EVENT_TYPES, recordDays, type FieldsOf } from '../../records';
+import { describeBleedLength } from '../../entries';
+import { BLEED_SEVERITIES, BLEED_TYPES, EVENT_TYPES, recordDays, type FieldsOf } from '../../records';
 import { countOf, dayOf, daysBetween, formatPartialDates, isDay, overlaps, type DayRange } from '../../time';
 import type { Happening } from '../chart';
 
@@ -12,14 +12,11 @@ export interface HappeningRecords {
 function bleedHappening(bleed: FieldsOf<'bleeds'>, today: string): Happening {
   const from = dayOf(bleed.occurredAt);
   const to = bleed.lastDay ?? (bleed.ongoing && today > from ? today : from);
-  return {
-    kind: 'bleeds',
-    from,
-    to,
-    when: bleed.occurredAt,
-    label: bleed.lastDay ? countOf(daysBetween(from, to) + 1, 'day') : (describeBleedLength(bleed) ?? ''),
-    words: `Bleed: ${describeEntry('bleeds', bleed).detail}`,
-  };
+  const label = bleed.lastDay
+    ? countOf(daysBetween(from, to) + 1, 'day')
+    : (describeBleedLength(bleed) ?? '');
+  const facts = [BLEED_TYPES[bleed.type], BLEED_SEVERITIES[bleed.severity], label].filter(Boolean);
+  return { kind: 'bleeds', from, to, when: from, label, words: `Bleed: ${facts.join(' · ')}` };
 }
 
 function eventHappening(event: FieldsOf<'events'>): Happening {

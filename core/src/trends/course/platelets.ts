@@ -1,7 +1,7 @@
 // The platelet chart of Trends, of an import's preview and of the summary.
 import { groupBy } from '../../groupBy';
 import { formatCount, PLATELET_UNIT, type FieldsOf } from '../../records';
-import { dayNumber, dayOf, formatWhen, isWithin, timeOf, type DayRange } from '../../time';
+import { dayNumber, dayOf, formatDay, formatWhen, isWithin, timeOf, type DayRange } from '../../time';
 import { medicineKey, type Medicine } from '../../medications';
 import type { Chart, CountScale, Happening, Lane, Point } from '../chart';
 import { dosesAtCounts, type DoseAtCount, type TreatmentRecords } from './dosesAtCount';
@@ -35,11 +35,13 @@ export interface PlateletChart extends Chart {
   medicines: Pick<Lane, 'id' | 'label'>[];
 }
 
+type DatedCount = Point & { when: string };
+
 interface Row {
   at: number;
   when: string;
   count?: Point;
-  /** Of a row that stands for a month or a year, and so has no doses. */
+  /** Of a row whose date is vague or lies before the range, so that nothing else can be said of it. */
   only?: Happening;
 }
 
@@ -51,7 +53,7 @@ function positionOf(when: string): number {
 }
 
 /** A row for each count, and for each other date on which a bleed or an event began. */
-function rowsOf(counts: (Point & { when: string })[], happenings: Happening[], range: DayRange): Row[] {
+function rowsOf(counts: DatedCount[], happenings: Happening[], range: DayRange): Row[] {
   const [start, end] = [dayNumber(range.from), dayNumber(range.to) + 1];
   const rows: Row[] = counts.map((count) => ({ at: count.at, when: count.when, count }));
   const days = new Set(counts.map(({ when }) => dayOf(when)));
@@ -73,11 +75,16 @@ function rowsOf(counts: (Point & { when: string })[], happenings: Happening[], r
   return rows;
 }
 
-function detailsOf({ when, only }: Row, happenings: Happening[], doses: DoseAtCount[]): string[] {
-  if (only) return [only.words];
+function detailsOf(
+  day: string,
+  happenings: Happening[],
+  doses: DoseAtCount[],
+  lastCount?: DatedCount,
+): string[] {
   return [
-    ...happenings.filter((happening) => isWithin(dayOf(when), happening)).map(({ words }) => words),
+    ...happenings.filter((happening) => isWithin(day, happening)).map(({ words }) => words),
     ...doses.map(({ medicine, detail }) => `${medicine} ${detail}`),
+    ...(lastCount ? [`Last count ${formatCount(lastCount)}, on ${formatDay(lastCount.when)}`] : []),
   ];
 }
 
@@ -111,7 +118,10 @@ export function plateletChart(records: CourseRecords, options: PlateletOptions):
   });
   const details = (index: number): string[] => {
     const row = rows[index];
-    return row ? detailsOf(row, happenings, dosesAt(row.when)) : [];
+    if (!row) return [];
+    if (row.only) return [row.only.words];
+    const lastCount = row.count ? undefined : points.filter(({ at }) => at < row.at).pop();
+    return detailsOf(dayOf(row.when), happenings, dosesAt(row.when), lastCount);
   };
   return {
     title: 'Platelets',

@@ -86,7 +86,7 @@ export function Readout({ hasDetails, ...props }: ReadoutProps & { hasDetails: b
         <Text variant="detail" tone="quiet" style={hasSteps && styles.besideSteps}>
           {whenHeading === 'Date' ? when : `${whenHeading} ${when}`}
         </Text>
-        <Inline gap="xl" style={styles.values}>
+        <Inline gap="xl" style={[styles.values, hasSteps && styles.besideSteps]}>
           {cells.length === 1 ? (
             <Value cell={cells[0] || '–'} />
           ) : (
