@@ -69,8 +69,8 @@ test.describe('with entries', () => {
     await expect(counts).toHaveText([/^48/]);
 
     await page.getByRole('button', { name: 'View as table: Symptoms by week' }).click();
-    const week = card(page, 'Symptoms by week').getByRole('row', { name: '29 Dec 2025 (W01)' });
-    await expect(week.getByRole('cell')).toHaveText(['29 Dec 2025 (W01)', '1', '0', '0']);
+    const week = card(page, 'Symptoms by week').getByRole('row', { name: '29 Dec 2025' });
+    await expect(week.getByRole('cell')).toHaveText(['29 Dec 2025', '1', '0', '0']);
   });
 });
 

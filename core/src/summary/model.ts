@@ -105,9 +105,14 @@ function blocksOf(request: SummaryRequest): SummaryBlock[] {
     ...LISTED_SECTIONS.filter((section) => !LEADING_SECTIONS.includes(section)).flatMap(entries),
     ...when('treatments', () => tableBlock('Dose log', doseTable(request))),
     ...when('wellbeing', () =>
-      tableBlock('Fatigue & mood by day', withWellbeingNotes(request, wellbeing.table)),
+      tableBlock(
+        'Fatigue & mood by day',
+        withWellbeingNotes(request, wellbeingChart(records.wellbeing, range, { period: 'day' }).table),
+      ),
     ),
-    ...when('activity', () => tableBlock('Activity by day', activity.table)),
+    ...when('activity', () =>
+      tableBlock('Activity by day', activityChart(records.activity, range, { period: 'day' }).table),
+    ),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { escape } from 'html-escaper';
-import { kindColors } from '../entries';
+import { KIND_LOOKS, kindColors } from '../entries';
 import { CHART_TEXT_SIZE, type Ink } from '../trends';
 
 /** In points. */
@@ -16,6 +16,7 @@ export const PAPER_INKS: Record<Ink, string> = {
   quiet: '#5A5D6B',
   text: '#1E2761',
   data: '#B08824',
+  spread: `${KIND_LOOKS.wellbeing.light}30`,
   wash: '#D4A84324',
   period: '#CDD2EA',
 };

@@ -1,4 +1,5 @@
 // What a chart says, before it has a size. Positions are day numbers, with a fraction for the time of day.
+import type { Kind } from '../entries';
 import { formatDay, type DayRange } from '../time';
 
 export interface Table {
@@ -13,6 +14,22 @@ export interface Point {
   value: number;
   /** The true value lies somewhere under this one. */
   below?: boolean;
+  /** How many days it stands for, around `at`. Without it, one. */
+  days?: number;
+  /** The lowest and the highest of the values that it averages. */
+  spread?: [low: number, high: number];
+  /** The user said that there was nothing, which is not the same as no entry. */
+  isClear?: boolean;
+}
+
+export interface Plotted extends Point {
+  x: number;
+  y: number;
+}
+
+/** The number of days that lie between two points and belong to neither. */
+export function daysApart(earlier: Point, later: Point): number {
+  return later.at - earlier.at - ((earlier.days ?? 1) + (later.days ?? 1)) / 2;
 }
 
 export type CountScale = 'linear' | 'log';
@@ -21,12 +38,15 @@ export interface Panel {
   label: string;
   /** Oldest first. */
   points: Point[];
-  /** `readings` are all joined, `days` are joined only to the next day, and `bars` stand alone. */
+  /** `readings` are all joined, `days` are joined by dots across a long gap, and `bars` stand alone. */
   style: 'readings' | 'days' | 'bars';
-  /** How many days a bar covers. */
+  ink?: Kind;
+  /** With 7, the time axis is marked on Mondays. */
   barDays?: number;
   /** A fixed scale. Without one it runs from 0 to a round number above the highest value. */
   ticks?: number[];
+  /** Words in place of the ticks' numbers. */
+  tickNames?: string[];
   reference?: number;
   scale?: CountScale;
   height: number;
@@ -84,6 +104,8 @@ export interface Chart {
   lanesLeftOut?: string[];
   happenings?: Happening[];
   overview?: boolean;
+  /** How to read it, for under the drawing. */
+  note?: string;
   table: Table;
   /** The position of each row of the table, so that a tap can find its row. */
   rowsAt: number[];

@@ -2,28 +2,17 @@ import dayjs from 'dayjs';
 import isoWeekPlugin from 'dayjs/plugin/isoWeek';
 import fc from 'fast-check';
 import { addDays } from '../../src/time';
-import { isoWeek, rangeOfSpan, symptomChart, wholeWeeks } from '../../src/trends';
+import { rangeOfSpan, rangeSince, stepsBackTo, symptomChart, weekStart, wholeWeeks } from '../../src/trends';
 
 dayjs.extend(isoWeekPlugin);
 
 const at = (...instants) => instants.map((occurredAt) => ({ occurredAt }));
 
-test('2026-12-28 to 2027-01-03 is week 53 of 2026, and 2027-01-04 begins week 1', () => {
-  expect(['2026-12-27', '2026-12-28', '2027-01-03', '2027-01-04'].map(isoWeek)).toEqual([
-    '2026-W52',
-    '2026-W53',
-    '2026-W53',
-    '2027-W01',
-  ]);
-});
-
-test('week numbers agree with dayjs', () => {
+test('ISO weeks agree with dayjs', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 20_000 }), (offset) => {
       const day = dayjs(`${addDays('1996-01-01', offset)}T12:00`);
-      expect(isoWeek(day.format('YYYY-MM-DD'))).toBe(
-        `${day.isoWeekYear()}-W${String(day.isoWeek()).padStart(2, '0')}`,
-      );
+      expect(weekStart(day.format('YYYY-MM-DD'))).toBe(day.startOf('isoWeek').format('YYYY-MM-DD'));
     }),
     { seed: 1, numRuns: 500 },
   );
@@ -41,10 +30,10 @@ test('entries count in the ISO week of their own day, across the new year and in
     { from: '2026-12-28', to: '2027-01-04' },
   );
   expect(chart.table).toEqual({
-    columns: ['Week from', 'Bruises', 'Bleeds'],
+    columns: ['Week from', 'Bruise entries', 'Bleed entries'],
     rows: [
-      ['28 Dec 2026 (W53)', '3', '0'],
-      ['4 Jan 2027 (W01)', '1', '1'],
+      ['28 Dec 2026', '3', '0'],
+      ['4 Jan 2027', '1', '1'],
     ],
   });
 });
@@ -63,4 +52,22 @@ test.each([
   ['twelveMonths', '2028-02-29', '2027-03-01'],
 ] as const)('%s up to %s begin on %s', (span, today, from) => {
   expect(rangeOfSpan(span, today)).toEqual({ from, to: today });
+});
+
+test('stepping back leaves out no day and repeats none, and every day has its step', () => {
+  const spans = fc.constantFrom(...(['twoWeeks', 'threeMonths', 'twelveMonths'] as const));
+  fc.assert(
+    fc.property(spans, fc.nat(1500), fc.nat(40), (span, offset, steps) => {
+      const today = addDays('2027-01-01', offset);
+      const { from, to } = rangeOfSpan(span, today, steps);
+      expect(addDays(rangeOfSpan(span, today, steps + 1).to, 1)).toBe(from);
+      expect([from, to].map((day) => stepsBackTo(day, span, today))).toEqual([steps, steps]);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('All runs from the first day, and is two weeks in a new diary', () => {
+  expect(rangeSince('2020-11-03', '2027-01-06')).toEqual({ from: '2020-11-03', to: '2027-01-06' });
+  expect(rangeSince('2027-01-06', '2027-01-06')).toEqual({ from: '2026-12-24', to: '2027-01-06' });
 });

@@ -1,16 +1,19 @@
 // Each chart of Trends from the entries of its range. Undefined means still loading.
-import type { DayRange } from '@symptom-diary/core/time';
+import { recordDay, type Collection } from '@symptom-diary/core/records';
+import { ALL_DAYS, type DayRange } from '@symptom-diary/core/time';
 import {
   activityChart,
   rangeOfSpan,
+  skinChart,
   symptomChart,
   wellbeingChart,
   wholeWeeks,
   type Chart,
 } from '@symptom-diary/core/trends';
 import { useMemo } from 'react';
+import { useLiveRead } from '@/hooks/liveRead';
 import { useRecords } from '@/hooks/records';
-import { readRecords } from '@/stores/diary';
+import { readEarliest, readRecords } from '@/stores/diary';
 import { logFailure } from '@/stores/failures';
 
 const CHARTED = ['platelets', 'doses', 'bruises', 'petechiae', 'bleeds', 'wellbeing', 'activity'] as const;
@@ -21,6 +24,34 @@ export async function readChartedYear(today: string): Promise<void> {
   // A month that fails here is asked for again by the chart that needs it.
   await Promise.all(CHARTED.map((collection) => readRecords(collection, range))).catch((error) =>
     logFailure('Reading ahead for Trends', error),
+  );
+}
+
+const DATED: Collection[] = [...CHARTED, 'plans', 'pastTreatments', 'events'];
+
+async function readFirstDay(): Promise<string> {
+  const days = await Promise.all(
+    DATED.map(async (collection) => {
+      const earliest = await readEarliest(collection);
+      return earliest ? recordDay(collection, earliest) : ALL_DAYS.to;
+    }),
+  );
+  return days.sort()[0]!;
+}
+
+/** The day of the oldest thing that a chart can show. In an empty diary it lies in the future. */
+export function useFirstDay(): string | undefined {
+  return useLiveRead(DATED, readFirstDay);
+}
+
+export function useSkinChart(range: DayRange): Chart | undefined {
+  const bruises = useRecords('bruises', range);
+  const petechiae = useRecords('petechiae', range);
+  // A run of clear days may have begun before the range.
+  const events = useRecords('events', ALL_DAYS);
+  return useMemo(
+    () => bruises && petechiae && events && skinChart({ bruises, petechiae, events }, range),
+    [bruises, petechiae, events, range],
   );
 }
 

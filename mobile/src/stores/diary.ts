@@ -95,6 +95,10 @@ export async function readRecords<C extends Collection>(
   return currentSession().diary.read(collection, (view) => view.within(collection, range));
 }
 
+export async function readEarliest<C extends Collection>(collection: C): Promise<Entry<C> | null> {
+  return currentSession().diary.read(collection, (view) => view.earliest(collection));
+}
+
 /** By the day of the due dose that each answers, which is how `dueDoses` wants them. */
 export async function readDoseLogs(range: DayRange): Promise<Entry<'doses'>[]> {
   return currentSession().diary.read('doses', (view) => view.within('doses', range, 'scheduledDay'));

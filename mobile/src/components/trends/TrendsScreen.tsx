@@ -1,19 +1,35 @@
-import { rangeOfSpan, SPANS, type Span } from '@symptom-diary/core/trends';
+import type { DayRange } from '@symptom-diary/core/time';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { Segmented } from '@/components/common/Segmented';
-import { useToday } from '@/hooks/clock';
-import { ActivityCard, SymptomCard, WellbeingCard } from './cards';
+import { Skeleton } from '@/components/common/Skeleton';
+import { ActivityCard, SkinCard, SymptomCard, WellbeingCard } from './cards';
 import { PlateletCard } from './PlateletCard';
+import { RangePicker } from './RangePicker';
+import { useTrendRange } from './useTrendRange';
 
-export function TrendsScreen(): ReactElement {
-  const today = useToday();
-  const [span, setSpan] = useState<Span>('threeMonths');
-  const range = useMemo(() => rangeOfSpan(span, today), [span, today]);
+const Charts = memo(function Charts({ range }: { range: DayRange }): ReactElement {
   // The platelet chart fills most of a phone's screen, so on opening it does not wait for the others.
   const showsAll = useDeferredValue(true, false);
+  return (
+    <>
+      <PlateletCard range={range} />
+      {showsAll && (
+        <>
+          <SkinCard range={range} />
+          <SymptomCard range={range} />
+          <WellbeingCard range={range} />
+          <ActivityCard range={range} />
+        </>
+      )}
+    </>
+  );
+});
+
+export function TrendsScreen(): ReactElement {
+  const choice = useTrendRange();
+  const { range } = choice;
   return (
     <Screen
       variant="tab"
@@ -24,19 +40,12 @@ export function TrendsScreen(): ReactElement {
           variant="secondary"
           icon="share-outline"
           label="Share summary"
-          onPress={() => router.navigate({ pathname: '/share', params: { span } })}
+          onPress={() => router.navigate({ pathname: '/share', params: { ...range } })}
         />
       }
     >
-      <Segmented label="Range" options={SPANS} value={span} onChange={setSpan} />
-      <PlateletCard range={range} />
-      {showsAll && (
-        <>
-          <SymptomCard range={range} />
-          <WellbeingCard range={range} />
-          <ActivityCard range={range} />
-        </>
-      )}
+      <RangePicker {...choice} />
+      {range ? <Charts range={range} /> : <Skeleton height={240} />}
     </Screen>
   );
 }

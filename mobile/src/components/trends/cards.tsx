@@ -6,10 +6,27 @@ import { ChartCard } from './charts/ChartCard';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { choose } from '@/components/common/questions';
 import { useActivityConnected } from '@/hooks/activity';
-import { useActivityChart, useSymptomChart, useWellbeingChart } from '@/hooks/trends';
+import { useActivityChart, useSkinChart, useSymptomChart, useWellbeingChart } from '@/hooks/trends';
 
 interface CardProps {
   range: DayRange;
+}
+
+export function SkinCard({ range }: CardProps): ReactElement {
+  return (
+    <ChartCard
+      title="Bruises & petechiae"
+      chart={useSkinChart(range)}
+      empty={
+        <EmptyPrompt
+          compact
+          kind="bruises"
+          title="No bruise or petechiae entries in this range"
+          action={{ label: 'Add a bruise', onPress: () => router.navigate('/log/bruise') }}
+        />
+      }
+    />
+  );
 }
 
 export function SymptomCard({ range }: CardProps): ReactElement {
@@ -20,8 +37,8 @@ export function SymptomCard({ range }: CardProps): ReactElement {
       empty={
         <EmptyPrompt
           compact
-          icon="bandage-outline"
-          title="No bruises, petechiae or bleeds in this range"
+          kind="bleeds"
+          title="No bruise, petechiae or bleed entries in this range"
           action={{ label: 'Add an entry', onPress: () => void addSymptom() }}
         />
       }
@@ -49,7 +66,7 @@ export function WellbeingCard({ range }: CardProps): ReactElement {
       empty={
         <EmptyPrompt
           compact
-          icon="happy-outline"
+          kind="wellbeing"
           title="No fatigue or mood in this range"
           action={{ label: 'Add today’s', onPress: () => router.navigate('/log/wellbeing') }}
         />
@@ -70,7 +87,7 @@ export function ActivityCard({ range }: CardProps): ReactElement {
         isConnected && (
           <EmptyPrompt
             compact
-            icon="walk-outline"
+            kind="activity"
             title="No activity in this range"
             message="Days appear here once your phone has counted steps."
           />

@@ -1,7 +1,7 @@
 // What screens see: the cache with the outbox laid over it.
 import { groupBy } from '@symptom-diary/core/groupBy';
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
-import { addDays, ALL_DAYS, momentOf, monthOf, type DayRange } from '@symptom-diary/core/time';
+import { addDays, ALL_DAYS, daysOfMonth, momentOf, monthOf, type DayRange } from '@symptom-diary/core/time';
 import type { Cache } from './cache';
 import type { Outbox } from './outbox';
 import type { Write } from './write';
@@ -82,6 +82,15 @@ export class DiaryView {
     const unread = this.cache.months(collection).filter((month) => !this.cache.isLoaded(collection, month));
     if (day && unread.includes(monthOf(day))) return { missing: [monthOf(day)] };
     return unread.length > 0 && day !== id ? { missing: unread } : { found: null };
+  }
+
+  earliest<C extends Collection>(collection: C): Lookup<Entry<C> | null> {
+    for (const month of this.months(collection)) {
+      const { found, missing } = this.within(collection, daysOfMonth(month));
+      if (missing) return { missing };
+      if (found[0]) return { found: found[0] };
+    }
+    return { found: null };
   }
 
   latest<C extends Collection>(

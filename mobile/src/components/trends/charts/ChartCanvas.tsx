@@ -28,8 +28,10 @@ const CARD_INSET = 2 * (SPACE.lg + SPACE.lg + 1);
 const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactElement {
   const colors = useColors();
   const isDark = useScheme() === 'dark';
+  const kinds = kindColors(isDark ? 'dark' : 'light');
   const inks: Record<Ink, string> = {
-    ...kindColors(isDark ? 'dark' : 'light'),
+    ...kinds,
+    spread: `${kinds.wellbeing}30`,
     grid: colors.hairline,
     quiet: colors.quiet,
     text: colors.text,

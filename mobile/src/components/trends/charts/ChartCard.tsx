@@ -28,7 +28,9 @@ function TappableChart({ chart }: { chart: Chart }): ReactElement {
   const select = (row?: number): void => setSelectedAt(row === undefined ? undefined : chart.rowsAt[row]);
   // A bleed or an event has a row too, but the readout opens on the latest value.
   const row = selectedRow ?? chart.table.rows.map(([, ...cells]) => cells.some(Boolean)).lastIndexOf(true);
-  const needsPoints = chart.panels.some(({ style, points }) => style !== 'bars' && points.length === 1);
+  const needsPoints = chart.panels.some(
+    ({ style, points }) => style !== 'bars' && points.length === 1 && (points[0]?.days ?? 1) === 1,
+  );
   return (
     <>
       {row >= 0 && (
@@ -40,6 +42,11 @@ function TappableChart({ chart }: { chart: Chart }): ReactElement {
         />
       )}
       <ChartCanvas chart={chart} selectedRow={selectedRow} onSelectRow={select} />
+      {!!chart.note && (
+        <Text variant="caption" tone="quiet">
+          {chart.note}
+        </Text>
+      )}
       {needsPoints && (
         <Text variant="detail" tone="quiet">
           You need 2 points in this range to draw a line.
