@@ -5,7 +5,7 @@ import {
   type SummaryOptions,
   type SummarySection,
 } from '@symptom-diary/core/summary';
-import type { DayRange } from '@symptom-diary/core/time';
+import { isDay, type DayRange } from '@symptom-diary/core/time';
 import { rangeOfSpan, SPANS, type Span } from '@symptom-diary/core/trends';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
@@ -31,17 +31,18 @@ import { VisitCard } from './VisitCard';
 
 const ALL_SPANS = Object.keys(SPANS) as Span[];
 
+function linkedRange({ from = '', to = '' }: Partial<DayRange>): DayRange | undefined {
+  return isDay(from) && isDay(to) ? { from, to } : undefined;
+}
+
 export function ShareScreen(): ReactElement {
   const today = useToday();
   const profile = useProfile();
   const caveat = useSyncCaveat();
-  const params = useLocalSearchParams<{ span?: string; visit?: string }>();
+  const params = useLocalSearchParams<{ from?: string; to?: string; visit?: string }>();
   const visit = useVisit(params.visit);
-  const usual = rangeOfSpan(
-    ALL_SPANS.find((span) => span === params.span) ?? 'threeMonths',
-    visit?.to ?? today,
-  );
-  const [chosenRange, setRange] = useState<DayRange>();
+  const usual = rangeOfSpan('threeMonths', visit?.to ?? today);
+  const [chosenRange, setRange] = useState(() => linkedRange(params));
   const { from, to } = chosenRange ?? { from: visit?.from ?? usual.from, to: usual.to };
   const range = useMemo(() => ({ from, to }), [from, to]);
   const [sections, setSections] = useState(Object.keys(SUMMARY_SECTIONS) as SummarySection[]);
