@@ -17,7 +17,6 @@ export const PAPER_INKS: Record<Ink, string> = {
   text: '#1E2761',
   data: '#B08824',
   spread: `${KIND_LOOKS.wellbeing.light}30`,
-  wash: '#D4A84324',
   period: '#CDD2EA',
 };
 

@@ -38,7 +38,7 @@ export interface Panel {
   label: string;
   /** Oldest first. */
   points: Point[];
-  /** `readings` are all joined, `days` are joined by dots across a long gap, and `bars` stand alone. */
+  /** `readings` are platelet counts, `days` are joined by dots across a long gap, and `bars` stand alone. */
   style: 'readings' | 'days' | 'bars';
   ink?: Kind;
   /** With 7, the time axis is marked on Mondays. */

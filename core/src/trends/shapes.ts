@@ -1,7 +1,7 @@
 // The two things that a chart is drawn with. The screen and the paper each give the inks their colours.
 import type { Kind } from '../entries';
 
-export type Ink = Kind | 'grid' | 'quiet' | 'text' | 'data' | 'wash' | 'spread' | 'period';
+export type Ink = Kind | 'grid' | 'quiet' | 'text' | 'data' | 'spread' | 'period';
 
 export interface ChartPath {
   d: string;

@@ -7,7 +7,7 @@ const WIDTH = 348;
 const platelets = (readings, plans = [], range = MARCH) =>
   plateletChart({ platelets: readings, plans }, { range, today: range.to, reference: 30 });
 const lineOf = (drawing) =>
-  drawing.paths.find(({ ink, strokeWidth }) => ['platelets', 'data'].includes(ink) && strokeWidth)?.d;
+  drawing.paths.find(({ ink, strokeWidth }) => ink === 'platelets' && strokeWidth)?.d;
 const shapesOf = (drawing, wanted) =>
   drawing.paths
     .filter(({ ink, strokeWidth }) => ink === wanted && !strokeWidth)

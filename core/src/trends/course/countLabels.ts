@@ -1,12 +1,7 @@
 // Nothing lies under the lowest count, over the highest or right of the latest, so those three always have room.
 import { compareCounts, formatCount } from '../../records';
-import type { Point } from '../chart';
+import type { Plotted, Point } from '../chart';
 import { tenths, textWidth, type ChartLabel, type Frame } from '../shapes';
-
-export interface Plotted extends Point {
-  x: number;
-  y: number;
-}
 
 interface Box {
   left: number;

@@ -1,9 +1,9 @@
 import { groupBy } from '../../groupBy';
 import { compareCounts } from '../../records';
-import type { Panel } from '../chart';
+import type { Panel, Plotted } from '../chart';
 import type { Band, KeyEntry } from '../key';
 import { dot, tenths, type ChartLabel, type ChartPath, type Frame } from '../shapes';
-import { boxOf, countLabels, LABEL_DROP, type Plotted } from './countLabels';
+import { boxOf, countLabels, LABEL_DROP } from './countLabels';
 import { countAxis, LOG_FROM } from './scale';
 
 const LONGEST_JOINED_WEEKS = 6;

@@ -37,7 +37,6 @@ const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactE
     text: colors.text,
     // The lighter gold is too faint for a line on white.
     data: isDark ? colors.gold : colors.goldDeep,
-    wash: colors.goldWash,
     period: isDark ? '#3D4468' : '#D5D9EC',
   };
   return (
