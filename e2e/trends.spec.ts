@@ -49,7 +49,7 @@ test.describe('with entries', () => {
     await activity.getByRole('button', { name: 'Connect' }).click();
     await expect(activity).toContainText('Activity not connected');
     await expect(activity.getByRole('img')).toHaveCount(0);
-    for (const title of ['Platelets', 'Symptoms by week', 'Fatigue & mood']) {
+    for (const title of ['Platelets', 'Bruises & petechiae', 'Symptoms by week', 'Fatigue & mood']) {
       await expect(page.getByRole('img', { name: `${title} chart` })).toBeVisible();
     }
   });
@@ -71,6 +71,33 @@ test.describe('with entries', () => {
     await page.getByRole('button', { name: 'View as table: Symptoms by week' }).click();
     const week = card(page, 'Symptoms by week').getByRole('row', { name: '29 Dec 2025' });
     await expect(week.getByRole('cell')).toHaveText(['29 Dec 2025', '1', '0', '0']);
+  });
+
+  test('the arrows step back as far as the first entry, and All and the summary start there', async ({
+    page,
+  }) => {
+    const platelets = card(page, 'Platelets');
+    const button = (name) => page.getByRole('button', { name, exact: true });
+    await expect(button('Later')).toBeDisabled();
+    await button('Earlier').click();
+    await expect(page.getByText('8 Jul 2025 to 7 Oct 2025')).toBeVisible();
+    await expect(platelets).toContainText('No counts in this range');
+    await button('Earlier').click();
+    await button('Earlier').click();
+    await expect(platelets).toContainText('212 ×10⁹/L');
+    await expect(button('Earlier')).toBeDisabled();
+
+    await page.getByRole('radio', { name: '2 weeks' }).click();
+    await expect(page.getByText('3 Apr 2025 to 16 Apr 2025')).toBeVisible();
+    await button('Later').click();
+    await expect(page.getByText('17 Apr 2025 to 30 Apr 2025')).toBeVisible();
+    await button('Latest dates').click();
+    await expect(card(page, 'Bruises & petechiae')).toContainText('4 Jan 20265 (largest: small)');
+
+    await page.getByRole('radiogroup', { name: 'Range' }).getByRole('radio', { name: 'All' }).click();
+    await expect(page.getByText('10 Mar 2025 to 7 Jan 2026')).toBeVisible();
+    await button('Share summary').click();
+    await expect(page.getByLabel('First day').and(page.locator('input'))).toHaveValue('2025-03-10');
   });
 });
 

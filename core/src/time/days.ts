@@ -12,9 +12,16 @@ export const ALL_DAYS: DayRange = { from: FIRST_DAY, to: LAST_DAY };
 
 const DAY_MS = 86_400_000;
 
+/** Makes no string, since a chart of ten years reads a hundred thousand dates. */
+function twoDigits(text: string, at: number): number {
+  return (text.charCodeAt(at) & 15) * 10 + (text.charCodeAt(at + 1) & 15);
+}
+
 /** Days since 1970-01-01, for loops that would otherwise parse dates over and over. */
 export function dayNumber(day: string): number {
-  return Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / DAY_MS;
+  return (
+    Date.UTC(twoDigits(day, 0) * 100 + twoDigits(day, 2), twoDigits(day, 5) - 1, twoDigits(day, 8)) / DAY_MS
+  );
 }
 
 export function dayFromNumber(number: number): string {

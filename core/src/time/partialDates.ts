@@ -5,7 +5,7 @@ import { formatDay, formatInstant, formatMonth } from './wording';
 
 /** Of a partial date or an instant. It orders and files a record, and is never shown. */
 export function firstDayOf(when: string): string {
-  return when && dayOf(`${when}-01-01`);
+  return when && dayOf(when.length < 10 ? `${when}-01-01` : when);
 }
 
 export function isPartialDate(text: string): boolean {

@@ -43,7 +43,8 @@ export function drawPanel(panel: Panel, frame: Frame, top: number): Shapes {
     })),
   ];
   if (points.some(({ isClear }) => isClear)) {
-    const text = 'Marked clear';
+    // A week or a month has a ring even if only one of its days was marked.
+    const text = points.some(({ days = 1 }) => days > 1) ? 'A clear day' : 'Marked clear';
     const x = tenths(right - textWidth(text));
     paths.push(clearMark(x, x, top - 13));
     labels.push({ text, x: right, y: top - 9, ink: 'quiet', anchor: 'end' });

@@ -72,7 +72,7 @@ export function symptomChart(
     range,
     panels: panels.map((panel) => ({ ...panel, ticks })),
     lanes: [],
-    note: 'This chart counts entries. An entry of 20 bruises counts once.',
+    note: 'Counts entries: an entry of 20 bruises is 1.',
     table: {
       columns: [PERIODS.week.column, ...panels.map(({ label }) => label)],
       rows: mondays.map((monday) => [
@@ -121,7 +121,7 @@ export function wellbeingChart(
       },
     ],
     lanes: [],
-    note: isDaily ? undefined : `The shading runs from the ${period}’s lowest entry to its highest.`,
+    note: isDaily ? undefined : `Shading spans each ${period}’s lowest to highest.`,
     table: {
       columns: [
         PERIODS[period].column,

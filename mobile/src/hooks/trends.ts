@@ -8,6 +8,7 @@ import {
   symptomChart,
   wellbeingChart,
   wholeWeeks,
+  withDosesBefore,
   type Chart,
 } from '@symptom-diary/core/trends';
 import { useMemo } from 'react';
@@ -18,9 +19,9 @@ import { logFailure } from '@/stores/failures';
 
 const CHARTED = ['platelets', 'doses', 'bruises', 'petechiae', 'bleeds', 'wellbeing', 'activity'] as const;
 
-/** Brings the longest range into memory, so that a switch never waits for the disk. */
+/** Brings the last 12 months into memory, so that only All and earlier dates wait for the disk. */
 export async function readChartedYear(today: string): Promise<void> {
-  const range = wholeWeeks(rangeOfSpan('twelveMonths', today));
+  const range = withDosesBefore(rangeOfSpan('twelveMonths', today));
   // A month that fails here is asked for again by the chart that needs it.
   await Promise.all(CHARTED.map((collection) => readRecords(collection, range))).catch((error) =>
     logFailure('Reading ahead for Trends', error),

@@ -48,6 +48,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm, borderRadius: 9 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: 9 },
   selected: { backgroundColor: colors.gold },
 }));

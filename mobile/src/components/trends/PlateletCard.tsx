@@ -78,7 +78,7 @@ export function PlateletCard({ range }: { range: DayRange }): ReactElement {
       empty={
         <EmptyPrompt
           compact
-          icon="flask-outline"
+          kind="platelets"
           title="No counts in this range"
           action={{ label: 'Add a platelet count', onPress: () => router.navigate('/log/platelets') }}
         />

@@ -12,7 +12,7 @@ import type { TrendRange } from './useTrendRange';
 const OPTIONS = { ...SPANS, all: 'All' };
 
 function unbroken(day: string): string {
-  return formatDay(day).replace(' ', '\u00A0');
+  return formatDay(day).replaceAll(' ', '\u00A0');
 }
 
 export function RangePicker(props: TrendRange): ReactElement {

@@ -26,8 +26,12 @@ export class CollectionCache {
 
   addBucket(month: string, records: RecordOf[]): void {
     this.placedByMonth.delete(month);
-    this.buckets.set(month, new Map(records.map((record) => [record.id, record])));
-    for (const record of records) this.byId.set(record.id, record);
+    const bucket = new Map<string, RecordOf>();
+    this.buckets.set(month, bucket);
+    for (const record of records) {
+      bucket.set(record.id, record);
+      this.byId.set(record.id, record);
+    }
   }
 
   /** Worked out once for each month, until that month changes. */

@@ -126,12 +126,12 @@ export class DiaryView {
       'replaced',
       () => new Set(this.writesTo(collection).map(({ id }) => id)),
     );
-    const cached = this.cache.bucket(collection, month).filter(({ entry }) => !replaced.has(entry.id));
-    const unsent = this.unsentByMonth(collection).get(month) ?? [];
     const isShown = this.isShownIn(collection);
-    return [...cached, ...unsent.map(({ entry }) => place(collection, entry))].filter(({ entry }) =>
-      isShown(entry),
-    );
+    const unsent = (this.unsentByMonth(collection).get(month) ?? []).filter(({ entry }) => isShown(entry));
+    return this.cache
+      .bucket(collection, month)
+      .filter(({ entry }) => !replaced.has(entry.id) && isShown(entry))
+      .concat(unsent.map(({ entry }) => place(collection, entry)));
   }
 
   /** A deleted plan takes its logs along at once, before the server has said so of each. */

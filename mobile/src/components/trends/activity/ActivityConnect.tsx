@@ -14,12 +14,12 @@ export function ActivityConnect(): ReactElement {
   const isConnected = useActivityConnected();
   const { connecting, problem } = useActivity();
 
-  if (isConnected) return <Row bare icon="walk" title="Activity connected" detail={ABOUT_ACTIVITY} />;
+  if (isConnected) return <Row bare kind="activity" title="Activity connected" detail={ABOUT_ACTIVITY} />;
   return (
     <Stack>
       <Row
         bare
-        icon="walk-outline"
+        kind="activity"
         title="Activity not connected"
         detail={`${ABOUT_ACTIVITY} ${BEFORE_CONNECTING}`}
       />

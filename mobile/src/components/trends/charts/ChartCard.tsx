@@ -67,7 +67,10 @@ function ChartTables({ chart }: { chart: Chart }): ReactElement {
   );
 }
 
-export function ChartCard({ title, chart, empty, children }: ChartCardProps): ReactElement {
+export function ChartCard({ title, chart: current, empty, children }: ChartCardProps): ReactElement {
+  // The last chart stays, dimmed, while another range is read, so that the page does not jump.
+  const [chart, setChart] = useState(current);
+  if (current && current !== chart) setChart(current);
   const [asTable, setAsTable] = useState(false);
   const isEmpty = chart && !hasEntries(chart);
   const shown = isEmpty ? chart.lanes.length > 0 && { ...chart, panels: [] } : chart;
@@ -75,6 +78,8 @@ export function ChartCard({ title, chart, empty, children }: ChartCardProps): Re
   return (
     <Card
       title={title}
+      aria-busy={!current}
+      style={chart !== current && styles.outdated}
       aside={
         shown && (
           <Button
@@ -97,6 +102,7 @@ export function ChartCard({ title, chart, empty, children }: ChartCardProps): Re
 }
 
 const styles = StyleSheet.create({
+  outdated: { opacity: 0.5 },
   // Its touch area reaches into the card's padding, so the title stays where other cards have theirs.
   toggle: { marginVertical: -14, marginRight: -SPACE.sm },
 });
