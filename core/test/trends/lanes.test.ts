@@ -1,4 +1,4 @@
-import { dosesAtCounts, drawChart, laneTable, plateletChart } from '../../src/trends';
+import { dosesAtCounts, drawChart, laneTable, plateletChart, withDosesBefore } from '../../src/trends';
 import { sixYears, TODAY } from '../diaries';
 import { count, daily, diaryOf, MARCH, plan, taken } from '../summary/diary';
 
@@ -73,6 +73,11 @@ describe('steps', () => {
   test('a weekly dose from before the range reaches into it', () => {
     const plans = [{ ...WEEKLY, startDate: '2027-02-26', endDate: '2027-03-04' }];
     expect(rowsOf({ plans, doses: [taken('2027-02-26', 250)] })).toEqual(['250 mg taken: 1 to 4']);
+  });
+
+  test('the logs are read from far enough back for a dose given every 12 weeks', () => {
+    const { plans } = diaryOf({ plans: [plan({ scheduleType: 'everyNDays', intervalDays: 84 })] });
+    expect(withDosesBefore(MARCH, plans).from).toBe('2026-12-07');
   });
 
   test('every romiplostim dose of the six-year diary lies on a step of its own amount', () => {

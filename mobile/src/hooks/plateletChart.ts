@@ -13,7 +13,7 @@ export function usePlateletChart(range: DayRange): PlateletChart | undefined {
   const scale = usePreferences(({ countScale }) => (countScale === 'automatic' ? undefined : countScale));
   const hiddenLanes = usePreferences((preferences) => preferences.hiddenLanes);
   const plans = usePlans();
-  const reach = useMemo(() => withDosesBefore(range), [range]);
+  const reach = useMemo(() => withDosesBefore(range, plans), [range, plans]);
   const records = useRecordsOfEach(['platelets', 'doses', 'pastTreatments', 'bleeds', 'events'], reach);
   // Only the doses of a range that has ended can have been logged after it.
   const scheduledLogs = useDoseLogs(range.to < today ? range : { from: today, to: today });

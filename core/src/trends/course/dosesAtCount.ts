@@ -4,6 +4,7 @@ import {
   lastDayOf,
   pauseOn,
   stepOn,
+  stepsOf,
   type DoseLog,
   type PastTreatment,
   type TreatmentPlan,
@@ -23,7 +24,7 @@ import {
 
 export interface TreatmentRecords {
   plans?: readonly TreatmentPlan[];
-  /** Those made in `withDosesBefore(range)` and those that answer the range's doses. One may be there twice. */
+  /** Those made in `withDosesBefore(range, plans)` and those that answer the range's doses. One may be there twice. */
   doses?: readonly DoseLog[];
   pastTreatments?: readonly PastTreatment[];
 }
@@ -36,9 +37,10 @@ export interface DoseAtCount {
 
 const DAYS_LOOKED_BACK = 28;
 
-/** The days whose dose logs bear on the range's counts. */
-export function withDosesBefore({ from, to }: DayRange): DayRange {
-  return { from: addDays(from, -DAYS_LOOKED_BACK), to };
+/** The days whose dose logs bear on the range: on its counts, or as a step of one of `plans` that reaches into it. */
+export function withDosesBefore({ from, to }: DayRange, plans: readonly TreatmentPlan[] = []): DayRange {
+  const intervals = plans.flatMap(stepsOf).flatMap(({ regimen }) => regimen.intervalDays ?? []);
+  return { from: addDays(from, -Math.max(DAYS_LOOKED_BACK, ...intervals)), to };
 }
 
 /** By plan, and by each record's own clock. A count with no time comes before its day's doses, as blood is drawn first. */
