@@ -13,7 +13,7 @@ import {
   PLATELET_UNIT,
   type FieldsOf,
 } from '../records';
-import { countOf, dayOf, daysBetween, formatDay, formatPartialDate } from '../time';
+import { countOf, dayOf, daysBetween, formatDay, formatPartialDate, type DayRange } from '../time';
 import type { EntryCollection } from './timeline';
 
 export interface EntryWords {
@@ -37,6 +37,12 @@ function duration(minutes: number): string {
   if (minutes === 0) return 'Under a minute';
   const hours = Math.floor(minutes / 60);
   return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`].filter(Boolean).join(' ');
+}
+
+/** One that is still going runs to today. */
+export function bleedDays({ occurredAt, lastDay, ongoing }: FieldsOf<'bleeds'>, today: string): DayRange {
+  const from = dayOf(occurredAt);
+  return { from, to: lastDay ?? (ongoing && today > from ? today : from) };
 }
 
 /** `5 min`, `9 days, until 9 Mar 2027` or `Still going`. Undefined where it is not known. */

@@ -43,3 +43,12 @@ export function planName({ medicationCode, customName }: Medicine): string {
 export function planForm({ medicationCode, form }: Medicine): MedicineForm {
   return findMedication(medicationCode)?.form ?? form ?? 'oral';
 }
+
+const SUPPORTIVE_CLASSES = ['Antibiotic', 'Bisphosphonate', 'Iron', 'Proton pump inhibitor', 'Supplement'];
+
+/** Where not all fit, the list's medicines for ITP come first, then typed names, then the list's supportive ones. */
+export function medicineRank({ medicationCode }: Medicine): number {
+  const listed = findMedication(medicationCode);
+  if (!listed) return 1;
+  return SUPPORTIVE_CLASSES.includes(listed.drugClass) ? 2 : 0;
+}

@@ -1,8 +1,9 @@
 import { caveatRows, recordRows, rowGroup, timelineRows } from '../export/rows';
 import { toCsv, type RowGroup } from '../export/sheet';
 import { planName } from '../medications';
+import { withChosenOnly } from './chosen';
+import { notesOf, timelinesOf } from './parts/treatments';
 import { entriesOf, SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
-import { notesOf, timelinesOf } from './treatments';
 
 function treatmentRows(request: SummaryRequest): RowGroup[] {
   const timelines = timelinesOf(request);
@@ -28,7 +29,8 @@ function treatmentRows(request: SummaryRequest): RowGroup[] {
 }
 
 /** The full export's columns without its ids, for the chosen range and sections alone. */
-export function summaryCsv(request: SummaryRequest): string {
+export function summaryCsv(given: SummaryRequest): string {
+  const request = withChosenOnly(given);
   const { plans } = request.records;
   return toCsv([
     ...caveatRows(request.caveat, request.today),

@@ -1,12 +1,21 @@
-// The summary's pages. They are static, load nothing, and every piece of text passes through `escape`.
+// The summary's pages. Every piece of text passes through `escape`.
 import { escape } from 'html-escaper';
-import { drawChart, type Chart, type ChartLabel, type ChartPath, type Table } from '../trends';
-import type { Figure } from './figures';
-import type { Summary, SummaryBlock } from './model';
-import { PAPER_INKS, paperStyle } from './paper';
+import type { ChartLabel, ChartPath } from '../trends';
+import type { PlacedBlock } from './layout/fill';
+import { CHART_SCALE } from './layout/metrics';
+import type { Figure, PrintedDrawing, SummaryBlock, SummaryTable } from './layout/part';
+import type { Summary } from './model';
+import type { SummaryPage } from './pages';
+import { PAPER_INKS, paperDocument } from './paper';
+import { summaryStyle } from './style';
 
-const CHART_WIDTH = 740;
-const LONGEST_UNBROKEN_LINE = 24;
+function paragraph(className: string, words: string | undefined): string {
+  return words ? `<p class="${className}">${escape(words)}</p>` : '';
+}
+
+function points(length: number): string {
+  return `${length.toFixed(1)}pt`;
+}
 
 function pathSvg({ d, ink, strokeWidth, dash }: ChartPath): string {
   if (!strokeWidth) return `<path d="${d}" fill="${PAPER_INKS[ink]}"/>`;
@@ -19,62 +28,78 @@ function labelSvg({ text, x, y, ink, anchor, strong }: ChartLabel): string {
   return `<text x="${x}" y="${y}" fill="${PAPER_INKS[ink]}" text-anchor="${anchor}" font-weight="${weight}">${escape(text)}</text>`;
 }
 
-function chartSvg(chart: Chart): string {
-  const { width, height, paths, labels } = drawChart(chart, CHART_WIDTH);
+function chartSvg({ width, top, paths, labels, ...drawing }: PrintedDrawing, title: string): string {
+  const height = drawing.height - top;
+  const size = `width="${points(width * CHART_SCALE)}" height="${points(height * CHART_SCALE)}" viewBox="0 ${top} ${width} ${height}"`;
   return [
-    `<svg viewBox="0 0 ${width} ${height}" role="img" aria-label="${escape(chart.title)}" stroke-linecap="round" stroke-linejoin="round">`,
+    `<svg ${size} role="img" aria-label="${escape(title)}" stroke-linecap="round" stroke-linejoin="round">`,
     ...paths.map(pathSvg),
     ...labels.map(labelSvg),
     '</svg>',
   ].join('');
 }
 
-/** The heading is part of the table's head, which is repeated on each page that the table runs on to. */
-function tableHtml({ columns, rows }: Table, heading: string): string {
-  if (rows.length === 0) return heading;
-  // Dates and amounts stay on one line, and whatever the user wrote at length wraps, even inside a word.
-  const isLong = (cell = ''): boolean => cell.split('\n').some((line) => line.length > LONGEST_UNBROKEN_LINE);
-  const starts = columns.map(
-    (_, index) => `<td class="${rows.some((row) => isLong(row[index])) ? 'long' : 'short'}">`,
-  );
-  const head = columns.map((column) => `<th>${escape(column)}</th>`).join('');
-  const body = rows.map(
-    (row) => `<tr>${row.map((cell, index) => `${starts[index]}${escape(cell)}</td>`).join('')}</tr>`,
-  );
-  return `<table><thead><tr><th class="heading" colspan="${columns.length}">${heading}</th></tr><tr>${head}</tr></thead><tbody>${body.join('')}</tbody></table>`;
-}
-
-function blockHtml(block: SummaryBlock): string {
-  const caption = block.caption ? `<p class="quiet caption">${escape(block.caption)}</p>` : '';
-  const heading = `<h2>${escape(block.title)}</h2>${caption}`;
-  return 'chart' in block
-    ? `<section class="chart">${heading}${chartSvg(block.chart)}</section>`
-    : `<section>${tableHtml(block.table, heading)}</section>`;
+/** The title is part of the table's head, which is repeated on each sheet that the table runs on to. */
+function tableHtml({ columns, rows, widths, strong }: SummaryTable, title: string): string {
+  const starts = columns.map((_, column) => (strong.includes(column) ? '<td class="strong">' : '<td>'));
+  const headings = columns.map((heading) => `<th>${escape(heading)}</th>`).join('');
+  return [
+    '<table>',
+    ...widths.map((width) => `<col style="width: ${points(width)}">`),
+    `<thead><tr><th class="heading" colspan="${columns.length}">${title}</th></tr>`,
+    columns.some(Boolean) ? `<tr>${headings}</tr>` : '',
+    '</thead><tbody>',
+    rows
+      .map((row) => `<tr>${row.map((cell, column) => `${starts[column]}${escape(cell)}</td>`).join('')}</tr>`)
+      .join(''),
+    '</tbody></table>',
+  ].join('');
 }
 
 function figureHtml({ label, value, unit, detail }: Figure): string {
-  return `<div><dt>${escape(label)}</dt><dd><b>${escape(value)}</b> <span class="quiet">${escape(unit)}</span></dd><dd>${escape(detail)}</dd></div>`;
+  return `<div><dt>${escape(label)}</dt><dd><b>${escape(value)}</b> <span class="unit">${escape(unit)}</span></dd><dd>${escape(detail)}</dd></div>`;
+}
+
+function blockHtml(block: SummaryBlock): string {
+  const aside = paragraph('aside', 'chart' in block ? block.drawing.heading : block.aside);
+  const title = block.title && `<div class="title"><h2>${escape(block.title)}</h2>${aside}</div>`;
+  const caption = paragraph('caption', block.caption);
+  if ('figures' in block) return `${title}<dl>${block.figures.map(figureHtml).join('')}</dl>`;
+  if ('chart' in block)
+    return `<div class="chart">${title}${chartSvg(block.drawing, block.title)}${caption}</div>`;
+  if (block.table.rows.length === 0) return title + paragraph('none', block.caption);
+  return tableHtml(block.table, title) + caption + (title ? '' : aside);
+}
+
+function bandHtml(blocks: PlacedBlock[]): string {
+  const sections = blocks.map(
+    (block) => `<section style="width: ${points(block.width)}">${blockHtml(block)}</section>`,
+  );
+  return `<div class="band${blocks.length > 1 ? ' pair' : ''}">${sections.join('')}</div>`;
+}
+
+function headerHtml({ title, name, range, facts, splenectomy, caveat }: Summary): string {
+  return `<header>
+<div class="who"><h1>${escape(name)}</h1><div class="range">${paragraph('kind', title)}<p>${escape(range)}</p></div></div>
+<div class="facts">
+${facts.map(({ lead, detail }) => `<p><b>${escape(lead)}</b>, ${escape(detail)}</p>`).join('\n')}
+${splenectomy ? `<p class="splenectomy"><b>${escape(splenectomy)}</b></p>` : ''}
+</div>
+</header>
+${paragraph('caveat', caveat)}`;
+}
+
+function pageHtml(summary: Summary, { label, bands, foot }: SummaryPage, isFirst: boolean): string {
+  const running = `<header class="who">${paragraph('running', `${label} · ${summary.name}`)}${paragraph('range', summary.range)}</header>`;
+  return `<article>
+${isFirst ? headerHtml(summary) : running}
+${bands.map(bandHtml).join('\n')}
+${foot ? `<footer>${paragraph('onward', foot)}${isFirst ? paragraph('provenance', summary.provenance) : ''}</footer>` : ''}
+</article>`;
 }
 
 export function summaryHtml(summary: Summary): string {
-  const { fileName, title, name, range, provenance, caveat, figures, blocks } = summary;
-  return `<!doctype html>
-<html lang="en-GB">
-<head>
-<meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${escape(fileName)}</title>
-<style>${paperStyle(name)}</style>
-</head>
-<body>
-<header>
-<p class="kind">${escape(title)}</p>
-<div class="who"><h1>${escape(name)}</h1><p class="range">${escape(range)}</p></div>
-<p class="quiet">${escape(provenance)}</p>
-</header>
-${caveat ? `<p class="caveat">${escape(caveat)}</p>` : ''}
-${figures.length > 0 ? `<dl>${figures.map(figureHtml).join('')}</dl>` : ''}
-${blocks.map(blockHtml).join('\n')}
-</body>
-</html>`;
+  const { fileName, name, paper, pages } = summary;
+  const body = pages.map((page, index) => pageHtml(summary, page, index === 0)).join('\n');
+  return paperDocument({ title: fileName, paper, style: summaryStyle(name, paper), body });
 }

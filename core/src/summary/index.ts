@@ -1,7 +1,8 @@
 export * from './csv';
-export type { Figure } from './figures';
 export * from './html';
+export type { Figure, SummaryBlock, SummaryTable } from './layout/part';
 export * from './model';
+export { LAST_COUNTS } from './parts/counts';
 export { PAPERS, type Paper } from './paper';
 export {
   checkSummaryChoice,

@@ -1,4 +1,5 @@
 import type { DoseLog } from '../dosing';
+import { bleedDays } from '../entries';
 import {
   checkWith,
   recordDays,
@@ -50,7 +51,10 @@ export interface SummaryRequest extends SummaryOptions {
   profile: ProfileFields;
   /** Present when the device may not hold everything, and says why. */
   caveat?: string;
-  /** Every plan, and at least the records of the other types that reach into the range. More does no harm. */
+  /**
+   * Every plan, and the records of the other types that reach into the range. Background needs every count, event, past
+   * treatment and coming appointment, each plan's last dose, and the doses before `lastCounts`. More does no harm.
+   */
   records: Omit<RecordsByCollection, 'exports'>;
   /** The logs that answer the range's doses, whenever they were made. */
   scheduledLogs: readonly DoseLog[];
@@ -69,13 +73,22 @@ export function checkSummaryChoice(
   return checkWith(shareExportSchema, { rangeStart, rangeEnd, sections });
 }
 
-/** By each entry's own days, oldest first. */
+export function has({ sections }: SummaryRequest, section: SummarySection): boolean {
+  return sections.includes(section);
+}
+
+/** Those that share a day with the range, oldest first. */
 export function entriesOf<C extends Exclude<Collection, 'exports'>>(
-  { records, range }: SummaryRequest,
+  request: SummaryRequest,
   collection: C,
+  range = request.range,
 ): RecordOf<C>[] {
-  return (records[collection] as RecordOf<C>[])
-    .filter((record) => overlaps(recordDays(collection, record), range))
+  const daysOf = (record: RecordOf<C>): DayRange =>
+    collection === 'bleeds'
+      ? bleedDays(record as RecordOf<'bleeds'>, request.today)
+      : recordDays(collection, record);
+  return (request.records[collection] as RecordOf<C>[])
+    .filter((record) => overlaps(daysOf(record), range))
     .map((record) => ({ record, moment: momentOf(whenOf(collection, record)) }))
     .sort((a, b) => a.moment - b.moment)
     .map(({ record }) => record);

@@ -76,7 +76,8 @@ export interface Lane {
   /** The same for every course of the medicine. */
   id: string;
   label: string;
-  isSupportive: boolean;
+  /** From `medicineRank`. */
+  rank: number;
   /** Oldest first. */
   bars: LaneBar[];
   marks: LaneMark[];

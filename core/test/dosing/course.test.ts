@@ -1,5 +1,4 @@
 import {
-  buildSummary,
   calendarDays,
   describeComing,
   describeDoseState,
@@ -15,7 +14,7 @@ import {
   summaryCsv,
 } from '../../src';
 import { timelineRows, wholeTimeline } from '../../src/export/rows';
-import { readCsv, requestOf } from '../summary/diary';
+import { readCsv, requestOf, rowsOf } from '../summary/diary';
 import { makeLog, makePlan, oneDay, regimen } from './support';
 
 const TODAY = '2027-02-10';
@@ -35,8 +34,7 @@ function requestFor(plan) {
   const request = requestOf({}, { range: SPRING });
   return { ...request, records: { ...request.records, plans: [plan] } };
 }
-const summaryRow = (plan) =>
-  (buildSummary(requestFor(plan)).blocks.find(({ title }) => title === 'Treatments') as any).table.rows[0];
+const summaryRow = (plan) => rowsOf(requestFor(plan), 'Treatments in this range')[0];
 
 describe('a plan that varies says so', () => {
   test.each([
@@ -102,8 +100,8 @@ describe('a treatment from before the diary', () => {
   test('is never "0 taken" in the summary', () => {
     expect(summaryRow(taper({ createdAt })).at(-1)).toBe('35 before this diary');
     const asNeeded = course([500], { scheduleType: 'asNeeded', times: [], createdAt });
-    expect(summaryRow(asNeeded).at(-1)).toBe('Began before this diary');
-    expect(summaryRow(taper({ createdAt: '2027-02-08T09:00:00Z' })).at(-1)).toBe('0 taken\n35 not logged');
+    expect(rowsOf(requestFor(asNeeded), 'Current treatment')[0].at(-1)).toBe('Began before this diary');
+    expect(summaryRow(taper({ createdAt: '2027-02-08T09:00:00Z' })).at(-1)).toBe('0 taken, 35 not logged');
   });
 
   test('is not called "not logged" on Today or in its rows', () => {

@@ -7,8 +7,8 @@ import {
   planFromDraft,
   startAgainDraft,
 } from '../../src/dosing';
-import { buildSummary, summaryCsv } from '../../src/summary';
-import { diaryOf, plan, readCsv, requestOf } from '../summary/diary';
+import { summaryCsv } from '../../src/summary';
+import { diaryOf, plan, readCsv, requestOf, rowsOf } from '../summary/diary';
 
 const TODAY = '2027-04-10';
 const NOTES = { note: 'With no dairy', endReason: 'Liver tests' };
@@ -77,9 +77,9 @@ describe('a plan’s note and reason', () => {
   test('the summary and its CSV give the reason only if the plan stopped within the range', () => {
     const shown = (to) => {
       const request = requestOf({ plans: [ranOut] }, { range: { from: '2027-03-01', to } });
-      const { table }: any = buildSummary(request).blocks.find(({ title }) => title === 'Treatments');
+      const [[, regimen]] = rowsOf(request, 'Treatments in this range');
       const row = readCsv(summaryCsv(request)).find(({ Note }) => Note === NOTES.note);
-      return [table.rows[0][1].split('\n').slice(1), row['Why it stopped']];
+      return [regimen.split('\n').slice(1), row['Why it stopped']];
     };
     expect(shown('2027-03-31')).toEqual([
       ['Why it stopped: Liver tests', 'Note: With no dairy'],

@@ -1,7 +1,7 @@
 // Small diaries for the tests of charts, summaries and exports. Every amount is made up.
 import Papa from 'papaparse';
 import { COLLECTIONS, RECORD_TYPES } from '../../src/records';
-import { SUMMARY_SECTIONS } from '../../src/summary';
+import { buildSummary, SUMMARY_SECTIONS } from '../../src/summary';
 
 export const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 export const AWKWARD_NOTES = [
@@ -70,6 +70,21 @@ export function requestOf(given, choice = {}): any {
     scheduledLogs: records.doses,
     ...choice,
   };
+}
+
+export const IN_RANGE_ONLY = {
+  sections: Object.keys(SUMMARY_SECTIONS).filter((name) => name !== 'background'),
+};
+
+export function blocksOf(pages): any[] {
+  return pages.flatMap(({ bands }) => bands.flat());
+}
+
+/** Of the first table with that title, in the appendix if need be. */
+export function rowsOf(request, title): string[][] {
+  const blocks = blocksOf(buildSummary({ ...request, appendix: true }).pages);
+  const rows = blocks.find((block) => block.title === title && block.table)?.table.rows ?? [];
+  return rows.map((row) => row.map((cell) => cell.replaceAll('\u00A0', ' ')));
 }
 
 export function readCsv(text): any[] {

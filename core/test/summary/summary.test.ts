@@ -1,18 +1,22 @@
 import { unescape } from 'html-escaper';
+import { buildSummary, checkSummaryChoice, summaryCsv, summaryHtml } from '../../src/summary';
+import { daysIn } from '../../src/time';
 import {
-  buildSummary,
-  checkSummaryChoice,
-  SUMMARY_SECTIONS,
-  summaryCsv,
-  summaryHtml,
-} from '../../src/summary';
-import { AWKWARD_NOTES, count, daily, MARCH, plan, PROFILE, readCsv, requestOf, taken } from './diary';
+  AWKWARD_NOTES,
+  blocksOf,
+  count,
+  daily,
+  IN_RANGE_ONLY,
+  MARCH,
+  plan,
+  PROFILE,
+  readCsv,
+  requestOf,
+  rowsOf,
+  taken,
+} from './diary';
 
 const htmlOf = (request) => summaryHtml(buildSummary(request));
-const rowsOf = (request, title) =>
-  (
-    buildSummary(request).blocks.find((block) => block.title === title && 'table' in block) as any
-  ).table.rows.map((row) => row.map((cell) => cell.replaceAll('\u00A0', ' ')));
 
 /** One entry of each section on each day, with a number or a note that says which. */
 function everySection(days) {
@@ -43,14 +47,15 @@ function everySection(days) {
   };
 }
 
-test.each(Object.keys(SUMMARY_SECTIONS))(
+test.each(IN_RANGE_ONLY.sections)(
   'with only %s chosen, the files hold nothing of other sections or days',
   (section) => {
     const request = requestOf(everySection(['2027-02-28', '2027-03-15', '2027-04-01']), {
       sections: [section],
+      appendix: true,
     });
     for (const text of [htmlOf(request), summaryCsv(request)]) {
-      expect(text.match(/note-\w+-2027-\d\d-\d\d|\b1315\b|\b1499\b/g)).toEqual([
+      expect([...new Set(text.match(/note-\w+-2027-\d\d-\d\d|\b1315\b|\b1499\b/g))]).toEqual([
         section === 'activity' ? '1315' : `note-${section}-2027-03-15`,
       ]);
       expect(text.includes('Eltrombopag')).toBe(section === 'treatments');
@@ -58,6 +63,34 @@ test.each(Object.keys(SUMMARY_SECTIONS))(
     }
   },
 );
+
+test('notes can be left out of the pages, the appendix and the CSV, which keeps every row', () => {
+  const request = requestOf(everySection(['2027-03-15']), { appendix: true });
+  const without = { ...request, notes: false };
+  expect(htmlOf(without) + summaryCsv(without)).not.toContain('note-');
+  expect(htmlOf(without)).toContain('Notes were left out.');
+  expect(readCsv(summaryCsv(without))).toHaveLength(readCsv(summaryCsv(request)).length);
+});
+
+test('a run of identical doses is one row, which a gap, a change or a note ends', () => {
+  const doses = daysIn(MARCH).flatMap((day, index) => [
+    ...(index === 9 ? [] : [taken(day, index < 20 ? 50 : 25, index === 25 && { note: 'Late' })]),
+    taken(day, 10, { at: `${day}T20:00:00Z`, scheduledTime: '20:00' }),
+  ]);
+  const request = requestOf({ plans: [plan({ times: ['08:00', '20:00'] })], doses });
+  expect(
+    rowsOf(request, 'Dose log').map(([when, number, , , amount]) => `${when}: ${number} × ${amount}`),
+  ).toEqual([
+    '1 Mar 2027 to 9 Mar 2027: 9 × 50 mg',
+    '1 Mar 2027 to 31 Mar 2027: 31 × 10 mg',
+    '11 Mar 2027 to 20 Mar 2027: 10 × 50 mg',
+    '21 Mar 2027 to 25 Mar 2027: 5 × 25 mg',
+    '26 Mar 2027, 08:05: 1 × 25 mg',
+    '27 Mar 2027 to 31 Mar 2027: 5 × 25 mg',
+  ]);
+  expect(readCsv(summaryCsv(request)).filter((row) => row.Record === 'Dose log')).toHaveLength(61);
+  expect(htmlOf(request)).not.toContain('Dose log');
+});
 
 test('the first page gives the name, the range, who entered it, and the latest and lowest counts', () => {
   const platelets = [
@@ -69,11 +102,14 @@ test('the first page gives the name, the range, who entered it, and the latest a
   const summary = buildSummary(requestOf({ platelets }));
   expect(summary).toMatchObject({ name: 'Zoë', range: '1 Mar 2027 to 31 Mar 2027' });
   expect(summary.provenance).toContain('entered by the patient');
-  expect(summary.figures.map(({ label, value, detail }) => [label, value, detail])).toEqual([
-    ['Latest count', '61', '20 Mar 2027'],
-    ['Lowest count', '8', '5 Mar 2027'],
-    ['Highest count', '140', '12 Mar 2027'],
-    ['Bleeds', '0', ''],
+  expect(
+    blocksOf(summary.pages)
+      .flatMap(({ figures = [] }) => figures)
+      .map(({ label, value, detail }) => [label, value, detail]),
+  ).toEqual([
+    ['Latest in range', '61', '20 Mar 2027'],
+    ['Lowest in range', '8', '5 Mar 2027'],
+    ['Highest in range', '140', '12 Mar 2027'],
   ]);
 });
 
@@ -87,15 +123,15 @@ test('a plan changed from 50 mg to 25 mg still shows 50 mg for earlier doses', (
       taken('2027-03-04', undefined, { status: 'missed', unit: undefined }),
     ],
   });
-  expect(rowsOf(request, 'Treatments')).toEqual([
+  expect(rowsOf(request, 'Treatments in this range')).toEqual([
     [
-      'Eltrombopag\noral\nLast day 5 Mar 2027',
+      'Eltrombopag, oral\nLast day 5 Mar 2027',
       '1 Mar 2027: 50 mg daily at 08:00\n3 Mar 2027: 25 mg daily at 08:00',
       '50 mg × 2, 25 mg × 1',
-      '3 taken\n1 missed\n1 not logged',
+      '3 taken, 1 missed, 1 not logged',
     ],
   ]);
-  expect(rowsOf(request, 'Dose log').map((row) => row[3])).toEqual(['50 mg', '50 mg', '25 mg', '']);
+  expect(rowsOf(request, 'Dose log').map((row) => row[4])).toEqual(['50 mg', '25 mg', '']);
   const logs = readCsv(summaryCsv(request)).filter((row) => row.Record === 'Dose log');
   expect(logs.map((row) => row.Amount + row.Unit)).toEqual(['50mg', '50mg', '25mg', '']);
 });
@@ -113,8 +149,8 @@ test('a treatment begun before the range shows the regimen then in force, and no
   const request = requestOf({
     plans: [plan({ ...daily(111), startDate: '2026-06-01', changes, pauses }), ended],
   });
-  expect(rowsOf(request, 'Treatments').map((row) => row.slice(0, 2))).toEqual([
-    ['Eltrombopag\noral\nStarted 1 Jun 2026', '1 Feb 2027: 222 mg daily at 08:00\n30 Mar 2027: Paused'],
+  expect(rowsOf(request, 'Treatments in this range').map((row) => row.slice(0, 2))).toEqual([
+    ['Eltrombopag, oral\nStarted 1 Jun 2026', '1 Feb 2027: 222 mg daily at 08:00\n30 Mar 2027: Paused'],
   ]);
   expect(summaryCsv(request)).not.toMatch(/111|333|2027-04|2027-01|Danazol/);
 });
@@ -139,7 +175,7 @@ describe('an entry belongs to its own day', () => {
 
   test('a 31 March dose taken after midnight is listed in April, and does not read as not logged in March', () => {
     const diary = { plans, doses: [lateDose('2027-03-31', '2027-04-01T00:20:00-04:00')] };
-    expect(rowsOf(requestOf(diary), 'Treatments')[0].at(-1)).toBe('1 taken');
+    expect(rowsOf(requestOf(diary), 'Current treatment')[0].at(-1)).toBe('1 taken');
     expect(rowsOf(requestOf(diary), 'Dose log')).toEqual([]);
     expect(rowsOf(requestOf(diary, { range: APRIL }), 'Dose log')[0]).toContain('31 Mar, 23:00');
   });
@@ -164,8 +200,8 @@ test.each(AWKWARD_NOTES)('%j stays text in the pages and in the CSV', (text) => 
 
 test('an empty range says so under each heading, and its CSV still has the headings', () => {
   const request = requestOf({}, { sections: ['platelets'] });
-  expect(buildSummary(request).blocks).toMatchObject([
-    { title: 'Platelet counts', caption: 'Nothing recorded in this range.' },
+  expect(blocksOf(buildSummary(request).pages)).toMatchObject([
+    { title: 'Platelet counts', caption: 'None recorded in this range.' },
   ]);
   expect(summaryCsv(request)).toBe(
     '\uFEFFRecord,Date,Time,Time zone,Platelet count,Platelet unit,Source,Note\r\n',

@@ -15,7 +15,7 @@ import type { AppliedEdit, RecordEdit, Reversal } from '../data/diary/batch';
 import type { Conflict } from '../data/diary/conflicts';
 import { importDiary, previewImport } from '../data/diary/importing';
 import type { Target } from '../data/diary/write';
-import type { Entry } from '../data/diary/view';
+import type { Entry, LatestQuery } from '../data/diary/view';
 import { dismissNotices } from '../data/sync/status';
 import { thisPlatform } from '../data/thisPlatform';
 import { currentSession, accountManager, useDiaryStore } from './accountManager';
@@ -102,6 +102,13 @@ export async function readEarliest<C extends Collection>(collection: C): Promise
 /** By the day of the due dose that each answers, which is how `dueDoses` wants them. */
 export async function readDoseLogs(range: DayRange): Promise<Entry<'doses'>[]> {
   return currentSession().diary.read('doses', (view) => view.within('doses', range, 'scheduledDay'));
+}
+
+export async function readLatest<C extends Collection>(
+  collection: C,
+  query: LatestQuery<C>,
+): Promise<Entry<C> | null> {
+  return currentSession().diary.read(collection, (view) => view.latest(collection, query));
 }
 
 /** Of what spans days, all that began before the range is read too, since it may reach into it. */

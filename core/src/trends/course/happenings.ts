@@ -1,6 +1,6 @@
-import { describeBleedLength } from '../../entries';
+import { bleedDays, describeBleedLength } from '../../entries';
 import { BLEED_SEVERITIES, BLEED_TYPES, EVENT_TYPES, recordDays, type FieldsOf } from '../../records';
-import { countOf, dayOf, daysBetween, formatPartialDates, isDay, overlaps, type DayRange } from '../../time';
+import { countOf, daysBetween, formatPartialDates, isDay, overlaps, type DayRange } from '../../time';
 import type { Happening } from '../chart';
 
 export interface HappeningRecords {
@@ -10,8 +10,7 @@ export interface HappeningRecords {
 }
 
 function bleedHappening(bleed: FieldsOf<'bleeds'>, today: string): Happening {
-  const from = dayOf(bleed.occurredAt);
-  const to = bleed.lastDay ?? (bleed.ongoing && today > from ? today : from);
+  const { from, to } = bleedDays(bleed, today);
   const label = bleed.lastDay
     ? countOf(daysBetween(from, to) + 1, 'day')
     : (describeBleedLength(bleed) ?? '');

@@ -13,7 +13,7 @@ import {
   type TreatmentPlan,
 } from '../../dosing';
 import { groupBy } from '../../groupBy';
-import { findMedication, medicineKey, planForm, planName, type Medicine } from '../../medications';
+import { medicineKey, medicineRank, planForm, planName, type Medicine } from '../../medications';
 import { recordDays } from '../../records';
 import {
   dayOf,
@@ -39,9 +39,6 @@ const STATE_WORDS: Record<LaneMark['state'] | LaneBar['state'], string> = {
   planned: 'planned',
   recalled: '',
 };
-
-/** These give up their lanes first when not all fit. */
-const SUPPORTIVE_CLASSES = ['Antibiotic', 'Bisphosphonate', 'Iron', 'Proton pump inhibitor', 'Supplement'];
 
 const inOrder = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
@@ -124,21 +121,18 @@ export function treatmentLanes(records: TreatmentRecords, range: DayRange, today
     const shared = lanes.find((lane) => lane.id === id && isFree(lane));
     if (shared) Object.assign(shared, { bars: shared.bars.concat(bars), marks: shared.marks.concat(marks) });
     else {
-      const isSupportive = SUPPORTIVE_CLASSES.includes(
-        findMedication(medicine.medicationCode)?.drugClass ?? '',
-      );
-      lanes.push({ id, label: planName(medicine), isSupportive, bars, marks });
+      lanes.push({ id, label: planName(medicine), rank: medicineRank(medicine), bars, marks });
     }
   }
   for (const { bars } of lanes) bars.sort((a, b) => inOrder(a.from, b.from));
   return lanes;
 }
 
-/** The lanes in the order that they get room: supportive medicines last, and otherwise the latest in use first. */
+/** The lanes in the order that they get room: by rank, and then the latest in use first. */
 export function byClaimToRoom(lanes: Lane[]): Lane[] {
   return lanes
     .map((lane) => ({ lane, last: daysOfLane(lane).to }))
-    .sort((a, b) => Number(a.lane.isSupportive) - Number(b.lane.isSupportive) || inOrder(b.last, a.last))
+    .sort((a, b) => a.lane.rank - b.lane.rank || inOrder(b.last, a.last))
     .map(({ lane }) => lane);
 }
 

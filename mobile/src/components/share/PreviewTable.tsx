@@ -1,4 +1,4 @@
-import type { Table } from '@symptom-diary/core/trends';
+import type { SummaryTable } from '@symptom-diary/core/summary';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedRows } from '@/components/common/PagedRows';
@@ -7,38 +7,36 @@ import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 
-const LONGEST_BESIDE_ITS_HEADING = 24;
+const LONGEST_BESIDE_ITS_HEADING = 28;
+const FIRST_ROWS = 10;
 
-/** A table of the summary with each row's cells stacked, since a page's columns do not fit on a phone. */
-export function PreviewTable({ table: { columns, rows } }: { table: Table }): ReactElement {
+/** A table of the summary with each row's cells flowing, since a page's columns do not fit on a phone. */
+export function PreviewTable({ table: { columns, rows, strong } }: { table: SummaryTable }): ReactElement {
   const styles = useStyles();
+  const cellOf = (cell: string, column: number): ReactElement | false =>
+    cell !== '' && (
+      <Text
+        key={column}
+        variant={strong.includes(column) ? 'label' : 'detail'}
+        style={strong.includes(column) && (column === 0 || !columns[column]) ? styles.lead : styles.cell}
+      >
+        {column > 0 && !!columns[column] && (
+          <Text variant="detail" tone="quiet">
+            {columns[column]}
+            {cell.includes('\n') || cell.length > LONGEST_BESIDE_ITS_HEADING ? '\n' : ' '}
+          </Text>
+        )}
+        {cell}
+      </Text>
+    );
   return (
-    <PagedRows rows={rows} firstPage={5}>
+    <PagedRows rows={rows} firstPage={FIRST_ROWS}>
       {(shown) => (
         <View role="list">
-          {shown.map(([first = '', ...cells], row) => (
-            <View key={row} accessible role="listitem" style={styles.row}>
-              <Text variant="label">
-                {first.split('\n', 1)}
-                <Text variant="detail" tone="quiet">
-                  {first.replace(/^.*/, '')}
-                </Text>
-              </Text>
-              <Inline style={styles.cells}>
-                {cells.map(
-                  (cell, index) =>
-                    cell !== '' && (
-                      <Text key={index} variant="detail" style={styles.cell}>
-                        <Text variant="detail" tone="quiet">
-                          {columns[index + 1]}
-                          {cell.includes('\n') || cell.length > LONGEST_BESIDE_ITS_HEADING ? '\n' : ' '}
-                        </Text>
-                        {cell}
-                      </Text>
-                    ),
-                )}
-              </Inline>
-            </View>
+          {shown.map((cells, row) => (
+            <Inline key={row} accessible role="listitem" style={[styles.row, row > 0 && styles.later]}>
+              {cells.map(cellOf)}
+            </Inline>
           ))}
         </View>
       )}
@@ -47,7 +45,8 @@ export function PreviewTable({ table: { columns, rows } }: { table: Table }): Re
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { gap: 2, paddingVertical: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
-  cells: { alignItems: 'flex-start', columnGap: SPACE.lg, rowGap: 2 },
+  row: { alignItems: 'flex-start', columnGap: SPACE.lg, rowGap: 2 },
+  later: { marginTop: SPACE.sm, paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+  lead: { width: '100%' },
   cell: { maxWidth: '100%' },
 }));

@@ -2,7 +2,6 @@ import {
   countDoses,
   describeEndReason,
   describeLoggedAmount,
-  describeLoggedPlace,
   describeStep,
   doseLogDay,
   earliestDay,
@@ -11,22 +10,14 @@ import {
   ranBeforeDiary,
   type DoseLog,
   type TreatmentPlan,
-} from '../dosing';
-import { timelineIn, type PlanTimeline } from '../export/rows';
-import { planName } from '../medications';
-import { DOSE_STATUSES } from '../records';
-import {
-  addDays,
-  dayOf,
-  daysBetween,
-  formatDay,
-  formatInstant,
-  formatShortDay,
-  isWithin,
-  type DayRange,
-} from '../time';
-import type { Table } from '../trends';
-import { entriesOf, type SummaryRequest } from './request';
+} from '../../dosing';
+import { timelineIn, type PlanTimeline } from '../../export/rows';
+import { planName } from '../../medications';
+import { addDays, daysBetween, formatDay, isWithin, type DayRange } from '../../time';
+import { withoutEmptyColumns } from '../../trends';
+import type { Part } from '../layout/part';
+import { laterTablePart } from '../layout/table';
+import { entriesOf, type SummaryRequest } from '../request';
 
 /** The plans that ran in the range or have a log in it: those still running first, then the latest to end. */
 export function timelinesOf(request: SummaryRequest): PlanTimeline[] {
@@ -43,8 +34,7 @@ function describeTreatment({ plan, steps }: PlanTimeline, range: DayRange): stri
   const routes = new Set(steps.map(({ regimen }) => regimen.route));
   const lastDay = lastDayOf(plan);
   return [
-    planName(plan),
-    [...routes].join(', '),
+    [planName(plan), ...routes].join(', '),
     plan.startDate < (steps[0]?.from ?? range.from) && `Started ${formatDay(plan.startDate)}`,
     lastDay && lastDay <= range.to && lastDay !== plan.startDate && `Last day ${formatDay(lastDay)}`,
   ]
@@ -90,10 +80,11 @@ function describeAmountsTaken(plan: TreatmentPlan, logs: DoseLog[]): string {
   return [...times].map(([amount, count]) => `${amount} × ${count}`.replaceAll(' ', '\u00A0')).join(', ');
 }
 
-function describeCounts(plan: TreatmentPlan, logs: DoseLog[], { range, today }: SummaryRequest): string {
+/** `12 taken, 1 missed` */
+export function describeCounts(plan: TreatmentPlan, { scheduledLogs, range, today }: SummaryRequest): string {
   const { taken, missed, skipped, notLogged, beforeDiary, loggedTwice } = countDoses(
     plan,
-    logs,
+    scheduledLogs,
     range,
     today,
   );
@@ -106,50 +97,34 @@ function describeCounts(plan: TreatmentPlan, logs: DoseLog[], { range, today }: 
   };
   const rest = Object.entries(others).flatMap(([words, count]) => (count > 0 ? `${count} ${words}` : []));
   // "0 taken" would read as never given.
-  if (taken === 0 && ranBeforeDiary(plan, range)) return rest.join('\n') || 'Began before this diary';
-  return [`${taken} taken`, ...rest].join('\n');
+  if (taken === 0 && ranBeforeDiary(plan, range)) return rest.join(', ') || 'Began before this diary';
+  return [`${taken} taken`, ...rest].join(', ');
 }
 
-export function treatmentTable(request: SummaryRequest): Table {
+export function treatmentsPart(request: SummaryRequest): Part | undefined {
   const { range, scheduledLogs } = request;
-  return {
-    columns: ['Treatment', 'Regimen and changes', 'Amounts taken', 'Doses'],
-    rows: timelinesOf(request).map((timeline) => {
-      const { plan } = timeline;
-      const logs = scheduledLogs.filter((log) => log.planId === plan.id && isWithin(doseLogDay(log), range));
-      const notes = notesOf(plan, request);
-      return [
-        describeTreatment(timeline, range),
-        [describeChanges(timeline), describeEndReason(notes), notes.note && `Note: ${notes.note}`]
-          .filter(Boolean)
-          .join('\n'),
-        describeAmountsTaken(plan, logs),
-        describeCounts(plan, logs, request),
-      ];
-    }),
-  };
-}
-
-function describeScheduled({ at, scheduledDate, scheduledTime = '' }: DoseLog): string {
-  if (!scheduledDate) return 'Unscheduled';
-  return scheduledDate === dayOf(at) ? scheduledTime : `${formatShortDay(scheduledDate)}, ${scheduledTime}`;
-}
-
-export function doseTable(request: SummaryRequest): Table {
-  const plans = new Map(request.records.plans.map((plan) => [plan.id, plan]));
-  return {
-    columns: ['Date and time', 'Treatment', 'Status', 'Amount', 'Scheduled', 'Where', 'Note'],
-    rows: entriesOf(request, 'doses').map((log) => {
-      const plan = plans.get(log.planId);
-      return [
-        formatInstant(log.at),
-        plan ? planName(plan) : '',
-        DOSE_STATUSES[log.status],
-        describeLoggedAmount(log, plan) ?? '',
-        describeScheduled(log),
-        describeLoggedPlace(log) ?? '',
-        log.note ?? '',
-      ];
-    }),
-  };
+  const rows = timelinesOf(request).flatMap((timeline) => {
+    const { plan, steps, pauses } = timeline;
+    const logs = scheduledLogs.filter((log) => log.planId === plan.id && isWithin(doseLogDay(log), range));
+    const notes = notesOf(plan, request);
+    const isUnchanged =
+      steps.length === 1 && pauses.length === 0 && !plan.changes?.length && !lastDayOf(plan);
+    // Its row under "Current treatment" has said it all.
+    if (isUnchanged && !notes.note && logs.every(({ amount = plan.dose }) => amount === plan.dose)) return [];
+    const row = [
+      describeTreatment(timeline, range),
+      [describeChanges(timeline), describeEndReason(notes), notes.note && `Note: ${notes.note}`]
+        .filter(Boolean)
+        .join('\n'),
+      describeAmountsTaken(plan, logs),
+      describeCounts(plan, request),
+    ];
+    return [row];
+  });
+  if (rows.length === 0) return undefined;
+  return laterTablePart({
+    title: 'Treatments in this range',
+    noun: 'treatment plan',
+    ...withoutEmptyColumns({ columns: ['Treatment', 'Regimen and changes', 'Amounts taken', 'Doses'], rows }),
+  });
 }

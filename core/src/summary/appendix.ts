@@ -1,18 +1,15 @@
+// The tables of every entry in the range.
 import { describeBleedLength } from '../entries';
 import { RECORD_COLUMNS, type Columns } from '../export/columns';
 import { PLATELET_UNIT, spansDays, whenOf, type FieldsOf } from '../records';
 import { formatPartialDates, formatWhen } from '../time';
-import type { Table } from '../trends';
+import { withoutEmptyColumns, type Table } from '../trends';
+import { doseTable } from './doseRuns';
+import type { Part } from './layout/part';
+import { tablePart } from './layout/table';
 import { entriesOf, SUMMARY_SECTIONS, type SummaryRequest, type SummarySection } from './request';
 
-const WITH_OWN_TABLE = ['treatments', 'wellbeing', 'activity', 'background'] as const;
-
-export type ListedSection = Exclude<SummarySection, (typeof WITH_OWN_TABLE)[number]>;
-
-/** The sections that are printed as a plain list of their entries. */
-export const LISTED_SECTIONS = Object.keys(SUMMARY_SECTIONS).filter((section): section is ListedSection =>
-  WITH_OWN_TABLE.every((other) => other !== section),
-);
+type ListedSection = Exclude<SummarySection, 'treatments' | 'background'>;
 
 const NOT_ON_PAPER = [
   'Platelet unit',
@@ -21,12 +18,13 @@ const NOT_ON_PAPER = [
   'Duration (minutes)',
   'Still going',
   'Until',
+  'Read at',
 ];
 const PAPER_HEADINGS: Record<string, string> = { 'Platelet count': `Count, ${PLATELET_UNIT}` };
 
 /** In words, what the CSV spreads over several columns. */
 const PAPER_COLUMNS: { [C in ListedSection]?: Columns<FieldsOf<C>> } = {
-  bleeds: { Duration: (bleed) => describeBleedLength(bleed) ?? 'Not known' },
+  bleeds: { Length: (bleed) => describeBleedLength(bleed) ?? 'Not known' },
 };
 
 function describeWhen(collection: ListedSection, entry: object): string {
@@ -37,15 +35,12 @@ function describeWhen(collection: ListedSection, entry: object): string {
 }
 
 /** The CSV's columns, less those that would only fill the page. */
-export function entryTable<C extends ListedSection>(request: SummaryRequest, collection: C): Table {
+function entryTable<C extends ListedSection>(request: SummaryRequest, collection: C): Table {
   const { Note, ...exported }: Columns<FieldsOf<C>> = RECORD_COLUMNS[collection];
   const all: Columns<FieldsOf<C>> = { ...exported, ...PAPER_COLUMNS[collection], ...(Note && { Note }) };
   const columns = Object.entries(all).filter(([heading]) => !NOT_ON_PAPER.includes(heading));
   return {
-    columns: [
-      spansDays(collection) ? 'When' : 'Date and time',
-      ...columns.map(([heading]) => PAPER_HEADINGS[heading] ?? heading),
-    ],
+    columns: ['When', ...columns.map(([heading]) => PAPER_HEADINGS[heading] ?? heading)],
     rows: entriesOf(request, collection).map((entry) => [
       describeWhen(collection, entry),
       ...columns.map(([, cell]) => String(cell(entry) ?? '')),
@@ -53,8 +48,13 @@ export function entryTable<C extends ListedSection>(request: SummaryRequest, col
   };
 }
 
-/** Takes the chart's own table, which has a row for each of these days in the same order. */
-export function withWellbeingNotes(request: SummaryRequest, { columns, rows }: Table): Table {
-  const days = entriesOf(request, 'wellbeing');
-  return { columns: [...columns, 'Note'], rows: rows.map((row, index) => [...row, days[index]?.note ?? '']) };
+export function entryParts(request: SummaryRequest): Part[] {
+  return (Object.keys(SUMMARY_SECTIONS) as SummarySection[]).flatMap((section) => {
+    if (section === 'background') return [];
+    const [title, table] =
+      section === 'treatments'
+        ? ['Dose log', doseTable(request)]
+        : [SUMMARY_SECTIONS[section], entryTable(request, section)];
+    return table.rows.length > 0 ? tablePart({ title, noun: 'row', ...withoutEmptyColumns(table) }) : [];
+  });
 }
