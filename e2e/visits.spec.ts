@@ -71,3 +71,25 @@ test('ten weekly blood tests take one form, keep their time when the clocks chan
   await press(diary, 'Undo');
   await expect.poll(times).toEqual([]);
 });
+
+test('the appendix is asked for, and leaving out notes keeps a visit’s questions', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  await api.create('platelets', { takenAt: '2026-12-01', value: 42, source: 'lab', note: 'After a party' });
+  await api.create('appointments', appointment('2026-12-17', 'haematology', 'Can I fly?'));
+  await signIn(page);
+  await press(page, 'Prepare for this visit');
+  await expect(page.getByRole('checkbox', { name: 'Background' })).toBeChecked();
+  await expect(preview(page)).not.toContainText('Appendix');
+  await page.getByRole('switch', { name: 'Appendix' }).click();
+  await expect(preview(page)).toContainText(/Appendix.*After a party/s);
+  await page.getByRole('switch', { name: 'Notes' }).click();
+  await expect(preview(page)).not.toContainText('After a party');
+
+  await press(page, 'Print or save PDF');
+  const printed = page.frameLocator('iframe').locator('body');
+  await expect(printed).toContainText('Can I fly?');
+  await expect(printed).not.toContainText('After a party');
+});
