@@ -64,7 +64,7 @@ test.describe('in the United States', () => {
 
     await press(page, /^Medical card/);
     await expect(group(page, 'Medical card')).toContainText(
-      /Dana.*Age 38.*ITP.*Spleen removed.*Sulfa.*Romiplostim.*Last logged: \d+/,
+      /Dana.*Age 38.*ITP.*Spleen removed.*Sulfa.*Romiplostim.*Last logged: \d+/s,
     );
     await expect(button(page, 'Call (202) 555-0177, Sam (partner)')).toBeVisible();
     await press(page, 'Print or save PDF');

@@ -10,3 +10,8 @@ export const FONTS =
 export function textSize(points: number): number {
   return points;
 }
+
+/** A phone's text needs `maxFontSizeMultiplier` beside it. */
+export function cappedTextSize(points: number, _mostScale: number): number {
+  return points;
+}

@@ -8,3 +8,8 @@ export const FONTS = {
 export function textSize(points: number): number {
   return `${points / 16}rem` as unknown as number;
 }
+
+/** What `maxFontSizeMultiplier` does on a phone. */
+export function cappedTextSize(points: number, mostScale: number): number {
+  return `min(${textSize(points)}, ${points * mostScale}px)` as unknown as number;
+}

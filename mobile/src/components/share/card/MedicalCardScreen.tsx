@@ -16,6 +16,7 @@ import { localPaper } from '@/services/files/paper';
 import { ExportJobStatus } from '../ExportJobStatus';
 import { useExportJob } from '../useExportJob';
 import { Fact } from './Fact';
+import { MedicalTerm } from './MedicalTerm';
 
 export function MedicalCardScreen(): ReactElement {
   const { card, isRead } = useMedicalCard();
@@ -51,9 +52,9 @@ export function MedicalCardScreen(): ReactElement {
         <Stack gap="xs">
           {!!name && <Text variant="title">{name}</Text>}
           {!!age && <Text>{age}</Text>}
-          <Text role="heading" aria-level={2} variant="strong" maxFontSizeMultiplier={1.5}>
+          <MedicalTerm role="heading" aria-level={2}>
             {condition}
-          </Text>
+          </MedicalTerm>
           <Text variant="detail" tone="quiet">
             {about}
           </Text>
