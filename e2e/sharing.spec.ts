@@ -98,6 +98,7 @@ test.describe('read in Auckland', () => {
     await expect(entries(page).filter({ hasText: 'Taken' })).toHaveText([/25 mg/, /50 mg/]);
 
     await chooseMarch(page);
+    await page.getByRole('switch', { name: 'Appendix' }).click();
     const pages = await printedPages(page);
     await expect(pages.locator('tr', { hasText: '23:30' })).toHaveText([
       /^30 Mar 2026, 23:30.*Taken50 mg/,

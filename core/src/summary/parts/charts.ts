@@ -55,7 +55,7 @@ export function rangePart({
   if (!hasEntries(one()) && one().lanes.length === 0) return undefined;
   return chartPart('This range', 'the chart of the range', [
     { chart: () => stretched(one(), 0.7) },
-    { rank: 3, chart: () => stretched(fuller(two), 0.7) },
+    { rank: 1, chart: () => stretched(fuller(two), 0.7) },
     { rank: 5, chart: () => stretched(fuller(two), 0.85) },
     { rank: 8, chart: () => fuller(two) },
     ...[1.15, 1.3].map((factor) => ({ rank: SPARE, chart: () => stretched(fuller(two), factor) })),

@@ -51,14 +51,11 @@ function countTable(counts: Reading[], { records }: SummaryRequest): Table {
   const ranks = new Map(
     [...records.pastTreatments, ...records.plans].map((one) => [planName(one), medicineRank(one)]),
   );
-  const medicines = [
-    ...new Set(
-      [...doses]
-        .reverse()
-        .flat()
-        .map(({ medicine }) => medicine),
-    ),
-  ].sort((a, b) => (ranks.get(a) ?? 0) - (ranks.get(b) ?? 0));
+  const lastSeen = (name: string): number =>
+    doses.map((own) => own.some(({ medicine }) => medicine === name)).lastIndexOf(true);
+  const medicines = [...new Set(doses.flat().map(({ medicine }) => medicine))].sort(
+    (a, b) => (ranks.get(a) ?? 0) - (ranks.get(b) ?? 0) || lastSeen(b) - lastSeen(a) || a.localeCompare(b),
+  );
   // The time gives way to a second medicine, unless it tells two counts apart.
   const needsTimes =
     medicines.length < 2 || new Set(counts.map(({ takenAt }) => dayOf(takenAt))).size < counts.length;

@@ -9,7 +9,6 @@ import {
   lastDayOf,
   pauseOn,
   planStatus,
-  type DoseLog,
   type TreatmentPlan,
 } from '../../dosing';
 import { medicineRank, planName } from '../../medications';
@@ -30,9 +29,11 @@ export function hasStopped(plan: TreatmentPlan, request: SummaryRequest): boolea
   return day === request.today ? planStatus(plan, day) === 'ended' : (lastDayOf(plan) ?? LAST_DAY) <= day;
 }
 
-function describeLastDose(plan: TreatmentPlan, logs: DoseLog[]): string {
-  const taken = logs.filter(({ planId, status }) => planId === plan.id && status === 'taken');
-  if (taken.length === 0) return 'None logged';
+function describeLastDose(plan: TreatmentPlan, request: SummaryRequest): string {
+  const taken = request.records.doses.filter(
+    ({ planId, status }) => planId === plan.id && status === 'taken',
+  );
+  if (taken.length === 0) return has(request, 'background') ? 'None logged' : 'None in this range';
   const last = taken.reduce((latest, log) => (momentOf(log.at) >= momentOf(latest.at) ? log : latest));
   return [describeLoggedAmount(last, plan), formatDay(dayOf(last.at))].filter(Boolean).join(' on ');
 }
@@ -56,16 +57,21 @@ function describeCurrent(plan: TreatmentPlan, request: SummaryRequest): string {
 
 export function currentPart(request: SummaryRequest): Part | undefined {
   if (!has(request, 'treatments')) return undefined;
-  const { plans, doses } = request.records;
+  const { plans } = request.records;
   const day = dayReported(request);
   const stateOf = (plan: TreatmentPlan): string =>
     plan.startDate > day ? ' (not started)' : pauseOn(plan, day) ? ' (paused)' : '';
   const rows = plans
     .filter((plan) => !hasStopped(plan, request))
-    .sort((a, b) => medicineRank(a) - medicineRank(b) || stateOf(a).length - stateOf(b).length)
+    .sort(
+      (a, b) =>
+        medicineRank(a) - medicineRank(b) ||
+        stateOf(a).length - stateOf(b).length ||
+        planName(a).localeCompare(planName(b)),
+    )
     .map((plan) => [
       planName(plan) + stateOf(plan),
-      describeLastDose(plan, doses),
+      describeLastDose(plan, request),
       describeCurrent(plan, request),
       plan.startDate > earliestDay(day, request.range.to) ? '' : describeCounts(plan, request),
     ]);
