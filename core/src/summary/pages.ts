@@ -100,9 +100,11 @@ export function layOut(request: SummaryRequest, header: SummaryHeader, paper: Pa
 
   const ending = describeAppendix(second.rest, request.appendix);
   const titles = second.bands.flat().map(({ title }) => title.replace(', continued', ''));
+  const mayShare = first.rest.length === 0 && first.neededHeight + second.neededHeight <= firstHeight;
+  const only = mayShare ? fillFirst([...opening, ...following]) : undefined;
   const pages: SummaryPage[] =
-    first.rest.length + second.rest.length === 0 && first.neededHeight + second.neededHeight <= firstHeight
-      ? [{ label: 'Page 1', bands: fillFirst([...opening, ...following]).bands, foot: ending }]
+    only?.rest.length === 0
+      ? [{ label: 'Page 1', bands: only.bands, foot: ending }]
       : [
           { label: 'Page 1', bands: first.bands, foot: `On page 2: ${titles.join(' · ')}.` },
           { label: 'Page 2', bands: second.bands, foot: ending },

@@ -94,7 +94,9 @@ describe.each(PAPERS)('on %s', (paper) => {
     for (const { table, aside } of blocksOf(pages)) {
       if (table?.rows.flat().some((cell) => cell.endsWith('…'))) expect(aside).toBeTruthy();
     }
-    expect(summaryHtml(buildSummary(request))).toContain(request.profile.allergies);
+    const html = summaryHtml(buildSummary(request));
+    expect(html).toContain(request.profile.allergies);
+    expect(html).not.toMatch(/Methyl(?!prednisolone)\w*…<\/td>/);
   });
 });
 

@@ -10,7 +10,7 @@ import { pullForExport, usePullOnOpening } from './sync';
 
 type SummaryEntries = Pick<SummaryRequest, 'range' | 'records' | 'scheduledLogs'>;
 
-/** Of the years of doses outside the range, only each running plan's last and those just before the last counts. */
+/** Of the years of doses outside the range, only each running plan's last and those just before the range and its last counts. */
 async function readBackgroundDoses(
   range: DayRange,
   plans: Entry<'plans'>[],
@@ -22,7 +22,7 @@ async function readBackgroundDoses(
     .slice(-LAST_COUNTS);
   const running = plans.filter((plan) => planStatus(plan, localDay(new Date())) === 'active');
   const found = await Promise.all([
-    ...countDays.map((day) => readRecords('doses', withDosesBefore({ from: day, to: day }))),
+    ...[range.from, ...countDays].map((day) => readRecords('doses', withDosesBefore({ from: day, to: day }))),
     ...running.map(({ id, startDate }) =>
       readLatest('doses', {
         since: startDate,

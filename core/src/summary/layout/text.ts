@@ -32,7 +32,7 @@ export function widthOf(text: string, { size, bold }: Font): number {
 }
 
 /** As a browser does it: between words, and inside one only if it is longer than a line. */
-export function wrap(text: string, width: number, font: Font): string[] {
+function wrap(text: string, width: number, font: Font): string[] {
   const lines: string[] = [];
   let [line, used] = ['', 0];
   const endLine = (): void => {
@@ -62,6 +62,9 @@ export function clip(text: string, width: number, font: Font, mostLines: number)
   if (lines.length <= mostLines) return text;
   const last = lines[mostLines - 1]?.trimEnd() ?? '';
   const hasRoom = widthOf(`${last}…`, font) <= width;
-  const shorter = last.includes(' ') ? last.replace(/ +[^ ]*$/, '') : [...last].slice(0, -5).join('');
-  return `${lines.slice(0, mostLines - 1).join('')}${hasRoom ? last : shorter}…`;
+  const kept = hasRoom ? last : last.replace(/ *[^ ]*$/, '');
+  // Text with no spaces, such as Chinese, has no word to drop.
+  const isOneWord = !text.includes(' ');
+  const ending = isOneWord && !hasRoom ? [...last].slice(0, -5).join('') : kept;
+  return `${lines.slice(0, mostLines - 1).join('')}${ending}…`;
 }

@@ -2,7 +2,6 @@ import type { SummaryTable } from '@symptom-diary/core/summary';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedRows } from '@/components/common/PagedRows';
-import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
@@ -34,9 +33,9 @@ export function PreviewTable({ table: { columns, rows, strong } }: { table: Summ
       {(shown) => (
         <View role="list">
           {shown.map((cells, row) => (
-            <Inline key={row} accessible role="listitem" style={[styles.row, row > 0 && styles.later]}>
+            <View key={row} accessible role="listitem" style={[styles.row, row > 0 && styles.later]}>
               {cells.map(cellOf)}
-            </Inline>
+            </View>
           ))}
         </View>
       )}
@@ -45,7 +44,7 @@ export function PreviewTable({ table: { columns, rows, strong } }: { table: Summ
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { alignItems: 'flex-start', columnGap: SPACE.lg, rowGap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: 2 },
   later: { marginTop: SPACE.sm, paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
   lead: { width: '100%' },
   cell: { maxWidth: '100%' },

@@ -107,6 +107,7 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: textSize(96),
+    justifyContent: 'flex-end',
     padding: SPACE.sm,
     borderRadius: RADIUS.row,
     backgroundColor: colors.raised,

@@ -57,7 +57,7 @@ test('acceptance 9: with access to health data refused, the activity chart says 
 
 test('the PDF and then the CSV reach the share sheet, although the first sheet never answers', async () => {
   await launchSignedIn('/share');
-  expect(await screen.findByText('Lowest count')).toBeOnTheScreen();
+  expect(await screen.findByText('Lowest in range')).toBeOnTheScreen();
   await press('Share PDF');
   await sheetsOpened(1);
   expect(sharedText()).toContain('entered by the patient');
