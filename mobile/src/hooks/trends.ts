@@ -11,20 +11,43 @@ import {
   withDosesBefore,
   type Chart,
 } from '@symptom-diary/core/trends';
-import { useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo } from 'react';
 import { useLiveRead } from '@/hooks/liveRead';
 import { useRecords } from '@/hooks/records';
+import { whenIdle } from '@/services/idle';
 import { readEarliest, readRecords } from '@/stores/diary';
 import { logFailure } from '@/stores/failures';
 
 const CHARTED = ['platelets', 'doses', 'bruises', 'petechiae', 'bleeds', 'wellbeing', 'activity'] as const;
 
-/** Brings the last 12 months into memory, so that only All and earlier dates wait for the disk. */
-export async function readChartedYear(today: string): Promise<void> {
-  const range = withDosesBefore(rangeOfSpan('twelveMonths', today));
+/** Brings 12 months into memory, so that a switch to them need not wait for the disk. */
+export async function readChartedYear(today: string, yearsBack = 0): Promise<void> {
+  const range = withDosesBefore(rangeOfSpan('twelveMonths', today, yearsBack));
   // A month that fails here is asked for again by the chart that needs it.
   await Promise.all(CHARTED.map((collection) => readRecords(collection, range))).catch((error) =>
     logFailure('Reading ahead for Trends', error),
+  );
+}
+
+/** Bounds the memory that merely opening Trends can take. */
+const YEARS_READ_AHEAD = 10;
+
+/** While Trends is in front, reads what All and the arrows will need, a year in each idle moment. */
+export function useReadEarlierYears(today: string): void {
+  useFocusEffect(
+    useCallback(() => {
+      let isInFront = true;
+      void (async () => {
+        for (let yearsBack = 1; yearsBack <= YEARS_READ_AHEAD && isInFront; yearsBack++) {
+          await whenIdle();
+          if (isInFront) await readChartedYear(today, yearsBack);
+        }
+      })();
+      return () => {
+        isInFront = false;
+      };
+    }, [today]),
   );
 }
 

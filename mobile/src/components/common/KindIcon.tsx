@@ -1,9 +1,9 @@
 import { KIND_LOOKS, kindMark, type Kind } from '@symptom-diary/core/entries';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useScheme } from '@/hooks/theme';
 import { Icon, type IconName } from './Icon';
+import { Path, Svg } from './svg';
 
 const ICONS: Record<Kind, IconName> = {
   platelets: 'flask-outline',

@@ -2,7 +2,7 @@ import type { DayRange } from '@symptom-diary/core/time';
 import { rangeOfSpan, rangeSince, stepsBackTo, type Span } from '@symptom-diary/core/trends';
 import { useMemo, useState } from 'react';
 import { useToday } from '@/hooks/clock';
-import { useFirstDay } from '@/hooks/trends';
+import { useFirstDay, useReadEarlierYears } from '@/hooks/trends';
 
 type TrendSpan = Span | 'all';
 
@@ -19,6 +19,7 @@ export interface TrendRange {
 export function useTrendRange(): TrendRange {
   const today = useToday();
   const firstDay = useFirstDay();
+  useReadEarlierYears(today);
   const [span, setSpan] = useState<TrendSpan>('threeMonths');
   const [stepsBack, setStepsBack] = useState(0);
   // Apart, so that learning the first day redraws no other span.

@@ -9,7 +9,7 @@ import {
 } from '@symptom-diary/core/trends';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { Path, Svg, SvgText } from '@/components/common/svg';
 import { FONTS } from '@/constants/fonts';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { themedStyles, useColors, useScheme } from '@/hooks/theme';
