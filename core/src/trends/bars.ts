@@ -17,7 +17,7 @@ function clearMarks(plotted: Plotted[], bottom: number): ChartPath[] {
     if (run && daysApart(run[1], point) === 0 && point.x - run[1].x < RING + 2) run[1] = point;
     else runs.push([point, point]);
   }
-  const marks = runs.map(([first, last]) => clearMark(first.x, last.x, bottom + RING / 2));
+  const marks = runs.map(([first, last]) => clearMark(first.x, last.x, bottom));
   return marks.slice(0, 1).map((mark) => ({ ...mark, d: marks.map(({ d }) => d).join('') }));
 }
 
