@@ -1,5 +1,6 @@
 // What the user left out is removed here, once, so that no part of a summary can show it.
 import { planStatus } from '../dosing';
+import { planName } from '../medications';
 import { LAST_DAY } from '../time';
 import { timelinesOf } from './parts/treatments';
 import { entriesOf, has, type SummaryRequest } from './request';
@@ -20,7 +21,8 @@ function chosenRecords(request: SummaryRequest, collection: keyof Records): obje
   if (collection !== 'plans')
     return hasBackground ? request.records[collection] : entriesOf(request, collection);
   const inRange = new Set(timelinesOf(request).map(({ plan }) => plan));
-  return request.records.plans.filter(
+  const byName = [...request.records.plans].sort((a, b) => planName(a).localeCompare(planName(b)));
+  return byName.filter(
     (plan) =>
       inRange.has(plan) ||
       (hasBackground && (has(request, 'pastTreatments') || planStatus(plan, request.today) === 'active')),

@@ -78,6 +78,7 @@ describe.each(PAPERS)('on %s', (paper) => {
     expect(column(page['Current treatment'], 0)).toHaveLength(5);
     expect(column(page['Current treatment'], 0)[0]).toBe('Eltrombopag');
     expect(page['This range'].chart.lanes.map(({ label }) => label)).toContain('Eltrombopag');
+    expect(page['Whole course'].drawing.labels.map(({ text }) => text)).not.toContain('Planned, no log');
   });
 
   test('the fullest diary keeps every part on page 1, and each says what it leaves out', () => {

@@ -65,7 +65,7 @@ export function rangePart({
 
 /** Only where counts lie outside the range, since it would otherwise repeat the chart above it. */
 export function coursePart({ records, range, today, profile }: SummaryRequest): Part | undefined {
-  const { platelets, plans, pastTreatments } = records;
+  const { platelets, pastTreatments } = records;
   const days = platelets.map((count) => recordDay('platelets', count));
   const events = records.events.filter(({ type }) => type === 'splenectomy' || type === 'hospitalStay');
   const from = [
@@ -82,15 +82,13 @@ export function coursePart({ records, range, today, profile }: SummaryRequest): 
     overview: true,
     height: 64,
   };
+  // It has no treatments: years of dose logs are not read, and a plan without them is drawn as never logged.
   const plain = plateletChart({ platelets, events }, options);
   return chartPart('Whole course', 'the chart of the whole course', [
     { rank: 0.3, chart: () => plain },
     { rank: 6, chart: () => stretched(plain, 1.2) },
     { rank: 9, chart: () => stretched(plain, 1.4) },
-    {
-      rank: SPARE + 1,
-      chart: () => stretched(plateletChart({ platelets, events, plans, pastTreatments }, options), 1.4),
-    },
+    { rank: SPARE + 1, chart: () => stretched(plain, 1.7) },
   ]);
 }
 

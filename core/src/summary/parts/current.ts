@@ -63,12 +63,7 @@ export function currentPart(request: SummaryRequest): Part | undefined {
     plan.startDate > day ? ' (not started)' : pauseOn(plan, day) ? ' (paused)' : '';
   const rows = plans
     .filter((plan) => !hasStopped(plan, request))
-    .sort(
-      (a, b) =>
-        medicineRank(a) - medicineRank(b) ||
-        stateOf(a).length - stateOf(b).length ||
-        planName(a).localeCompare(planName(b)),
-    )
+    .sort((a, b) => medicineRank(a) - medicineRank(b) || stateOf(a).length - stateOf(b).length)
     .map((plan) => [
       planName(plan) + stateOf(plan),
       describeLastDose(plan, request),
