@@ -27,7 +27,14 @@ import {
   type PlanFields,
   type ProfileFields,
 } from '../records';
-import { formatDay, formatInstant, formatPartialDate, formatPartialDates, formatWhen } from '../time';
+import {
+  formatDay,
+  formatInstant,
+  formatPartialDate,
+  formatPartialDates,
+  formatTime,
+  formatWhen,
+} from '../time';
 
 /** Text by label, in the order to show. */
 export type Facts = Record<string, string | undefined>;
@@ -90,7 +97,9 @@ function doseFacts(log: DoseLogFields, plans: readonly TreatmentPlan[]): Facts {
   const plan = plans.find(({ id }) => id === log.planId);
   return {
     Medicine: plan && planName(plan),
-    Dose: log.scheduledDate ? `Due ${formatDay(log.scheduledDate)}, ${log.scheduledTime}` : 'Not scheduled',
+    Dose: log.scheduledDate
+      ? `Due ${formatDay(log.scheduledDate)}, ${formatTime(log.scheduledTime ?? '')}`
+      : 'Not scheduled',
     Status: DOSE_STATUSES[log.status],
     Amount: log.amount === undefined ? undefined : formatAmount(log.amount, log.unit),
     When: formatInstant(log.at),

@@ -1,7 +1,7 @@
 // The day's doses across every plan, and a due dose in words.
 import { planForm, planName } from '../medications';
 import { DOSE_STATUSES } from '../records/choices';
-import { dayOf, formatNearDay, formatShortDay, timeOf } from '../time';
+import { dayOf, formatNearDay, formatShortDay, formatTime } from '../time';
 import { isBeforeDiary } from './counts';
 import { doseInstant, dueDoses } from './dueDoses';
 import { earlierUnlogged, recentDays } from './nearby';
@@ -69,18 +69,19 @@ export function describeOccasionOf(
   { date, time }: Pick<PlannedDose, 'date' | 'time'>,
   today: string,
 ): string {
-  return `${formatNearDay(date, today)}, ${time}`;
+  return `${formatNearDay(date, today)}, ${formatTime(time)}`;
 }
 
 /** `today at 08:02`, `on Mon 1 Jun at 08:02` */
 export function describeWhen(at: string, today: string): string {
   const day = formatNearDay(dayOf(at), today);
-  return `${/\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${timeOf(at)}`;
+  return `${/\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${formatTime(at)}`;
 }
 
 /** `Due 08:00 · not logged`, `Taken 08:02 · due 08:00` */
 export function describeDoseState(plan: TreatmentPlan, dose: DueDose, today: string): string {
-  const { log, state, date, time } = dose;
+  const { log, state, date } = dose;
+  const time = formatTime(dose.time);
   if (!log) {
     if (state === 'upcoming') return `Upcoming · ${time}`;
     if (isBeforeDiary(plan, dose)) return `${describeOccasionOf(dose, today)} · before this diary`;
@@ -88,7 +89,7 @@ export function describeDoseState(plan: TreatmentPlan, dose: DueDose, today: str
   }
   if (log.status !== 'taken') return `${DOSE_STATUSES[log.status]} · due ${time}`;
   const day = dayOf(log.at) === date ? '' : `${formatShortDay(dayOf(log.at))}, `;
-  return `Taken ${day}${timeOf(log.at)} · due ${time}`;
+  return `Taken ${day}${formatTime(log.at)} · due ${time}`;
 }
 
 /** Whether a tick alone cannot make the log, because it needs an amount, a site or a location. */

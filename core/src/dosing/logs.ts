@@ -1,7 +1,7 @@
 // A dose log beside its plan: making one, checking it, and putting it in words.
 import { planName } from '../medications';
 import { DOSE_STATUSES, INFUSION_LOCATIONS, refusal, type Checked, type DoseLogFields } from '../records';
-import { dayOf, formatShortDay, toInstant } from '../time';
+import { dayOf, formatShortDay, formatTime, toInstant } from '../time';
 import { formatAmount } from './amounts';
 import { doseLogDay, extraLogs } from './dueDoses';
 import { stepOn } from './steps';
@@ -71,7 +71,7 @@ function describeOccasion(
   if (!log.scheduledDate || (plan && extraLogs(plan, [log, ...others]).includes(log))) {
     return plan && stepOn(plan, day).regimen.scheduleType === 'asNeeded' ? 'As needed' : 'Extra dose';
   }
-  return `Due ${day === dayOf(log.at) ? '' : `${formatShortDay(day)}, `}${log.scheduledTime}`;
+  return `Due ${day === dayOf(log.at) ? '' : `${formatShortDay(day)}, `}${formatTime(log.scheduledTime ?? '')}`;
 }
 
 /**

@@ -1,6 +1,6 @@
 // Plans in words. They repeat what the user entered, and never suggest anything.
 import type { Regimen } from '../records';
-import { countOf, formatDay, LAST_DAY, weekdayName, weekdayOf } from '../time';
+import { countOf, formatDay, formatTime, LAST_DAY, weekdayName, weekdayOf } from '../time';
 import { formatAmount } from './amounts';
 import { lastDayOf, pauseOn, planPhase, stepOn, stepsOf, type Step } from './steps';
 import type { TreatmentPlan } from './types';
@@ -68,7 +68,7 @@ export function groupExceptions({ amounts = [] }: Regimen): ExceptionGroup[] {
 function describeExceptions(regimen: Regimen): string[] {
   return groupExceptions(regimen).map(({ dose, time, weekdays }) => {
     const days = weekdays.length > 0 ? ` on ${listInWords(weekdays.map(weekdayName))}` : '';
-    return `${formatAmount(dose, regimen.unit)}${days}${time ? ` at ${time}` : ''}`;
+    return `${formatAmount(dose, regimen.unit)}${days}${time ? ` at ${formatTime(time)}` : ''}`;
   });
 }
 
@@ -81,7 +81,7 @@ export function describeStep(step: Step): string {
     dose === undefined && ',',
     alternateDose !== undefined && ` and ${formatAmount(alternateDose, unit)}`,
     ` ${describeDays(step)}`,
-    times.length > 0 && ` at ${listInWords(times)}`,
+    times.length > 0 && ` at ${listInWords(times.map(formatTime))}`,
     cycle && `, ${countOf(cycle.onDays, 'day')} on and ${cycle.offDays} off`,
     exceptions.length > 0 && `, but ${exceptions.join('; ')}`,
   ]

@@ -23,6 +23,7 @@ import {
   type PlanPause,
   type Profile,
 } from '../records';
+import { inStandardWording } from '../time';
 
 export type Cell = string | number | undefined;
 
@@ -130,7 +131,8 @@ export const REGIMEN_COLUMNS: Columns<Step & { until?: string }> = {
   Route: ({ regimen }) => regimen.route,
   Schedule: ({ regimen }) => SCHEDULE_TYPES[regimen.scheduleType],
   Regimen: (step) =>
-    describeStep(step) + (step.until && step.until < step.from ? ' (the plan ended before this)' : ''),
+    inStandardWording(() => describeStep(step)) +
+    (step.until && step.until < step.from ? ' (the plan ended before this)' : ''),
   'Days counted from': ({ anchor }) => anchor,
   Until: ({ until }) => until,
 };

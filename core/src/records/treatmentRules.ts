@@ -1,6 +1,6 @@
 // What must hold between the fields of a plan, and of a dose log.
 import { findMedication, type Medicine } from '../medications/list';
-import { LAST_DAY } from '../time';
+import { formatTime, LAST_DAY } from '../time';
 import { broken, obeying, type Problem, type Rule } from './rules';
 import { doseShape, planShape, type DoseLogFields, type PlanFields, type Regimen } from './treatments';
 
@@ -27,7 +27,7 @@ function regimenRules(regimen: Regimen): Rule[] {
   return [
     [type === 'asNeeded' && times.length > 0, 'times', 'An as-needed plan has no times.'],
     [type !== 'asNeeded' && times.length === 0, 'times', 'Add at least one time.'],
-    [repeatedTime !== undefined, 'times', `The time ${repeatedTime} is repeated. Each time can be listed once.`],
+    [repeatedTime !== undefined, 'times', `The time ${formatTime(repeatedTime ?? '')} is repeated. Each time can be listed once.`],
     [type === 'everyNDays' && intervalDays === undefined, 'intervalDays', 'Days between doses is required.'],
     [type !== 'everyNDays' && intervalDays !== undefined, 'intervalDays', 'Days between doses is only for a schedule of every few days.'],
     [type === 'weekly' && weekdays?.length === 0, 'weekdays', 'Choose at least one weekday.'],
@@ -40,7 +40,7 @@ function regimenRules(regimen: Regimen): Rule[] {
     [type === 'asNeeded' && amounts.length > 0, 'amounts', 'An as-needed plan has one amount.'],
     ...amounts.flatMap(({ weekday, time }, index): Rule[] => [
       [weekday === undefined && time === undefined, `amounts.${index}`, 'A different amount needs a weekday or a time.'],
-      [time !== undefined && !times.includes(time), `amounts.${index}.time`, `A different amount is set for ${time}, which is not one of the times.`],
+      [time !== undefined && !times.includes(time), `amounts.${index}.time`, `A different amount is set for ${formatTime(time ?? '')}, which is not one of the times.`],
     ]),
   ];
 }

@@ -2,7 +2,7 @@
 import { doseInstant, nextDoses, occasionOf, type DoseLog, type TreatmentPlan } from '../dosing';
 import { groupBy } from '../groupBy';
 import { MOST_TIMES, type FieldsOf } from '../records';
-import { addDays, dayOf, formatNearDay, localDay, localMoment, timeOf, toInstant } from '../time';
+import { addDays, dayOf, formatNearDay, formatTime, localDay, localMoment, timeOf, toInstant } from '../time';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
 const MOST_REMINDERS = 60;
@@ -60,7 +60,7 @@ function doseReminders({ plans, logs }: ReminderSources, sinceMs: number): Remin
       id: `dose-${date}-${time}`,
       at: doseInstant(date, time).getTime(),
       title: 'Diary reminder',
-      body: `Check your diary for ${time}.`,
+      body: `Check your diary for ${formatTime(time)}.`,
       target: { kind: 'dose', date, time, ...(doses.length === 1 && { planId }) },
     };
   }).sort(soonestFirst);
@@ -91,7 +91,7 @@ function appointmentReminder({ id, at, reminder }: Appointment): Reminder {
     at: ringsAt.getTime(),
     title: 'Appointment reminder',
     // Android may deliver an hour late, so the text gives the time and not how long is left.
-    body: `${formatNearDay(dayOf(here), localDay(ringsAt))} at ${timeOf(here)}. The details are in your diary.`,
+    body: `${formatNearDay(dayOf(here), localDay(ringsAt))} at ${formatTime(here)}. The details are in your diary.`,
     target: { kind: 'appointment', id, day: dayOf(at) },
   };
 }

@@ -9,7 +9,7 @@ import {
 import { isDoseDay } from '../dosing/schedule';
 import { planName } from '../medications';
 import { DOSE_STATUSES } from '../records';
-import { dayOf, daysBetween, daysIn, formatInstant, formatShortDay } from '../time';
+import { dayOf, daysBetween, daysIn, formatInstant, formatShortDay, formatTime } from '../time';
 import { formatRange, type Table } from '../trends';
 import { entriesOf, type SummaryRequest } from './request';
 
@@ -23,7 +23,8 @@ interface Run {
 
 function describeScheduled({ at, scheduledDate, scheduledTime = '' }: DoseLog): string {
   if (!scheduledDate) return 'Unscheduled';
-  return scheduledDate === dayOf(at) ? scheduledTime : `${formatShortDay(scheduledDate)}, ${scheduledTime}`;
+  const time = formatTime(scheduledTime);
+  return scheduledDate === dayOf(at) ? time : `${formatShortDay(scheduledDate)}, ${time}`;
 }
 
 /** A day not logged or paused ends a run, which would otherwise read as unbroken. */

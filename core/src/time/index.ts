@@ -1,4 +1,5 @@
 export * from './ages';
+export * from './conventions';
 export * from './days';
 export * from './instants';
 export * from './partialDates';

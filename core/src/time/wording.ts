@@ -1,4 +1,5 @@
 // Dates in words, made from their text: Intl differs between phones, and a zone could shift the day.
+import { conventions } from './conventions';
 import { addDays, weekdayOf } from './days';
 import { dayOf, timeOf } from './instants';
 
@@ -35,14 +36,32 @@ export function weekdayName(weekday: number): string {
   return WEEKDAYS[weekday - 1] ?? '';
 }
 
-/** `31 Mar` */
-export function formatShortDay(day: string): string {
-  return `${+day.slice(8, 10)} ${monthName(day).slice(0, 3)}`;
+/** `20:00` or `8:00 PM`, of an `HH:mm` or an instant. Empty for a date, which has no time. */
+export function formatTime(when: string): string {
+  const time = when[2] === ':' ? when : timeOf(when);
+  if (!time || !conventions().hour12) return time;
+  const hour = +time.slice(0, 2);
+  // A line must not break before the half of the day.
+  return `${hour % 12 || 12}${time.slice(2)}\u00A0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** `31 Mar 2027` */
+function dayAndMonth(day: string, month: string): string {
+  const date = +day.slice(8, 10);
+  return conventions().monthFirst ? `${month} ${date}` : `${date} ${month}`;
+}
+
+function joinDate(...parts: string[]): string {
+  return parts.join(conventions().monthFirst ? ', ' : ' ');
+}
+
+/** `31 Mar` or `Mar 31` */
+export function formatShortDay(day: string): string {
+  return dayAndMonth(day, monthName(day).slice(0, 3));
+}
+
+/** `31 Mar 2027` or `Mar 31, 2027` */
 export function formatDay(day: string): string {
-  return `${formatShortDay(day)} ${day.slice(0, 4)}`;
+  return joinDate(formatShortDay(day), day.slice(0, 4));
 }
 
 /** `March 2027` */
@@ -50,9 +69,9 @@ export function formatMonth(month: string): string {
   return `${monthName(month)} ${month.slice(0, 4)}`;
 }
 
-/** `Wednesday 31 March 2027` */
+/** `Wednesday 31 March 2027` or `Wednesday, March 31, 2027` */
 export function formatLongDay(day: string): string {
-  return `${weekdayName(weekdayOf(day))} ${+day.slice(8, 10)} ${formatMonth(day)}`;
+  return joinDate(weekdayName(weekdayOf(day)), dayAndMonth(day, monthName(day)), day.slice(0, 4));
 }
 
 /** `Today`, `Yesterday`, `Tomorrow`, `Wed 31 Mar`, or `31 Mar 2026` in another year. */
@@ -61,12 +80,12 @@ export function formatNearDay(day: string, today: string): string {
   if (day === addDays(today, -1)) return 'Yesterday';
   if (day === addDays(today, 1)) return 'Tomorrow';
   if (day.slice(0, 4) !== today.slice(0, 4)) return formatDay(day);
-  return `${weekdayName(weekdayOf(day)).slice(0, 3)} ${formatShortDay(day)}`;
+  return joinDate(weekdayName(weekdayOf(day)).slice(0, 3), formatShortDay(day));
 }
 
 /** `31 Mar 2027, 23:30`, as the clock stood where it was entered. */
 export function formatInstant(instant: string): string {
-  return `${formatDay(dayOf(instant))}, ${timeOf(instant)}`;
+  return `${formatDay(dayOf(instant))}, ${formatTime(instant)}`;
 }
 
 /** `1 log`, `5 logs` */

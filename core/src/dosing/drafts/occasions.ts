@@ -1,5 +1,5 @@
 // Which dose a log answers: those that the dose form offers, and when it has to ask.
-import { addDays, dayOf, isWithin, localDay, type DayRange } from '../../time';
+import { addDays, dayOf, formatTime, isWithin, localDay, type DayRange } from '../../time';
 import { describeOccasionOf, describeWhen, occasionOf } from '../agenda';
 import { doseInstant, dueDoses, logsOfDose } from '../dueDoses';
 import { answerableDoses, nearestDose } from '../nearby';
@@ -144,9 +144,9 @@ export function alreadyLogged(
   return dueDoses(plan, logs, { from: day, to: day }, today)
     .flatMap(({ log, ...dose }) => {
       if (log?.status === 'taken')
-        return `The ${dose.time} dose is already logged as taken ${describeWhen(log.at, today)}.`;
+        return `The ${formatTime(dose.time)} dose is already logged as taken ${describeWhen(log.at, today)}.`;
       return log && occasionOf(dose) === chosen
-        ? `The ${dose.time} dose is already logged as ${log.status}.`
+        ? `The ${formatTime(dose.time)} dose is already logged as ${log.status}.`
         : [];
     })
     .join(' ');

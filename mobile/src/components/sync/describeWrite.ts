@@ -2,7 +2,7 @@ import { describePlan, logLabel } from '@symptom-diary/core/dosing';
 import { describeEntry } from '@symptom-diary/core/entries';
 import { planName } from '@symptom-diary/core/medications';
 import { whenOf, type FieldsOf } from '@symptom-diary/core/records';
-import { timeOf } from '@symptom-diary/core/time';
+import { formatTime } from '@symptom-diary/core/time';
 import type { Entry } from '@/hooks/records';
 import type { Write } from '@/stores/diary';
 
@@ -22,5 +22,5 @@ export function describeWrite(write: Write, plans: Entry<'plans'>[], today: stri
   }
   const entry = fields as FieldsOf<typeof collection>;
   const { title, detail, note } = describeEntry(collection, entry);
-  return [timeOf(whenOf(collection, entry)), title, detail, note].filter(Boolean).join(' · ');
+  return [formatTime(whenOf(collection, entry)), title, detail, note].filter(Boolean).join(' · ');
 }

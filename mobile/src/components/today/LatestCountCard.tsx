@@ -1,5 +1,5 @@
 import { formatCount, PLATELET_SOURCES, PLATELET_UNIT } from '@symptom-diary/core/records';
-import { dayOf, formatNearDay, timeOf } from '@symptom-diary/core/time';
+import { dayOf, formatNearDay, formatTime } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/clock';
@@ -18,7 +18,7 @@ import { addEntry, openEntry } from '@/components/diary/entries/kinds';
 function Count({ count }: { count: Entry<'platelets'> }): ReactElement {
   const today = useToday();
   const day = dayOf(count.takenAt);
-  const when = [formatNearDay(day, today), timeOf(count.takenAt)].filter(Boolean).join(', ');
+  const when = [formatNearDay(day, today), formatTime(count.takenAt)].filter(Boolean).join(', ');
   return (
     <Touchable onPress={() => openEntry('platelets', count.id, day)} style={styles.count}>
       <View style={styles.words}>

@@ -1,4 +1,4 @@
-import { formatDay } from '@symptom-diary/core/time';
+import { formatDay, formatTime } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
@@ -15,7 +15,7 @@ export function PickerButton({
   onOpen,
 }: PickerProps & { onOpen: () => void }): ReactElement {
   const field = useFieldStyles();
-  const words = value && mode === 'date' ? formatDay(value) : value || 'Choose';
+  const words = value ? (mode === 'date' ? formatDay : formatTime)(value) : 'Choose';
   return (
     <Touchable
       aria-label={label}

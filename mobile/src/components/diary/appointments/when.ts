@@ -1,7 +1,7 @@
-import { formatNearDay } from '@symptom-diary/core/time';
+import { formatNearDay, formatTime } from '@symptom-diary/core/time';
 import type { DiaryItem } from '@/hooks/timeline';
 
 /** `Tomorrow, 09:00` */
 export function appointmentTime({ day, time }: DiaryItem, today: string): string {
-  return `${formatNearDay(day, today)}, ${time}`;
+  return `${formatNearDay(day, today)}, ${formatTime(time)}`;
 }

@@ -1,5 +1,6 @@
 import { describeDoseLog, doseLogDay } from '@symptom-diary/core/dosing';
 import { describeEntry, type EntryWords } from '@symptom-diary/core/entries';
+import { formatTime } from '@symptom-diary/core/time';
 import { memo, type ReactElement } from 'react';
 import { useDoseLogs, usePlans } from '@/hooks/records';
 import type { DiaryItem } from '@/hooks/timeline';
@@ -23,7 +24,7 @@ function WordedRow({ item, words, bare, when }: EntryRowProps & { words: EntryWo
       bare={bare}
       kind={collection}
       title={words.title}
-      aside={when ? undefined : time}
+      aside={when ? undefined : formatTime(time)}
       detail={[when, words.detail].filter(Boolean).join(' · ')}
       onPress={() => openEntry(collection, record.id, day)}
     >

@@ -1,5 +1,6 @@
 import { describeOccasionOf, timeableLines } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
+import { formatTime } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
@@ -37,7 +38,8 @@ export function DoseGroupRows({ group, today }: { group: Group; today: string })
   return (
     <Stack role="group" aria-label={`Doses: ${name}`} style={styles.group}>
       <Text role="heading" aria-level={3} variant="strong">
-        {group.date === today ? group.time : name} <Text tone="quiet">· {lines.length}&nbsp;doses</Text>
+        {group.date === today ? formatTime(group.time) : name}{' '}
+        <Text tone="quiet">· {lines.length}&nbsp;doses</Text>
       </Text>
       {tickable.length > 0 ? (
         <Button

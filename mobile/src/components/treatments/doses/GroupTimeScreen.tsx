@@ -8,7 +8,7 @@ import {
   type GroupTimeDraft,
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
-import { countOf, timeOf, toInstant } from '@symptom-diary/core/time';
+import { countOf, formatTime, toInstant } from '@symptom-diary/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
@@ -26,7 +26,7 @@ function optionOf({ plan, dose }: Group['lines'][number]): [string, string] {
   const amount = (dose.log && describeLoggedAmount(dose.log, plan)) ?? describePlannedAmount(dose);
   return [
     plan.id,
-    `${planName(plan)} ${amount} · ${dose.log ? `taken ${timeOf(dose.log.at)}` : 'not logged'}`,
+    `${planName(plan)} ${amount} · ${dose.log ? `taken ${formatTime(dose.log.at)}` : 'not logged'}`,
   ];
 }
 
@@ -47,7 +47,7 @@ function GroupTimeForm({ group }: { group: Group }): ReactElement {
       const applied = await applyEdits(
         logs.map((log) => ({ ...log, collection: 'doses', id: log.opened?.id ?? newId() })),
       );
-      showUndoable(`${countOf(logs.length, 'dose')} taken at ${timeOf(logs[0]!.fields.at)}`, applied);
+      showUndoable(`${countOf(logs.length, 'dose')} taken at ${formatTime(logs[0]!.fields.at)}`, applied);
       return true;
     },
   });

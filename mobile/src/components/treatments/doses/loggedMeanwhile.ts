@@ -8,7 +8,7 @@ import {
   type PlannedDose,
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
-import { localDay } from '@symptom-diary/core/time';
+import { formatTime, localDay } from '@symptom-diary/core/time';
 import { useDoseLogs, type Entry } from '@/hooks/records';
 import { confirm } from '@/components/common/questions';
 
@@ -40,7 +40,7 @@ export function useLogsAnswering(plan: Plan, dose: PlannedDose): Log[] | undefin
 }
 
 export function describeLogged({ scheduledTime, status, at }: DoseLog): string {
-  const dose = scheduledTime ? `The ${scheduledTime} dose` : 'A dose';
+  const dose = scheduledTime ? `The ${formatTime(scheduledTime)} dose` : 'A dose';
   const when = status === 'taken' ? ` ${describeWhen(at, localDay(new Date()))}` : '';
   return `${dose} is already logged as ${status}${when}.`;
 }

@@ -1,4 +1,5 @@
 import { BLANK_EXCEPTION } from '@symptom-diary/core/dosing';
+import { formatTime } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
@@ -15,7 +16,7 @@ export function ExceptionRows({ form }: PlanFormProps): ReactElement {
   const { exceptions, times, unit } = form.values;
   const timeOptions = [
     [ANY_TIME, 'Any time'] as const,
-    ...times.filter(({ time }) => time).map(({ key, time }) => [key, time] as const),
+    ...times.filter(({ time }) => time).map(({ key, time }) => [key, formatTime(time)] as const),
   ];
   return (
     <Stack>

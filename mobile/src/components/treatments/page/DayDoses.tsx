@@ -1,5 +1,5 @@
 import { describeDoseLog, occasionOf, type CalendarDay } from '@symptom-diary/core/dosing';
-import { formatLongDay, timeOf } from '@symptom-diary/core/time';
+import { formatLongDay, formatTime } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
 import { SyncBadge } from '@/components/common/Badge';
@@ -31,7 +31,7 @@ export function DayDoses({ plan, day, today }: DayDosesProps): ReactElement {
         <Row
           key={log.id}
           bare
-          title={timeOf(log.at)}
+          title={formatTime(log.at)}
           detail={describeDoseLog(log, plan, answers).detail}
           onPress={() => openLog(log)}
         >
