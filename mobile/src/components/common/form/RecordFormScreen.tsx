@@ -3,11 +3,11 @@ import { RECORD_TYPES, whenOf, type Collection } from '@symptom-diary/core/recor
 import { dayOf, formatPartialDate } from '@symptom-diary/core/time';
 import { useState, type ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
-import { deleteRecord } from '@/stores/diary';
+import { applyEdits } from '@/stores/diary';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { confirm } from '../questions';
-import { showSaved } from '../toast';
+import { showUndoable } from '../showUndoable';
 import { FailedNotice } from './FailedNotice';
 import { FormScreen, type FormScreenProps } from './FormScreen';
 import type { FormStatus } from './useCheckedForm';
@@ -60,8 +60,8 @@ export function RecordFormScreen({
       destructive: true,
     });
     if (!sure) return false;
-    await deleteRecord(collection, id, base ?? undefined);
-    showSaved('Deleted');
+    const applied = await applyEdits([{ collection, id, opened: base ?? undefined }]);
+    showUndoable('Deleted', applied, { label: 'Undo', done: 'Put back' });
     return true;
   }
 
