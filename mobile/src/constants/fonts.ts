@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 // The build embeds the files (expo-font's plugin). Android names a font by its file, iOS by its PostScript name.
 export const FONTS =
@@ -6,12 +6,17 @@ export const FONTS =
     ? { regular: 'Inter-Regular', strong: 'Inter-SemiBold', icons: 'Ionicons' }
     : { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', icons: 'Ionicons' };
 
-/** A size that follows the user's text setting. Phones scale plain numbers themselves. */
-export function textSize(points: number): number {
+/** A font size or line height. Phones scale these themselves. */
+export function typeSize(points: number): number {
   return points;
 }
 
-/** A phone's text needs `maxFontSizeMultiplier` beside it. */
-export function cappedTextSize(points: number, _mostScale: number): number {
-  return points;
+/** Undoes `typeSize`. */
+export function pointsOf(size: number): number {
+  return size;
+}
+
+/** A box's width or height that follows the user's text setting. Not for fonts. */
+export function textSize(points: number): number {
+  return points * PixelRatio.getFontScale();
 }

@@ -5,11 +5,14 @@ export const FONTS = {
 };
 
 /** In rem, to follow the browser's text setting. React Native's types know only numbers. */
-export function textSize(points: number): number {
+export function typeSize(points: number): number {
   return `${points / 16}rem` as unknown as number;
 }
 
-/** What `maxFontSizeMultiplier` does on a phone. */
-export function cappedTextSize(points: number, mostScale: number): number {
-  return `min(${textSize(points)}, ${points * mostScale}px)` as unknown as number;
+export function pointsOf(size: number | string): number {
+  return typeof size === 'string' ? parseFloat(size) * 16 : size;
+}
+
+export function textSize(points: number): number {
+  return typeSize(points);
 }

@@ -1,8 +1,8 @@
 import type { TextStyle } from 'react-native';
-import { FONTS, textSize } from './fonts';
+import { FONTS, typeSize } from './fonts';
 
 function step(size: number, lineHeight: number, fontFamily: string, rest?: TextStyle): TextStyle {
-  return { fontFamily, fontSize: textSize(size), lineHeight: textSize(lineHeight), ...rest };
+  return { fontFamily, fontSize: typeSize(size), lineHeight: typeSize(lineHeight), ...rest };
 }
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles, useColors } from '@/hooks/theme';
 import { Icon, type IconName } from './Icon';
 import { Text, TONES, type Tone } from './Text';
@@ -35,6 +36,7 @@ interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, compact, busy, disabled, style } = props;
   const styles = useStyles();
+  const { isCrowded } = useTextScale();
   const colors = useColors();
   const tone = LABEL_TONES[variant];
   return (
@@ -44,13 +46,19 @@ export function Button(props: ButtonProps): ReactElement {
       aria-expanded={props['aria-expanded']}
       disabled={disabled}
       onPress={() => !busy && onPress()}
-      style={[styles.button, styles[variant], compact ? styles.compact : styles.full, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        compact ? styles.compact : styles.full,
+        isCrowded && styles.plain,
+        style,
+      ]}
     >
       {variant === 'primary' && (
         <LinearGradient colors={[colors.gold, colors.goldDeep]} style={StyleSheet.absoluteFill} />
       )}
       {busy && <ActivityIndicator aria-hidden color={colors[TONES[tone]]} />}
-      {!busy && icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}
+      {!busy && (!isCrowded || compact) && icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}
       <Text variant={compact ? 'label' : 'strong'} tone={tone} centred style={styles.label}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { CoverWhileAway } from './SwitcherCover';
@@ -51,12 +52,16 @@ interface DialogProps {
 
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { isCrowded } = useTextScale();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
       <AboveKeyboard style={[styles.centre, { marginTop: insets.top }]}>
         <View style={styles.panel} onAccessibilityEscape={onClose}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isCrowded && styles.narrowEdges]}
+          >
             <Stack gap="sm" style={styles.words}>
               <Text role="heading" aria-level={2} variant="heading">
                 {title}
@@ -86,5 +91,6 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
   },
   content: { gap: SPACE.md, padding: SPACE.xl },
+  narrowEdges: { paddingHorizontal: SPACE.md },
   words: { marginBottom: SPACE.sm },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Stack';
@@ -25,9 +26,10 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = 'gold', icon, children }: NoticeProps): ReactElement {
   const styles = useStyles();
+  const { isCrowded } = useTextScale();
   return (
     <View style={[styles.notice, styles[tone]]}>
-      <Icon name={icon ?? ICONS[tone]} size={20} tone={tone} />
+      {!isCrowded && <Icon name={icon ?? ICONS[tone]} size={20} tone={tone} />}
       <View style={styles.words}>
         <View accessible {...(tone === 'danger' && { role: 'alert', 'aria-live': 'assertive' })}>
           {!!title && <Text variant="label">{title}</Text>}

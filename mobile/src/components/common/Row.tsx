@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { KindIcon } from './KindIcon';
@@ -31,10 +32,20 @@ export interface RowProps {
 export function Row(props: RowProps): ReactElement {
   const { title, detail, aside, icon, kind, danger, bare, onPress, trailing, children, testID } = props;
   const styles = useStyles();
+  const { isCrowded } = useTextScale();
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame testID={testID} {...(onPress && { onPress })} style={[styles.row, !bare && styles.ground]}>
-      {(kind ?? icon) && (
+    <Frame
+      testID={testID}
+      {...(onPress && { onPress })}
+      style={[
+        styles.row,
+        !bare && styles.ground,
+        isCrowded && styles.close,
+        isCrowded && !bare && styles.narrowEdges,
+      ]}
+    >
+      {!isCrowded && (kind ?? icon) && (
         <View style={styles.icon}>
           {kind ? (
             <KindIcon kind={kind} />
@@ -77,6 +88,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.cardEdge,
     backgroundColor: colors.card,
   },
+  close: { gap: SPACE.xs },
+  narrowEdges: { paddingLeft: SPACE.md, paddingRight: SPACE.sm },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   icon: { alignSelf: 'flex-start', marginVertical: 2 },
   title: { minWidth: 0, maxWidth: '100%', flexGrow: 1, flexShrink: 1, flexBasis: textSize(110) },

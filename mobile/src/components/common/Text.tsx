@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { Text as PlainText, type TextProps as PlainTextProps } from 'react-native';
 import type { Colors } from '@/constants/colors';
 import { TYPE } from '@/constants/typography';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
+import { EnlargedText } from './EnlargedText';
 
 export const TONES = {
   normal: 'text',
@@ -29,9 +31,9 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const styles = useStyles();
-  return (
-    <PlainText {...rest} style={[styles[variant], styles[TONES[tone]], centred && styles.centred, style]} />
-  );
+  const { scale } = useTextScale();
+  const Words = scale > 1 ? EnlargedText : PlainText;
+  return <Words {...rest} style={[styles[variant], styles[TONES[tone]], centred && styles.centred, style]} />;
 }
 
 const useStyles = themedStyles((colors) => ({

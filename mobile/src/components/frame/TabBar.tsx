@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { COLUMN, SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -15,8 +16,13 @@ const TABS = [
   { route: 'settings', label: 'Settings', icon: 'settings' },
 ] as const;
 
+/** What the five labels need side by side at normal size, with their gaps. */
+const LABELS_WIDTH = 232;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { scale } = useTextScale();
+  const mostGrowth = useWindowDimensions().width / LABELS_WIDTH;
   const current = state.routes[state.index]?.name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -32,11 +38,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               accessibilityLargeContentTitle={label}
               aria-selected={selected}
               onPress={() => navigation.navigate(route)}
-              style={styles.tab}
+              style={[styles.tab, scale > 1 && styles.asWideAsLabel]}
             >
               <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
-              {/* Five labels cannot grow in one line. As in iOS's own bar, they keep their size. */}
-              <Text variant="tag" tone={tone} allowFontScaling={false} style={styles.label}>
+              <Text variant="tag" tone={tone} maxFontSizeMultiplier={mostGrowth} style={styles.label}>
                 {label}
               </Text>
             </Touchable>
@@ -51,5 +56,6 @@ const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.page },
   tabs: { ...COLUMN, flexDirection: 'row' },
   tab: { flexGrow: 1, flexBasis: 64, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
-  label: { fontSize: 11, lineHeight: 15, letterSpacing: -0.1 },
+  asWideAsLabel: { flexBasis: 'auto', paddingVertical: SPACE.xs },
+  label: { letterSpacing: -0.1 },
 }));

@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PALETTES } from '@/constants/colors';
+import { TextScaleContext, useDeviceTextScale } from '@/hooks/textScale';
 import { SchemeContext } from '@/hooks/theme';
 import { usePreferences } from '@/stores/preferences';
 
@@ -21,11 +22,14 @@ export function Theme({ children }: { children: ReactNode }): ReactElement {
   // What shows behind the app while it rotates or the keyboard moves.
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 
+  const textScale = useDeviceTextScale();
   return (
     <SchemeContext value={scheme}>
       <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <View style={{ flex: 1, backgroundColor: page }}>{children}</View>
+        <View style={{ flex: 1, backgroundColor: page }}>
+          <TextScaleContext value={textScale}>{children}</TextScaleContext>
+        </View>
       </ThemeProvider>
     </SchemeContext>
   );

@@ -8,7 +8,6 @@ import { showToast } from '@/components/common/toast';
 import { textSize } from '@/constants/fonts';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
-import { MedicalTerm } from './MedicalTerm';
 
 function call({ link, written }: PhoneNumber): void {
   // iOS also rejects when the user cancels its own question, so this is no fault to log.
@@ -25,8 +24,7 @@ export function Fact({ fact: { topic, label, lines } }: { fact: CardFact }): Rea
       {lines.map(({ lead, detail, ago, numbers = [] }, index) => (
         <Inline key={index}>
           <View accessible style={styles.words}>
-            {!!lead &&
-              (topic === 'count' ? <Text variant="title">{lead}</Text> : <MedicalTerm>{lead}</MedicalTerm>)}
+            {!!lead && <Text variant={topic === 'count' ? 'title' : 'strong'}>{lead}</Text>}
             {!!detail && <Text>{ago ? `${detail} (${ago})` : detail}</Text>}
           </View>
           {numbers.map((number, place) => (

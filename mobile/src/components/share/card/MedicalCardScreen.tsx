@@ -16,7 +16,6 @@ import { localPaper } from '@/services/files/paper';
 import { ExportJobStatus } from '../ExportJobStatus';
 import { useExportJob } from '../useExportJob';
 import { Fact } from './Fact';
-import { MedicalTerm } from './MedicalTerm';
 
 export function MedicalCardScreen(): ReactElement {
   const { card, isRead } = useMedicalCard();
@@ -52,9 +51,9 @@ export function MedicalCardScreen(): ReactElement {
         <Stack gap="xs">
           {!!name && <Text variant="title">{name}</Text>}
           {!!age && <Text>{age}</Text>}
-          <MedicalTerm role="heading" aria-level={2}>
+          <Text variant="strong" role="heading" aria-level={2}>
             {condition}
-          </MedicalTerm>
+          </Text>
           <Text variant="detail" tone="quiet">
             {about}
           </Text>

@@ -12,6 +12,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Path, Svg, SvgText } from '@/components/common/svg';
 import { FONTS } from '@/constants/fonts';
 import { COLUMN, SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles, useColors, useScheme } from '@/hooks/theme';
 import { Scrubber } from './Scrubber';
 
@@ -25,7 +26,10 @@ interface ChartCanvasProps {
 /** The screen's edge, and a card's padding and border, on both sides. */
 const CARD_INSET = 2 * (SPACE.lg + SPACE.lg + 1);
 
-const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactElement {
+/** A chart grows with the text by being laid out narrower and then magnified. Under this width its labels collide. */
+const NARROWEST_LAYOUT = 180;
+
+const Picture = memo(function Picture({ drawing, zoom }: { drawing: Drawing; zoom: number }): ReactElement {
   const colors = useColors();
   const isDark = useScheme() === 'dark';
   const kinds = kindColors(isDark ? 'dark' : 'light');
@@ -40,7 +44,13 @@ const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactE
     period: isDark ? '#3D4468' : '#D5D9EC',
   };
   return (
-    <Svg width={drawing.width} height={drawing.height} strokeLinecap="round" strokeLinejoin="round">
+    <Svg
+      width={drawing.width * zoom}
+      height={drawing.height * zoom}
+      viewBox={`0 0 ${drawing.width} ${drawing.height}`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
       {drawing.paths.map(({ d, ink, strokeWidth, dash }, index) =>
         strokeWidth ? (
           <Path
@@ -74,31 +84,37 @@ const Picture = memo(function Picture({ drawing }: { drawing: Drawing }): ReactE
 
 export function ChartCanvas({ chart, selectedRow, onSelectRow }: ChartCanvasProps): ReactElement {
   const styles = useStyles();
+  const { scale } = useTextScale();
   // The usual width is known before layout, which saves drawing every chart twice.
   const usualWidth = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - CARD_INSET;
   const [width, setWidth] = useState(usualWidth);
-  const drawing = useMemo(() => drawChart(chart, width), [chart, width]);
+  const zoom = Math.max(1, Math.min(scale, width / NARROWEST_LAYOUT));
+  const drawing = useMemo(() => drawChart(chart, width / zoom), [chart, width, zoom]);
   const cursorX = selectedRow === undefined ? undefined : drawing.rowsX[selectedRow];
   return (
     <Scrubber
       accessible
       role="img"
       aria-label={`${chart.title} chart`}
-      style={{ height: drawing.height }}
+      style={{ height: drawing.height * zoom }}
       // A tab that is out of sight measures 0.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.round(layout.width))}
-      onPoint={onSelectRow && ((x) => onSelectRow(nearestRow(drawing, x)))}
+      onPoint={onSelectRow && ((x) => onSelectRow(nearestRow(drawing, x / zoom)))}
     >
       {cursorX !== undefined && (
         <View
           style={[
             styles.cursor,
-            { left: cursorX - 0.5, top: drawing.plotTop, height: drawing.plotBottom - drawing.plotTop },
+            {
+              left: cursorX * zoom - 0.5,
+              top: drawing.plotTop * zoom,
+              height: (drawing.plotBottom - drawing.plotTop) * zoom,
+            },
           ]}
         />
       )}
       <View aria-hidden style={styles.picture}>
-        <Picture drawing={drawing} />
+        <Picture drawing={drawing} zoom={zoom} />
       </View>
     </Scrubber>
   );
