@@ -1,7 +1,8 @@
+import { KIND_LOOKS, type Kind } from '@symptom-diary/core/entries';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { themedStyles } from '@/hooks/theme';
+import { themedStyles, useScheme } from '@/hooks/theme';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
@@ -9,15 +10,26 @@ interface CardProps extends ViewProps {
   title?: string;
   /** Sits opposite the title. */
   aside?: ReactNode;
+  /** Gives the title the colour of this kind of entry. */
+  kind?: Kind;
+  /** With no ground and a quiet title, for what matters less than the cards around it. */
+  flat?: boolean;
 }
 
-export function Card({ title, aside, children, style, ...rest }: CardProps): ReactElement {
+export function Card({ title, aside, kind, flat, children, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
+  const scheme = useScheme();
   return (
-    <View role="group" aria-label={title} {...rest} style={[styles.card, style]}>
+    <View role="group" aria-label={title} {...rest} style={[styles.card, flat && styles.flat, style]}>
       {title !== undefined && (
         <Inline style={styles.head}>
-          <Text role="heading" aria-level={2} variant="overline" tone="gold" style={styles.title}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="overline"
+            tone={flat ? 'quiet' : 'gold'}
+            style={[styles.title, kind && { color: KIND_LOOKS[kind][scheme] }]}
+          >
             {title}
           </Text>
           {aside}
@@ -36,6 +48,12 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.cardEdge,
     backgroundColor: colors.card,
+  },
+  flat: {
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
   },
   head: { justifyContent: 'space-between' },
   title: { flexShrink: 1 },

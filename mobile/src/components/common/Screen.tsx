@@ -15,8 +15,6 @@ export interface ScreenProps {
   onBack?: () => void;
   /** Pinned under the content, and above the keyboard. */
   footer?: ReactNode;
-  /** Floats over the content's bottom corner. The content scrolls clear of it. */
-  floating?: ReactNode;
   /** False for content that scrolls itself, such as a FlatList; give that `SCREEN_CONTENT`. */
   scroll?: boolean;
   refresh?: { refreshing: boolean; onRefresh: () => void };
@@ -25,20 +23,9 @@ export interface ScreenProps {
 }
 
 export const SCREEN_CONTENT = { ...COLUMN, padding: SPACE.lg } as const;
-export const FLOATING_CLEARANCE = 96;
 
 export function Screen(props: ScreenProps): ReactElement {
-  const {
-    variant = 'inner',
-    title,
-    action,
-    footer,
-    floating,
-    scroll = true,
-    refresh,
-    scrollRef,
-    children,
-  } = props;
+  const { variant = 'inner', title, action, footer, scroll = true, refresh, scrollRef, children } = props;
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -61,7 +48,7 @@ export function Screen(props: ScreenProps): ReactElement {
             // A keyboard can then scroll a page that holds only text.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !!floating && styles.clearOfFloating]}
+            contentContainerStyle={styles.content}
             refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.gold} />}
           >
             {tabHeader}
@@ -78,11 +65,6 @@ export function Screen(props: ScreenProps): ReactElement {
             <View style={styles.footer}>{footer}</View>
           </View>
         )}
-        {!!floating && (
-          <View style={styles.floatingAnchor}>
-            <View style={styles.floating}>{floating}</View>
-          </View>
-        )}
       </View>
     </AboveKeyboard>
   );
@@ -92,16 +74,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { ...SCREEN_CONTENT, flexGrow: 1, gap: SPACE.md, paddingBottom: SPACE.xl },
-  clearOfFloating: { paddingBottom: FLOATING_CLEARANCE },
   fixedHeader: { ...SCREEN_CONTENT, paddingBottom: SPACE.md },
   footerEdge: { borderTopWidth: 1, borderTopColor: colors.hairline },
   footer: { ...SCREEN_CONTENT, gap: SPACE.sm, paddingVertical: SPACE.md },
-  floatingAnchor: {
-    ...COLUMN,
-    position: 'absolute',
-    bottom: 0,
-    height: FLOATING_CLEARANCE,
-    pointerEvents: 'box-none',
-  },
-  floating: { position: 'absolute', right: SPACE.lg, bottom: SPACE.lg },
 }));

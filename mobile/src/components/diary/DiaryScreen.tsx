@@ -4,14 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { Pill } from '@/components/common/Pill';
 import { Screen } from '@/components/common/Screen';
-import { AddButton } from './entries/AddButton';
 import { ENTRY_KINDS } from './entries/kinds';
 import { DiaryList } from './DiaryList';
 
 export function DiaryScreen(): ReactElement {
   const [filter, setFilter] = useState<EntryCollection>();
   return (
-    <Screen variant="tab" title="Diary" scroll={false} floating={<AddButton />}>
+    <Screen variant="tab" title="Diary" scroll={false}>
       <View role="radiogroup" aria-label="Show" style={COLUMN}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
           <Pill role="radio" label="All" selected={!filter} onPress={() => setFilter(undefined)} />

@@ -7,6 +7,7 @@ import { themedStyles } from '@/hooks/theme';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { ADD_BUTTON_ROOM, AddButton } from '@/components/diary/entries/AddButton';
 
 const TABS = [
   { route: 'index', label: 'Today', icon: 'home' },
@@ -22,31 +23,39 @@ const LABELS_WIDTH = 232;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { scale } = useTextScale();
-  const mostGrowth = useWindowDimensions().width / LABELS_WIDTH;
+  const { width } = useWindowDimensions();
+  const mostGrowth = width / LABELS_WIDTH;
   const current = state.routes[state.index]?.name;
+  // The Add button floats in the bar, since over the page it would cover whatever scrolled under it.
+  const addFitsBeside = LABELS_WIDTH * scale + ADD_BUTTON_ROOM + SPACE.lg <= width;
+  const addHasOwnLine = !addFitsBeside && (current === 'index' || current === 'diary');
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, label, icon }) => {
-          const selected = route === current;
-          const tone = selected ? 'gold' : 'quiet';
-          return (
-            <Touchable
-              key={route}
-              role="tab"
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(route)}
-              style={[styles.tab, scale > 1 && styles.asWideAsLabel]}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
-              <Text variant="tag" tone={tone} maxFontSizeMultiplier={mostGrowth} style={styles.label}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+      <View style={[COLUMN, addFitsBeside && styles.beside]}>
+        {addHasOwnLine && <AddButton worded />}
+        <View role="tablist" style={[styles.tabs, addFitsBeside && styles.fill]}>
+          {TABS.map(({ route, label, icon }) => {
+            const selected = route === current;
+            const tone = selected ? 'gold' : 'quiet';
+            return (
+              <Touchable
+                key={route}
+                role="tab"
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
+                aria-selected={selected}
+                onPress={() => navigation.navigate(route)}
+                style={[styles.tab, scale > 1 && styles.low]}
+              >
+                <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
+                <Text variant="tag" tone={tone} maxFontSizeMultiplier={mostGrowth} style={styles.label}>
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+        {addFitsBeside && <AddButton />}
       </View>
     </View>
   );
@@ -54,8 +63,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.page },
-  tabs: { ...COLUMN, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexBasis: 64, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
-  asWideAsLabel: { flexBasis: 'auto', paddingVertical: SPACE.xs },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  tabs: { flexDirection: 'row' },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  low: { paddingVertical: SPACE.xs },
   label: { letterSpacing: -0.1 },
 }));

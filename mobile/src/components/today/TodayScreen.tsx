@@ -6,7 +6,6 @@ import { showToast } from '@/components/common/toast';
 import { Deferred } from '@/components/common/Deferred';
 import { FirstConflict } from '@/components/sync/FirstConflict';
 import { DueDosesCard } from '@/components/treatments/doses/DueDosesCard';
-import { AddButton } from '@/components/diary/entries/AddButton';
 import { MedicalCardRow } from '@/components/share/card/MedicalCardRow';
 import { Greeting } from './Greeting';
 import { HistoryOffer } from './HistoryOffer';
@@ -27,7 +26,7 @@ export function TodayScreen(): ReactElement {
   }
 
   return (
-    <Screen variant="tab" floating={<AddButton />} refresh={{ refreshing, onRefresh: () => void refresh() }}>
+    <Screen variant="tab" refresh={{ refreshing, onRefresh: () => void refresh() }}>
       <Greeting />
       <NotSyncedNotice />
       <FirstConflict />

@@ -16,9 +16,14 @@ export interface Preferences {
   doseReminders: boolean;
   repeatReminders: boolean;
   appointmentReminders: boolean;
+  checkInReminder: boolean;
+  /** `HH:mm` */
+  checkInTime: string;
   activityConnected: boolean;
   /** Whether Today offers to bring in a history. */
   offersHistory: boolean;
+  /** Whether Today may ask for a first treatment. */
+  offersTreatment: boolean;
   countScale: 'automatic' | 'linear' | 'log';
   /** The medicines that the platelet chart on Trends leaves out. */
   hiddenLanes: string[];
@@ -31,8 +36,11 @@ export const DEFAULT_PREFERENCES: Preferences = {
   doseReminders: false,
   repeatReminders: false,
   appointmentReminders: true,
+  checkInReminder: false,
+  checkInTime: '19:00',
   activityConnected: false,
   offersHistory: true,
+  offersTreatment: true,
   countScale: 'automatic',
   hiddenLanes: [],
 };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useIsArriving, type DiaryItem } from '@/hooks/timeline';
-import { FLOATING_CLEARANCE, SCREEN_CONTENT } from '@/components/common/Screen';
+import { SCREEN_CONTENT } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
 import { EntryRow } from './EntryRow';
@@ -56,6 +56,6 @@ export function EntryList({
 }
 
 const styles = StyleSheet.create({
-  content: { ...SCREEN_CONTENT, paddingTop: SPACE.xs, paddingBottom: FLOATING_CLEARANCE },
+  content: { ...SCREEN_CONTENT, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
   cell: { gap: SPACE.sm, paddingBottom: SPACE.sm },
 });
