@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from './support';
 import { test } from './tour';
-import { findClippedText } from './tour/clipping';
+import { findClippedText, findClippedTextAt } from './tour/clipping';
+import { routesMissedBy } from './tour/routes';
 
 for (const appearance of ['Dark', 'Light'] as const) {
   test(`axe finds nothing serious on any screen or dialog: ${appearance}`, async ({ page, tour }) => {
@@ -25,12 +26,7 @@ test('nothing is clipped at 320 pt wide, with normal or 200% text', async ({ pag
   const found: string[] = [];
   await tour(async (name) => {
     for (const size of ['200%', '100%']) {
-      await page.evaluate(async (size) => {
-        document.documentElement.style.fontSize = size;
-        // A chart is drawn again once it has measured its new room.
-        for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
-      }, size);
-      found.push(...(await findClippedText(page)).map((text) => `${name} at ${size}: ${text}`));
+      found.push(...(await findClippedTextAt(page, size)).map((text) => `${name} at ${size}: ${text}`));
     }
   });
   expect(found).toEqual([]);
@@ -43,4 +39,24 @@ test('text follows the browser’s setting, and the check for clipping can fail'
   await expect(label).toHaveCSS('font-size', '32px');
   await label.evaluate((element) => (element.parentElement.style.cssText = 'height: 12px; min-height: 0'));
   expect(await findClippedText(page)).toEqual(['Send code']);
+});
+
+test('a word grows only while it fits, and the check finds one that is split', async ({ page }) => {
+  await page.goto('/app/');
+  const label = page.getByText('Send code');
+  const narrow = (width: number) =>
+    page.addStyleTag({ content: `[aria-label="Send code"] [dir] { width: ${width}px }` });
+  await label.waitFor();
+  await narrow(60);
+  expect(await findClippedTextAt(page, '200%')).toEqual([]);
+  expect(await label.evaluate((text) => parseFloat(getComputedStyle(text).fontSize))).toBeGreaterThan(16);
+  await narrow(25);
+  expect(await findClippedTextAt(page, '200%')).toEqual(['Send code']);
+});
+
+test('the tour notices a route that it has not shown', () => {
+  const missed = routesMissedBy(['/', '/treatments/new'].map((path) => `http://localhost/app${path}`));
+  expect(missed).toEqual(expect.arrayContaining(['/card', '/treatments/[id]', '/+not-found']));
+  expect(missed).not.toContain('/');
+  expect(missed).not.toContain('/treatments/new');
 });

@@ -1,9 +1,14 @@
 import type { Page } from '@playwright/test';
 
-/** The texts of which a part cannot be seen or scrolled to. Lines that end in an ellipsis by design are let be. */
+/**
+ * The texts with a word that is split over two lines, or that cannot be wholly seen or scrolled to.
+ * Lines that end in an ellipsis by design are let be.
+ */
 export function findClippedText(page: Page) {
   return page.evaluate(() => {
     const SLACK = 2;
+    // Anything longer is an address, which would not fit a line at normal size either.
+    const LONGEST_WORD = 28;
 
     function isClipped(text: Node) {
       const range = document.createRange();
@@ -28,11 +33,35 @@ export function findClippedText(page: Page) {
       });
     }
 
+    function isSplit(text: Node) {
+      const range = document.createRange();
+      return [...text.textContent.matchAll(/[^\s\-–—/]+/g)].some(({ 0: word, index }) => {
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        return lines.size > 1 && word.length <= LONGEST_WORD;
+      });
+    }
+
     const clipped: string[] = [];
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let text = texts.nextNode(); text; text = texts.nextNode()) {
-      if (text.parentElement.checkVisibility() && isClipped(text)) clipped.push(text.textContent);
+      if (text.parentElement.checkVisibility() && (isClipped(text) || isSplit(text)))
+        clipped.push(text.textContent);
     }
     return clipped;
   });
+}
+
+/** Text and charts are drawn again once they have measured their room, so only what stays clipped counts. */
+export async function findClippedTextAt(page: Page, textSize: string) {
+  let clipped: string[];
+  for (let round = 0; round < 5 && clipped?.length !== 0; round++) {
+    await page.evaluate(async (size) => {
+      document.documentElement.style.fontSize = size;
+      for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+    }, textSize);
+    clipped = await findClippedText(page);
+  }
+  return clipped;
 }

@@ -18,8 +18,15 @@ export async function fillDiary(api: Api) {
   const plan = (medicationCode: string, began: number, fields: object) =>
     api.create('plans', { medicationCode, startDate: ago(began), updatedAt: at(began, '07:00'), ...fields });
   const oral = { unit: 'mg', route: 'oral', scheduleType: 'daily' };
-  await plan('prednisolone-oral', 82, { ...oral, dose: 40, times: ['08:00'], endDate: ago(58) });
-  await plan('omeprazole-oral', 0, { ...oral, dose: 20, times: ['08:00'], updatedAt: undefined });
+  await plan('methylprednisolone-oral', 82, { ...oral, dose: 32, times: ['08:00'], endDate: ago(58) });
+  // A long word and a decimal amount, which large text is the likeliest to split.
+  const longName = await plan(undefined, 0, {
+    ...oral,
+    customName: 'Hydrochlorothiazide',
+    dose: 12.5,
+    times: ['08:00'],
+    updatedAt: undefined,
+  });
   const daily = await plan('eltrombopag-oral', 40, { ...oral, dose: 50, times: ['08:00'] });
   await plan('rituximab-infusion', 56, {
     dose: 700,
@@ -60,6 +67,7 @@ export async function fillDiary(api: Api) {
 
   return {
     planId: daily.id,
+    longNameId: longName.id,
     doseLink: `/log/dose?id=${log.id}&day=${ago(1)}`,
     countLink: `/log/platelets?id=${count.id}&day=${ago(2)}`,
   };

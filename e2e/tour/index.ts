@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { choose, press } from '../steps';
 import { expect, test as base } from '../support';
 import { fillDiary, NOW } from './exampleDiary';
+import { routesMissedBy } from './routes';
 import { EMPTY_DIARY, fullDiaryStops, ONBOARDING, SIGNED_OUT, TROUBLE, type Stop } from './stops';
 
 type Inspect = (name: string) => Promise<void>;
@@ -19,18 +20,23 @@ export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | '
 
   tour: ({ page, api, server, signIn }, use) =>
     use(async (inspect, appearance = 'Dark') => {
-      base.setTimeout(600_000);
+      base.setTimeout(900_000);
+      const inspected: string[] = [];
 
       async function visit(stops: Stop[]) {
         for (const [name, path, ...steps] of stops) {
-          await base.step(name, async () => {
-            await page.context().setOffline(false);
-            await page.goto(`/app${path}`);
-            await settle(page);
-            for (const step of steps) await step(page);
-            await settle(page);
-            await inspect(name);
-          });
+          await base
+            .step(name, async () => {
+              await page.context().setOffline(false);
+              await page.goto(`/app${path}`);
+              await settle(page);
+              for (const step of steps) await step(page);
+              await settle(page);
+              await inspect(name);
+              inspected.push(page.url());
+            })
+            // A tour takes minutes, so one broken stop must not hide the findings of the rest.
+            .catch((error) => expect.soft(error.message, name).toBeUndefined());
         }
       }
 
@@ -65,5 +71,6 @@ export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | '
       server.faults.refuseWrites({ code: 'account_full', message: 'This account is full.' });
       server.faults.fail('DELETE /account');
       await visit(TROUBLE);
+      expect.soft(routesMissedBy(inspected), 'Routes with no stop in e2e/tour/stops.ts').toEqual([]);
     }),
 });

@@ -62,7 +62,7 @@ export const EMPTY_DIARY: Stop[] = [
   ['Nothing to check', '/conflicts'],
 ];
 
-export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): Stop[] {
+export function fullDiaryStops({ planId, longNameId, doseLink, countLink }: ExampleDiary): Stop[] {
   const plan = `/treatments/${planId}`;
   const medicine = [type('Medicine', 'romi'), tap(/^Romiplostim/)];
   // prettier-ignore
@@ -92,6 +92,9 @@ export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): S
     ['New treatment', '/treatments/new', ...medicine, tap('More schedule options')],
     ['Past treatment', '/treatments/past', ...medicine],
     ['Treatment', plan],
+    ['Treatment with a long name', `/treatments/${longNameId}`],
+    ['Delete a long name', `/treatments/${longNameId}`, tap('Delete treatment'), dialog],
+    ['Search for a long name', '/treatments/new', type('Medicine', 'methyl'), text('Methylprednisolone')],
     ['Treatment notes', `/treatments/notes?id=${planId}`],
     ['Fill in days', `/treatments/fill?id=${planId}`],
     ['Kind of edit', plan, tap('Edit'), dialog],
@@ -100,6 +103,7 @@ export function fullDiaryStops({ planId, doseLink, countLink }: ExampleDiary): S
     ['Change a treatment', `/treatments/edit?id=${planId}`],
     ['Pause a treatment', `/treatments/dates?id=${planId}&action=pause`],
     ['Trends', '/trends'],
+    ['Whole course', '/trends', pick('All'), tap('Scale and medicines')],
     ['Chart as a table', '/trends', tap('View as table: Platelets')],
     ['Share summary', '/share'],
     ['Summary for a visit', '/', tap('Prepare for this visit'), text(/haematology visit/)],
