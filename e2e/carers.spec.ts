@@ -72,7 +72,10 @@ test('an open dialog warns, and asks before a second log', async ({ ann, ben, ap
   await button(ben, 'Missed').click();
   await button(ben, 'Do not log it').click();
 
-  for (const carer of [ann, ben]) await tick(carer, 'Eltrombopag, Yesterday, 08:00');
+  for (const carer of [ann, ben]) {
+    await button(carer, /^Yesterday: .* not logged/).click();
+    await tick(carer, 'Eltrombopag, Yesterday, 08:00');
+  }
   await button(ann, 'At the scheduled time').click();
   await expect(dialog(ben).getByRole('alert')).toHaveText(LOGGED);
   await button(ben, 'Just now').click();

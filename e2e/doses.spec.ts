@@ -42,6 +42,7 @@ test.describe('twenty past midnight', () => {
   test.beforeEach(async ({ page, api, signIn }) => {
     await api.create('plans', planFields({ times: ['23:00'] }));
     await signIn(page);
+    await button(page, 'Yesterday: 1 dose not logged').click();
   });
 
   test.afterEach(async ({ page, api }) => {
@@ -189,8 +190,8 @@ test('a new device shows no dose before the last week is here, and no "not logge
   ).toBeVisible();
 });
 
-test('in a browser the reminder switches are disabled, with the reason', async ({ diary }) => {
+test('in a browser the reminders take one line', async ({ diary }) => {
   await openTab(diary, 'Settings');
-  await expect(diary.getByRole('switch', { name: 'Dose reminders' })).toBeDisabled();
-  await expect(diary.getByText(/A browser cannot show them/)).toBeVisible();
+  await expect(diary.getByText('Reminders ring only in the phone app.')).toBeVisible();
+  await expect(diary.getByRole('switch', { name: /reminder/ })).toHaveCount(0);
 });

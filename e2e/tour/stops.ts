@@ -54,6 +54,7 @@ export const ONBOARDING: Stop[] = [
 
 export const EMPTY_DIARY: Stop[] = [
   ['Empty Today', '/'],
+  ['Half a check-in', '/check-in', pick('Fatigue: 4'), text('Choose one to save.')],
   ['Empty Diary', '/diary'],
   ['Empty Treatments', '/treatments'],
   ['Empty Trends', '/trends'],
@@ -68,6 +69,7 @@ export function fullDiaryStops({ planId, longNameId, doseLink, countLink }: Exam
   // prettier-ignore
   return [
     ['Today', '/'],
+    ['Check-in', '/check-in'],
     ['Add menu', '/', tap('Add'), dialog],
     ['Dose not taken', '/', tap(/^Missed or skipped/), dialog],
     ['Doses of one time', '/doses?time=08:00', text('Mark all taken')],

@@ -1,16 +1,10 @@
 // What a medical card says. The screen, the sheet and the wallet card show this and nothing else.
 import { MAY_BE_PARTIAL } from '../export/rows';
 import { diagnosisDate, formatCount, PLATELET_UNIT, type Contact } from '../records';
-import { dayOf, daysBetween, describeAge, describeTimeSince, formatDay, formatPartialDate } from '../time';
+import { dayOf, describeAge, describeDaysSince, formatDay, formatPartialDate } from '../time';
 import { medicineLines } from './medicines';
 import { phoneNumbersIn } from './phones';
 import type { CardFact, CardLine, CardRequest, MedicalCard } from './types';
-
-function describeDaysSince(day: string, today: string): string {
-  const days = Math.max(daysBetween(day, today), 0);
-  if (days <= 60) return ['today', 'yesterday'][days] ?? `${days} days ago`;
-  return days < 730 ? `about ${Math.round(days / 30.44)} months ago` : describeTimeSince(day, today);
-}
 
 function countLines({ latestCount, today }: CardRequest): CardLine[] {
   if (!latestCount) return [];

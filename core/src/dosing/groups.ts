@@ -2,6 +2,7 @@
 import { groupBy } from '../groupBy';
 import { checkRecord, presentOnDevice, refusal, type Checked, type DoseLogFields } from '../records';
 import { needsForm, occasionOf, type PlanDose } from './agenda';
+import { doseInstant } from './dueDoses';
 import { logForDose } from './logs';
 import type { DoseLog, TreatmentPlan } from './types';
 
@@ -69,4 +70,34 @@ export function logsFromGroupTime<Plan extends SavedPlan, Log extends DoseLog>(
     logs.push({ fields: checked.value, opened: dose.log });
   }
   return logs.length > 0 ? { ok: true, value: logs } : refusal({ planIds: 'Choose at least one dose.' });
+}
+
+/** Long enough to check or undo a tick before its row moves. */
+const SETTLES_AFTER_MS = 10 * 60_000;
+const LEADS_FROM_MS = 60 * 60_000;
+
+export interface ArrangedGroups<Group> {
+  open: Group[];
+  /** Every dose has had its one log for a while. */
+  settled: Group[];
+  /** The latest time that has come, or nearly, and still has a dose to log. */
+  leading?: Group;
+}
+
+export function arrangeGroups<Group extends DoseGroup<unknown, DoseLog & { updatedAt: string }>>(
+  groups: readonly Group[],
+  now: Date,
+): ArrangedGroups<Group> {
+  const isSettled = ({ lines }: Group): boolean =>
+    lines.every(
+      ({ dose }) => dose.log && !dose.otherLogs && +now - Date.parse(dose.log.updatedAt) > SETTLES_AFTER_MS,
+    );
+  return {
+    open: groups.filter((group) => !isSettled(group)),
+    settled: groups.filter(isSettled),
+    leading: groups.findLast(
+      ({ date, time, lines }) =>
+        +doseInstant(date, time) - +now <= LEADS_FROM_MS && lines.some(({ dose }) => !dose.log),
+    ),
+  };
 }

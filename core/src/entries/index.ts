@@ -1,4 +1,5 @@
 export * from './appointments';
+export * from './clearDays';
 export * from './describe';
 export * from './looks';
 export * from './timeline';

@@ -19,7 +19,8 @@ const HOUR_MS = 3_600_000;
 /** A dose's target names its plan only if no other is unlogged at that time. */
 export type ReminderTarget =
   | { kind: 'dose'; planId?: string; date: string; time: string }
-  | { kind: 'appointment'; id: string; day: string };
+  | { kind: 'appointment'; id: string; day: string }
+  | { kind: 'checkIn' };
 
 export interface Reminder {
   /** Made from the record, so every rebuild gives a reminder the same one. */
@@ -40,6 +41,8 @@ export interface ReminderSources {
   appointments: readonly Appointment[];
   /** Whether a time rings once more while one of its doses has no log. */
   repeats?: boolean;
+  /** Absent while the check-in's reminder is off. */
+  checkIn?: { time: string; isDoneToday: boolean };
 }
 
 /** One for each time after `sinceMs` that has a dose with no log, soonest first. */
@@ -96,6 +99,21 @@ function appointmentReminder({ id, at, reminder }: Appointment): Reminder {
   };
 }
 
+/** More days than fit, so that the last one kept says that they stop. */
+function checkInReminders({ checkIn }: ReminderSources, today: string): Reminder[] {
+  if (!checkIn) return [];
+  return Array.from({ length: MOST_REMINDERS + 2 }, (_, index) => {
+    const day = addDays(today, index + Number(checkIn.isDoneToday));
+    return {
+      id: `check-in-${day}`,
+      at: localMoment(day, checkIn.time).getTime(),
+      title: 'Diary reminder',
+      body: 'A moment for today’s check-in.',
+      target: { kind: 'checkIn' },
+    };
+  });
+}
+
 function soonestFirst(a: Reminder, b: Reminder): number {
   return a.at - b.at || (a.id < b.id ? -1 : 1);
 }
@@ -111,7 +129,8 @@ export function planReminders(sources: ReminderSources, now: Date): Reminder[] {
     .sort(soonestFirst);
   const assured = appointments.splice(0, PLACES_FOR_APPOINTMENTS);
   const doses = doseReminders(sources, earliest - REPEAT_MS);
-  const others = [...appointments, ...doses.filter(isAhead)].sort(soonestFirst);
+  const checkIns = checkInReminders(sources, localDay(now));
+  const others = [...appointments, ...doses, ...checkIns].filter(isAhead).sort(soonestFirst);
   const places = MOST_REMINDERS - assured.length;
   const repeats = sources.repeats
     ? repeatsOf(doses).slice(0, Math.max(PLACES_FOR_REPEATS, places - others.length))

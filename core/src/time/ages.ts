@@ -1,3 +1,4 @@
+import { daysBetween } from './days';
 import { countOf } from './wording';
 
 function monthsBetween(from: string, to: string): number {
@@ -20,4 +21,11 @@ export function describeTimeSince(date: string, today: string): string {
   const months = Math.max(monthsBetween(date, today), 0);
   if (months >= 24) return `about ${Math.round(months / 12)} years ago`;
   return ['this month', 'last month'][months] ?? `${months - 1} to ${months} months ago`;
+}
+
+/** `yesterday`, `12 days ago`, `about 5 months ago` */
+export function describeDaysSince(day: string, today: string): string {
+  const days = Math.max(daysBetween(day, today), 0);
+  if (days <= 60) return ['today', 'yesterday'][days] ?? `${days} days ago`;
+  return days < 730 ? `about ${Math.round(days / 30.44)} months ago` : describeTimeSince(day, today);
 }

@@ -19,6 +19,7 @@ export const SCREENS = [
   ['/treatments', 'Prednisolone'],
   ['/treatments/PLAN', 'Delete treatment'],
   ['/doses?time=08:00', 'Doses'],
+  ['/check-in', 'Daily check-in'],
   ['/visits', 'Appointments'],
   ['/card', 'Current medicines'],
   ['/history', 'Type old counts'],

@@ -4,7 +4,7 @@ import { checkReminderAccess, requestReminderAccess, useReminderState } from '@/
 import { showFailure } from './toast';
 
 const REASONS: Partial<Record<ReminderAccess, string>> = {
-  unsupported: 'Reminders ring in the phone app. A browser cannot show them.',
+  unsupported: 'Reminders ring only in the phone app.',
   denied: "Notifications are turned off for this app. You can allow them in your phone's settings.",
 };
 

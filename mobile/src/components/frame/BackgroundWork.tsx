@@ -1,5 +1,6 @@
 import { RECORD_TYPES } from '@symptom-diary/core/records';
 import type { ReactElement } from 'react';
+import { ClearDayKeeper } from '@/components/today/checkIn/ClearDayKeeper';
 import { ActivitySync } from '@/components/trends/activity/ActivitySync';
 import { ReminderScheduler } from '@/components/treatments/reminders/ReminderScheduler';
 import { useWhenIdle } from '@/hooks/idle';
@@ -13,6 +14,7 @@ export function BackgroundWork(): ReactElement | null {
     <>
       <ReminderScheduler />
       <ActivitySync />
+      <ClearDayKeeper />
     </>
   );
 }

@@ -14,6 +14,7 @@ export function HistoryOffer(): ReactElement | null {
   if (!usePreferences(({ offersHistory }) => offersHistory)) return null;
   return (
     <Notice
+      tone="quiet"
       icon="time-outline"
       title="Bring in your history"
       message="Earlier counts, treatments and hospital stays, from a spreadsheet or from memory."

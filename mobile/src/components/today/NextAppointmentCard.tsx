@@ -2,8 +2,6 @@ import { isConsultation } from '@symptom-diary/core/entries';
 import { LAST_DAY } from '@symptom-diary/core/time';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '@/constants/layout';
 import { useToday } from '@/hooks/clock';
 import { linkTo } from '@/hooks/navigation';
 import { useIsArriving, useTimeline, useUpcomingAppointments, type DiaryItem } from '@/hooks/timeline';
@@ -13,6 +11,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Skeleton } from '@/components/common/Skeleton';
+import { TitleButton } from '@/components/common/TitleButton';
 import { EntryRow } from '@/components/diary/entries/EntryRow';
 import { addEntry } from '@/components/diary/entries/kinds';
 
@@ -32,15 +31,13 @@ export function NextAppointmentCard(): ReactElement {
   const loading = useIsArriving() || !upcoming;
   return (
     <Card
+      flat
       title="Next appointment"
       aside={
-        <Button
-          compact
-          variant="plain"
+        <TitleButton
           label="See all"
           aria-label="See all appointments"
           onPress={() => router.navigate('/visits')}
-          style={styles.inTitleLine}
         />
       }
     >
@@ -70,5 +67,3 @@ export function NextAppointmentCard(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ inTitleLine: { marginVertical: -14, marginHorizontal: -SPACE.sm } });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useConflicts } from '@/hooks/conflicts';
 import { whyNotSynced } from '@/hooks/sync';
 import { pullNow } from '@/stores/diary';
 import { Screen } from '@/components/common/Screen';
@@ -7,6 +8,7 @@ import { Deferred } from '@/components/common/Deferred';
 import { FirstConflict } from '@/components/sync/FirstConflict';
 import { DueDosesCard } from '@/components/treatments/doses/DueDosesCard';
 import { MedicalCardRow } from '@/components/share/card/MedicalCardRow';
+import { CheckInCard } from './checkIn/CheckInCard';
 import { Greeting } from './Greeting';
 import { HistoryOffer } from './HistoryOffer';
 import { SyncNowButton } from '@/components/sync/SyncNowButton';
@@ -17,6 +19,10 @@ import { TodaysEntriesCard } from './TodaysEntriesCard';
 
 export function TodayScreen(): ReactElement {
   const [refreshing, setRefreshing] = useState(false);
+  // Only what could change the doses themselves is read before them.
+  const isDosingDisputed = useConflicts().some(
+    ({ collection }) => collection === 'plans' || collection === 'doses',
+  );
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -28,15 +34,17 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen variant="tab" refresh={{ refreshing, onRefresh: () => void refresh() }}>
       <Greeting />
-      <NotSyncedNotice />
-      <FirstConflict />
-      <LatestCountCard />
+      {isDosingDisputed && <FirstConflict />}
       <DueDosesCard />
+      <NotSyncedNotice />
+      {!isDosingDisputed && <FirstConflict />}
+      <LatestCountCard />
       <Deferred>
-        <HistoryOffer />
+        <CheckInCard />
         <TodaysEntriesCard />
         <NextAppointmentCard />
         <MedicalCardRow />
+        <HistoryOffer />
         <SyncNowButton refreshing={refreshing} onRefresh={() => void refresh()} />
       </Deferred>
     </Screen>

@@ -15,7 +15,7 @@ export function TodaysEntriesCard(): ReactElement {
   const items = filed?.filter(({ roughDate }) => !roughDate);
   const loading = (useIsArriving() && !items?.length) || !items;
   return (
-    <Card title="Today’s entries">
+    <Card flat title="Today’s entries">
       {loading && <Skeleton />}
       {items?.map((item) => (
         <EntryRow bare key={`${item.collection}/${item.record.id}`} item={item} />
@@ -23,7 +23,7 @@ export function TodaysEntriesCard(): ReactElement {
       {!loading && items.length === 0 && (
         <EmptyPrompt
           compact
-          icon="create-outline"
+          kind="wellbeing"
           title="Nothing recorded today"
           action={{ label: 'Note how you feel', onPress: () => addEntry('wellbeing') }}
         />

@@ -19,6 +19,8 @@ export interface Preferences {
   checkInReminder: boolean;
   /** `HH:mm` */
   checkInTime: string;
+  /** One answer of a check-in, until the other is given. */
+  halfCheckIn?: { date: string; fatigue?: number; mood?: number };
   activityConnected: boolean;
   /** Whether Today offers to bring in a history. */
   offersHistory: boolean;

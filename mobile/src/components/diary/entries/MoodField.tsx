@@ -1,6 +1,5 @@
 import { MOODS } from '@symptom-diary/core/records';
 import type { ReactElement } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
 import { textSize } from '@/constants/fonts';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles, useColors } from '@/hooks/theme';
@@ -8,26 +7,7 @@ import { Field, type FieldProps } from '@/components/common/fields/Field';
 import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-
-/** The mouth bends from a frown at 1 to a smile at 5. */
-function Face({ mood, color }: { mood: number; color: string }): ReactElement {
-  const bend = (mood - 3) * 3.2;
-  const corners = 21 - bend / 3;
-  return (
-    <Svg aria-hidden width={34} height={34} viewBox="0 0 32 32">
-      <Circle cx={16} cy={16} r={14.5} fill="none" stroke={color} strokeWidth={1.8} />
-      <Circle cx={11.5} cy={13} r={1.7} fill={color} />
-      <Circle cx={20.5} cy={13} r={1.7} fill={color} />
-      <Path
-        d={`M10.5 ${corners}q5.5 ${bend} 11 0`}
-        fill="none"
-        stroke={color}
-        strokeWidth={1.8}
-        strokeLinecap="round"
-      />
-    </Svg>
-  );
-}
+import { MoodFace } from './MoodFace';
 
 export function MoodField({ value, onChange, ...frame }: FieldProps<number | null>): ReactElement {
   const styles = useStyles();
@@ -46,7 +26,7 @@ export function MoodField({ value, onChange, ...frame }: FieldProps<number | nul
               onPress={() => onChange(mood)}
               style={[styles.face, selected && styles.selected]}
             >
-              <Face mood={mood} color={selected ? colors.onFill : colors.goldText} />
+              <MoodFace size={34} mood={mood} color={selected ? colors.onFill : colors.goldText} />
               <Text variant="tag" tone={selected ? 'onFill' : 'quiet'} centred>
                 {label}
               </Text>

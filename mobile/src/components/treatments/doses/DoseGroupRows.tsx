@@ -21,12 +21,21 @@ function markLabel({ lines, tickable, needingForm }: Group): string {
   return tickable.length === lines.length ? 'Mark all taken' : 'Mark the rest taken';
 }
 
+interface DoseGroupRowsProps {
+  group: Group;
+  today: string;
+  /** Its button is the screen's main one. */
+  leads: boolean;
+}
+
 /** The doses of one time. The button stands above them, so that it is in view however many there are. */
-export function DoseGroupRows({ group, today }: { group: Group; today: string }): ReactElement {
+export function DoseGroupRows({ group, today, leads }: DoseGroupRowsProps): ReactElement {
   const styles = useStyles();
   const run = useOneAtATime();
   const { lines, tickable, needingForm, taken } = group;
-  const rows = lines.map(({ plan, dose }) => <DoseRow key={plan.id} plan={plan} dose={dose} today={today} />);
+  const rows = lines.map(({ plan, dose }) => (
+    <DoseRow key={plan.id} plan={plan} dose={dose} today={today} leads={leads && lines.length === 1} />
+  ));
   if (lines.length === 1) return <>{rows}</>;
 
   const name = describeOccasionOf(group, today);
@@ -44,7 +53,7 @@ export function DoseGroupRows({ group, today }: { group: Group; today: string })
       {tickable.length > 0 ? (
         <Button
           compact
-          variant={group.date === today ? 'primary' : 'secondary'}
+          variant={leads ? 'primary' : 'secondary'}
           label={markLabel(group)}
           aria-label={`${markLabel(group)}: ${name}`}
           onPress={() => run(() => takeGroup(group))}

@@ -46,7 +46,7 @@ export function DoseGroupScreen(): ReactElement {
       )}
       {group && (
         <Card title={formatLongDay(group.date)}>
-          <DoseGroupRows key={`${group.date} ${group.time}`} group={group} today={today} />
+          <DoseGroupRows key={`${group.date} ${group.time}`} group={group} today={today} leads />
           <LastSynced today={today} />
         </Card>
       )}

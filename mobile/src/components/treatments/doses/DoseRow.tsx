@@ -7,14 +7,15 @@ import {
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import type { Entry } from '@/hooks/records';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 import { Badge, SyncBadge } from '@/components/common/Badge';
 import { Button, IconButton } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { Inline } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -30,14 +31,35 @@ interface DoseRowProps {
   plan: Entry<'plans'>;
   dose: Dose;
   today: string;
+  /** Its button is the screen's main one. */
+  leads?: boolean;
 }
 
-function Row({ plan, dose, today }: DoseRowProps): ReactElement {
+interface SideButtonProps {
+  icon: IconName;
+  action: string;
+  dose: string;
+  onPress: () => void;
+  style?: ViewStyle;
+}
+
+/** An icon does not grow with the text, so large text gets the words. */
+function SideButton({ icon, action, dose, ...rest }: SideButtonProps): ReactElement {
+  const name = `${action}: ${dose}`;
+  return useTextScale().isCrowded ? (
+    <Button compact variant="plain" label={action} aria-label={name} {...rest} />
+  ) : (
+    <IconButton icon={icon} tone="quiet" label={name} {...rest} />
+  );
+}
+
+function Row({ plan, dose, today, leads }: DoseRowProps): ReactElement {
   const styles = useStyles();
   const { log, otherLogs, state } = dose;
   const name = `${planName(plan)}, ${describeOccasionOf(dose, today)}`;
   const amount = (log && describeLoggedAmount(log, plan)) ?? describePlannedAmount(dose);
   const run = useOneAtATime();
+  const actions = useTextScale().isCrowded ? styles.stackedActions : styles.actions;
 
   return (
     <Inline role="group" aria-label={name} style={styles.row}>
@@ -64,10 +86,10 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
       {log ? (
         // Undo takes the cross's place and not the tick's, so the second tap of a double tap lands on nothing.
         <View key="answered" style={styles.actions}>
-          <IconButton
+          <SideButton
             icon={otherLogs ? 'trash-outline' : 'arrow-undo-outline'}
-            tone="quiet"
-            label={`${otherLogs ? 'Remove a log' : 'Undo'}: ${name}`}
+            action={otherLogs ? 'Remove a log' : 'Undo'}
+            dose={name}
             onPress={() => run(() => undoDose(plan, dose))}
           />
           <View style={[styles.disc, styles[log.status]]}>
@@ -80,17 +102,17 @@ function Row({ plan, dose, today }: DoseRowProps): ReactElement {
         </View>
       ) : (
         state !== 'upcoming' && (
-          <View style={styles.actions}>
-            <IconButton
+          <View style={actions}>
+            <SideButton
               icon="close"
-              tone="quiet"
-              label={`Missed or skipped: ${name}`}
+              action="Missed or skipped"
+              dose={name}
               style={styles.cross}
               onPress={() => run(() => passOverDose(plan, dose))}
             />
             <Button
               compact
-              variant="secondary"
+              variant={leads ? 'primary' : 'secondary'}
               label="Mark taken"
               aria-label={`Mark taken: ${name}`}
               style={styles.tick}
@@ -109,6 +131,7 @@ function isAlike(a: DoseRowProps, b: DoseRowProps): boolean {
   return (
     a.plan === b.plan &&
     a.today === b.today &&
+    a.leads === b.leads &&
     a.dose.log === b.dose.log &&
     !a.dose.otherLogs &&
     !b.dose.otherLogs
@@ -138,6 +161,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
+  stackedActions: { width: '100%', flexDirection: 'column-reverse', gap: SPACE.sm },
   disc: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
@@ -149,5 +173,5 @@ const useStyles = themedStyles((colors) => ({
   missed: { backgroundColor: colors.dangerWash },
   skipped: { backgroundColor: colors.goldWash },
   cross: { borderWidth: 1, borderColor: colors.outline },
-  tick: { flex: 1, paddingHorizontal: SPACE.xs },
+  tick: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
 }));

@@ -1,43 +1,76 @@
 import {
+  arrangeGroups,
   describeOccasionOf,
   doseAgenda,
   groupByTime,
   nextDoses,
   occasionOf,
+  planPhase,
   recentDays,
   type PlanDose,
 } from '@symptom-diary/core/dosing';
+import { KIND_LOOKS } from '@symptom-diary/core/entries';
 import { planName } from '@symptom-diary/core/medications';
-import { LAST_DAY } from '@symptom-diary/core/time';
+import { addDays, countOf, LAST_DAY } from '@symptom-diary/core/time';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useToday } from '@/hooks/clock';
+import { useNow, useToday } from '@/hooks/clock';
 import { useDoseLogs, usePlans, type Entry } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
-import { themedStyles } from '@/hooks/theme';
+import { useTextScale } from '@/hooks/textScale';
+import { themedStyles, useScheme } from '@/hooks/theme';
 import { Card } from '@/components/common/Card';
-import { EmptyPrompt } from '@/components/common/EmptyPrompt';
-import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { Deferred } from '@/components/common/Deferred';
-import { openNewPlan } from '../links';
 import { DoseGroupRows } from './DoseGroupRows';
+import { FirstTreatmentOffer } from './FirstTreatmentOffer';
+import { FoldedDoses } from './FoldedDoses';
 import { LastSynced } from './LastSynced';
 import { LastTaken } from './LastTaken';
 import { openExtraDose } from './links';
+import type { Group } from './types';
 
 type Plan = Entry<'plans'>;
 type Line = PlanDose<Plan, Entry<'doses'>>;
 
 const TITLE = 'Doses today';
 
-function rowsOf(lines: Line[], today: string): ReactElement[] {
-  return groupByTime(lines).map((group) => (
-    <DoseGroupRows key={occasionOf(group)} group={group} today={today} />
+function rowsOf(groups: Group[], today: string, leading?: Group): ReactElement[] {
+  return groups.map((group) => (
+    <DoseGroupRows key={occasionOf(group)} group={group} today={today} leads={group === leading} />
   ));
+}
+
+/** Times that were answered a while ago fold away, so that the next one is at the top. */
+function TodaysDoses({ lines, today }: { lines: Line[]; today: string }): ReactElement {
+  const { open, settled, leading } = arrangeGroups(groupByTime(lines), useNow());
+  const logged = settled.flatMap((group) => group.lines).length;
+  const taken = settled.flatMap((group) => group.taken).length;
+  return (
+    <>
+      {rowsOf(open, today, leading)}
+      {logged > 0 && (
+        <FoldedDoses
+          name="Logged today"
+          summary={`Earlier today: ${taken < logged ? `${taken} of ` : ''}${countOf(logged, 'dose')} taken`}
+          isAllTaken={taken === logged}
+        >
+          {rowsOf(settled, today)}
+        </FoldedDoses>
+      )}
+    </>
+  );
+}
+
+function EarlierDoses({ lines, today }: { lines: Line[]; today: string }): ReactElement {
+  const when = lines.every(({ dose }) => dose.date === addDays(today, -1)) ? 'Yesterday' : 'Past week';
+  return (
+    <FoldedDoses name="Earlier, not logged" summary={`${when}: ${countOf(lines.length, 'dose')} not logged`}>
+      {rowsOf(groupByTime(lines), today)}
+    </FoldedDoses>
+  );
 }
 
 function Progress({ lines }: { lines: Line[] }): ReactElement {
@@ -63,12 +96,14 @@ function NothingDue({ plans, today }: { plans: Plan[]; today: string }): ReactEl
     return lines.sort((a, b) => (occasionOf(a.dose) < occasionOf(b.dose) ? -1 : 1))[0];
   }, [plans, logs, today]);
   const detail = next && `Next: ${planName(next.plan)} · ${describeOccasionOf(next.dose, today)}`;
-  return <Row bare icon="medkit-outline" title="No doses due today" detail={detail} />;
+  return <Row bare kind="doses" title="No doses due today" detail={detail} />;
 }
 
-export function DueDosesCard(): ReactElement {
+export function DueDosesCard(): ReactElement | null {
+  const scheme = useScheme();
   const styles = useStyles();
   const today = useToday();
+  const { isCrowded } = useTextScale();
   const plans = usePlans();
   const logs = useDoseLogs(recentDays(today));
   const dosesReady = useSyncStatus((status) => status.dosesReady);
@@ -77,7 +112,7 @@ export function DueDosesCard(): ReactElement {
   // Before the last week's logs are here, a dose taken on another phone would read as due.
   if (!dosesReady || !agenda) {
     return (
-      <Card title={TITLE}>
+      <Card title={TITLE} kind="doses">
         <Skeleton height={48} />
         {!dosesReady && (
           <Text variant="detail" tone="quiet">
@@ -87,29 +122,22 @@ export function DueDosesCard(): ReactElement {
       </Card>
     );
   }
-  if (plans.length === 0) {
-    return (
-      <Card title={TITLE}>
-        <EmptyPrompt
-          compact
-          icon="medkit-outline"
-          title="No treatments yet"
-          action={{ label: 'Add a treatment', onPress: () => openNewPlan() }}
-        />
-      </Card>
-    );
-  }
+  if (plans.length === 0) return <FirstTreatmentOffer title={TITLE} today={today} />;
 
   const { due, earlier, asNeeded } = agenda;
+  if (due.length + earlier.length === 0 && plans.every((plan) => planPhase(plan, today) === 'ended'))
+    return null;
+
+  const edge = due.some(({ dose }) => !dose.log) && { borderColor: KIND_LOOKS.doses[scheme] };
   const tally = due.length > 0 && (
     <Text variant="detail" tone="quiet">
       {due.filter(({ dose }) => dose.log).length} of {due.length} logged
     </Text>
   );
   return (
-    <Card title={TITLE} aside={tally}>
+    <Card title={TITLE} kind="doses" aside={!isCrowded && tally} style={edge}>
       {due.length > 0 ? <Progress lines={due} /> : <NothingDue plans={plans} today={today} />}
-      {rowsOf(due, today)}
+      <TodaysDoses lines={due} today={today} />
       {asNeeded.map((plan) => (
         <View key={plan.id} style={styles.divided}>
           <Row
@@ -117,9 +145,9 @@ export function DueDosesCard(): ReactElement {
             title={planName(plan)}
             detail="As needed"
             trailing={
-              <View style={styles.add}>
-                <Icon name="add" size={24} />
-              </View>
+              <Text variant="label" tone="gold">
+                Log
+              </Text>
             }
             onPress={() => openExtraDose(plan.id, today)}
           >
@@ -127,16 +155,7 @@ export function DueDosesCard(): ReactElement {
           </Row>
         </View>
       ))}
-      {earlier.length > 0 && (
-        <Deferred>
-          <View role="group" aria-label="Earlier, not logged" style={styles.earlier}>
-            <Text role="heading" aria-level={3} variant="overline" tone="quiet">
-              Earlier, not logged
-            </Text>
-            {rowsOf(earlier, today)}
-          </View>
-        </Deferred>
-      )}
+      {earlier.length > 0 && <EarlierDoses lines={earlier} today={today} />}
       <LastSynced today={today} />
     </Card>
   );
@@ -146,8 +165,6 @@ const useStyles = themedStyles((colors) => ({
   track: { flexDirection: 'row', gap: SPACE.xs },
   segment: { flex: 1, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.outline },
   taken: { backgroundColor: colors.done },
-  answered: { backgroundColor: colors.gold },
+  answered: { backgroundColor: colors.quiet },
   divided: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: colors.hairline },
-  add: { padding: 9, borderRadius: RADIUS.round, borderWidth: 1, borderColor: colors.outline },
-  earlier: { gap: SPACE.md, marginTop: SPACE.sm },
 }));

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useTimeZoneChanged, useToday } from '@/hooks/clock';
-import { useDoseLogs, usePlans, useRecords } from '@/hooks/records';
+import { useDoseLogs, usePlans, useRecord, useRecords } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
 import { whenIdle } from '@/services/idle';
 import { reminders } from '@/services/reminders';
@@ -23,6 +23,7 @@ function openTarget(target: ReminderTarget): void {
   // Pushed, so that a form which is open for another dose keeps what was typed in it.
   if (target.kind === 'dose')
     router.push(target.planId ? doseHref(target.planId, target) : doseGroupHref(target));
+  else if (target.kind === 'checkIn') router.navigate('/check-in');
   else router.push({ pathname: '/log/appointment', params: { id: target.id, day: target.day } });
 }
 
@@ -54,6 +55,8 @@ function Scheduler(): null {
   const forDoses = usePreferences((preferences) => preferences.doseReminders);
   const repeats = usePreferences((preferences) => preferences.repeatReminders);
   const forAppointments = usePreferences((preferences) => preferences.appointmentReminders);
+  const checkInTime = usePreferences((preferences) => preferences.checkInReminder && preferences.checkInTime);
+  const isDoneToday = !!useRecord('wellbeing', today, today);
   const dosesReady = useSyncStatus((status) => status.dosesReady);
   const isZoneStale = useTimeZoneChanged();
 
@@ -69,6 +72,7 @@ function Scheduler(): null {
         repeats,
         plans: forDoses ? plans : [],
         appointments: forAppointments ? appointments : [],
+        checkIn: checkInTime ? { time: checkInTime, isDoneToday } : undefined,
       };
       const wanted = access === 'granted' ? planReminders(sources, new Date()) : [];
       const afresh = armedOnVisit.current !== visits;
@@ -95,6 +99,8 @@ function Scheduler(): null {
     forDoses,
     repeats,
     forAppointments,
+    checkInTime,
+    isDoneToday,
     dosesReady,
     isZoneStale,
   ]);

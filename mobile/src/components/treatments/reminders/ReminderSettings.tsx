@@ -1,14 +1,16 @@
 import { REPEAT_MINUTES } from '@symptom-diary/core/reminders';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { reminders } from '@/services/reminders';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { useReminderState } from '@/stores/reminders';
 import { Button } from '@/components/common/Button';
+import { TimeField } from '@/components/common/fields/DateFields';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { Text } from '@/components/common/Text';
 import { showFailure } from '@/components/common/toast';
 import { useReminderAccess } from '@/components/common/useReminderAccess';
 
@@ -23,6 +25,11 @@ const KINDS = {
     title: 'Appointment reminders',
     detail: 'As set on each one',
     icon: 'calendar-outline',
+  },
+  checkInReminder: {
+    title: 'Check-in reminder',
+    detail: 'Daily, unless you have checked in',
+    icon: 'happy-outline',
   },
 } as const;
 
@@ -55,6 +62,17 @@ export function DoseReminderSwitches(): ReactElement {
   );
 }
 
+function CheckInTimeField(): ReactElement {
+  const [time, setTime] = useState(() => usePreferences.getState().checkInTime);
+
+  function change(checkInTime: string): void {
+    setTime(checkInTime);
+    if (checkInTime) setPreferences({ checkInTime }).catch(showFailure);
+  }
+
+  return <TimeField label="Check-in time" value={time} onChange={change} />;
+}
+
 /** Why reminders cannot ring, if they cannot. */
 export function ReminderTrouble(): ReactElement | null {
   const { access, disabledReason } = useReminderAccess();
@@ -84,12 +102,22 @@ export function ReminderTrouble(): ReactElement | null {
 
 /** Rows for a section of Settings. They apply to this device only. */
 export function ReminderSettings(): ReactElement {
-  const { access } = useReminderAccess();
+  const { access, disabledReason } = useReminderAccess();
+  const checksIn = usePreferences(({ checkInReminder }) => checkInReminder);
   const { openAlarmSettings } = reminders;
+  if (access === 'unsupported') {
+    return (
+      <Text variant="detail" tone="quiet">
+        {disabledReason}
+      </Text>
+    );
+  }
   return (
     <Stack gap="sm">
       <DoseReminderSwitches />
       <ReminderSwitch kind="appointmentReminders" />
+      <ReminderSwitch kind="checkInReminder" />
+      {checksIn && access === 'granted' && <CheckInTimeField />}
       <ReminderTrouble />
       {access === 'granted' && openAlarmSettings && (
         <Row

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
-import { Stack } from '@/components/common/Stack';
+import { Inline, Stack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { TitleButton } from '@/components/common/TitleButton';
 import { useActivityConnected } from '@/hooks/activity';
 import { ABOUT_ACTIVITY, connectActivity, useActivity } from '@/stores/activity';
 
@@ -15,6 +18,17 @@ export function ActivityConnect(): ReactElement {
   const { connecting, problem } = useActivity();
 
   if (isConnected) return <Row bare kind="activity" title="Activity connected" detail={ABOUT_ACTIVITY} />;
+  // A browser has nothing to connect to, so its button only says where to do that.
+  if (Platform.OS === 'web') {
+    return (
+      <Inline aria-live="polite" style={styles.line}>
+        <Text variant="detail" tone="quiet" style={styles.words}>
+          Activity not connected{!!problem && `. ${problem}`}
+        </Text>
+        {!problem && <TitleButton label="Connect" onPress={connectActivity} />}
+      </Inline>
+    );
+  }
   return (
     <Stack>
       <Row
@@ -30,3 +44,5 @@ export function ActivityConnect(): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ line: { justifyContent: 'space-between' }, words: { flexShrink: 1 } });

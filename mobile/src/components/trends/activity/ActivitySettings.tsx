@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Inline } from '@/components/common/Stack';
@@ -19,6 +19,7 @@ function disconnect(): void {
 export function ActivitySettings(): ReactElement {
   const isSwitchedOn = usePreferences(({ activityConnected }) => activityConnected);
   const isConnected = useActivityConnected();
+  if (Platform.OS === 'web') return <ActivityConnect />;
   return (
     <Card aria-label="Activity">
       <ActivityConnect />

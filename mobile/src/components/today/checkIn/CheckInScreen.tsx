@@ -1,0 +1,14 @@
+import { formatLongDay } from '@symptom-diary/core/time';
+import type { ReactElement } from 'react';
+import { useToday } from '@/hooks/clock';
+import { Screen } from '@/components/common/Screen';
+import { CheckInCard } from './CheckInCard';
+
+/** What the check-in's reminder opens. */
+export function CheckInScreen(): ReactElement {
+  return (
+    <Screen title="Daily check-in">
+      <CheckInCard title={formatLongDay(useToday())} />
+    </Screen>
+  );
+}
