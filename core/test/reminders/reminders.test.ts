@@ -85,3 +85,18 @@ describe('five medicines twice a day', () => {
     expect(nextWith('abcde')).toBe(+localMoment('2026-06-10', '08:00'));
   });
 });
+
+test('the check-in rings daily, not on a day that has one, and says when it stops', () => {
+  const daily = (isDoneToday) => planned({ checkIn: { time: '19:00', isDoneToday } });
+  expect(daily(false).slice(0, 2)).toMatchObject([
+    {
+      at: +localMoment('2026-06-10', '19:00'),
+      title: 'Diary reminder',
+      body: 'A moment for today’s check-in.',
+    },
+    { at: +localMoment('2026-06-11', '19:00') },
+  ]);
+  expect(daily(true)[0].at).toBe(+localMoment('2026-06-11', '19:00'));
+  expect(daily(true)).toHaveLength(60);
+  expect(daily(true).at(-1).body).toContain('Reminders stop here');
+});
