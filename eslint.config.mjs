@@ -46,6 +46,7 @@ const COMPONENT_FOLDERS = [
   'common',
   'diary',
   'treatments',
+  'search',
   'trends',
   'share',
   'import',

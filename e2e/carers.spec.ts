@@ -47,7 +47,7 @@ test('a tick and its undoing show on whichever screen the other has open', async
   await button(ben, 'Back').click();
   await openTab(ben, 'Diary');
   await tick(ann);
-  await expect(button(ben, /Taken · 50 mg/)).toBeVisible();
+  await expect(button(ben, /50 mg.*Taken · Due/)).toBeVisible();
 });
 
 test('an open form warns, keeps its text, and asks before a second log', async ({ ann, ben, api }) => {

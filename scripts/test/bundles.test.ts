@@ -103,6 +103,13 @@ describe.each(['android', 'ios'] as const)('the %s bundle', (platform) => {
       await serverHasNo('platelets');
     });
 
+    test('goes to a month, and searches the diary', async () => {
+      await addCount('137');
+      await phone.press('Diary', 'Go to a month', formatMonth(localDay(new Date())), 'Search');
+      await phone.type('Search for', 'PLATELÉT');
+      await phone.sees('1 entry');
+    });
+
     test('signs out, and then opens the privacy page but no part of the diary', async () => {
       await phone.press('Settings', /^Sign out(?! other)/, 'Sign out');
       await open('/log/platelets');

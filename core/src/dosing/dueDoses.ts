@@ -14,7 +14,7 @@ export function doseLogDay(log: DoseLog): string {
   return log.scheduledDate ?? dayOf(log.at);
 }
 
-function minuteOfDay(time: string): number {
+export function minuteOfDay(time: string): number {
   return +time.slice(0, 2) * 60 + +time.slice(3, 5);
 }
 

@@ -24,6 +24,7 @@ export * from './drafts/planDefaults';
 export * from './drafts/planQuestions';
 export * from './drafts/planDraft';
 export * from './drafts/regimenDraft';
+export * from './routine';
 export * from './steps';
 export * from './types';
 export * from './wording';

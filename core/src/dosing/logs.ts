@@ -61,7 +61,7 @@ export function describeLoggedPlace({ injectionSite, infusionLocation }: DoseLog
   return injectionSite ?? (infusionLocation && INFUSION_LOCATIONS[infusionLocation]);
 }
 
-function describeOccasion(
+export function describeOccasion(
   log: DoseLog,
   plan: TreatmentPlan | undefined,
   nearbyLogs: readonly DoseLog[],

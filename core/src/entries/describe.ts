@@ -25,11 +25,11 @@ export interface EntryWords {
 /** Dose logs are described by `describeDoseLog`, which needs their plan. */
 type DescribedCollection = Exclude<EntryCollection, 'doses'> | 'pastTreatments';
 
-function joined(...parts: (string | undefined)[]): string {
+export function joined(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function areaNames(areas: (keyof typeof BODY_AREAS)[]): string {
+export function areaNames(areas: (keyof typeof BODY_AREAS)[]): string {
   return areas.map((area) => BODY_AREAS[area]).join(', ');
 }
 

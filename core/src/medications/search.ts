@@ -28,7 +28,8 @@ const UNIT_AND_FORM_WORDS = [
   ...'film enteric coated gastro resistant soluble chewable liquid solution powder vials for'.split(' '),
 ];
 
-function plainWords(text: string): string[] {
+/** In lower case, without accents. */
+export function plainWords(text: string): string[] {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

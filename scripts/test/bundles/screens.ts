@@ -16,6 +16,7 @@ export const PLAN = {
 /** A link, and words that its screen shows. */
 export const SCREENS = [
   ['/diary', 'Platelets'],
+  ['/search', 'Search for'],
   ['/treatments', 'Prednisolone'],
   ['/treatments/PLAN', 'Delete treatment'],
   ['/doses?time=08:00', 'Doses'],

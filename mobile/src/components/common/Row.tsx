@@ -22,7 +22,9 @@ export interface RowProps {
   /** With no ground or side padding of its own, for use inside a card or dialog. */
   bare?: boolean;
   onPress?: () => void;
-  /** Takes the chevron's place. */
+  /** For a row that opens and closes others. */
+  expanded?: boolean;
+  /** Takes the chevron's place. False for none. */
   trailing?: ReactNode;
   /** Further lines, such as a badge. */
   children?: ReactNode;
@@ -37,7 +39,7 @@ export function Row(props: RowProps): ReactElement {
   return (
     <Frame
       testID={testID}
-      {...(onPress && { onPress })}
+      {...(onPress && { onPress, 'aria-expanded': props.expanded })}
       style={[
         styles.row,
         !bare && styles.ground,

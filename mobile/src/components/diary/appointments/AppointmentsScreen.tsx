@@ -6,6 +6,7 @@ import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Screen } from '@/components/common/Screen';
 import { EntryList } from '../entries/EntryList';
 import { addEntry } from '../entries/kinds';
+import { entryLine } from '../entries/lines';
 import { appointmentTime } from './when';
 
 export function AppointmentsScreen(): ReactElement {
@@ -13,10 +14,12 @@ export function AppointmentsScreen(): ReactElement {
   const now = useNow().getTime();
   const upcoming = useUpcomingAppointments();
   const { items: all, hasMore, showMore } = usePagedTimeline(['appointments']);
-  const items = useMemo(
-    () => upcoming && all && [...upcoming, ...all.filter(({ order }) => order < now)],
-    [upcoming, all, now],
-  );
+  const lines = useMemo(() => {
+    const items = upcoming && all && [...upcoming, ...all.filter(({ order }) => order < now)];
+    return items?.map((item) =>
+      entryLine(item, item.order < now ? 'Past' : 'Upcoming', appointmentTime(item, today)),
+    );
+  }, [upcoming, all, now, today]);
 
   return (
     <Screen
@@ -25,11 +28,9 @@ export function AppointmentsScreen(): ReactElement {
       footer={<Button icon="add" label="Add an appointment" onPress={() => addEntry('appointments')} />}
     >
       <EntryList
-        items={items}
+        lines={lines}
         hasMore={hasMore}
         onEndReached={showMore}
-        groupOf={({ order }) => (order < now ? 'Past' : 'Upcoming')}
-        whenOf={(item) => appointmentTime(item, today)}
         empty={
           <EmptyPrompt
             kind="appointments"

@@ -1,61 +1,100 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/layout';
-import { useIsArriving, type DiaryItem } from '@/hooks/timeline';
+import { FlatList, Platform, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { themedStyles } from '@/hooks/theme';
+import { useIsArriving } from '@/hooks/timeline';
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
 import { SCREEN_CONTENT } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/Section';
 import { Skeleton } from '@/components/common/Skeleton';
 import { EntryRow } from './EntryRow';
+import type { Fold, Line } from './lines';
 
 interface EntryListProps {
-  items: DiaryItem[] | undefined;
+  lines: Line[] | undefined;
   hasMore: boolean;
   onEndReached: () => void;
-  /** The label under which an entry stands. */
-  groupOf: (item: DiaryItem) => string;
-  whenOf?: (item: DiaryItem) => string;
-  empty: ReactElement;
+  header?: ReactElement;
+  empty?: ReactElement;
+  wholeNotes?: boolean;
 }
 
 /** A screenful is drawn first, and the rest in small batches. */
-const FIRST_ROWS = 7;
+const FIRST_ROWS = 9;
 
-export function EntryList({
-  items,
-  hasMore,
-  onEndReached,
-  groupOf,
-  whenOf,
-  empty,
-}: EntryListProps): ReactElement {
+function FoldRow({ isOpen, toggle, ...words }: Fold): ReactElement {
+  const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />;
+  return <Row {...words} bare testID="fold" expanded={isOpen} onPress={toggle} trailing={chevron} />;
+}
+
+export function EntryList(props: EntryListProps): ReactElement {
+  const { lines, hasMore, onEndReached, header, empty, wholeNotes } = props;
+  const styles = useStyles();
   const arriving = useIsArriving();
+
+  function draw({ item: line, index }: { item: Line; index: number }): ReactElement {
+    const isFirst = lines?.[index - 1]?.group !== line.group;
+    const isLast = lines?.[index + 1]?.group !== line.group;
+    const isInFold = 'item' in line && line.isInFold;
+    return (
+      <>
+        {isFirst && <SectionLabel label={line.group} />}
+        <View
+          style={[styles.line, isFirst && styles.first, isLast && styles.last, isInFold && styles.inFold]}
+        >
+          {'fold' in line ? (
+            <FoldRow {...line.fold} />
+          ) : (
+            <EntryRow bare item={line.item} when={line.when} wholeNote={wholeNotes} />
+          )}
+        </View>
+      </>
+    );
+  }
+
   return (
     <FlatList
-      data={items}
-      keyExtractor={({ collection, record }) => `${collection}/${record.id}`}
-      renderItem={({ item, index }) => {
-        const previous = items?.[index - 1];
-        const group = groupOf(item);
-        return (
-          <View style={styles.cell}>
-            {(!previous || groupOf(previous) !== group) && <SectionLabel label={group} />}
-            <EntryRow item={item} when={whenOf?.(item)} />
-          </View>
-        );
-      }}
+      data={lines}
+      renderItem={draw}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={FIRST_ROWS}
       windowSize={5}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
-      ListEmptyComponent={items && !arriving ? empty : <Skeleton rows={5} height={68} />}
-      ListFooterComponent={hasMore && items?.length ? <Skeleton height={68} /> : null}
+      keyboardShouldPersistTaps="handled"
+      // The web takes any scroll for a drag.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      ListHeaderComponent={header}
+      ListEmptyComponent={lines && !arriving ? empty : <Skeleton rows={5} height={56} />}
+      ListFooterComponent={
+        hasMore && lines?.length ? (
+          <View style={styles.more}>
+            <Skeleton height={56} />
+          </View>
+        ) : null
+      }
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  content: { ...SCREEN_CONTENT, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
-  cell: { gap: SPACE.sm, paddingBottom: SPACE.sm },
-});
+const useStyles = themedStyles((colors) => ({
+  content: { ...SCREEN_CONTENT, paddingTop: 0, paddingBottom: SPACE.xl },
+  line: {
+    paddingVertical: 5,
+    paddingHorizontal: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  first: {
+    marginTop: 6,
+    borderTopWidth: 0,
+    borderTopLeftRadius: RADIUS.row,
+    borderTopRightRadius: RADIUS.row,
+  },
+  last: { borderBottomLeftRadius: RADIUS.row, borderBottomRightRadius: RADIUS.row },
+  inFold: { paddingLeft: SPACE.xl, borderTopWidth: 0 },
+  more: { paddingTop: SPACE.md },
+}));

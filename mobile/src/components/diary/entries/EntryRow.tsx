@@ -1,5 +1,5 @@
-import { describeDoseLog, doseLogDay } from '@symptom-diary/core/dosing';
-import { describeEntry, type EntryWords } from '@symptom-diary/core/entries';
+import { doseLogDay } from '@symptom-diary/core/dosing';
+import { doseHeadline, entryHeadline, type EntryWords } from '@symptom-diary/core/entries';
 import { formatTime } from '@symptom-diary/core/time';
 import { memo, type ReactElement } from 'react';
 import { useDoseLogs, usePlans } from '@/hooks/records';
@@ -14,9 +14,16 @@ interface EntryRowProps<Item = DiaryItem> {
   bare?: boolean;
   /** For a list that is not grouped by day: said before the details, in place of the time. */
   when?: string;
+  wholeNote?: boolean;
 }
 
-function WordedRow({ item, words, bare, when }: EntryRowProps & { words: EntryWords }): ReactElement {
+function WordedRow({
+  item,
+  words,
+  bare,
+  when,
+  wholeNote,
+}: EntryRowProps & { words: EntryWords }): ReactElement {
   const { collection, record, day, time } = item;
   return (
     <Row
@@ -26,10 +33,11 @@ function WordedRow({ item, words, bare, when }: EntryRowProps & { words: EntryWo
       title={words.title}
       aside={when ? undefined : formatTime(time)}
       detail={[when, words.detail].filter(Boolean).join(' · ')}
+      trailing={false}
       onPress={() => openEntry(collection, record.id, day)}
     >
       {!!words.note && (
-        <Text variant="detail" tone="quiet" numberOfLines={2}>
+        <Text variant="detail" tone="quiet" numberOfLines={wholeNote ? undefined : 2}>
           “{words.note}”
         </Text>
       )}
@@ -43,16 +51,17 @@ function DoseLogRow(props: EntryRowProps<DiaryItem & { collection: 'doses' }>): 
   const plan = usePlans().find(({ id }) => id === log.planId);
   const day = doseLogDay(log);
   const sameDay = useDoseLogs({ from: day, to: day });
-  return <WordedRow {...props} words={{ ...describeDoseLog(log, plan, sameDay), note: log.note }} />;
+  return <WordedRow {...props} words={doseHeadline(log, plan, sameDay)} />;
 }
 
 function AnyRow({ item, ...rest }: EntryRowProps): ReactElement {
   if (item.collection === 'doses') return <DoseLogRow item={item} {...rest} />;
-  return <WordedRow item={item} words={describeEntry(item.collection, item.record)} {...rest} />;
+  return <WordedRow item={item} words={entryHeadline(item)} {...rest} />;
 }
 
 // A timeline's items are all made anew when one entry changes, but its records are not.
 export const EntryRow = memo(
   AnyRow,
-  (a, b) => a.item.record === b.item.record && a.when === b.when && a.bare === b.bare,
+  (a, b) =>
+    a.item.record === b.item.record && a.when === b.when && a.bare === b.bare && a.wholeNote === b.wholeNote,
 );

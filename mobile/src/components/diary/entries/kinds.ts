@@ -1,4 +1,4 @@
-import type { EntryCollection } from '@symptom-diary/core/entries';
+import { ENTRY_COLLECTIONS, type EntryCollection } from '@symptom-diary/core/entries';
 import { router, type Route } from 'expo-router';
 
 interface EntryKind {
@@ -21,6 +21,11 @@ export const ENTRY_KINDS: Record<EntryCollection, EntryKind> = {
   appointments: { name: 'Appointment',     plural: 'Appointments',   path: '/log/appointment' },
   events:       { name: 'Event or note',   plural: 'Events',         path: '/log/event' },
 };
+
+/** What a filter chip lets through. */
+export function shownBy(filter?: EntryCollection): readonly EntryCollection[] {
+  return filter ? [filter] : ENTRY_COLLECTIONS;
+}
 
 export function addEntry(collection: EntryCollection): void {
   router.navigate(ENTRY_KINDS[collection].path);

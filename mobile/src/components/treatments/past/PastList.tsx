@@ -1,14 +1,13 @@
-import { describeDoseCount, describeEndReason, type MedicineHistory } from '@symptom-diary/core/dosing';
-import { countOf, formatPartialDates } from '@symptom-diary/core/time';
+import type { MedicineHistory } from '@symptom-diary/core/dosing';
+import { countOf } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
 import { Card } from '@/components/common/Card';
 import { PagedRows } from '@/components/common/PagedRows';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { CourseRow } from '../CourseRow';
-import { openPastTreatment } from '../links';
 import { PlanRow } from '../PlanRow';
+import { PastTreatmentRow } from './PastTreatmentRow';
 
 type History = MedicineHistory<Entry<'plans'>, Entry<'pastTreatments'>>;
 
@@ -21,17 +20,7 @@ function Courses({ name, courses, today }: History & { today: string }): ReactEl
   function rowOf({ collection, record }: History['courses'][number]): ReactElement {
     if (collection === 'plans')
       return <PlanRow key={record.id} plan={record} today={today} underName={underName} />;
-    return (
-      <CourseRow
-        key={record.id}
-        course={record}
-        underName={underName}
-        dates={formatPartialDates(record.date, record.endDate)}
-        detail={[describeDoseCount(record), record.outcome].filter(Boolean).join(' · ')}
-        reason={describeEndReason(record)}
-        onPress={() => openPastTreatment(record.id)}
-      />
-    );
+    return <PastTreatmentRow key={record.id} course={record} underName={underName} />;
   }
 
   if (!underName) return <>{courses.map(rowOf)}</>;
