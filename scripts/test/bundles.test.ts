@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { addDays, localDay, toInstant } from '@symptom-diary/core/time';
+import { addDays, formatMonth, localDay, toInstant } from '@symptom-diary/core/time';
 import { startTestServer, type TestServer } from '../../server/test/support/testServer';
 import { UNICODE_TEXT, workbookOf } from './bundles/countFiles';
 import { loadBundle, Phone } from './bundles/phone';

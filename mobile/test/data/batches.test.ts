@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { count, log, plan, setUpWorld } from './support/world';
+import { count, log, plan, setUpWorld, syncAll } from './support/world';
 
 const world = setUpWorld();
 
@@ -45,6 +45,32 @@ test('deletions that have synced are put back whole, on every device', async () 
   const other = await world.phone();
   expect(await other.list('doses')).toMatchObject([{ note: '2024-03-01' }, { note: '2024-04-01' }]);
   expect(phone.diary.conflicts.all()).toEqual([]);
+});
+
+const at = '2024-03-10T08:00:00+01:00';
+
+test.each([
+  ['platelets', count(25)],
+  ['bruises', { occurredAt: at, count: 2, size: 'small', areas: ['legs'] }],
+  ['petechiae', { occurredAt: at, extent: 'few', areas: [] }],
+  ['bleeds', { occurredAt: at, type: 'nose', severity: 'mild', ongoing: true }],
+  ['wellbeing', { date: '2024-03-10', fatigue: 0, mood: 2, note: 'Bad night' }],
+  ['appointments', { at, type: 'gp', reminder: 'd1' }],
+  ['events', { type: 'splenectomy', date: '2023' }],
+  ['pastTreatments', { customName: 'Danazol', date: '2021-05' }],
+])('undoing a deletion from %s that both devices know of restores it on both', async (collection, fields) => {
+  const [phone, other] = [await world.phone(), await world.phone()];
+  await phone.diary.apply([adding(collection, fields)]);
+  await syncAll(phone, other);
+  const removed = await phone.diary.apply((await phone.list(collection)).map(removing(collection)));
+  await syncAll(phone, other);
+  expect(await other.list(collection)).toEqual([]);
+  await phone.diary.undo(removed);
+  await syncAll(phone, other);
+  for (const device of [phone, other]) {
+    expect(await device.list(collection)).toMatchObject([{ ...fields, id: removed[0].id }]);
+    expect(device.diary.conflicts.all()).toEqual([]);
+  }
 });
 
 test('undoing leaves a record that another device has edited since', async () => {

@@ -83,7 +83,7 @@ test('the phone’s pickers set the date and the time', async () => {
   expect(await sent('platelets')).toMatchObject([{ takenAt: toInstant(new Date(2024, 1, 29, 23, 30)) }]);
 });
 
-test('deleting asks first', async () => {
+test('deleting asks first, and can be undone after it has synced', async () => {
   server.put('platelets', ID, AUCKLAND);
   await launchSignedIn('/diary');
   await press(/Platelet count/);
@@ -94,6 +94,8 @@ test('deleting asks first', async () => {
   await press('Delete');
   expect(await screen.findByText('Your diary is empty')).toBeOnTheScreen();
   expect(await sent('platelets')).toEqual([]);
+  await press('Undo');
+  expect(await sent('platelets')).toMatchObject([{ ...AUCKLAND, id: ID }]);
 });
 
 test('a link to an entry that is gone says so', async () => {
