@@ -86,6 +86,21 @@ describe.each(['android', 'ios'] as const)('the %s bundle', (platform) => {
       await phone.press('Diary', 'Treatments', 'Trends', '12 months');
     });
 
+    test('restores a half-filled form after a relaunch, and forgets it once saved', async () => {
+      const drafts = () => [...phone.device.storage.keys()].filter((key) => key.includes('/drafts/'));
+      await phone.press('Add', /^Platelet count/);
+      await phone.type('Platelet count', '137');
+      await phone.moveTo('background');
+      expect(drafts()).toHaveLength(1);
+
+      phone = await phone.relaunch();
+      await open('/log/platelets');
+      await phone.sees('Draft restored');
+      await phone.press(/^Save$/);
+      await serverHas('platelets', { value: 137 });
+      expect(drafts()).toEqual([]);
+    });
+
     test('ticks an earlier dose, and undoes the tick', async () => {
       await phone.press(/^Mark taken: /, 'At the scheduled time');
       await serverHas('doses', { status: 'taken', amount: PLAN.dose });

@@ -1,1 +1,11 @@
-export { ProfileScreen as default } from '@/components/account/profile/ProfileScreen';
+import type { ReactElement } from 'react';
+import { DraftScope } from '@/components/common/form/DraftScope';
+import { ProfileScreen } from '@/components/account/profile/ProfileScreen';
+
+export default function ProfileRoute(): ReactElement {
+  return (
+    <DraftScope>
+      <ProfileScreen />
+    </DraftScope>
+  );
+}

@@ -2,6 +2,7 @@ import type { Profile } from '@symptom-diary/core/records';
 import { AccountStorage } from '../accountStorage';
 import type { ApiError } from '../api';
 import { Diary } from '../diary/diary';
+import { Drafts } from '../drafts';
 import { Sync } from '../sync/sync';
 import type { Platform } from './platform';
 
@@ -10,6 +11,7 @@ export interface Session {
   accountId: string;
   token: string;
   diary: Diary;
+  drafts: Drafts;
   sync: Sync;
   /** Resolves once nothing of this session can write to the device any more. */
   close(): Promise<void>;
@@ -38,6 +40,8 @@ export async function openSession(
 ): Promise<Session> {
   const { api, now } = platform;
   const store = new AccountStorage(platform.store, profile.id);
+  const drafts = new Drafts(store, now);
+  const loadingDrafts = drafts.load();
   let sync: Sync | undefined = undefined;
 
   const diary = await Diary.open({
@@ -45,15 +49,18 @@ export async function openSession(
     now,
     profile,
     onChange: events.onChange,
+    storedWithEdit: () => drafts.blanks(),
     // The write is already on disk, so sending it need not hold up the frame that shows it.
     onWork: (work) => platform.afterDrawing(() => void sync?.run(work)),
   });
+  await loadingDrafts;
   sync = new Sync({ diary, api, token, now, ...events });
 
   return {
     accountId: profile.id,
     token,
     diary,
+    drafts,
     sync,
     close() {
       sync.stop();

@@ -57,6 +57,8 @@ export interface DiaryOptions {
   onChange(): void;
   /** There is something to send, or with `pull` something to fetch again. */
   onWork(work: { pull: boolean }): void;
+  /** Other keys and values that must reach the disk in the same write as the user's edit. */
+  storedWithEdit?: () => [string, string][];
 }
 
 interface CheckedEdit extends Address, Pick<RecordEdit, 'opened'> {
@@ -276,6 +278,8 @@ export class Diary {
 
   private async enqueue(edits: CheckedEdit[]): Promise<Queued[]> {
     let before: (object | undefined)[] = [];
+    const isByUser = edits.some(({ collection }) => collection !== 'activity');
+    const alongside = isByUser ? this.options.storedWithEdit : undefined;
     const writes = await this.outbox.put(async () => {
       before = edits.map((edit) => this.fieldsOf(edit));
       const merged = edits.map((edit, at) => {
@@ -291,7 +295,7 @@ export class Diary {
         edit,
         edited(edit.collection, versions, fields, this.clock),
       ]);
-    });
+    }, alongside);
     this.announce();
     return writes.map((write, at) => ({ write, before: before[at] }));
   }

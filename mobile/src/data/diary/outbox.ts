@@ -78,10 +78,14 @@ export class Outbox {
   }
 
   /** One write to the disk, however many records. `compose` runs once every earlier `put` shows. */
-  put(compose: () => Promise<[Address, WriteContent][]>): Promise<Write[]> {
+  put(
+    compose: () => Promise<[Address, WriteContent][]>,
+    alongside?: () => [string, string][],
+  ): Promise<Write[]> {
     return this.serially(async () => {
       const writes = (await compose()).map(([address, content]) => this.queued(address, content));
-      await this.store.write(writes.map((write) => [keyOf(write), JSON.stringify(write)]));
+      const entries = writes.map((write): [string, string] => [keyOf(write), JSON.stringify(write)]);
+      await this.store.write([...entries, ...(alongside?.() ?? [])]);
       return writes.map((write) => this.show(write));
     });
   }

@@ -8,13 +8,14 @@ import {
   type Profile,
   type ProfileFields as Fields,
 } from '@symptom-diary/core/records';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useProfile } from '@/hooks/profile';
 import { NumberField, TextField } from '@/components/common/fields/TextField';
 import { useCheckedForm, type CheckedForm } from '@/components/common/form/useCheckedForm';
 import { Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { PlateletCountField } from '@/components/diary/entries/PlateletCountField';
+import { useDraftState } from '@/components/common/form/useDraft';
 
 type Contacts = Record<'careTeam' | 'emergencyContact', Required<Contact>>;
 type Typed = Record<Exclude<keyof Fields, keyof Contacts | 'onboardedAt'>, string> & Contacts;
@@ -44,7 +45,7 @@ function check(typed: Typed): Checked<Fields> {
 
 /** `base` is the profile as it stood when the form opened. */
 export function useProfileForm(save: (fields: Fields, base: Profile) => Promise<void>): ProfileForm {
-  const [profile] = useState(useProfile());
+  const [profile] = useDraftState('base', useProfile());
   return useCheckedForm({
     defaultValues: {
       displayName: profile.displayName ?? '',

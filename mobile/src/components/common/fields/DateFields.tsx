@@ -1,8 +1,9 @@
 import { dayOf, FIRST_DAY, localMoment, timeOf, toInstant } from '@symptom-diary/core/time';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { IconButton } from '../Button';
+import { useDraftState } from '../form/useDraft';
 import { Inline } from '../Stack';
 import { Field, type FieldProps } from './Field';
 import { Picker } from './Picker';
@@ -68,7 +69,7 @@ interface DateTimeFieldProps extends Omit<FieldProps<string>, 'label'> {
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
   const { label = 'Date and time', day: firstDay = '', optionalTime, value, onChange, ...frame } = props;
   // While one half is blank there is no instant, and the other half must not be lost.
-  const [typed, setTyped] = useState({ day: firstDay, time: '' });
+  const [typed, setTyped] = useDraftState(`halves of ${label}`, { day: firstDay, time: '' });
   const shown = value ? { day: dayOf(value), time: timeOf(value) } : typed;
 
   function change(half: Partial<typeof typed>): void {

@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { ReportError } from '../fields/Field';
 import { Notice } from '../Notice';
 import { Screen, type ScreenProps } from '../Screen';
+import { RestoredNotice } from './RestoredNotice';
 import type { FormStatus } from './useCheckedForm';
 import { useErrorsInView } from './useErrorsInView';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -52,6 +53,7 @@ export function FormScreen(props: FormScreenProps): ReactElement {
       }
     >
       <View ref={contentRef} collapsable={false} style={styles.fields}>
+        <RestoredNotice />
         <ReportError value={report}>{children}</ReportError>
       </View>
     </Screen>

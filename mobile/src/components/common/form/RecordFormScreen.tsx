@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { RECORD_TYPES, whenOf, type Collection } from '@symptom-diary/core/records';
 import { dayOf, formatPartialDate } from '@symptom-diary/core/time';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import type { Entry } from '@/hooks/records';
 import { applyEdits } from '@/stores/diary';
 import { Button } from '../Button';
@@ -16,8 +16,8 @@ interface RecordFormScreenProps extends FormScreenProps {
   form: FormStatus & {
     collection: Collection;
     entry?: Entry<Collection>;
-    /** Absent: the entry as it stood when the form opened. */
-    base?: Entry<Collection> | null;
+    /** The entry as it stood when the form opened. */
+    base: Entry<Collection> | null;
   };
   /** False where deleting is offered elsewhere. */
   deletable?: boolean;
@@ -47,8 +47,7 @@ export function RecordFormScreen({
   children,
   ...screen
 }: RecordFormScreenProps): ReactElement {
-  const [opened] = useState(screen.form.entry);
-  const { collection, entry, base = opened, finishWith } = screen.form;
+  const { collection, entry, base, finishWith } = screen.form;
   const { one, addressedBy } = RECORD_TYPES[collection];
   const savedDay = base && formatPartialDate(dayOf(whenOf(collection, base)));
 

@@ -1,12 +1,14 @@
 import { RECORD_TYPES, type Collection } from '@symptom-diary/core/records';
 import { isDay } from '@symptom-diary/core/time';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement } from 'react';
 import { goBack } from '@/hooks/navigation';
 import { useRecord, type Entry } from '@/hooks/records';
 import { EmptyPrompt } from '../EmptyPrompt';
 import { Screen } from '../Screen';
 import { Skeleton } from '../Skeleton';
+import { DraftScope } from './DraftScope';
+import { useDraftState } from './useDraft';
 
 interface RecordLoaderProps<C extends Collection> {
   collection: C;
@@ -19,15 +21,14 @@ export function RecordLoader<C extends Collection>({
   form: Form,
 }: RecordLoaderProps<C>): ReactElement {
   const { id, day } = useLocalSearchParams<{ id?: string; day?: string }>();
-  if (!id) return <Form />;
   return (
-    <Existing
-      key={id}
-      collection={collection}
-      form={Form}
-      id={id}
-      day={day && isDay(day) ? day : undefined}
-    />
+    <DraftScope>
+      {id ? (
+        <Existing collection={collection} form={Form} id={id} day={day && isDay(day) ? day : undefined} />
+      ) : (
+        <Form />
+      )}
+    </DraftScope>
   );
 }
 
@@ -37,7 +38,7 @@ function Existing<C extends Collection>(
   const { collection, form: Form, id, day } = props;
   const found = useRecord(collection, id, day);
   // The form outlives its record: deleting it, here or on another device, must not take typed text away.
-  const [entry, setEntry] = useState(found);
+  const [entry, setEntry] = useDraftState('entry', found);
   if (found && found !== entry) setEntry(found);
 
   if (entry) return <Form entry={entry} />;

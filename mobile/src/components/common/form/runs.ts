@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { goBack } from '@/hooks/navigation';
 import type { FormScreenProps } from './FormScreen';
 import type { FormStatus } from './useCheckedForm';
+import { useDraftState } from './useDraft';
 
 export interface Run<Values> {
   /** How many have been saved. As the form's key, it gives each its own id and values. */
@@ -12,7 +13,7 @@ export interface Run<Values> {
 }
 
 export function useRun<Values>(): Run<Values> {
-  const [run, setRun] = useState<Omit<Run<Values>, 'carryOn'>>({ saved: 0 });
+  const [run, setRun] = useDraftState<Omit<Run<Values>, 'carryOn'>>('run', { saved: 0 });
   return { ...run, carryOn: (last) => setRun({ saved: run.saved + 1, last }) };
 }
 

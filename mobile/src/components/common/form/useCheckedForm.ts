@@ -1,5 +1,5 @@
 import type { Checked, FieldMessages } from '@symptom-diary/core/records';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import { logFailure } from '@/stores/failures';
 import { messageOf } from '../toast';
+import { useDraft } from './useDraft';
 
 /**
  * What the untouched fields hold. An object is read once, as the form opens. A function runs on every render, so that
@@ -63,6 +64,27 @@ export interface CheckedForm<Values extends FieldValues> extends FormStatus {
 // Core's paths hold dots, which react-hook-form would read as nesting, so they travel as one error's `types`.
 const REFUSAL = 'refusal';
 
+/** A form's part of its draft. */
+interface Shown<Values> {
+  values: Values;
+  touched: string[];
+}
+
+/** A field that would now open on something else, such as a later time, counts as touched and stays as it was shown. */
+function touchedToShow<Values extends FieldValues>(
+  { values, touched }: Shown<Values>,
+  valuesFrom: (touched: Partial<Values>) => Values,
+): Partial<Values> {
+  const pick = (names: string[]): Partial<Values> =>
+    Object.fromEntries(names.map((name) => [name, values[name]])) as Partial<Values>;
+  const derived = valuesFrom(pick(touched));
+  return pick([...touched, ...Object.keys(derived).filter((name) => differ(derived[name], values[name]))]);
+}
+
+function differ(one: unknown, other: unknown): boolean {
+  return JSON.stringify(one) !== JSON.stringify(other);
+}
+
 export function useCheckedForm<Values extends FieldValues, Output>(
   options: CheckedFormOptions<Values, Output>,
 ): CheckedForm<Values> {
@@ -76,12 +98,18 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     };
   }
 
+  const { draft } = useDraft();
+  const [touchedAtFirst] = useState(() => {
+    const shown = draft?.restored?.parts.form?.value as Shown<Values> | undefined;
+    return shown ? touchedToShow(shown, valuesFrom) : {};
+  });
+
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm<
     FieldValues,
     unknown,
     Output
   >({
-    defaultValues: { touched: {} },
+    defaultValues: { touched: touchedAtFirst },
     shouldFocusError: false,
     resolver: (held) => {
       const checked = options.check(valuesFrom(held.touched));
@@ -92,6 +120,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
   const touched: Partial<Values> = useWatch({ control }).touched;
   const values = valuesFrom(touched);
   const pristine = valuesFrom({});
+  useEffect(() => draft?.hold('form', { values, touched: Object.keys(touched) } satisfies Shown<Values>));
   const [outcome, setOutcome] = useState<{ busy?: boolean; finished?: boolean; failure?: string }>({});
   // State would be too late for a second tap within the same frame.
   const locked = useRef(false);
@@ -102,7 +131,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     locked.current = true;
     setOutcome({ busy: true });
     try {
-      const finished = (await action()) !== false;
+      const finished = (await (draft ? draft.endWith(action) : action())) !== false;
       locked.current = finished;
       setOutcome({ finished });
     } catch (error) {
@@ -153,9 +182,7 @@ export function useCheckedForm<Values extends FieldValues, Output>(
       error: Object.entries(messages).find(([path]) => `${path}.`.startsWith(`${name}.`))?.[1],
     }),
     failure: outcome.failure,
-    dirty: Object.keys(touched).some(
-      (name) => JSON.stringify(values[name]) !== JSON.stringify(pristine[name]),
-    ),
+    dirty: Object.keys(touched).some((name) => differ(values[name], pristine[name])),
     busy: outcome.busy ?? false,
     finished: outcome.finished ?? false,
     attempts: formState.submitCount,

@@ -9,12 +9,12 @@ import {
   type FieldMessages,
   type FieldsOf,
 } from '@symptom-diary/core/records';
-import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { Entry } from '@/hooks/records';
 import { deleteRecord, newId, saveRecord } from '@/stores/diary';
 import { showSaved } from '../toast';
 import { useCheckedForm, type CheckedForm, type Untouched } from './useCheckedForm';
+import { useDraftState } from './useDraft';
 
 interface RecordFormOptions<C extends Collection, Values> {
   collection: C;
@@ -53,8 +53,8 @@ export function useRecordForm<C extends Collection, Values extends FieldValues>(
   options: RecordFormOptions<C, Values>,
 ): RecordForm<C, Values> {
   const { collection, entry, defaultValues, toFields, refuse, beforeSave, savedMessage = 'Saved' } = options;
-  const [id] = useState(() => entry?.id ?? newId());
-  const [opened] = useState(entry ?? null);
+  const [id] = useDraftState('id', () => entry?.id ?? newId());
+  const [opened] = useDraftState('base', entry ?? null);
   const { base = opened } = options;
 
   function check(values: Values): Checked<FieldsOf<C>> {

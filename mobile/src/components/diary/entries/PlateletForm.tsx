@@ -6,7 +6,7 @@ import {
 } from '@symptom-diary/core/entries';
 import { formatCount, PLATELET_SOURCES, PLATELET_UNIT, type FieldsOf } from '@symptom-diary/core/records';
 import { dayOf, formatWhen, timeOf, toInstant } from '@symptom-diary/core/time';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useIsForHistory } from '@/hooks/navigation';
 import type { Entry } from '@/hooks/records';
@@ -19,6 +19,7 @@ import { useRecordForm } from '@/components/common/form/useRecordForm';
 import { Notice } from '@/components/common/Notice';
 import { confirm } from '@/components/common/questions';
 import { Stack } from '@/components/common/Stack';
+import { useDraftState } from '@/components/common/form/useDraft';
 import { CountKeys } from './CountKeys';
 import { ENTRY_KINDS } from './kinds';
 import { PlateletCountField } from './PlateletCountField';
@@ -36,7 +37,10 @@ function describeSaved({ value: text, takenAt }: CountValues): string {
 
 function OneCountForm({ entry, run }: PlateletFormProps & { run: Run<CountValues> }): ReactElement {
   const atFirst = useIsForHistory() ? '' : toInstant(new Date());
-  const [opening] = useState(() => entry?.takenAt ?? (run.last ? dayOf(run.last.takenAt) : atFirst));
+  const [opening] = useDraftState(
+    'opening',
+    () => entry?.takenAt ?? (run.last ? dayOf(run.last.takenAt) : atFirst),
+  );
   const countInput = useRef<TextInput>(null);
 
   async function confirmIfHigh({ value }: FieldsOf<'platelets'>): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { describeEntry } from '@symptom-diary/core/entries';
 import type { FieldsOf } from '@symptom-diary/core/records';
 import { formatDay, isDay } from '@symptom-diary/core/time';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useRecord, type Entry } from '@/hooks/records';
 import { readRecords } from '@/stores/diary';
@@ -10,6 +10,7 @@ import { NoteField } from '@/components/common/fields/NoteField';
 import { RecordFormScreen } from '@/components/common/form/RecordFormScreen';
 import { useRecordForm } from '@/components/common/form/useRecordForm';
 import { confirm } from '@/components/common/questions';
+import { useDraftState } from '@/components/common/form/useDraft';
 import { FatigueField } from './FatigueField';
 import { ENTRY_KINDS } from './kinds';
 import { MoodField } from './MoodField';
@@ -31,8 +32,8 @@ async function confirmIfReplacing(date: string): Promise<boolean> {
 /** There is one record a day. Opened on a record, the date moves it. From Add, the date chooses which record is shown. */
 export function WellbeingForm({ entry: opened }: { entry?: Wellbeing }): ReactElement {
   const today = useToday();
-  const [firstDate] = useState(opened?.date ?? today);
-  const [shown, setShown] = useState<{ day: string; record?: Wellbeing | null }>({
+  const [firstDate] = useDraftState('opening', opened?.date ?? today);
+  const [shown, setShown] = useDraftState<{ day: string; record?: Wellbeing | null }>('shown', {
     day: firstDate,
     record: opened,
   });
@@ -67,7 +68,7 @@ export function WellbeingForm({ entry: opened }: { entry?: Wellbeing }): ReactEl
       return date === firstDate ? undefined : `Saving moves this entry from ${formatDay(firstDate)}.`;
     if (shown.record) return 'There is one entry a day. To add one for another day, choose that day.';
     return record && !form.busy && !form.finished
-      ? 'Another device has just made an entry for this day.'
+      ? 'This day has an entry now. Saving changes it.'
       : undefined;
   }
 

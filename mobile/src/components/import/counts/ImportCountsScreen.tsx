@@ -19,6 +19,8 @@ import { goBack } from '@/hooks/navigation';
 import { useProfile } from '@/hooks/profile';
 import { useRecords } from '@/hooks/records';
 import { usePullOnOpening, useSyncCaveat } from '@/hooks/sync';
+import { RestoredNotice } from '@/components/common/form/RestoredNotice';
+import { useDraft, useDraftState } from '@/components/common/form/useDraft';
 import { ImportProgress } from '../ImportProgress';
 import { formatMegabytes, useImportJob, type Source } from '../useImportJob';
 import { confirmHighCounts, saveCounts, undoImport } from './actions';
@@ -41,7 +43,8 @@ function describeAnswers({ dateOrder, unit }: CountsAnswers): string {
 
 export function ImportCountsScreen(): ReactElement {
   const { run, pickFile, dismissFailure, ...status } = useImportJob();
-  const [pasted, setPasted] = useState('');
+  const [pasted, setPasted] = useDraftState('pasted', '');
+  const { draft: pastedDraft } = useDraft();
   const [draft, setDraft] = useState<Draft>();
   const [justImported, setJustImported] = useState<string>();
   const accountId = useProfile().id;
@@ -60,7 +63,8 @@ export function ImportCountsScreen(): ReactElement {
     const confirmed = await confirmHighCounts(added);
     if (confirmed.length === 0) return;
     await run('Saving', async () => {
-      setJustImported(await saveCounts(confirmed, diary ?? [], accountId));
+      const store = (): Promise<void> => saveCounts(confirmed, diary ?? [], accountId).then(setJustImported);
+      await (pastedDraft?.endWith(store) ?? store());
       setPasted('');
       setDraft(undefined);
     });
@@ -126,6 +130,7 @@ export function ImportCountsScreen(): ReactElement {
     return step(
       'source',
       <>
+        {pasted !== '' && <RestoredNotice />}
         <Card title="From a file">
           <Text variant="detail" tone="quiet">
             {`A CSV, TSV or Excel (.xlsx) file of up to ${formatMegabytes(MOST_FILE_BYTES)}, with dates and platelet counts. It is read on this device, and you see the counts before they are saved.`}

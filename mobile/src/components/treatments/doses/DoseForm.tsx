@@ -55,8 +55,11 @@ export function DoseForm({ opening, plans, logs, entry }: DoseFormProps): ReactE
   const isAboutEarlierDay = (chosen?.dose?.date ?? day) < today;
   const when = <DoseTimeField day={day} due={chosen?.dose} {...form.field('at')} />;
   return (
-    <RecordFormScreen form={{ ...form, collection: 'doses', entry }} title={DOSE_FORM_TITLE}>
-      {plans.length > 1 && (
+    <RecordFormScreen
+      form={{ ...form, collection: 'doses', entry, base: opening.edited ?? null }}
+      title={DOSE_FORM_TITLE}
+    >
+      {plans.some((offered) => offered !== plan) && (
         <ChoiceField
           label="Treatment"
           options={planOptions(plans, day)}

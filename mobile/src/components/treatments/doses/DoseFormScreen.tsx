@@ -9,7 +9,7 @@ import {
 } from '@symptom-diary/core/dosing';
 import { isClockTime, isDay } from '@symptom-diary/core/time';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useDoseLogs, usePlans, type Entry } from '@/hooks/records';
 import { useSyncStatus } from '@/hooks/sync';
@@ -17,17 +17,20 @@ import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
+import { useDraftState } from '@/components/common/form/useDraft';
 import { openNewPlan } from '../links';
 import { DoseForm, DOSE_FORM_TITLE } from './DoseForm';
 import type { DoseLink } from './links';
 import type { Opening } from './useDoseForm';
+
+type StoredOpening = Omit<Opening, 'now'> & { now: string };
 
 /** Opens the dose form once the logs around its day are here: on a log, on a link's dose, or empty. */
 export function DoseFormScreen({ entry }: { entry?: Entry<'doses'> }): ReactElement {
   const link = useLocalSearchParams<DoseLink>();
   const today = useToday();
   // Fixed, so that midnight does not take the form away from under the user.
-  const [day] = useState(() =>
+  const [day] = useDraftState('day', () =>
     entry ? doseLogDay(entry) : link.date && isDay(link.date) ? link.date : today,
   );
   const plans = usePlans();
@@ -44,10 +47,18 @@ export function DoseFormScreen({ entry }: { entry?: Entry<'doses'> }): ReactElem
     return doseOfOccasion(linked, [], occasion) ? occasion : '';
   }
 
-  const [opening, setOpening] = useState<Opening>();
+  const [stored, setStored] = useDraftState<StoredOpening | undefined>('opening', undefined);
+  const opening = useMemo(() => stored && { ...stored, now: new Date(stored.now) }, [stored]);
   if (!opening && logs && dosesReady && offered.length > 0) {
     const planId = entry?.planId ?? (offered.length === 1 ? offered[0]?.id : undefined);
-    setOpening({ day, now: new Date(), logs, planId, occasion: linkedOccasion(), edited: entry });
+    setStored({
+      day,
+      now: new Date().toISOString(),
+      logs,
+      planId,
+      occasion: linkedOccasion(),
+      edited: entry,
+    });
   }
 
   if (opening)

@@ -15,13 +15,14 @@ import {
 import { planName } from '@symptom-diary/core/medications';
 import type { Checked, DoseLogFields } from '@symptom-diary/core/records';
 import { dayOf, isInstant } from '@symptom-diary/core/time';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useDoseLogs, type Entry } from '@/hooks/records';
 import { newId, readDoseLogs, saveRecord } from '@/stores/diary';
 import { useCheckedForm, type CheckedForm } from '@/components/common/form/useCheckedForm';
 import { choose } from '@/components/common/questions';
 import { showSaved } from '@/components/common/toast';
+import { useDraftState } from '@/components/common/form/useDraft';
 import { confirmIfEarly } from './confirmIfEarly';
 import { confirmSecondLog, rivalLog } from './loggedMeanwhile';
 
@@ -47,7 +48,7 @@ interface DoseFormState {
 export function useDoseForm(opening: Opening, plans: Plan[], nearbyLogs: Log[]): DoseFormState {
   const { day, edited } = opening;
   const today = useToday();
-  const [id] = useState(() => edited?.id ?? newId());
+  const [id] = useDraftState('id', () => edited?.id ?? newId());
   const form = useCheckedForm<DoseDraft, DoseLogFields>({
     defaultValues: (touched) => doseDraft(plans, opening, touched),
     check,

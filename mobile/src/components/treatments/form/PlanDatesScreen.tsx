@@ -13,7 +13,7 @@ import {
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { useDoseLogs, type Entry } from '@/hooks/records';
 import { Button } from '@/components/common/Button';
@@ -21,6 +21,7 @@ import { DateField } from '@/components/common/fields/DateFields';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useCheckedForm } from '@/components/common/form/useCheckedForm';
 import { Row } from '@/components/common/Row';
+import { useDraftState } from '@/components/common/form/useDraft';
 import { medicineIcon } from '../medicineIcon';
 import { EditEffects } from './EditEffects';
 import { EndReasonField } from './EndReasonField';
@@ -98,9 +99,9 @@ function DatesForm({ edit, draft }: DatesFormProps): ReactElement {
 /** Pauses, resumes, ends or reopens the plan, as the link's `action` says. With `from`, it edits that pause. */
 export function PlanDatesScreen({ entry }: { entry?: Entry<'plans'> }): ReactElement | null {
   const { action, from } = useLocalSearchParams<{ action: DateAction; from?: string }>();
-  const [today] = useState(useToday());
+  const [today] = useDraftState('day', useToday());
   // The edit is made to the plan as it stood at first, and merged with any that arrives meanwhile.
-  const [plan] = useState(entry);
+  const [plan] = useDraftState('base', entry);
   const logs = useDoseLogs({ from: today, to: today });
   if (!plan || !Object.keys(DATE_ACTIONS).includes(action)) return <Redirect href="/treatments" />;
   if (!logs) return null;

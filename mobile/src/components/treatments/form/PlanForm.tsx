@@ -11,7 +11,7 @@ import {
 } from '@symptom-diary/core/dosing';
 import { planName } from '@symptom-diary/core/medications';
 import type { PlanFields } from '@symptom-diary/core/records';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useToday } from '@/hooks/clock';
 import { newId, type Entry } from '@/stores/diary';
 import { Button } from '@/components/common/Button';
@@ -21,6 +21,7 @@ import { FormScreen } from '@/components/common/form/FormScreen';
 import { useCheckedForm } from '@/components/common/form/useCheckedForm';
 import { Notice } from '@/components/common/Notice';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { useDraftState } from '@/components/common/form/useDraft';
 import { AmountFields } from '../doses/AmountFields';
 import { returnToPlan } from '../links';
 import { EditEffects } from './EditEffects';
@@ -44,8 +45,8 @@ interface PlanFormProps {
 export function PlanForm({ edit, draft }: PlanFormProps): ReactElement {
   const today = useToday();
   const base = edit.plan;
-  const [id] = useState(() => base?.id ?? newId());
-  const [opening] = useState(draft);
+  const [id] = useDraftState('id', () => base?.id ?? newId());
+  const [opening] = useDraftState('opening', draft);
   const form = useCheckedForm<PlanDraft, PlanFields>({
     defaultValues: (touched) => untouchedPlanDraft(opening, edit, touched),
     check: (values) => planFromDraft(values, edit),

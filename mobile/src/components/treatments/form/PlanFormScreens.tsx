@@ -5,6 +5,7 @@ import { useToday } from '@/hooks/clock';
 import { useDoseLogs, useRecord, type Entry } from '@/hooks/records';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
+import { useDraftState } from '@/components/common/form/useDraft';
 import { PlanForm } from './PlanForm';
 
 export function NewPlanScreen(): ReactElement {
@@ -33,7 +34,7 @@ function ChangeScreen({ plan }: { plan: Entry<'plans'> }): ReactElement {
 export function EditPlanScreen({ entry }: { entry?: Entry<'plans'> }): ReactElement {
   const { step } = useLocalSearchParams<{ step?: string }>();
   // The edit is made to the plan as it stood at first, and merged with any that arrives meanwhile.
-  const [plan] = useState(entry);
+  const [plan] = useDraftState('base', entry);
   if (!plan) return <NewPlanScreen />;
   if (step === undefined) return <ChangeScreen plan={plan} />;
   const index = plan.changes?.[Number(step) - 1] ? Number(step) : 0;

@@ -1,5 +1,5 @@
 import { planName, type Medicine } from '@symptom-diary/core/medications';
-import { useState } from 'react';
+import { useDraftState } from '@/components/common/form/useDraft';
 
 interface MedicineSearchState {
   start: () => void;
@@ -14,7 +14,7 @@ export function useMedicineSearch(
   medicine: Medicine | undefined,
   onChoose: (medicine: Medicine) => void,
 ): MedicineSearchState {
-  const [replaced, setReplaced] = useState<Medicine>();
+  const [replaced, setReplaced] = useDraftState<Medicine | undefined>('replaced', undefined);
   return {
     start() {
       setReplaced(medicine);
