@@ -1,10 +1,11 @@
 import { toRevision, type Target } from '@symptom-diary/core/merge';
-import stored from './fixtures/format-1.json';
+import format1 from './fixtures/format-1.json';
+import format2 from './fixtures/format-2.json';
 import { Phone } from './support/phone';
 import { count, plan, setUpWorld, syncAll } from './support/world';
 
-// The fixture is what format 1 wrote. Never regenerate it: add a migration that opens it.
-test('a store of format 1 opens whole, unsent writes and settings too', async () => {
+// Each fixture is what its format wrote. Never regenerate one: add a migration that opens it.
+async function openWhole(stored) {
   const phone = new Phone({ url: 'http://127.0.0.1' });
   phone.isOffline = true;
   phone.disk.values = new Map(Object.entries(stored.values));
@@ -15,9 +16,23 @@ test('a store of format 1 opens whole, unsent writes and settings too', async ()
     expect(stored.shown[collection]).not.toHaveLength(0);
     expect(await phone.list(collection)).toEqual(stored.shown[collection]);
   }
+  return phone;
+}
+
+test('a store of format 1 opens whole, unsent writes and settings too', async () => {
+  const phone = await openWhole(format1);
   expect(phone.status).toMatchObject({ complete: true, unsent: 2, notice: undefined });
   expect(phone.diary.profile).toMatchObject({ displayName: 'Zoë', plateletReference: 50 });
   expect(phone.accountManager.account.preferences).toEqual({ appearance: 'light' });
+  await phone.accountManager.standDown();
+});
+
+test('a store of format 2 opens whole, with its conflict and an unsent entry, edit and deletion', async () => {
+  const phone = await openWhole(format2);
+  expect(phone.status).toMatchObject({ complete: true, unsent: 3, conflicts: 1, notice: undefined });
+  expect(phone.diary.conflicts.all()).toEqual(format2.conflicts);
+  expect(phone.diary.profile).toEqual(format2.profile);
+  expect(phone.accountManager.account.preferences).toEqual(format2.preferences);
   await phone.accountManager.standDown();
 });
 

@@ -15,6 +15,8 @@ const world = setUpWorld();
 
 /** As release 1.0 wrote it. */
 const FORMAT_1 = readFileSync(`${__dirname}/fixtures/export-format-1.json`, 'utf8');
+/** As release 1.1 wrote it, with every type and field. */
+const FORMAT_2 = readFileSync(`${__dirname}/fixtures/export-format-2.json`, 'utf8');
 const TODAY = '2024-04-10';
 
 const otherAccount = () => world.phone(`${randomUUID()}@example.org`);
@@ -100,14 +102,22 @@ test('export, import into an empty account and export again gives the same recor
   await fc.assert(property, { seed: 14, numRuns: 10, endOnFailure: true });
 });
 
-test('an export of format 1 comes in whole, with the times at which its records were made', async () => {
-  const phone = await world.phone();
-  expect(await read(FORMAT_1)).toMatchObject({ leftOut: [], unknownFields: [] });
-  await bringIn(phone, FORMAT_1);
-  await phone.sync();
-  expect(unversioned(await exportOf(await world.phone()))).toEqual(unversioned(JSON.parse(FORMAT_1)));
-  expect(phone.diary.profile).toMatchObject({ displayName: 'Zoë', email: world.email });
-});
+test.each([
+  [1, FORMAT_1],
+  [2, FORMAT_2],
+])(
+  'an export of format %i comes in whole, with the times at which its records were made',
+  async (_, file) => {
+    const phone = await world.phone();
+    expect(await read(file)).toMatchObject({ leftOut: [], unknownFields: [] });
+    await bringIn(phone, file);
+    await phone.sync();
+    expect(unversioned(await exportOf(await world.phone()))).toEqual(unversioned(JSON.parse(file)));
+    const { id, createdAt, updatedAt, changedAt, version, onboardedAt } = phone.diary.profile;
+    const ofThisAccount = { id, createdAt, updatedAt, changedAt, version, onboardedAt, email: world.email };
+    expect(phone.diary.profile).toEqual({ ...JSON.parse(file).profile, ...ofThisAccount });
+  },
+);
 
 test.each(['utf8', 'utf16le'] as const)(
   'an export that Notepad saved as %s reads the same',
