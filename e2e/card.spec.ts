@@ -4,7 +4,7 @@ import { cardOf, fullestCard } from '../core/test/card/cards';
 import { sixYears, twentySeconds, watchedChild } from '../core/test/diaries';
 import { press } from './steps';
 import { expect, keptForOffline } from './support';
-import { printPdf } from './support/pdf';
+import { printFromApp, printPdf } from './support/pdf';
 import { test } from './support/sampleDiary';
 import { button, group } from './support/treatments';
 
@@ -67,11 +67,8 @@ test.describe('in the United States', () => {
       /Dana.*Age 38.*ITP.*Spleen removed.*Sulfa.*Romiplostim.*Last logged: \d+/s,
     );
     await expect(button(page, 'Call (202) 555-0177, Sam (partner)')).toBeVisible();
-    await press(page, 'Print or save PDF');
-    await expect(page.locator('iframe')).toHaveAttribute(
-      'srcdoc',
-      /size: Letter[^]*Spleen removed[^]*May be partial/,
-    );
+    expect((await printFromApp(page)).pages).toEqual([{ width: 612, height: 792 }]);
+    await expect(page.locator('#printout')).toContainText(/Spleen removed.*May be partial/s);
   });
 });
 
@@ -85,5 +82,5 @@ test('while the diary is still arriving, the card says so, on the screen and on 
   await press(page, /^Medical card/);
   await expect(page.getByText(/not finished fetching/)).toBeInViewport();
   await press(page, 'Print or save PDF');
-  await expect(page.frameLocator('iframe').locator('.wallet')).toContainText('May be partial');
+  await expect(page.locator('#printout .wallet')).toContainText('May be partial');
 });

@@ -19,7 +19,7 @@ async function download(page, button) {
 
 async function printedPages(page) {
   await page.getByRole('button', { name: 'Print or save PDF' }).click();
-  return page.frameLocator('iframe[title="Summary to print"]').locator('body');
+  return page.locator('#printout');
 }
 
 async function chooseMarch(page) {
@@ -122,8 +122,10 @@ test('an awkward note stays text on screen, on paper and in the CSV', async ({ p
   const pages = await printedPages(page);
   expect(await pages.locator('td', { hasText: 'café' }).textContent()).toBe(note);
   await expect(pages.locator('script, td b')).toHaveCount(0);
-  // The app's content security policy reaches into the frame, and must let its styles through.
+  // The app's content security policy must let the document's styles through.
+  await page.emulateMedia({ media: 'print' });
   await expect(pages.locator('h1')).toHaveCSS('color', 'rgb(30, 39, 97)');
+  await page.emulateMedia({ media: null });
   expect(readCsv(await download(page, 'Download CSV'))[0].Note).toBe(`'${note}`);
 });
 

@@ -27,7 +27,7 @@ for (const sample of [sixYears(), twentySeconds()]) {
           ),
         summaryHtml(buildSummary(requestFor(sample))),
       );
-      const printed = page.frameLocator('iframe');
+      const printed = page.locator('#printout');
       await expect(printed.locator('td, svg')).toHaveText(fromWholeDiary);
       const preview = page.getByRole('region', { name: 'Preview' });
       for (const cell of new Set(await printed.locator('td').allTextContents()))

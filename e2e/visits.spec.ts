@@ -89,7 +89,7 @@ test('the appendix is asked for, and leaving out notes keeps a visit’s questio
   await expect(preview(page)).not.toContainText('After a party');
 
   await press(page, 'Print or save PDF');
-  const printed = page.frameLocator('iframe').locator('body');
+  const printed = page.locator('#printout');
   await expect(printed).toContainText('Can I fly?');
   await expect(printed).not.toContainText('After a party');
 });

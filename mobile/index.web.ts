@@ -2,10 +2,15 @@ import { startApp } from './src/stores/account';
 import { keepFailureLog } from './src/stores/failures';
 import { logUncaughtErrors } from './src/stores/uncaught';
 import { loadFonts } from './src/web/loadFonts';
+import { findObstacle } from './src/web/obstacle';
 import { keepAppForOfflineUse } from './src/web/offline';
+import { keepStorageOnceSignedIn } from './src/web/persistence';
 
 // Not at the script's top level, which V8 parses again if a stack trace is taken there.
 queueMicrotask(() => {
+  const obstacle = findObstacle();
+  document.documentElement.dataset.obstacle = obstacle;
+  if (obstacle !== 'none') return;
   keepFailureLog();
   logUncaughtErrors();
   // The browser fetches the fonts and opens the diary while the router starts.
@@ -13,4 +18,5 @@ queueMicrotask(() => {
   void startApp();
   require('expo-router/entry');
   keepAppForOfflineUse();
+  keepStorageOnceSignedIn();
 });

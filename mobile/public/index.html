@@ -18,13 +18,29 @@
       #root {
         display: flex;
       }
-      noscript {
+      .obstacle {
+        box-sizing: border-box;
+        max-width: 32em;
+        height: 100%;
+        margin: 0 auto;
+        padding: 3em 1.5em;
+        overflow: auto;
         color: #fff;
+        font: 1.0625rem/1.5 sans-serif;
+      }
+      .obstacle h1 {
+        font-size: 1.4em;
+        line-height: 1.25;
       }
     </style>
   </head>
   <body>
-    <noscript>The diary needs JavaScript. Turn it on and reload this page.</noscript>
+    <noscript>
+      <div class="obstacle">
+        <h1>The diary needs JavaScript</h1>
+        <p>Turn it on in the browser’s settings, then reload this page.</p>
+      </div>
+    </noscript>
     <div id="root"></div>
   </body>
 </html>

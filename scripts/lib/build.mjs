@@ -7,6 +7,8 @@ import { APP_CONFIG_FILE, PHONE_API_URL, PHONE_BUNDLES } from './phoneBundles.cj
 import { EXPO_ENV, fromRoot, run, tool } from './run.mjs';
 import { filesUnder, whenStale } from './stale.mjs';
 
+const BASE_PATH = '/app';
+
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'core/src', 'scripts/lib/build.mjs'];
 
 const APP_INPUTS = [
@@ -30,12 +32,21 @@ async function precompress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
+/** Not in the page's template, because live reload serves these files from another path. */
+async function linkPublicFiles() {
+  const page = fromRoot('dist/app/index.html');
+  const tags = `<link rel="manifest" href="${BASE_PATH}/manifest.webmanifest" />
+<link rel="apple-touch-icon" href="${BASE_PATH}/icon-180.png" />
+<script src="${BASE_PATH}/obstacle.js" async></script>`;
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags}</head>`));
+}
+
 /** The worker keeps the app's own files, and nothing from the API, so that the page opens offline. */
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: fromRoot('dist/app'),
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,txt}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,txt,webmanifest}'],
     // The default would leave out fonts that come from packages.
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
@@ -57,8 +68,9 @@ async function exportApp() {
   await run([...tool('expo'), 'export', '--platform', 'web', '--output-dir', fromRoot('dist/app')], {
     cwd: fromRoot('mobile'),
     // The browser build always talks to the server that serves it.
-    env: { ...EXPO_ENV, WEB_BASE_PATH: '/app', EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' },
+    env: { ...EXPO_ENV, WEB_BASE_PATH: BASE_PATH, EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' },
   });
+  await linkPublicFiles();
   await writeServiceWorker();
   const compressible = filesUnder('dist/app').filter((file) => /\.(js|css|html|ttf|txt)$/.test(file));
   await Promise.all(compressible.map((file) => precompress(fromRoot(file))));

@@ -25,7 +25,7 @@ describe('expo export', () => {
       expect(readFileSync(bundleFile(platform)).includes(PHONE_API_URL)).toBe(true);
       expect(sourcesOf(platform)).toContain(`services/activity/index.${platform}.ts`);
       expect(sourcesOf(platform)).not.toMatch(
-        /mobile\/test\/|idb-keyval|react-native-web\/|^\/mobile\/.*\.web\.tsx?$/m,
+        /mobile\/test\/|idb-keyval|ical-generator|mobile\/src\/web\/(?!offline)|react-native-web\/|^\/mobile\/.*\.web\.tsx?$/m,
       );
     },
   );

@@ -25,7 +25,7 @@ function contentPolicy(hasGoogle: boolean): Record<string, string[]> {
     // react-native-web adds its styles as it runs.
     'style-src': ["'self'", "'unsafe-inline'", ...google('style')],
     'connect-src': ["'self'", ...google('')],
-    'frame-src': ["'self'", ...google('')],
+    'frame-src': hasGoogle ? google('') : ["'none'"],
     'img-src': ["'self'", 'data:', 'blob:'],
     'font-src': ["'self'"],
     'worker-src': ["'self'"],

@@ -15,6 +15,7 @@ import { Segmented } from '@/components/common/Segmented';
 import { showFailure } from '@/components/common/toast';
 import { MedicalCardRow } from '@/components/share/card/MedicalCardRow';
 import { DataExport } from '@/components/share/DataExport';
+import { HomeScreenRow } from '@/components/sync/HomeScreen';
 import { HeldSettings } from '@/components/account/held/HeldSettings';
 import { ReminderSettings } from '@/components/treatments/reminders/ReminderSettings';
 import { askToSignOut } from '@/components/account/askToSignOut';
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactElement {
         <ActivitySettings />
       </Section>
       <Section label="Your data">
+        <HomeScreenRow />
         <Row
           icon="share-outline"
           title="Share summary"

@@ -14,6 +14,7 @@ import { HistoryOffer } from './HistoryOffer';
 import { SyncNowButton } from '@/components/sync/SyncNowButton';
 import { LatestCountCard } from './LatestCountCard';
 import { NextAppointmentCard } from './NextAppointmentCard';
+import { HomeScreenOffer } from '@/components/sync/HomeScreen';
 import { NotSyncedNotice } from '@/components/sync/NotSyncedNotice';
 import { TodaysEntriesCard } from './TodaysEntriesCard';
 
@@ -45,6 +46,7 @@ export function TodayScreen(): ReactElement {
         <NextAppointmentCard />
         <MedicalCardRow />
         <HistoryOffer />
+        <HomeScreenOffer />
         <SyncNowButton refreshing={refreshing} onRefresh={() => void refresh()} />
       </Deferred>
     </Screen>

@@ -26,6 +26,8 @@ export interface Preferences {
   offersHistory: boolean;
   /** Whether Today may ask for a first treatment. */
   offersTreatment: boolean;
+  /** Whether Today, in a browser that clears unused sites, shows how to install the app. */
+  offersHomeScreen: boolean;
   countScale: 'automatic' | 'linear' | 'log';
   /** The medicines that the platelet chart on Trends leaves out. */
   hiddenLanes: string[];
@@ -43,6 +45,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   activityConnected: false,
   offersHistory: true,
   offersTreatment: true,
+  offersHomeScreen: true,
   countScale: 'automatic',
   hiddenLanes: [],
 };

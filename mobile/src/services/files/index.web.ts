@@ -1,49 +1,8 @@
-import { MEDIA_TYPES, type FileService, type DeliverFiles, type OutgoingFile } from './types';
+import { prepareDownload, releaseDownload } from '../../web/download';
+import { printDocument, releasePrintout } from '../../web/print';
+import { MEDIA_TYPES, type FileService } from './types';
 
-// The browser reads these after the click, with no word of when it is done, so the latest of each is kept.
-let downloadUrl: string | undefined;
-let printFrame: HTMLIFrameElement | undefined;
 let fileInput: HTMLInputElement | undefined;
-
-function releaseDownload(): void {
-  if (downloadUrl) URL.revokeObjectURL(downloadUrl);
-  downloadUrl = undefined;
-}
-
-function releasePrint(): void {
-  printFrame?.remove();
-  printFrame = undefined;
-}
-
-function prepareDownload({ name, format, text }: OutgoingFile): DeliverFiles {
-  releaseDownload();
-  downloadUrl = URL.createObjectURL(new Blob([text], { type: `${MEDIA_TYPES[format]};charset=utf-8` }));
-  const link = Object.assign(document.createElement('a'), {
-    href: downloadUrl,
-    download: `${name}.${format}`,
-  });
-  return async () => link.click();
-}
-
-/** expo-print would print the app's own page, so the document gets a frame of its own, where no script can run. */
-async function preparePrint({ text }: OutgoingFile): Promise<DeliverFiles> {
-  releasePrint();
-  const frame = Object.assign(document.createElement('iframe'), {
-    title: 'Summary to print',
-    srcdoc: text,
-    tabIndex: -1,
-  });
-  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
-  frame.setAttribute('aria-hidden', 'true');
-  // Some browsers print a frame with `display: none` as a blank page.
-  Object.assign(frame.style, { position: 'fixed', width: '0', height: '0', border: '0' });
-  printFrame = frame;
-  await new Promise((loaded) => {
-    frame.onload = loaded;
-    document.body.append(frame);
-  });
-  return async () => frame.contentWindow?.print();
-}
 
 async function chooseFile(): Promise<File | undefined> {
   fileInput?.remove();
@@ -66,7 +25,10 @@ export const files = {
   // A mailto link cannot carry attachments.
   canEmail: async () => false,
 
-  prepareShare: async (file) => (file.format === 'pdf' ? preparePrint(file) : prepareDownload(file)),
+  prepareShare: async ({ name, format, text }) =>
+    format === 'pdf'
+      ? async () => printDocument(text)
+      : prepareDownload(`${name}.${format}`, MEDIA_TYPES[format], text),
 
   prepareEmail: () => Promise.reject(new Error('A browser cannot attach files to an email.')),
 
@@ -81,6 +43,6 @@ export const files = {
 
   async erase() {
     releaseDownload();
-    releasePrint();
+    releasePrintout();
   },
 } satisfies FileService;

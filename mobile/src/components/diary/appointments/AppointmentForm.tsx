@@ -1,6 +1,6 @@
 import { APPOINTMENT_TYPES } from '@symptom-diary/core/records';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { goBack } from '@/hooks/navigation';
 import type { Entry } from '@/hooks/records';
 import { ChoiceField } from '@/components/common/fields/ChoiceField';
@@ -11,12 +11,15 @@ import { RecordFormScreen } from '@/components/common/form/RecordFormScreen';
 import { useRecordForm } from '@/components/common/form/useRecordForm';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { ENTRY_KINDS } from '../entries/kinds';
+import { CalendarButton } from './CalendarButton';
 import { PREPARE_LABEL, visitSummaryLink } from './links';
 import { ReminderField } from './ReminderField';
 import { describeRepeats, saveWeekly, typedWeeks, WEEKS_REFUSAL } from './repeats';
+import type { AfterSaving, SavedAppointment } from './saved';
 
 export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): ReactElement {
-  const [opensSummary, setOpensSummary] = useState(false);
+  const afterSaving = useRef<AfterSaving>(goBack);
+  const added = useRef<SavedAppointment[]>([]);
   const form = useRecordForm({
     collection: 'appointments',
     entry,
@@ -33,22 +36,35 @@ export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): R
     refuse: ({ repeats, weeks }) => ({ weeks: repeats && !typedWeeks(weeks) ? WEEKS_REFUSAL : undefined }),
     saveInstead(fields, values, id) {
       const weeks = values.repeats && typedWeeks(values.weeks);
-      return weeks ? saveWeekly(fields, id, weeks) : undefined;
+      added.current = [{ ...fields, id }];
+      return weeks ? saveWeekly(fields, id, weeks).then((all) => void (added.current = all)) : undefined;
     },
     savedMessage: 'Appointment saved',
   });
   const { at, repeats, weeks } = form.values;
+  const isSaved = !!entry && !form.dirty;
 
   function save(): void {
-    setOpensSummary(false);
+    afterSaving.current = goBack;
     form.submit();
   }
 
-  // The summary reads the saved appointment, so what was just typed is saved first.
+  // The summary and the calendar take the saved appointment, so what was just typed is saved first.
+  function finishThen(next: AfterSaving): void {
+    afterSaving.current = next;
+    if (isSaved) form.finishWith(async () => true);
+    else form.submit();
+  }
+
   function prepare(): void {
-    setOpensSummary(true);
-    if (form.dirty) form.submit();
-    else form.finishWith(async () => true);
+    finishThen(() => router.dismissTo(visitSummaryLink(form.id)));
+  }
+
+  function closeThen(next: AfterSaving): void {
+    finishThen((saved) => {
+      goBack();
+      next(saved);
+    });
   }
 
   return (
@@ -58,7 +74,7 @@ export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): R
       otherSave={
         entry && { label: form.dirty ? 'Save and prepare for this visit' : PREPARE_LABEL, onPress: prepare }
       }
-      onFinished={opensSummary ? () => router.dismissTo(visitSummaryLink(form.id)) : goBack}
+      onFinished={() => afterSaving.current(entry ? [entry] : added.current)}
     >
       <ChoiceField label="Type" options={APPOINTMENT_TYPES} {...form.field('type')} />
       <DateTimeField {...form.field('at')} />
@@ -74,6 +90,7 @@ export function AppointmentForm({ entry }: { entry?: Entry<'appointments'> }): R
       <TextField label="Place" placeholder="Optional" {...form.field('place')} />
       <NoteField label="Notes" placeholder="Optional, such as questions to ask" {...form.field('notes')} />
       <ReminderField label="Reminder" {...form.field('reminder')} />
+      <CalendarButton isSaved={isSaved} closeThen={closeThen} />
     </RecordFormScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { FieldsOf } from '@symptom-diary/core/records';
 import { addDays, dayOf, formatLongDay, isInstant } from '@symptom-diary/core/time';
 import { showUndoable } from '@/components/common/showUndoable';
 import { applyEdits, newId } from '@/stores/diary';
+import type { SavedAppointment } from './saved';
 
 export const WEEKS_REFUSAL = `Number of weeks must be a whole number from 2 to ${MOST_WEEKLY_APPOINTMENTS}.`;
 
@@ -22,13 +23,13 @@ export async function saveWeekly(
   first: FieldsOf<'appointments'>,
   firstId: string,
   weeks: number,
-): Promise<void> {
-  const applied = await applyEdits(
-    repeatWeekly(first, weeks).map((fields, week) => ({
-      collection: 'appointments',
-      id: week === 0 ? firstId : newId(),
-      fields,
-    })),
-  );
+): Promise<SavedAppointment[]> {
+  const edits = repeatWeekly(first, weeks).map((fields, week) => ({
+    collection: 'appointments' as const,
+    id: week === 0 ? firstId : newId(),
+    fields,
+  }));
+  const applied = await applyEdits(edits);
   showUndoable(`${weeks} appointments saved`, applied);
+  return edits.map(({ id, fields }) => ({ ...fields, id }));
 }
