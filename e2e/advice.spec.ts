@@ -1,5 +1,6 @@
 import { findAdvice } from './advice/findAdvice';
 import { readSources, textsIn } from './advice/sourceTexts';
+import { shownTexts } from './steps';
 import { expect } from './support';
 import { test } from './tour';
 
@@ -7,14 +8,6 @@ const adviceIn = (sources: Map<string, string>) =>
   [...sources].flatMap(([file, source]) =>
     findAdvice(textsIn(file, source)).map((text) => `${file}: ${text}`),
   );
-
-/** What is written on the page, and what a screen reader says. */
-const shownTexts = () => [
-  document.body.innerText,
-  ...[...document.querySelectorAll('[aria-label], [placeholder]')].map(
-    (element) => element.ariaLabel ?? element.getAttribute('placeholder'),
-  ),
-];
 
 test('acceptance 12: no string of the app, the emails or the exports advises on treatment', () => {
   const sources = readSources();

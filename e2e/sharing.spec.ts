@@ -1,21 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { SUMMARY_SECTIONS } from '@symptom-diary/core/summary';
 import Papa from 'papaparse';
-import { entries } from './steps';
+import { download, entries } from './steps';
 import { expect, test } from './support';
 
 const count = (takenAt, value, note?) => ({ takenAt, value, source: 'lab', note });
 const daily = (dose) => ({ dose, unit: 'mg', route: 'oral', scheduleType: 'daily', times: ['23:00'] });
 const preview = (page) => page.getByRole('region', { name: 'Preview' });
 const readCsv = (text) => Papa.parse<any>(text, { header: true, skipEmptyLines: true }).data;
-
-async function download(page, button) {
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: button }).click(),
-  ]);
-  return readFile(await file.path(), 'utf8');
-}
 
 async function printedPages(page) {
   await page.getByRole('button', { name: 'Print or save PDF' }).click();

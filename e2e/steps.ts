@@ -1,4 +1,5 @@
 // What a person does on the app's screens, by the names that they see.
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -24,3 +25,19 @@ export async function chooseFile(page: Page, name: string, content: string | Buf
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
+
+export async function download(page: Page, button: string) {
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: button }).click(),
+  ]);
+  return readFile(await file.path(), 'utf8');
+}
+
+/** What is written on the page, and what a screen reader says. */
+export const shownTexts = () => [
+  document.body.innerText,
+  ...[...document.querySelectorAll('[aria-label], [placeholder]')].map(
+    (element) => element.ariaLabel ?? element.getAttribute('placeholder'),
+  ),
+];

@@ -1,15 +1,25 @@
 // The summary's page limit, on PDFs that Chromium really prints.
 import { expect, test } from '@playwright/test';
 import { buildSummary, PAPERS, summaryHtml } from '@symptom-diary/core/summary';
-import { addDays } from '@symptom-diary/core/time';
+import { addDays, setConventions } from '@symptom-diary/core/time';
 import { generateDiary } from '../bench/diary';
 import { sixYears, TODAY, twentySeconds, watchedChild } from '../core/test/diaries';
 import { fullestDiary, requestFor } from '../core/test/summary/requests';
+import { AMERICAN, BRITISH } from '../core/test/time/conventions';
 import { printPdf } from './support/pdf';
 
 const tenYears = () => ({ ...sixYears(), records: generateDiary({ days: 3650, seed: 1, today: TODAY }) });
 const ALL = { range: { from: addDays(TODAY, -3650), to: TODAY } };
 const OFFLINE = { caveat: 'This device last synced a long time ago. '.repeat(4) };
+
+/** The American wording is the longer, and some who read it have A4. */
+const SETTINGS = [
+  ['A4', BRITISH],
+  ['A4', AMERICAN],
+  ['Letter', AMERICAN],
+] as const;
+
+test.afterEach(() => setConventions(BRITISH));
 
 const REQUESTS = {
   'six years': () => requestFor(sixYears()),
@@ -43,7 +53,8 @@ function splitWords() {
 for (const [name, makeRequest] of Object.entries(REQUESTS)) {
   test(`the summary of ${name} prints on at most two pages, with no word split`, async ({ page }, info) => {
     const request = makeRequest();
-    for (const [paper, { width }] of Object.entries(PAPERS)) {
+    for (const [paper, conventions] of SETTINGS) {
+      setConventions(conventions);
       const summary = buildSummary({ ...request, paper });
       expect(summary.pages.length).toBeLessThanOrEqual(2);
       // The second stands for a phone whose font is about 4% wider.
@@ -51,7 +62,7 @@ for (const [name, makeRequest] of Object.entries(REQUESTS)) {
         const html = summaryHtml(summary).replace('</style>', `body { letter-spacing: ${spacing}; }</style>`);
         const { pages } = await printPdf(page, html, info.outputPath(`${paper} ${spacing}.pdf`));
         expect(pages, `${paper}, letter spacing ${spacing}`).toHaveLength(summary.pages.length);
-        expect(Math.abs(pages[0].width - width)).toBeLessThanOrEqual(1);
+        expect(Math.abs(pages[0].width - PAPERS[paper].width)).toBeLessThanOrEqual(1);
         expect(await page.evaluate(splitWords)).toEqual([]);
       }
     }

@@ -1,4 +1,5 @@
 import { startApp } from './src/stores/account';
+import { followDeviceConventions } from './src/stores/conventions';
 import { keepFailureLog } from './src/stores/failures';
 import { logUncaughtErrors } from './src/stores/uncaught';
 import { loadFonts } from './src/web/loadFonts';
@@ -13,6 +14,7 @@ queueMicrotask(() => {
   if (obstacle !== 'none') return;
   keepFailureLog();
   logUncaughtErrors();
+  followDeviceConventions();
   // The browser fetches the fonts and opens the diary while the router starts.
   loadFonts();
   void startApp();

@@ -7,7 +7,7 @@ export interface Conventions {
 }
 
 /** What the server and exported files use, wherever they are. */
-export const STANDARD_CONVENTIONS: Conventions = { hour12: false, monthFirst: false, firstWeekday: 1 };
+const STANDARD_CONVENTIONS: Conventions = { hour12: false, monthFirst: false, firstWeekday: 1 };
 
 let current = STANDARD_CONVENTIONS;
 
@@ -20,7 +20,7 @@ export function setConventions(next: Conventions): void {
 }
 
 /** Words that must be the same on every device. */
-export function inStandardWording(write: () => string): string {
+export function inStandardWording<Words extends string | undefined>(write: () => Words): Words {
   const before = current;
   current = STANDARD_CONVENTIONS;
   try {

@@ -6,7 +6,7 @@ import { withDosesBefore } from '@symptom-diary/core/trends';
 import { useMemo } from 'react';
 import { readDoseLogs, readEverything, readLatest, readRecords, type Entry } from '../stores/diary';
 import { useLiveRead } from './liveRead';
-import { pullForExport, usePullOnOpening } from './sync';
+import { pullForExport, usePullOnOpening, type PulledForExport } from './sync';
 
 type SummaryEntries = Pick<SummaryRequest, 'range' | 'records' | 'scheduledLogs'>;
 
@@ -55,9 +55,7 @@ async function readEntries(range: DayRange): Promise<SummaryEntries> {
   };
 }
 
-export async function pullAndRead(
-  range: DayRange,
-): Promise<SummaryEntries & Pick<SummaryRequest, 'profile' | 'caveat'>> {
+export async function pullAndRead(range: DayRange): Promise<SummaryEntries & PulledForExport> {
   return { ...(await pullForExport()), ...(await readEntries(range)) };
 }
 

@@ -1,7 +1,8 @@
 import type { Profile } from '@symptom-diary/core/records';
-import { formatInstant } from '@symptom-diary/core/time';
+import { formatInstant, inStandardWording } from '@symptom-diary/core/time';
 import { useEffect } from 'react';
 import { currentSession, useAccount, useDiaryStore } from '../stores/accountManager';
+import { useConventionsKey } from '../stores/conventions';
 import { pullNow, type SyncStatus, type Write } from '../stores/diary';
 import { useDiary } from './diaryFeed';
 
@@ -45,15 +46,24 @@ function caveatOf(status: SyncStatus, isStopped: boolean): string | undefined {
 
 /** Why a count or an export may lack something. Undefined when the device is up to date. */
 export function useSyncCaveat(): string | undefined {
+  useConventionsKey();
   const isStopped = useAccount(({ phase }) => phase === 'deleting');
   return useSyncStatus((status) => caveatOf(status, isStopped));
 }
 
+export interface PulledForExport {
+  profile: Profile;
+  caveat?: string;
+  /** The same for CSV and JSON, which do not follow the device's conventions. */
+  standardCaveat?: string;
+}
+
 /** Pulls, and gives what a file must say of itself. Read the entries afterwards, as a sync may finish meanwhile. */
-export async function pullForExport(): Promise<{ profile: Profile; caveat?: string }> {
+export async function pullForExport(): Promise<PulledForExport> {
   await pullNow();
-  const caveat = caveatOf(useDiaryStore.getState().status, useAccount.getState().phase === 'deleting');
-  return { profile: currentSession().diary.profile, caveat };
+  const word = (): string | undefined =>
+    caveatOf(useDiaryStore.getState().status, useAccount.getState().phase === 'deleting');
+  return { profile: currentSession().diary.profile, caveat: word(), standardCaveat: inStandardWording(word) };
 }
 
 /** Does not wait out a backoff, and finds a connection that has died unnoticed. */

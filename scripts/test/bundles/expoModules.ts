@@ -126,8 +126,14 @@ export function expoGlobal(device: Device, appConfig: string) {
     ExpoImage: { Image: class {} },
     ExpoLinking: { getLinkingURL: () => null },
     ExpoLocalization: {
-      getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],
-      getLocales: () => [{}],
+      getCalendars: () => [
+        {
+          timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+          uses24hourClock: true,
+          firstWeekday: 2,
+        },
+      ],
+      getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB' }],
     },
     ExpoRouter: { Material3Color() {}, Material3DynamicColor() {} },
     ExpoSecureStore: {

@@ -149,5 +149,6 @@ export function readRegimen(draft: RegimenDraft): ReadRegimen {
     alternateDose: pattern === 'alternate' ? amount('alternateDose', draft.alternateDose) : undefined,
     amounts: pattern === 'differs' ? readExceptions(draft, problems) : undefined,
   };
+  if (regimen.times.includes('')) problems.times = 'Choose a time.';
   return { regimen, taper, problems };
 }

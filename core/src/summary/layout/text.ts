@@ -12,7 +12,7 @@ const BOLD = 1.09;
 
 const WIDTHS: [characters: string, ems: number][] = [
   ["ijl'’|", 0.23],
-  [' ftI.,:;!/·', 0.28],
+  [' \u00A0ftI.,:;!/·', 0.28],
   ['r()-“”', 0.34],
   ['cksvxyzJ', 0.5],
   ['abdeghnopquL0123456789?µ', 0.56],

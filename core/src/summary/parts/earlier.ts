@@ -45,10 +45,9 @@ function describeDates(courses: Course[]): string {
   const dates = courses.flatMap((course) => [...new Set([startOf(course), endOf(course)])]).sort();
   if (dates.length > MOST_DATES)
     return `${courses.length} courses, ${shortDates(dates[0] ?? '', dates.at(-1))}`;
-  return courses
-    .map((course) => shortDates(startOf(course), endOf(course)))
-    .reverse()
-    .join(', ');
+  const spans = courses.map((course) => shortDates(startOf(course), endOf(course))).reverse();
+  // `Mar 3, 2021` has a comma of its own.
+  return spans.join(spans.some((span) => span.includes(',')) ? '; ' : ', ');
 }
 
 /** The latest first. A reason that is not that of every course says which it belongs to. */

@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useStage } from '@/hooks/stage';
+import { useConventionsKey } from '@/stores/conventions';
 
 const SCREEN_OPTIONS = { headerShown: false };
+/** These hold nothing typed, so like the tabs they start afresh when the device's clock or date format changes. */
+const READ_ONLY_ROUTES = ['card', 'conflicts', 'doses', 'history', 'not-synced', 'treatments/[id]', 'visits'];
 
 /** Every route in `app/(diary)` needs a sign-in. ESLint lists the few that may lie outside it. */
 export function Navigator(): ReactElement {
@@ -23,8 +26,14 @@ export function Navigator(): ReactElement {
 }
 
 export function DiaryNavigator(): ReactElement {
+  const conventionsKey = useConventionsKey();
   return (
-    <Stack screenOptions={SCREEN_OPTIONS}>
+    <Stack
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ route, children }) => (
+        <Fragment key={READ_ONLY_ROUTES.includes(route.name) ? conventionsKey : ''}>{children}</Fragment>
+      )}
+    >
       {/* Named so that it comes first, and a sign-in lands on Today. */}
       <Stack.Screen name="(tabs)" />
     </Stack>

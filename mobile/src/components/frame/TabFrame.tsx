@@ -7,6 +7,7 @@ import { useWhenIdle } from '@/hooks/idle';
 import { useSyncStatus } from '@/hooks/sync';
 import { readChartedYear } from '@/hooks/trends';
 import { useDiaryStore } from '@/stores/accountManager';
+import { useConventionsKey } from '@/stores/conventions';
 import { TabBar } from './TabBar';
 
 const DRAWN_AHEAD = ['trends', 'diary'];
@@ -28,6 +29,7 @@ interface TabContentProps {
 
 /** A tab behind another is frozen: it hears of changes to the diary when it comes to the front. */
 function TabContent({ navigation, routeKey, children }: TabContentProps): ReactElement {
+  const conventionsKey = useConventionsKey();
   const feed = useCallback(
     (listener: () => void) => {
       const stopOnFocus = navigation.addListener('focus', listener);
@@ -43,7 +45,11 @@ function TabContent({ navigation, routeKey, children }: TabContentProps): ReactE
     },
     [navigation, routeKey],
   );
-  return <DiaryFeed value={feed}>{children}</DiaryFeed>;
+  return (
+    <DiaryFeed key={conventionsKey} value={feed}>
+      {children}
+    </DiaryFeed>
+  );
 }
 
 export function TabFrame(): ReactElement {

@@ -7,6 +7,7 @@ import { useTimeZoneChanged } from '@/hooks/clock';
 import { useEmailChange } from '@/hooks/profile';
 import { useStage } from '@/hooks/stage';
 import { dismissNotice, useSyncStatus } from '@/hooks/sync';
+import { useConventionsKey } from '@/stores/conventions';
 import type { SyncStatus } from '@/stores/diary';
 import { useNewVersion } from '@/stores/newVersion';
 import { useFailingReads } from '@/stores/reading';
@@ -79,6 +80,7 @@ function useVersionStrip(): StripProps | false {
 }
 
 export function useStrips(): StripProps[] {
+  useConventionsKey();
   const path = usePathname();
   const isInDiary = useStage() === 'diary';
   const trouble = useSyncStatus((status) => status.trouble);

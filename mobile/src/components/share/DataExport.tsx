@@ -23,13 +23,13 @@ export function DataExport({ title = 'Export my data' }: { title?: string }): Re
   const exportAs = (format: Format): Promise<boolean> =>
     run(format, async (beginStep) => {
       await beginStep('Checking for newer entries…');
-      const pulled = await pullForExport();
+      const { profile, standardCaveat } = await pullForExport();
       await beginStep('Reading your diary…');
       const records = await readEverything();
       const count = Object.values(records).reduce((sum, list) => sum + list.length, 0);
       await beginStep(`Writing ${countOf(count, 'record')}…`);
       const exportedAt = toInstant(new Date());
-      const text = WRITERS[format]({ ...pulled, exportedAt, records });
+      const text = WRITERS[format]({ profile, caveat: standardCaveat, exportedAt, records });
       return files.prepareShare({ name: `diary-export-${dayOf(exportedAt)}`, format, text });
     });
 

@@ -13,20 +13,25 @@ import { Inline } from '@/components/common/Stack';
 import { showFailure } from '@/components/common/toast';
 import { ExportJobStatus } from './ExportJobStatus';
 import { useExportJob } from './useExportJob';
+import type { PulledForExport } from '@/hooks/sync';
 import { files } from '@/services/files';
 import type { OutgoingFile } from '@/services/files/types';
 import { saveRecord } from '@/stores/diary';
 
+type PulledRequest = SummaryRequest & PulledForExport;
 type Way = 'pdf' | 'csv' | 'email';
 
 interface ShareActionsProps {
   /** Absent while the choice is refused. */
   choice?: FieldsOf<'exports'>;
-  readRequest: () => Promise<SummaryRequest>;
+  readRequest: () => Promise<PulledRequest>;
 }
 
-function fileOf(request: SummaryRequest, format: 'pdf' | 'csv'): OutgoingFile {
-  const text = format === 'pdf' ? summaryHtml(buildSummary(request)) : summaryCsv(request);
+function fileOf(request: PulledRequest, format: 'pdf' | 'csv'): OutgoingFile {
+  const text =
+    format === 'pdf'
+      ? summaryHtml(buildSummary(request))
+      : summaryCsv({ ...request, caveat: request.standardCaveat });
   return { name: summaryNames(request.range).fileName, format, text };
 }
 

@@ -25,6 +25,7 @@ import { pullAndRead, useSummaryEntries } from '@/hooks/summary';
 import { useSyncCaveat } from '@/hooks/sync';
 import { useVisit } from '@/hooks/visit';
 import { localPaper } from '@/services/files/paper';
+import { useConventionsKey } from '@/stores/conventions';
 import { ShareActions } from './ShareActions';
 import { SummaryPreview } from './SummaryPreview';
 import { VisitCard } from './VisitCard';
@@ -61,11 +62,13 @@ export function ShareScreen(): ReactElement {
   // Deferred, so that a pill answers its tap before the preview is rebuilt.
   const shownSections = useDeferredValue(sections);
   const shownOptions = useDeferredValue(options);
+  const conventionsKey = useConventionsKey();
   const summary = useMemo(
     () =>
       entries &&
       buildSummary({ ...entries, ...shownOptions, sections: shownSections, profile, today, caveat }),
-    [entries, shownOptions, shownSections, profile, today, caveat],
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the wording reads the conventions itself
+    [entries, shownOptions, shownSections, profile, today, caveat, conventionsKey],
   );
   const matchingSpan = ALL_SPANS.find(
     (span) => range.to === today && range.from === rangeOfSpan(span, today).from,

@@ -1,4 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker';
+import { conventions } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { showFailure } from '../toast';
 import { PickerButton } from './PickerButton';
@@ -9,7 +10,9 @@ export function Picker(props: PickerProps): ReactElement {
     DateTimePickerAndroid.open({
       mode: props.mode,
       value: pickerMoment(props),
-      is24Hour: true,
+      is24Hour: !conventions().hour12,
+      // The library counts from 0 for Sunday.
+      firstDayOfWeek: (conventions().firstWeekday % 7) as AndroidNativeProps['firstDayOfWeek'],
       timeZoneName: PICKER_ZONE,
       // Without this, a dialog that cannot open says nothing.
       onError: showFailure,

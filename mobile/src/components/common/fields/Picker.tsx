@@ -1,5 +1,6 @@
 // For iOS. Android and the browser have files of their own.
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { conventions } from '@symptom-diary/core/time';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScheme } from '@/hooks/theme';
@@ -7,6 +8,12 @@ import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { PickerButton } from './PickerButton';
 import { pickedValue, PICKER_ZONE, pickerMoment, type PickerProps } from './pickerValue';
+
+/** In English like the rest of the app, with the device's clock and order of day and month. */
+function wheelLocale({ mode }: PickerProps): string {
+  const { hour12, monthFirst } = conventions();
+  return (mode === 'time' ? hour12 : monthFirst) ? 'en-US' : 'en-GB';
+}
 
 export function Picker(props: PickerProps): ReactElement {
   const scheme = useScheme();
@@ -21,7 +28,7 @@ export function Picker(props: PickerProps): ReactElement {
             testID="wheel"
             mode={props.mode}
             display="spinner"
-            locale="en-GB"
+            locale={wheelLocale(props)}
             timeZoneName={PICKER_ZONE}
             themeVariant={scheme}
             value={draft}

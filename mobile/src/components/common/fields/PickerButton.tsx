@@ -1,6 +1,7 @@
 import { formatDay, formatTime } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useConventionsKey } from '@/stores/conventions';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -14,6 +15,7 @@ export function PickerButton({
   refused,
   onOpen,
 }: PickerProps & { onOpen: () => void }): ReactElement {
+  useConventionsKey();
   const field = useFieldStyles();
   const words = value ? (mode === 'date' ? formatDay : formatTime)(value) : 'Choose';
   return (

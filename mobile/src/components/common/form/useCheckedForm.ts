@@ -9,6 +9,7 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
+import { useConventionsKey } from '@/stores/conventions';
 import { logFailure } from '@/stores/failures';
 import { messageOf } from '../toast';
 import { useDraft } from './useDraft';
@@ -88,6 +89,7 @@ function differ(one: unknown, other: unknown): boolean {
 export function useCheckedForm<Values extends FieldValues, Output>(
   options: CheckedFormOptions<Values, Output>,
 ): CheckedForm<Values> {
+  useConventionsKey();
   const [opening] = useState(() => options.defaultValues);
 
   function valuesFrom(touched: Partial<Values>): Values {

@@ -1,5 +1,5 @@
 import { CALENDAR_MARKS, type CalendarDay, type CalendarMark } from '@symptom-diary/core/dosing';
-import { formatLongDay, weekdayName, weekdayOf } from '@symptom-diary/core/time';
+import { formatLongDay, weekdayName, weekdayOf, weekdaysInOrder } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -9,7 +9,6 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { DoseMark } from '../doses/DoseMark';
 
-const WEEK = [1, 2, 3, 4, 5, 6, 7];
 const MOST_MARKS = 3;
 // Seven columns cannot widen, so their text stops growing. The chosen day's doses are written out below.
 const MOST_TEXT_GROWTH = 1.3;
@@ -79,11 +78,12 @@ function DayCell({
 export function MonthGrid({ days, ...cell }: MonthGridProps): ReactElement {
   const styles = useStyles();
   const used = new Set(days.flatMap(({ marks }) => marks));
-  const lead = days[0] ? weekdayOf(days[0].date) - 1 : 0;
+  const week = weekdaysInOrder();
+  const lead = days[0] ? week.indexOf(weekdayOf(days[0].date)) : 0;
   return (
     <>
       <View style={styles.grid}>
-        {WEEK.map((weekday) => (
+        {week.map((weekday) => (
           <Text
             key={weekday}
             aria-hidden
@@ -96,7 +96,7 @@ export function MonthGrid({ days, ...cell }: MonthGridProps): ReactElement {
             {weekdayName(weekday).slice(0, 2)}
           </Text>
         ))}
-        {WEEK.slice(0, lead).map((weekday) => (
+        {week.slice(0, lead).map((weekday) => (
           <View key={`lead ${weekday}`} style={styles.cell} />
         ))}
         {/* Keyed by place, so that turning the month reuses the cells. */}
