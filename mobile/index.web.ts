@@ -9,9 +9,10 @@ import { keepStorageOnceSignedIn } from './src/web/persistence';
 
 // Not at the script's top level, which V8 parses again if a stack trace is taken there.
 queueMicrotask(() => {
+  // `public/obstacle.js` reads this, and takes its absence for an app that did not start.
+  const page = document.documentElement.dataset;
   const obstacle = findObstacle();
-  document.documentElement.dataset.obstacle = obstacle;
-  if (obstacle !== 'none') return;
+  if (obstacle) return void (page.obstacle = obstacle);
   keepFailureLog();
   logUncaughtErrors();
   followDeviceConventions();
@@ -19,6 +20,7 @@ queueMicrotask(() => {
   loadFonts();
   void startApp();
   require('expo-router/entry');
+  page.obstacle = 'none';
   keepAppForOfflineUse();
   keepStorageOnceSignedIn();
 });
