@@ -108,7 +108,7 @@ test('signing in and onboarding refuse bad input by name', async ({ page, server
 
   const refuse = (label, typed, message) => expectRefusal(page, label, typed, message, 'Start my diary');
   await refuse('Year of diagnosis', '2999', 'Year of diagnosis cannot be in the future.');
-  await refuse('Year of diagnosis', '19', 'Year of diagnosis must be a whole number');
+  await refuse('Year of diagnosis', '19', 'Year of diagnosis must be a real year in full, such as 2019.');
   await field(page, 'Year of diagnosis').fill('2019');
   await refuse('Low platelet reference value', '', 'Reference value is required.');
   await refuse('Low platelet reference value', '30,000', '30,000 per µL is entered as 30.');

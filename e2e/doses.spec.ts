@@ -142,7 +142,7 @@ test("from the Add menu, the form says that today's dose is taken, and refuses b
   await field(page, 'Amount').fill('1,000');
   await field(page, 'Time').fill('18:00');
   await button(page, 'Save').click();
-  await expect(page.getByText(/1,000 is ambiguous/)).toBeVisible();
+  await expect(page.getByText(/1,000 could mean/)).toBeVisible();
   await expect(page.getByText('Date and time cannot be in the future.')).toBeVisible();
   await expect(field(page, 'Amount')).toHaveValue('1,000');
 

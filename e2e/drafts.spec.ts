@@ -32,7 +32,7 @@ test('a count keeps the date and time that it showed, and goes once saved', asyn
   await diary.clock.setSystemTime(NEXT_MORNING);
   await diary.goto('/app/');
   await add(diary, 'Platelet count');
-  await expect(diary.getByText(/You started this yesterday at .* It is not saved yet/)).toBeVisible();
+  await expect(diary.getByText(/Not saved yet. Started yesterday at /)).toBeVisible();
   await expect(field(diary, 'Date')).toHaveValue(TODAY);
   await diary.reload();
   await press(diary, 'Save');

@@ -130,7 +130,7 @@ test('each refusal is named beside its field, and what was typed stays', async (
   await field(page, 'End date').fill('2026-06-01');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
-    /1\.000 is ambiguous/,
+    /1\.000 could mean/,
     /08:00 is repeated/,
     /before the start/,
   ]);

@@ -30,6 +30,14 @@ async function expectRefusal(collection, more, name) {
 }
 
 describe('rules', () => {
+  test('a refusal tells a program which keys and format to send', async () => {
+    const { body } = await post('platelets', { source: 'home', takenAt: 'today' });
+    expect(body.fields).toEqual({
+      source: 'Source is not one of the choices. Expected one of: lab, clinic, other.',
+      takenAt: expect.stringContaining('such as 2027-03-31T23:30:00-04:00'),
+    });
+  });
+
   test.each([
     ['platelets', 'value', 0, 2000],
     ['bruises', 'count', 1, 50],

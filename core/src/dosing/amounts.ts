@@ -7,7 +7,7 @@ const NOT_POSITIVE = 'Amount must be more than 0.';
 function whyNotANumber(typed: string): string {
   if (typed === '') return 'Amount is required.';
   if (/^[-−–]/.test(typed)) return NOT_POSITIVE;
-  if (/[/¼-¾⅐-⅞]/.test(typed)) return 'Amount must be written as a decimal, not as a fraction.';
+  if (/[/¼-¾⅐-⅞]/.test(typed)) return 'Amount must be a decimal, not a fraction.';
   if (/^[\d.,\s']+$/.test(typed)) return 'Amount must be one number, with no spaces or thousands separators.';
   return 'Amount must be a number in digits only. The unit has its own field.';
 }
@@ -21,7 +21,7 @@ export function parseAmount(text: string): ParsedAmount {
     const thousands = number.value;
     return {
       ok: false,
-      message: `Amount ${typed} is ambiguous: it could mean ${thousands} or ${value}. Type ${thousands} or ${amountAsTyped(value)}.`,
+      message: `Amount ${typed} could mean ${thousands} or ${value}. Type ${thousands} or ${amountAsTyped(value)}.`,
     };
   }
   return value > 0 ? { ok: true, value } : { ok: false, message: NOT_POSITIVE };

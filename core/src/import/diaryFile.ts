@@ -110,7 +110,7 @@ function openExport(bytes: Uint8Array): Json & { exportedAt: string; records: Js
   if (!isObject(records)) throw damaged('its records are missing');
   if (file.plateletUnit !== PLATELET_UNIT)
     throw new UnreadableFileError(
-      `This export has been altered: its plateletUnit is not ${PLATELET_UNIT}. Use the file as it was exported.`,
+      `This export has been altered: its counts are not in ${PLATELET_UNIT}. Use the file as it was exported.`,
     );
   return { ...file, exportedAt, records };
 }

@@ -8,7 +8,15 @@ import { RECORD_TYPES, whenOf, type Collection, type FieldsOf } from './table';
 /** A message for each refused field, keyed by its dotted path. */
 export type FieldMessages = Record<string, string>;
 
-export type Checked<T> = { ok: true; value: T } | { ok: false; message: string; fields: FieldMessages };
+export type Checked<T> = { ok: true; value: T } | Refusal;
+
+interface Refusal {
+  ok: false;
+  message: string;
+  fields: FieldMessages;
+  /** For programs: the keys, format or limits that a refused field takes. The API adds it to the message. */
+  expected?: FieldMessages;
+}
 
 /** The latest instant and the latest plain date that do not count as the future. */
 export interface Present {
@@ -31,7 +39,7 @@ export function presentAnywhere(now: Date): Present {
   return { latestMs, latestDay: new Date(latestMs + EARLIEST_ZONE_MS).toISOString().slice(0, 10) };
 }
 
-export function refusal(fields: FieldMessages): Checked<never> {
+export function refusal(fields: FieldMessages): Refusal {
   return { ok: false, message: [...new Set(Object.values(fields))].join(' '), fields };
 }
 
@@ -39,10 +47,15 @@ export function checkWith<T>(schema: z.ZodMiniType<T>, input: unknown): Checked<
   const result = schema.safeParse(input);
   if (result.success) return { ok: true, value: result.data };
   const fields: FieldMessages = {};
+  let expected: FieldMessages | undefined;
   for (const issue of result.error.issues.slice(0, MOST_FIELD_MESSAGES)) {
-    fields[issue.path.join('.') || 'body'] ??= issue.message;
+    const path = issue.path.join('.') || 'body';
+    if (fields[path]) continue;
+    const [forPeople = '', forPrograms] = issue.message.split(/\n(?=Expected )/);
+    fields[path] = forPeople;
+    if (forPrograms) expected = { ...expected, [path]: forPrograms };
   }
-  return refusal(fields);
+  return { ...refusal(fields), expected };
 }
 
 /** Refuses the first of the dates that lies in the future. A month or a year only has to have begun. */

@@ -5,10 +5,14 @@ import { FIRST_DAY, firstDayOf, isClockTime, isDay, isInstant, isPartialDate } f
 export const NOTE_LIMIT = 500;
 export const TEXT_LIMIT = 200;
 
-function missingOr(label: string, cause: string): { error: (issue: { input?: unknown }) => string } {
-  return {
-    error: ({ input }) => `${label} ${input === undefined || input === null ? 'is required' : cause}.`,
-  };
+/** A message's second line says what a program must send. `checkWith` keeps it from people. */
+function missingOr(
+  label: string,
+  cause: string,
+  expected?: string,
+): { error: (issue: { input?: unknown }) => string } {
+  const forPrograms = expected ? `\nExpected ${expected}.` : '';
+  return { error: ({ input }) => `${label} ${(input ?? '') === '' ? 'is required' : cause}.${forPrograms}` };
 }
 
 /** Counts as people do: an emoji is one character, although it takes two code units. */
@@ -58,8 +62,15 @@ export function flag(label: string): Optional<true> {
   );
 }
 
-export function wholeNumber(label: string, least: number, most: number): z.ZodMiniType<number, number> {
-  const refusal = { ...missingOr(label, `must be a whole number from ${least} to ${most}`), abort: true };
+/** `cause` takes the place of the limits, where they would mean nothing to a person. */
+export function wholeNumber(
+  label: string,
+  least: number,
+  most: number,
+  cause?: string,
+): z.ZodMiniType<number, number> {
+  const limits = `a whole number from ${least} to ${most}`;
+  const refusal = { ...missingOr(label, cause ?? `must be ${limits}`, cause && limits), abort: true };
   return z.int(refusal).check(z.gte(least, refusal), z.lte(most, refusal));
 }
 
@@ -70,7 +81,7 @@ export function amount(label: string): z.ZodMiniType<number, number> {
     .number(missingOr(label, 'must be a number'))
     .check(
       z.gt(0, `${label} must be more than 0.`),
-      z.lte(AMOUNT_LIMIT, `${label} can be at most ${AMOUNT_LIMIT}.`),
+      z.lte(AMOUNT_LIMIT, missingOr(label, 'is too large', `at most ${AMOUNT_LIMIT}`)),
     );
 }
 
@@ -79,13 +90,13 @@ export function choice<Key extends string>(
   labels: Record<Key, string>,
 ): z.ZodMiniType<Key, Key> {
   const keys = Object.keys(labels) as Key[];
-  return z.enum(keys, missingOr(label, `must be one of: ${keys.join(', ')}`));
+  return z.enum(keys, missingOr(label, 'is not one of the choices', `one of: ${keys.join(', ')}`));
 }
 
 export function list<T>(label: string, item: z.ZodMiniType<T>, most: number): z.ZodMiniType<T[]> {
   return z
     .array(item, missingOr(label, 'must be a list'))
-    .check(z.maxLength(most, `${label} can hold at most ${most}.`));
+    .check(z.maxLength(most, `${label}: ${most} is the most that you can add.`));
 }
 
 export function group<Shape extends z.core.$ZodLooseShape>(
@@ -101,7 +112,7 @@ function dated(
   example: string,
   isValid: (value: string) => boolean,
 ): z.ZodMiniType<string, string> {
-  const refusal = { ...missingOr(label, `must be a real ${example}`), abort: true };
+  const refusal = { ...missingOr(label, 'is not a real date', `a ${example}`), abort: true };
   return z.string(refusal).check(
     z.refine((value: string) => !/^\d{4}(-|$)/.test(value) || firstDayOf(value) >= FIRST_DAY, {
       error: `${label} cannot be before 1900.`,
@@ -136,7 +147,7 @@ export function partialDate(label: string): z.ZodMiniType<string, string> {
 }
 
 export function clockTime(label: string): z.ZodMiniType<string, string> {
-  const refusal = missingOr(label, 'must be a time of day, such as 08:00');
+  const refusal = missingOr(label, 'is not a real time', 'a 24-hour time, such as 08:00');
   return z.string(refusal).check(z.refine(isClockTime, refusal));
 }
 

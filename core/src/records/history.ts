@@ -33,7 +33,7 @@ export const pastTreatmentSchema = group('A past treatment', {
   customName: optionalText('Medicine name'),
   date: partialDate('Date'),
   endDate: optional(partialDate('End date')),
-  doseCount: optional(wholeNumber('Number of doses', 1, 9999)),
+  doseCount: optional(wholeNumber('Number of doses', 1, 9999, 'must be a whole number, such as 4')),
   outcome: note('What happened'),
   endReason: note('Why it stopped'),
 }).check(

@@ -21,7 +21,9 @@ function contact(label: string): z.ZodMiniOptional<z.ZodMiniType<Contact | undef
 
 export const profileSchema = group('A profile', {
   displayName: optionalText('Name'),
-  diagnosisYear: optional(wholeNumber('Year of diagnosis', 1900, 9999)),
+  diagnosisYear: optional(
+    wholeNumber('Year of diagnosis', 1900, 9999, 'must be a real year in full, such as 2019'),
+  ),
   diagnosisMonth: optional(wholeNumber('Month of diagnosis', 1, 12)),
   birthDate: optional(day('Date of birth')),
   allergies: note('Allergies'),

@@ -35,8 +35,8 @@ function regimenRules(regimen: Regimen): Rule[] {
     [firstRepeat(weekdays ?? []) !== undefined, 'weekdays', 'Weekdays cannot repeat.'],
     [type !== 'daily' && !!cycle, 'cycle', 'Days on and off are only for a daily schedule.'],
     [alternates && type !== 'daily', 'alternateDose', 'Alternating amounts are only for a daily schedule.'],
-    [alternates && (!!cycle || amounts.length > 0), 'alternateDose', 'Alternating amounts cannot be combined with days off or other different amounts.'],
-    [dose === undefined && (alternates || amounts.length > 0), 'dose', 'Amount is required when other amounts differ from it.'],
+    [alternates && (!!cycle || amounts.length > 0), 'alternateDose', 'A plan that alternates cannot also have days off or other amounts.'],
+    [dose === undefined && (alternates || amounts.length > 0), 'dose', 'Enter the usual amount too.'],
     [type === 'asNeeded' && amounts.length > 0, 'amounts', 'An as-needed plan has one amount.'],
     ...amounts.flatMap(({ weekday, time }, index): Rule[] => [
       [weekday === undefined && time === undefined, `amounts.${index}`, 'A different amount needs a weekday or a time.'],

@@ -251,8 +251,8 @@ test.each([
 
 describe('case 16: an amount that could be misread is refused, with the reason', () => {
   test.each([
-    ['1,000', /ambiguous: it could mean 1000 or 1\./],
-    ['1.000', /ambiguous/],
+    ['1,000', /could mean 1000 or 1\./],
+    ['1.000', /could mean/],
     ['1/2', /fraction/],
     ['½', /fraction/],
     ['1e3', /digits only/],

@@ -55,7 +55,7 @@ describe('a new plan', () => {
 
   test('names every field at fault in one go', () => {
     expect(added({ dose: '1,000', times: timesOf('08:00', '08:00'), endDate: '2026-06-01' }).fields).toEqual({
-      dose: expect.stringMatching(/ambiguous/),
+      dose: expect.stringMatching(/could mean/),
       times: expect.stringMatching(/repeated/),
       endDate: expect.stringMatching(/before the start/),
     });

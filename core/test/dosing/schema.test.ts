@@ -8,7 +8,7 @@ test.each([
   ['an end before the start', { endDate: '2026-05-31' }, 'endDate', /before the start/],
   ['a repeated time', { times: ['08:00', '20:00', '08:00'] }, 'times', /08:00 is repeated/],
   ['no time', { times: [] }, 'times', /at least one time/],
-  ['a time that is none', { times: ['8am'] }, 'times.0', /time of day/],
+  ['a time that is none', { times: ['8am'] }, 'times.0', /not a real time/],
   ['times that are no list', { times: '08:00' }, 'times', /must be a list/],
   ['times when as needed', { scheduleType: 'asNeeded' }, 'times', /no times/],
   ['an interval of 0', { scheduleType: 'everyNDays', intervalDays: 0 }, 'intervalDays', /from 2 to 366/],
@@ -33,7 +33,7 @@ test.each([
     'alternation with days off',
     { alternateDose: 5, cycle: { onDays: 1, offDays: 1 } },
     'alternateDose',
-    /cannot be combined/,
+    /cannot also have/,
   ],
   [
     'an amount for a time that the plan lacks',

@@ -5,7 +5,7 @@ export function accountPrefix(accountId: string): string {
 }
 
 const NOT_READ = 'The device would not let the app read its storage. Try again.';
-const NOT_STORED = 'This was not saved, because the device would not store it. Its storage may be full.';
+const NOT_STORED = 'This was not saved. This device’s storage may be full.';
 
 /** A browser closes idle connections, and a phone's database can be busy for a moment. */
 const READ_RETRY_DELAYS_MS = [0, 100, 400];

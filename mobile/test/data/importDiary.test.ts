@@ -244,7 +244,7 @@ test.each([
   ['another program’s JSON', '{"records":{}}', /not a full export/],
   ['half an export', FORMAT_1.slice(0, 900), /cut short/],
   ['a newer format', { ...fileOf({}), formatVersion: 3 }, /newer version/],
-  ['another unit', { ...fileOf({}), plateletUnit: '/µL' }, /plateletUnit/],
+  ['another unit', { ...fileOf({}), plateletUnit: '/µL' }, /counts are not in/],
   ['no records', fileOf(null), /damaged/],
 ])('a file with %s is refused', (_, file, reason) => expect(read(file)).rejects.toThrow(reason));
 

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply } from 'fastify';
 import { STATUS_OF, type ErrorBody, type ErrorCode } from '@symptom-diary/core/api';
-import type { Checked, FieldMessages } from '@symptom-diary/core/records';
+import { refusal, type Checked, type FieldMessages } from '@symptom-diary/core/records';
 import { DatabaseFailure } from '../db/query';
 
 export const BODY_LIMIT_KIB = 256;
@@ -23,7 +23,10 @@ export function invalidField(name: string, message: string): ApiError {
 /** The checked value, or a 400 that names each refused field. */
 export function accept<T>(checked: Checked<T>): T {
   if (checked.ok) return checked.value;
-  throw new ApiError('invalid', checked.message, { fields: checked.fields });
+  const messages = { ...checked.fields };
+  for (const [path, expected] of Object.entries(checked.expected ?? {})) messages[path] += ` ${expected}`;
+  const { message, fields } = refusal(messages);
+  throw new ApiError('invalid', message, { fields });
 }
 
 export function toApiError(error: unknown, bodyLimit = BODY_LIMIT_KIB * 1024): ApiError {

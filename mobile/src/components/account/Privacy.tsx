@@ -12,17 +12,18 @@ const TOPICS = {
   ],
   Where: [
     'On each device where you are signed in, and on this diary’s server, until you delete it. It is encrypted on the way between them. Whoever runs the server can reach its database.',
-    'Signing out removes the diary from that device. In a browser, anyone who uses the same browser profile can open it until you do. Signing in on the page for deleting an account keeps nothing on the device.',
+    'A half-filled form stays on its device, and is never sent.',
+    'Signing out removes the diary from that device. Until then, anyone who uses your browser can open it. The page for deleting an account keeps nothing.',
     'Signing out other devices erases their copies the next time they connect.',
-    'If the server itself ends your sign-in, the device holds its copy out of sight, because it may be the only one, and reminders already set still ring. The first screen shows part of your address and lets anyone remove the copy. The app opens it only for a sign-in with that address.',
+    'If your sign-in runs out, the device hides its copy until you sign in again. Reminders still ring. Anyone with the device can see part of your address and remove the copy.',
   ],
   'Who else sees anything': [
     'No other user can see your entries. There are no adverts, no tracking and no analytics. A summary goes only where you send it.',
     'The server’s mail provider sees your address, in emails that name no condition or medicine. If you look a medicine up online, the server asks ChEMBL for that name and sends nothing about you.',
   ],
   'What deletion does': [
-    'It removes your account and every entry from the server at once. Traces in the database’s free space are overwritten within about 10 minutes on a standard server; on a PostgreSQL server, and in any backups, they last as long as its operator keeps them.',
-    'Each of your devices clears itself the next time it connects, held copies too. So that it can be told to, the server keeps a scrambled form of its sign-in token, which is tied to no name, address or entry.',
+    'It removes your account and every entry from the server at once. A standard server overwrites the last traces in about 10 minutes. In backups, and on a PostgreSQL server, they last as long as its operator keeps them.',
+    'Each of your devices clears itself the next time it connects. To tell them, the server keeps a scrambled code that is tied to no name, address or entry.',
     'Files that you have shared or downloaded, and your phone’s own health app, are out of reach.',
   ],
 };

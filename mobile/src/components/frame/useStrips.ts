@@ -43,10 +43,9 @@ function describeClock({ clockAheadMin, early }: SyncStatus): string {
   const way = clockAheadMin > 0 ? 'fast' : 'slow';
   const clock =
     clockAheadMin &&
-    `This device’s clock is ${describeSpan(Math.abs(clockAheadMin))} ${way}, going by the server’s. Check its date and time.`;
+    `This device’s clock is ${describeSpan(Math.abs(clockAheadMin))} ${way}. Check its date and time.`;
   const waiting =
-    early &&
-    `${countOf(early, 'entry', 'entries')} dated ahead of the server’s clock will be kept here and sent when that time comes.`;
+    early && `${countOf(early, 'entry', 'entries')} dated in the future will be sent when that time comes.`;
   return [clock, waiting].filter(Boolean).join(' ');
 }
 

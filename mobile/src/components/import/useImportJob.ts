@@ -26,7 +26,7 @@ interface ImportJob extends ImportStatus {
   dismissFailure: () => void;
 }
 
-export function formatMegabytes(bytes: number): string {
+function formatMegabytes(bytes: number): string {
   return `${Math.round(bytes / 1_000_000)} MB`;
 }
 

@@ -54,7 +54,7 @@ export function ProblemLogScreen(): ReactElement {
       <Notice
         tone="quiet"
         title={`App version ${APP_VERSION}`}
-        message="What went wrong on this device, for whoever helps you with the app. It holds no health data and no address, and goes nowhere unless you share it."
+        message="For whoever helps you with the app. It holds no health data or address, and is sent only if you share it."
       />
       {failures.length === 0 && <EmptyPrompt icon="checkmark-circle-outline" title="No problems logged" />}
       <Stack>

@@ -36,8 +36,7 @@ export function DataExport({ title = 'Export my data' }: { title?: string }): Re
   return (
     <Card title={title}>
       <Text variant="detail" tone="quiet">
-        Your profile and every entry, including any not yet sent. CSV opens in a spreadsheet, and JSON is for
-        other software. Anyone who has the file can read it.
+        Your whole diary: CSV for a spreadsheet, JSON to move it. Anyone who has the file can read it.
       </Text>
       {!!caveat && <Notice message={caveat} />}
       <Inline>

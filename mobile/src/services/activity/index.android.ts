@@ -48,7 +48,7 @@ async function dailyTotals<T extends RecordType>(
 export const activity = {
   wording: {
     about:
-      'This reads steps, distance and workouts from Health Connect on this phone. Active minutes count recorded workouts only, so they differ from Apple’s.',
+      'This reads steps, distance and workouts from Health Connect. Active minutes count recorded workouts only.',
     nothingRead:
       'No steps were found for the last 30 days. In Health Connect, open App permissions, then Symptom Diary, and allow Steps.',
     absent:

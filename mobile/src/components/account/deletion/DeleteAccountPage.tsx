@@ -18,8 +18,8 @@ export function DeleteAccountPage(): ReactElement {
     <Screen title="Delete an account">
       <SignOutNotice except="expired" />
       <Text>
-        To delete an account, sign in to show that it is yours. You will then see what it holds, and can
-        export it before you confirm. Nothing is kept on this device, and leaving the page signs you out.
+        Sign in to the account that you want to delete. You can export it before you confirm. Leaving this
+        page signs you out.
       </Text>
       <SignInForm purpose="deletion" />
     </Screen>

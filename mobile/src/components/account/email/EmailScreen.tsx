@@ -29,7 +29,7 @@ function NewAddressForm(): ReactElement {
     <Stack>
       <TextField
         label="New email address"
-        hint={`We email a code to each address. With both codes the change is immediate. With only the new one’s it waits ${EMAIL_CHANGE_DAYS} days.`}
+        hint={`We email a code to both addresses. Without the old one’s code, the change takes ${EMAIL_CHANGE_DAYS} days.`}
         value={email}
         onChange={setEmail}
         error={fields?.email}
@@ -44,7 +44,7 @@ function NewAddressForm(): ReactElement {
       <Button label="Send codes" busy={busy} onPress={submit} />
       <Notice
         tone="quiet"
-        message="Your devices stay signed in. The old address, and any Google account that you signed in with, no longer open this diary after the change."
+        message="Your devices stay signed in. The old address and any linked Google account will no longer open this diary."
       />
     </Stack>
   );

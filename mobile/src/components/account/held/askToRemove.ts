@@ -2,7 +2,7 @@ import { removeHeldCopy, type HeldCopy } from '@/stores/heldCopies';
 import { confirm } from '@/components/common/questions';
 
 const WHAT_GOES =
-  'Its entries, unsent changes, settings and reminders go from this device. Whatever the server does not have is lost for good, and that may be all of it. No account is deleted.';
+  'This may be the only copy. Whatever the server does not have is lost for good. No account is deleted.';
 const REQUEST_GOES = 'This device also stops asking the server to delete the account.';
 
 export async function askToRemove({ id, deletionTyped }: HeldCopy): Promise<void> {

@@ -23,9 +23,7 @@ export function OnboardingScreen(): ReactElement {
         <Text role="heading" variant="display">
           Set up your diary
         </Text>
-        <Text tone="quiet">
-          If you keep it for someone else, enter their details. All of this can be edited later in Settings.
-        </Text>
+        <Text tone="quiet">Keeping it for someone else? Enter their details. You can change them later.</Text>
       </Stack>
       <ProfileFields form={form} />
       <Card title="Activity · optional">

@@ -79,7 +79,7 @@ export function ProfileFields({ form, withMonth }: { form: ProfileForm; withMont
       <Stack gap="sm">
         <PlateletCountField label="Low platelet reference value" {...form.field('plateletReference')} />
         <Text variant="detail" tone="quiet">
-          It is drawn as a line on your platelet chart, and used for nothing else.
+          It is only a line on your platelet chart.
         </Text>
       </Stack>
     </>

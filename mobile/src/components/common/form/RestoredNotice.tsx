@@ -15,7 +15,7 @@ export function RestoredNotice(): ReactElement | null {
     <Notice
       icon="create-outline"
       title="Draft restored"
-      message={`You started this ${describeWhen(restored.startedAt, today)}. It is not saved yet.`}
+      message={`Not saved yet. Started ${describeWhen(restored.startedAt, today)}.`}
     >
       <Button
         compact

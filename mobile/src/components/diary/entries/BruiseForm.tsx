@@ -36,7 +36,7 @@ export function BruiseForm({ entry }: { entry?: Entry<'bruises'> }): ReactElemen
       />
       <ChoiceField
         label="Largest size"
-        hint="Across its widest part: small is under 2 cm (a small coin), medium is 2 to 5 cm, and large is over 5 cm (2 inches)."
+        hint="Small is under 2 cm across (a small coin). Large is over 5 cm (2 inches)."
         options={BRUISE_SIZES}
         {...form.field('size')}
       />

@@ -22,7 +22,7 @@ import { usePullOnOpening, useSyncCaveat } from '@/hooks/sync';
 import { RestoredNotice } from '@/components/common/form/RestoredNotice';
 import { useDraft, useDraftState } from '@/components/common/form/useDraft';
 import { ImportProgress } from '../ImportProgress';
-import { formatMegabytes, useImportJob, type Source } from '../useImportJob';
+import { useImportJob, type Source } from '../useImportJob';
 import { confirmHighCounts, saveCounts, undoImport } from './actions';
 import { CountsPreview } from './CountsPreview';
 import { ColumnsQuestion, COUNT_UNITS, CountsQuestion, DATE_ORDERS } from './CountsQuestion';
@@ -133,7 +133,7 @@ export function ImportCountsScreen(): ReactElement {
         {pasted !== '' && <RestoredNotice />}
         <Card title="From a file">
           <Text variant="detail" tone="quiet">
-            {`A CSV, TSV or Excel (.xlsx) file of up to ${formatMegabytes(MOST_FILE_BYTES)}, with dates and platelet counts. It is read on this device, and you see the counts before they are saved.`}
+            A CSV, TSV or Excel (.xlsx) file with dates and counts. You check them before they are saved.
           </Text>
           <Button
             label="Choose a file"

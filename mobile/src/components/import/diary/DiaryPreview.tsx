@@ -33,7 +33,7 @@ export const DiaryPreview = memo(function DiaryPreview({
       {!!file.email && file.email !== email && (
         <Notice
           title="From another address"
-          message={`This is the diary of ${file.email}, and you are signed in as ${email}. Check that both are about the same person, because this import cannot be undone in one step.`}
+          message={`This is the diary of ${file.email}, and you are signed in as ${email}. Is it the same person? This import has no Undo.`}
         />
       )}
       {!!file.caveat && (
@@ -65,7 +65,7 @@ export const DiaryPreview = memo(function DiaryPreview({
       {plan.profile && (
         <Notice
           tone="quiet"
-          message="The file fills the blanks in your profile, and the reference value if you have not set one. What you have entered stays."
+          message="The file fills the blanks in your profile. What you have entered stays."
         />
       )}
       <LeftOutCard

@@ -11,7 +11,7 @@ import { goBack } from '@/hooks/navigation';
 import { usePullOnOpening, useSyncCaveat } from '@/hooks/sync';
 import { importFullExport, previewFullExport } from '@/stores/diary';
 import { ImportProgress } from '../ImportProgress';
-import { formatMegabytes, useImportJob } from '../useImportJob';
+import { useImportJob } from '../useImportJob';
 import { DiaryPreview } from './DiaryPreview';
 
 interface Draft {
@@ -94,12 +94,9 @@ export function ImportDiaryScreen(): ReactElement {
         </>
       ) : (
         <Card title="Move a diary here">
-          <Text>
-            {`In the other account, or on the other server, open Settings and choose Export JSON. Then choose that file here. It may be up to ${formatMegabytes(MOST_EXPORT_BYTES)}.`}
-          </Text>
+          <Text>In the other diary, open Settings and tap Export JSON. Then choose that file here.</Text>
           <Text variant="detail" tone="quiet">
-            You see what it holds first. Importing adds what this diary lacks and never replaces a newer
-            entry. If it is interrupted, import the same file again.
+            It never replaces a newer entry, and importing twice is safe.
           </Text>
         </Card>
       )}

@@ -69,15 +69,13 @@ export function DoseFormScreen({ entry }: { entry?: Entry<'doses'> }): ReactElem
         <EmptyPrompt
           icon="medkit-outline"
           title="No current treatments"
-          message="A dose is logged against a treatment. For one that has ended, open it from the Treatments tab."
+          message="Add one to log its doses. Ended ones are in the Treatments tab."
           action={{ label: 'Add a treatment', onPress: () => openNewPlan() }}
         />
       ) : (
         <Skeleton rows={4} height={64} />
       )}
-      {!dosesReady && (
-        <Text tone="quiet">This form opens once this device has fetched your recent logs.</Text>
-      )}
+      {!dosesReady && <Text tone="quiet">Fetching your recent doses…</Text>}
     </Screen>
   );
 }

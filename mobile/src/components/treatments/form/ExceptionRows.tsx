@@ -60,7 +60,7 @@ export function ExceptionRows({ form }: PlanFormProps): ReactElement {
         onPress={() => form.set('exceptions', [...exceptions, BLANK_EXCEPTION])}
       />
       <Text variant="detail" tone="quiet">
-        Other doses have the amount at the top. Where two of these meet, the first counts.
+        Other doses have the amount at the top. If two rows fit a dose, the first is used.
       </Text>
     </Stack>
   );

@@ -53,7 +53,7 @@ export function OnlineLookup({ query, onChoose }: OnlineLookupProps): ReactEleme
   return (
     <Section label="Found online">
       {answer.length === 0 && (
-        <Notice message="Nothing was found. The lookup needs a whole word. You can still use the name as you typed it." />
+        <Notice message="Nothing was found. Try a whole word, or use the name as you typed it." />
       )}
       {answer.map(({ name, otherNames, chemblId }) => (
         <Row

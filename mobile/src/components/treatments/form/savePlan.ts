@@ -29,7 +29,7 @@ export async function savePlan(plan: TreatmentPlan, { id, base, message }: PlanS
     !other ||
     (await confirm({
       title: `This overlaps another ${planName(other)} plan`,
-      message: `${describePlan(other, today)}. ${describePlanDates(other, today)}. On the days that they share, the diary will show the doses of both.`,
+      message: `${describePlan(other, today)}. ${describePlanDates(other, today)}. Shared days will show the doses of both.`,
       confirmLabel: 'Save anyway',
       cancelLabel: 'Keep editing',
     }));
