@@ -60,13 +60,37 @@ test('search reads the whole history from the disk while offline, and follows a 
   await expect(entries(page)).toHaveText([/Relapse/, /Diagnosis/]);
 });
 
+test('scrolling reaches the oldest of many results', async ({ page }) => {
+  await press(page, 'Search');
+  await field(page, 'Search for').fill('nplate');
+  await expect(page.getByTestId('tally')).toHaveText('52 entries and 1 treatment');
+  await entries(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(heading(page, /(16 Dec|Dec 16,) 2025/)).toBeInViewport({ timeout: 150 });
+  }).toPass({ intervals: [50] });
+});
+
+test('a device that lacks part of the diary does not say that nothing was found', async ({
+  anotherBrowser,
+  signIn,
+}) => {
+  const other = await anotherBrowser();
+  await other.route(/\/changes/, () => {});
+  await signIn(other);
+  await openTab(other, 'Diary');
+  await press(other, 'Search');
+  await field(other, 'Search for').fill('relapse');
+  await expect(other.getByTestId('tally')).toHaveText(/^Nothing so far/);
+});
+
 test.describe('five tablets a day', () => {
   test.use({ sample: twentySeconds() });
 
   test('fold into a row that opens', async ({ page }) => {
     const fold = page.getByRole('button', { name: /5 doses taken as planned/ }).first();
     const metformin = entries(page).filter({ hasText: /Metformin 1,?000 mg/ });
-    await expect(fold).toContainText('Amlodipine, Eltrombopag');
+    await expect(fold).toContainText('Eltrombopag and 4 others');
     await expect(metformin).toHaveCount(0);
     await fold.click();
     await metformin.click();

@@ -23,15 +23,13 @@ export interface Found {
 export function useSearch(query: string): Found | undefined {
   const records = useRecordsOfEach(SEARCHED_COLLECTIONS, ALL_DAYS);
   const [search] = useState(createSearch);
-  const matches = useMemo(
-    () => (records && searchWords(query).length > 0 ? search(records, query) : undefined),
-    [search, records, query],
-  );
+  // Run for an empty query too, which readies every note before the first letter.
+  const matches = useMemo(() => records && search(records, query), [search, records, query]);
   const [paged, setPaged] = useState({ query, rows: PAGE_ROWS });
   const rows = paged.query === query ? paged.rows : PAGE_ROWS;
 
   return useMemo(() => {
-    if (!matches) return undefined;
+    if (!matches || searchWords(query).length === 0) return undefined;
     // Thousands may match, so only those that can reach the page are put in order.
     const newest: typeof matches = Object.fromEntries(
       ENTRY_COLLECTIONS.map((each) => [each, matches[each]?.slice(-rows)]),

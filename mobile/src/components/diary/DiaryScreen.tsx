@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { useToday } from '@/hooks/clock';
 import { linkTo } from '@/hooks/navigation';
+import { useTextScale } from '@/hooks/textScale';
 import { Button } from '@/components/common/Button';
 import { Pill } from '@/components/common/Pill';
 import { Screen } from '@/components/common/Screen';
@@ -20,6 +21,7 @@ export function DiaryScreen(): ReactElement {
   // Each jump makes a new list, which starts at its top.
   const [jumps, setJumps] = useState(0);
   const [isChoosing, setIsChoosing] = useState(false);
+  const { isCrowded } = useTextScale();
   const thisMonth = monthOf(useToday());
 
   function jump(to?: string): void {
@@ -43,9 +45,16 @@ export function DiaryScreen(): ReactElement {
       <Button compact variant="plain" icon="search-outline" label="Search" onPress={linkTo('/search')} />
     </Inline>
   );
+  // Where they would take a line of their own, the actions scroll away with the list.
+  const header = (
+    <>
+      {isCrowded && actions}
+      {!!month && <MonthBar filter={filter} month={month} onJump={jump} />}
+    </>
+  );
 
   return (
-    <Screen variant="tab" title="Diary" action={actions} scroll={false}>
+    <Screen variant="tab" title="Diary" action={!isCrowded && actions} scroll={false}>
       <View role="radiogroup" aria-label="Show" style={COLUMN}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
           <Pill role="radio" label="All" selected={!filter} onPress={() => setFilter(undefined)} />
@@ -60,12 +69,7 @@ export function DiaryScreen(): ReactElement {
           ))}
         </ScrollView>
       </View>
-      <DiaryList
-        key={`${filter} ${jumps}`}
-        filter={filter}
-        month={month}
-        header={month ? <MonthBar filter={filter} month={month} onJump={jump} /> : undefined}
-      />
+      <DiaryList key={`${filter} ${jumps}`} filter={filter} month={month} header={header} />
       {isChoosing && (
         <MonthDialog filter={filter} month={month} onJump={jump} onClose={() => setIsChoosing(false)} />
       )}

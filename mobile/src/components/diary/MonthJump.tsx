@@ -87,7 +87,7 @@ export function MonthBar({ filter, month, onJump }: JumpProps & { month: string 
 }
 
 const styles = StyleSheet.create({
-  month: { flexGrow: 1, minWidth: '30%' },
+  month: { flexGrow: 1, flexBasis: '30%' },
   title: { flexGrow: 1, maxWidth: '100%' },
   steps: { maxWidth: '100%' },
 });

@@ -1,14 +1,14 @@
 // The Diary's rows, with what is ahead and each day's routine doses folded.
 import { takenAsPlanned } from '@symptom-diary/core/dosing';
 import { groupBy } from '@symptom-diary/core/groupBy';
-import { planName } from '@symptom-diary/core/medications';
+import { medicineRank, planName } from '@symptom-diary/core/medications';
 import { countOf } from '@symptom-diary/core/time';
 import type { Entry } from '@/hooks/records';
 import type { DiaryItem } from '@/hooks/timeline';
 import { appointmentTime } from './appointments/when';
 import { dayLabel, entryLine, type Fold, type Line } from './entries/lines';
 
-export const AHEAD = 'Ahead';
+export const AHEAD = 'ahead';
 const FEWEST_FOLDED_DOSES = 3;
 
 interface Folding {
@@ -36,9 +36,15 @@ function linesAhead(soonestFirst: DiaryItem[], folding: Folding): Line[] {
   const [next] = soonestFirst;
   if (!next) return [];
   const title = `${countOf(soonestFirst.length, 'appointment')} ahead`;
-  const detail = `Next: ${appointmentTime(next, folding.today)}`;
-  const inside = soonestFirst.map((item) => entryLine(item, AHEAD, appointmentTime(item, folding.today)));
+  const detail = `${soonestFirst.length > 1 ? 'First: ' : ''}${appointmentTime(next, folding.today)}`;
+  const inside = soonestFirst.map((item) => entryLine(item, '', appointmentTime(item, folding.today)));
   return folded(AHEAD, { kind: 'appointments', title, detail }, inside, folding);
+}
+
+/** `Eltrombopag and 4 others` */
+function nameMedicines(plans: Entry<'plans'>[]): string {
+  const names = [...new Set([...plans].sort((a, b) => medicineRank(a) - medicineRank(b)).map(planName))];
+  return (names.length > 2 ? [names[0], `${names.length - 1} others`] : names).join(' and ');
 }
 
 function linesOfDay(day: string, items: DiaryItem[], folding: Folding): Line[] {
@@ -50,9 +56,8 @@ function linesOfDay(day: string, items: DiaryItem[], folding: Folding): Line[] {
   if (routine.length < FEWEST_FOLDED_DOSES) return items.map(lineOf);
 
   const inside = items.filter(({ record }) => routine.some((log) => log === record));
-  const names = plans.filter(({ id }) => routine.some(({ planId }) => planId === id)).map(planName);
   const title = `${routine.length} doses taken as planned`;
-  const detail = [...new Set(names)].sort().join(', ');
+  const detail = nameMedicines(plans.filter(({ id }) => routine.some(({ planId }) => planId === id)));
   return items.flatMap((item) => {
     if (item === inside[0]) return folded(day, { kind: 'doses', title, detail }, inside.map(lineOf), folding);
     return inside.includes(item) ? [] : lineOf(item);

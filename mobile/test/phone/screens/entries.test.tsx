@@ -37,7 +37,7 @@ test('a count is saved once, however often Save is tapped', async () => {
   expect(screen.getByText('The same as 25,000 per µL')).toBeOnTheScreen();
   const save = screen.getByRole('button', { name: 'Save' });
   await act(async () => [1, 2].forEach(() => fireEvent.press(save)));
-  expect(await screen.findByText('25 ×10⁹/L · Lab')).toBeOnTheScreen();
+  expect(await screen.findByText('Platelet count · Lab')).toBeOnTheScreen();
   await sent('platelets');
   expect(server.changes).toMatchObject([{ value: 25, source: 'lab' }]);
 });

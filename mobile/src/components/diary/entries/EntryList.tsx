@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 import { useIsArriving } from '@/hooks/timeline';
 import { Icon } from '@/components/common/Icon';
@@ -31,20 +32,21 @@ function FoldRow({ isOpen, toggle, ...words }: Fold): ReactElement {
 export function EntryList(props: EntryListProps): ReactElement {
   const { lines, hasMore, onEndReached, header, empty, wholeNotes } = props;
   const styles = useStyles();
+  const { isCrowded } = useTextScale();
   const arriving = useIsArriving();
 
   function draw({ item: line, index }: { item: Line; index: number }): ReactElement {
     const isFirst = lines?.[index - 1]?.group !== line.group;
     const isLast = lines?.[index + 1]?.group !== line.group;
-    const isInFold = 'item' in line && line.isInFold;
+    const isInFold = 'item' in line && line.isInFold && !isCrowded;
     return (
       <>
-        {isFirst && <SectionLabel label={line.group} />}
+        {isFirst && !!line.group && <SectionLabel label={line.group} />}
         <View
           style={[styles.line, isFirst && styles.first, isLast && styles.last, isInFold && styles.inFold]}
         >
           {'fold' in line ? (
-            <FoldRow {...line.fold} />
+            <FoldRow {...line.fold} {...(isCrowded && { detail: '' })} />
           ) : (
             <EntryRow bare item={line.item} when={line.when} wholeNote={wholeNotes} />
           )}

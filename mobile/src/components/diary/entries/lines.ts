@@ -14,7 +14,7 @@ export interface Fold {
 
 export type Line = {
   key: string;
-  /** The label under which it stands. Neighbours with the same one share a card. */
+  /** The label under which it stands, or empty for none. Neighbours with the same one share a card. */
   group: string;
 } & ({ fold: Fold } | { item: DiaryItem; when?: string; isInFold?: boolean });
 
