@@ -17,11 +17,16 @@ function twoDigits(text: string, at: number): number {
   return (text.charCodeAt(at) & 15) * 10 + (text.charCodeAt(at + 1) & 15);
 }
 
+/** Dates mostly come in order, and `Date.UTC` is the slowest step in reading one. */
+let lastMonth = { year: 1970, month: 1, dayBefore: -1 };
+
 /** Days since 1970-01-01, for loops that would otherwise parse dates over and over. */
 export function dayNumber(day: string): number {
-  return (
-    Date.UTC(twoDigits(day, 0) * 100 + twoDigits(day, 2), twoDigits(day, 5) - 1, twoDigits(day, 8)) / DAY_MS
-  );
+  const year = twoDigits(day, 0) * 100 + twoDigits(day, 2);
+  const month = twoDigits(day, 5);
+  if (year !== lastMonth.year || month !== lastMonth.month)
+    lastMonth = { year, month, dayBefore: Date.UTC(year, month - 1, 0) / DAY_MS };
+  return lastMonth.dayBefore + twoDigits(day, 8);
 }
 
 export function dayFromNumber(number: number): string {

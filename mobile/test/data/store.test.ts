@@ -33,6 +33,17 @@ describe('reading', () => {
     });
   });
 
+  test('entries are in the order of their instants, even when a flight crosses the turn of a month', async () => {
+    const phone = await world.phone();
+    await phone.save('platelets', count(4, '2024-04-10'));
+    await phone.save('platelets', { ...count(3), takenAt: '2024-03-31T20:00:00-10:00' });
+    await phone.save('platelets', { ...count(2), takenAt: '2024-04-01T06:00:00+13:00' });
+    await phone.sync();
+    await phone.launch();
+    await phone.save('platelets', count(1, '2024-03-10'));
+    expect((await phone.list('platelets')).map(({ value }) => value)).toEqual([1, 2, 3, 4]);
+  });
+
   test('a dose taken in the month after it was due is in each month once, by the day asked for', async () => {
     const phone = await world.phone();
     const { id } = await phone.save('plans', plan());

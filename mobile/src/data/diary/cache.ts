@@ -65,7 +65,7 @@ export class Cache {
 
   /** A month with no records needs no loading. */
   isLoaded(collection: Collection, month: string): boolean {
-    return this.collections[collection].buckets.has(month) || !this.months(collection).includes(month);
+    return this.collections[collection].hasMonth(month) || !this.months(collection).includes(month);
   }
 
   /** Empty until that month is loaded. */
@@ -75,7 +75,7 @@ export class Cache {
 
   /** Looks only in the months that are loaded. */
   find(collection: Collection, id: string): RecordOf | undefined {
-    return this.collections[collection].byId.get(id);
+    return this.collections[collection].recordsById().get(id);
   }
 
   /** Knows only the deletions heard of since launch. */
@@ -85,9 +85,9 @@ export class Cache {
 
   /** Rejects if the store fails. The months stay listed, so a later call tries again. */
   async load(collection: Collection, months: Iterable<string> = this.months(collection)): Promise<void> {
-    const { buckets } = this.collections[collection];
+    const cached = this.collections[collection];
     const stored = new Set(this.months(collection));
-    const wanted = [...new Set(months)].filter((month) => stored.has(month) && !buckets.has(month));
+    const wanted = [...new Set(months)].filter((month) => stored.has(month) && !cached.hasMonth(month));
     const unread = wanted.filter((month) => !this.reading.has(bucketKey(collection, month)));
     if (unread.length > 0) {
       const keys = unread.map((month) => bucketKey(collection, month));
@@ -108,7 +108,10 @@ export class Cache {
     return [
       ...(profile ? [{ ...profile, collection: 'profile' as const }] : []),
       ...COLLECTIONS.flatMap((collection) =>
-        Array.from(this.collections[collection].byId.values(), (record) => ({ ...record, collection })),
+        Array.from(this.collections[collection].recordsById().values(), (record) => ({
+          ...record,
+          collection,
+        })),
       ),
       ...deletions.filter(({ collection, id }) => !this.find(collection, id)),
     ];
@@ -190,16 +193,14 @@ export class Cache {
     await this.loadAffected(cached, items);
     for (const item of items) if (isTombstone(item)) this.unsavedDeletions.push({ ...item, collection });
     if (!items.reduce((changed, item) => cached.set(item) || changed, false)) return;
-    this.index.months[collection] = [
-      ...new Set([...this.months(collection), ...cached.buckets.keys()]),
-    ].sort();
+    this.index.months[collection] = [...new Set([...this.months(collection), ...cached.months()])].sort();
     this.events.onStale(collection);
   }
 
   private async loadAffected(cached: CollectionCache, items: Item[]): Promise<void> {
-    const { collection, byId, tombstones, buckets } = cached;
+    const { collection, tombstones } = cached;
     // As it is all through a first sync.
-    if (this.months(collection).every((month) => buckets.has(month))) return;
+    if (this.months(collection).every((month) => cached.hasMonth(month))) return;
     if (RECORD_TYPES[collection].addressedBy === 'date')
       return this.load(
         collection,
@@ -212,7 +213,7 @@ export class Cache {
 
     // An edit or a deletion does not say which month the record was in. A first version was in none.
     const mayBeElsewhere = (item: Item): boolean =>
-      !byId.has(item.id) &&
+      !cached.recordsById().has(item.id) &&
       !tombstones.has(item.id) &&
       (isTombstone(item) || item.createdAt !== item.updatedAt);
     if (items.some(mayBeElsewhere)) return this.load(collection);

@@ -14,10 +14,12 @@ export interface UnsavedBuckets {
 
 /** The month buckets of one collection that are in memory. */
 export class CollectionCache {
-  readonly byId = new Map<string, RecordOf>();
-  readonly buckets = new Map<string, Map<string, RecordOf>>();
   /** Deletions heard of since launch, so that hearing one again starts no search. */
   readonly tombstones = new Map<string, Tombstone>();
+  /** Months as they were read. A chart or a search of years asks for no record by its id. */
+  private readonly unindexed = new Map<string, RecordOf[]>();
+  private readonly buckets = new Map<string, Map<string, RecordOf>>();
+  private readonly byId = new Map<string, RecordOf>();
   private readonly unsavedMonths = new Set<string>();
   private unsavedMoves: { id: string; from: string }[] = [];
   private readonly placedByMonth = new Map<string, Placed[]>();
@@ -26,28 +28,36 @@ export class CollectionCache {
 
   addBucket(month: string, records: RecordOf[]): void {
     this.placedByMonth.delete(month);
-    const bucket = new Map<string, RecordOf>();
-    this.buckets.set(month, bucket);
-    for (const record of records) {
-      bucket.set(record.id, record);
-      this.byId.set(record.id, record);
-    }
+    this.unindexed.set(month, records);
+  }
+
+  hasMonth(month: string): boolean {
+    return this.unindexed.has(month) || this.buckets.has(month);
+  }
+
+  months(): string[] {
+    return [...this.buckets.keys(), ...this.unindexed.keys()];
+  }
+
+  recordsById(): ReadonlyMap<string, RecordOf> {
+    if (this.unindexed.size > 0) this.index();
+    return this.byId;
   }
 
   /** Worked out once for each month, until that month changes. */
   placed(month: string): Placed[] {
-    const bucket = this.buckets.get(month);
+    const bucket = this.unindexed.get(month) ?? this.buckets.get(month);
     if (!bucket) return [];
     if (!this.placedByMonth.has(month))
       this.placedByMonth.set(
         month,
-        Array.from(bucket.values(), (record) => place(this.collection, record)),
+        [...bucket.values()].map((record) => place(this.collection, record)),
       );
     return this.placedByMonth.get(month)!;
   }
 
   monthsHolding(id: string): string[] {
-    const held = this.byId.get(id);
+    const held = this.recordsById().get(id);
     return held ? monthsOf(this.collection, held) : [];
   }
 
@@ -87,6 +97,18 @@ export class CollectionCache {
         this.unsavedMoves = [...moves, ...this.unsavedMoves];
       },
     };
+  }
+
+  private index(): void {
+    for (const [month, records] of this.unindexed) {
+      const bucket = new Map<string, RecordOf>();
+      this.buckets.set(month, bucket);
+      for (const record of records) {
+        bucket.set(record.id, record);
+        this.byId.set(record.id, record);
+      }
+    }
+    this.unindexed.clear();
   }
 
   private serialise(month: string, without?: Set<string>): StoredValue {

@@ -10,8 +10,8 @@ export function bucketKey(collection: Collection, month: string): string {
 }
 
 /** The day of the due dose that a log answers; for anything else, its own day. */
-function scheduledDay(collection: Collection, record: object): string {
-  return (record as { scheduledDate?: string }).scheduledDate ?? recordDay(collection, record);
+function scheduledDay(record: object, ownDay: string): string {
+  return (record as { scheduledDate?: string }).scheduledDate ?? ownDay;
 }
 
 /** A record with what it is found and ordered by. */
@@ -24,18 +24,25 @@ export interface Placed {
 }
 
 export function place(collection: Collection, entry: RecordOf): Placed {
+  const ownDay = recordDay(collection, entry);
   return {
     entry,
-    ownDay: recordDay(collection, entry),
-    scheduledDay: scheduledDay(collection, entry),
+    ownDay,
+    scheduledDay: scheduledDay(entry, ownDay),
     at: momentOf(whenOf(collection, entry)),
   };
 }
 
+/** By instant, and then in the order in which they were entered. */
+export function oldestFirst(a: Placed, b: Placed): number {
+  return a.at - b.at || Date.parse(a.entry.createdAt) - Date.parse(b.entry.createdAt);
+}
+
 /** A dose logged in another month than it was due lies in both, so that either month is read alone. */
 export function monthsOf(collection: Collection, record: object): string[] {
-  const own = monthOf(recordDay(collection, record));
-  const scheduled = monthOf(scheduledDay(collection, record));
+  const day = recordDay(collection, record);
+  const own = monthOf(day);
+  const scheduled = monthOf(scheduledDay(record, day));
   return own === scheduled ? [own] : [own, scheduled];
 }
 

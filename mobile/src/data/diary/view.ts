@@ -1,11 +1,19 @@
 // What screens see: the cache with the outbox laid over it.
 import { groupBy } from '@symptom-diary/core/groupBy';
 import { recordDay, whenOf, type Collection, type RecordOf } from '@symptom-diary/core/records';
-import { addDays, ALL_DAYS, daysOfMonth, momentOf, monthOf, type DayRange } from '@symptom-diary/core/time';
+import {
+  addDays,
+  ALL_DAYS,
+  daysOfMonth,
+  isWithin,
+  momentOf,
+  monthOf,
+  type DayRange,
+} from '@symptom-diary/core/time';
 import type { Cache } from './cache';
 import type { Outbox } from './outbox';
 import type { Write } from './write';
-import { monthsOf, place, type Placed } from './monthBuckets';
+import { monthsOf, oldestFirst, place, type Placed } from './monthBuckets';
 
 export type Entry<C extends Collection = Collection> = RecordOf<C> & {
   sync?: 'pending' | 'failed';
@@ -21,7 +29,17 @@ export interface LatestQuery<C extends Collection> {
 /** An answer from memory, or the months to load before there is one. */
 export type Lookup<T> = { found: T; missing?: undefined } | { found?: undefined; missing: string[] };
 
+type DatedBy = 'ownDay' | 'scheduledDay';
+
 const MOST_MONTHS_A_STEP = 24;
+
+/** Each month is in order already. Two overlap only where the time zone changed at the turn of a month. */
+function joinInOrder(months: Placed[][]): Placed[] {
+  const filled = months.filter((month) => month.length > 0);
+  const joined = ([] as Placed[]).concat(...filled);
+  const overlap = filled.slice(1).some((month, before) => month[0]!.at <= filled[before]!.at(-1)!.at);
+  return overlap ? joined.sort(oldestFirst) : joined;
+}
 
 export class DiaryView {
   private readonly remembered = new Map<Collection, Map<string, unknown>>();
@@ -46,11 +64,7 @@ export class DiaryView {
   }
 
   /** Oldest first, by instant. */
-  within<C extends Collection>(
-    collection: C,
-    range: DayRange,
-    by: 'ownDay' | 'scheduledDay' = 'ownDay',
-  ): Lookup<Entry<C>[]> {
+  within<C extends Collection>(collection: C, range: DayRange, by: DatedBy = 'ownDay'): Lookup<Entry<C>[]> {
     const key = `${by} ${range.from} ${range.to}`;
     const known = this.remembered.get(collection)?.get(key);
     if (known) return known as Lookup<Entry<C>[]>;
@@ -61,14 +75,11 @@ export class DiaryView {
     if (missing.length > 0) return { missing };
 
     return this.remember(collection, key, () => {
-      const timed = months.flatMap((month) =>
-        // A dose can lie in two months, and counts in that of the day asked for.
-        this.month(collection, month).filter(
-          ({ [by]: day }) => day >= range.from && day <= range.to && day.startsWith(month),
-        ),
-      );
-      timed.sort((a, b) => a.at - b.at || Date.parse(a.entry.createdAt) - Date.parse(b.entry.createdAt));
-      return { found: timed.map(({ entry }) => entry as unknown as Entry<C>) };
+      const parts = months.map((month) => {
+        const whole = this.month(collection, month, by);
+        return month > first && month < last ? whole : whole.filter((placed) => isWithin(placed[by], range));
+      });
+      return { found: joinInOrder(parts).map(({ entry }) => entry as unknown as Entry<C>) };
     });
   }
 
@@ -120,18 +131,26 @@ export class DiaryView {
     return answers.get(key) as T;
   }
 
-  private month(collection: Collection, month: string): Placed[] {
-    const replaced = this.remember(
-      collection,
-      'replaced',
-      () => new Set(this.writesTo(collection).map(({ id }) => id)),
-    );
-    const isShown = this.isShownIn(collection);
-    const unsent = (this.unsentByMonth(collection).get(month) ?? []).filter(({ entry }) => isShown(entry));
-    return this.cache
-      .bucket(collection, month)
-      .filter(({ entry }) => !replaced.has(entry.id) && isShown(entry))
-      .concat(unsent.map(({ entry }) => place(collection, entry)));
+  /** Oldest first. Every range that holds the month shares this work. */
+  private month(collection: Collection, month: string, by: DatedBy): Placed[] {
+    return this.remember(collection, `${by} ${month}`, () => {
+      const replaced = this.remember(
+        collection,
+        'replaced',
+        () => new Set(this.writesTo(collection).map(({ id }) => id)),
+      );
+      const isShown = this.isShownIn(collection);
+      const cached = this.cache.bucket(collection, month);
+      const kept = replaced.size > 0 ? cached.filter(({ entry }) => !replaced.has(entry.id)) : cached;
+      const unsent = this.unsentByMonth(collection).get(month) ?? [];
+      return (
+        kept
+          .concat(unsent.map(({ entry }) => place(collection, entry)))
+          // A dose can lie in two months, and counts in that of the day asked for.
+          .filter((placed) => placed[by].startsWith(month) && isShown(placed.entry))
+          .sort(oldestFirst)
+      );
+    });
   }
 
   /** A deleted plan takes its logs along at once, before the server has said so of each. */

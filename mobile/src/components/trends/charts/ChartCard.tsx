@@ -27,7 +27,7 @@ function TappableChart({ chart }: { chart: Chart }): ReactElement {
   const selectedRow = found < 0 ? undefined : found;
   const select = (row?: number): void => setSelectedAt(row === undefined ? undefined : chart.rowsAt[row]);
   // A bleed or an event has a row too, but the readout opens on the latest value.
-  const row = selectedRow ?? chart.table.rows.map(([, ...cells]) => cells.some(Boolean)).lastIndexOf(true);
+  const row = selectedRow ?? chart.table.rows.findLastIndex(([, ...cells]) => cells.some(Boolean));
   const needsPoints = chart.panels.some(
     ({ style, points }) => style !== 'bars' && points.length === 1 && (points[0]?.days ?? 1) === 1,
   );
