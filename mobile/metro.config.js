@@ -2,7 +2,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { writeLazyWebIndex } = require('./metro/lazyWebIndex');
 const { writeNotices } = require('./metro/licenceNotices');
-const { writeTrimmedZod, ZOD_LIST } = require('./metro/trimmedZod');
+const { writeTrimmedLibraries } = require('./metro/trimmedLibraries');
 
 const config = getDefaultConfig(__dirname);
 
@@ -25,14 +25,15 @@ writeNotices();
 config.resolver.assetExts.push('txt');
 
 const lazyWebIndex = writeLazyWebIndex();
-const trimmedZod = writeTrimmedZod();
+const trimmedLibraries = writeTrimmedLibraries();
 
 config.resolver.resolveRequest = (context, specifier, platform) => {
   if (platform === 'web' && /^react-native(-web(\/dist\/index)?)?$/.test(specifier))
     return { type: 'sourceFile', filePath: lazyWebIndex };
   const resolved = context.resolveRequest(context, specifier, platform);
-  // Not during live reload, when the list may grow.
-  return resolved.filePath === ZOD_LIST && !context.dev ? { ...resolved, filePath: trimmedZod } : resolved;
+  const trimmed = trimmedLibraries.get(resolved.filePath);
+  // Not during live reload, when a list may grow.
+  return trimmed && !context.dev ? { ...resolved, filePath: trimmed } : resolved;
 };
 
 module.exports = config;

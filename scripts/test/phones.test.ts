@@ -41,9 +41,12 @@ describe('expo export', () => {
     expect(sourcesOf('ios')).not.toMatch(/react-native-health-connect|google-signin/);
   });
 
-  test('takes zod only through the list in core/src/records/zod.ts', () => {
-    expect(sourcesOf('android').match(/.*node_modules\/zod\/.*/)).toBeNull();
-  });
+  test.each(['zod', 'fflate', 'read-excel-file', 'uuid', 'react-hook-form'])(
+    'takes %s only through its list of exports',
+    (library) => {
+      expect(sourcesOf('android').match(`.*node_modules/${library}/.*`)).toBeNull();
+    },
+  );
 
   // Hermes's compiler is not published for Linux on Arm.
   const testWithHermes = process.platform === 'linux' && process.arch === 'arm64' ? test.skip : test;

@@ -1,8 +1,8 @@
 // From a file's counts to records: which are new, what they are stored as, and which import each came with.
-import { v5 as uuidFromName } from 'uuid';
 import { groupBy } from '../groupBy';
 import { formatCount, type FieldsOf, type RecordOf } from '../records';
 import { dayOf, localMoment, toInstant, type DayRange } from '../time';
+import { uuidFromName } from './libraries';
 import type { CountsReading, ImportedCount } from './types';
 
 type Count = FieldsOf<'platelets'>;

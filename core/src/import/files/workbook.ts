@@ -1,6 +1,5 @@
-import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/universal';
 import { writeNumber } from '../../numbers';
+import { readXlsxFile, strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from '../libraries';
 import { UnreadableFileError, type Sheet } from '../types';
 import { CELL_LIMIT, ROW_LIMIT, tooLarge, UNPACKED_LIMIT } from './limits';
 

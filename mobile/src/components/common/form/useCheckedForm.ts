@@ -8,7 +8,7 @@ import {
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
-} from 'react-hook-form';
+} from './hookForm';
 import { useConventionsKey } from '@/stores/conventions';
 import { logFailure } from '@/stores/failures';
 import { messageOf } from '../toast';
