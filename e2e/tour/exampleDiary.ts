@@ -28,6 +28,8 @@ export async function fillDiary(api: Api) {
     updatedAt: undefined,
   });
   const daily = await plan('eltrombopag-oral', 40, { ...oral, dose: 50, times: ['08:00'] });
+  // Its one dose, yesterday's, has no log.
+  await plan('omeprazole-oral', 1, { ...oral, dose: 20, times: ['20:00'], endDate: ago(1) });
   await plan('rituximab-infusion', 56, {
     dose: 700,
     unit: 'mg',

@@ -69,6 +69,7 @@ export function fullDiaryStops({ planId, longNameId, doseLink, countLink }: Exam
   // prettier-ignore
   return [
     ['Today', '/'],
+    ['Earlier doses', '/', tap(/^(Yesterday|Past week): /)],
     ['Check-in', '/check-in'],
     ['Add menu', '/', tap('Add'), dialog],
     ['Dose not taken', '/', tap(/^Missed or skipped/), dialog],

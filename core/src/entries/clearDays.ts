@@ -1,7 +1,7 @@
 // Days marked as having no bruising or bleeding.
 import { v5 as uuidFromName } from 'uuid';
 import { recordDays, type FieldsOf, type RecordOf } from '../records';
-import { addDays, isWithin, overlaps, type DayRange } from '../time';
+import { addDays, isWithin, localDay, overlaps, type DayRange } from '../time';
 import { bleedDays } from './describe';
 
 const ID_NAMESPACE = '6f0b1c52-8d47-4e39-a1b6-3c9e7d20f584';
@@ -9,7 +9,7 @@ const ID_NAMESPACE = '6f0b1c52-8d47-4e39-a1b6-3c9e7d20f584';
 /** Petechiae are bleeding into the skin, so they count too. */
 export const BLEEDING_COLLECTIONS = ['bruises', 'petechiae', 'bleeds'] as const;
 
-type BleedingEntries = { [C in (typeof BLEEDING_COLLECTIONS)[number]]?: readonly FieldsOf<C>[] };
+type BleedingEntries = { [C in (typeof BLEEDING_COLLECTIONS)[number]]?: readonly RecordOf<C>[] };
 
 export interface ClearDayEdit {
   id: string;
@@ -31,14 +31,12 @@ export function marksClear(event: FieldsOf<'events'>, day: string): boolean {
   return event.type === 'clearDay' && isWithin(day, recordDays('events', event));
 }
 
-export function bleedingDays(
-  { bruises = [], petechiae = [], bleeds = [] }: BleedingEntries,
-  today: string,
-): DayRange[] {
+/** A bleed that is "still going" counts until it was last saved, so that a forgotten one cannot erase later marks. */
+export function bleedingDays({ bruises = [], petechiae = [], bleeds = [] }: BleedingEntries): DayRange[] {
   return [
     ...bruises.map((entry) => recordDays('bruises', entry)),
     ...petechiae.map((entry) => recordDays('petechiae', entry)),
-    ...bleeds.map((bleed) => bleedDays(bleed, today)),
+    ...bleeds.map((bleed) => bleedDays(bleed, localDay(new Date(bleed.updatedAt)))),
   ];
 }
 

@@ -2,8 +2,12 @@ import { bleedingDays, clearDayId, unmarkBleedingDays } from '../../src/entries'
 
 const TODAY = '2027-03-20';
 const mark = (date, fields = {}) => ({ id: 'mark', type: 'clearDay', date, ...fields });
-const on = (day, fields = {}) => ({ occurredAt: `${day}T23:30:00-05:00`, ...fields });
-const edits = (event, entries) => unmarkBleedingDays('ann', [event], bleedingDays(entries, TODAY));
+const on = (day, fields = {}) => ({
+  occurredAt: `${day}T23:30:00-05:00`,
+  updatedAt: '2027-03-12T12:00:00Z',
+  ...fields,
+});
+const edits = (event, entries) => unmarkBleedingDays('ann', [event], bleedingDays(entries));
 
 test('a day’s mark has one id, unless another event holds it', () => {
   const id = clearDayId('ann', TODAY, []);
@@ -25,6 +29,10 @@ test('other days and other events are left alone', () => {
   const entries = { bruises: [on('2027-03-10')] };
   expect(edits(mark('2027-03-11'), entries)).toEqual([]);
   expect(edits(mark('2027-03-10', { type: 'injury' }), entries)).toEqual([]);
+});
+
+test('a bleed left as still going erases no later mark', () => {
+  expect(edits(mark('2027-03-15'), { bleeds: [on('2027-03-01', { ongoing: true })] })).toEqual([]);
 });
 
 test('a mark’s words are kept as a note', () => {

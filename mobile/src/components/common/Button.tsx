@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 const LABEL_TONES = {
   primary: 'onFill',
   secondary: 'gold',
+  neutral: 'normal',
   danger: 'danger',
   plain: 'gold',
 } as const satisfies Record<string, Tone>;
@@ -99,6 +100,7 @@ const useStyles = themedStyles((colors) => ({
   compact: { borderRadius: RADIUS.field },
   primary: { backgroundColor: colors.gold },
   secondary: { borderWidth: 1, borderColor: colors.gold },
+  neutral: { borderWidth: 1, borderColor: colors.outline },
   danger: { borderWidth: 1, borderColor: colors.danger },
   plain: { paddingHorizontal: SPACE.sm },
   label: { flexShrink: 1 },

@@ -134,6 +134,22 @@ test('medicines that share a time ring once and open together, and logging them 
   expect(held()).toEqual([]);
 });
 
+test('the check-in’s reminder is off until asked for, skips a day that is done, and opens the check-in', async () => {
+  await launchAt('07:00');
+  for (const name of ['Fatigue: 6', 'Mood: Low']) fireEvent.press(await screen.findByLabelText(name));
+  await settle();
+  expect(held()).toEqual([]);
+
+  await press('Remind me daily');
+  await settle();
+  const first = centre.scheduled.get(held()[0]);
+  expect(first.trigger.date).toBe(+localMoment('2026-06-11', '19:00'));
+
+  await act(async () => centre.tap(first));
+  await settle();
+  expect(screen).toHavePathname('/check-in');
+});
+
 test('the tap that started the app opens its dose too', async () => {
   putPlan();
   centre.tap({ content: { data: { kind: 'dose', planId: PLAN_ID, date: '2026-06-09', time: '08:00' } } });

@@ -31,13 +31,13 @@ export function ClearDayKeeper(): null {
 
   useEffect(() => {
     if (!records?.events || !isComplete) return;
-    const edits = unmarkBleedingDays(accountId, records.events, bleedingDays(records, today));
+    const edits = unmarkBleedingDays(accountId, records.events, bleedingDays(records));
     if (edits.length === 0) return;
     applyEdits(edits.map((edit) => ({ ...edit, collection: 'events' }))).then(
       () => showToast({ message: 'That day has bruising or bleeding, so it is no longer marked clear' }),
       showFailure,
     );
-  }, [accountId, records, today, isComplete]);
+  }, [accountId, records, isComplete]);
 
   return null;
 }

@@ -41,7 +41,7 @@ export function ClearDayToggle({ today }: { today: string }): ReactElement | nul
       />
     );
   }
-  if (bleedingDays(records, today).some((days) => isWithin(today, days))) return null;
+  if (bleedingDays(records).some((days) => isWithin(today, days))) return null;
 
   const mark = records.events?.find((event) => marksClear(event, today));
   return (

@@ -4,12 +4,14 @@ import { formatTime } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 import { Button } from '@/components/common/Button';
 import { Inline, Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { takeGroup } from './answerDose';
 import { DoseRow } from './DoseRow';
+import { FoldedDoses } from './FoldedDoses';
 import { openGroupTime } from './links';
 import type { Group } from './types';
 import { undoLogs } from './undoDose';
@@ -31,6 +33,7 @@ interface DoseGroupRowsProps {
 /** The doses of one time. The button stands above them, so that it is in view however many there are. */
 export function DoseGroupRows({ group, today, leads }: DoseGroupRowsProps): ReactElement {
   const styles = useStyles();
+  const { isCrowded } = useTextScale();
   const run = useOneAtATime();
   const { lines, tickable, needingForm, taken } = group;
   const rows = lines.map(({ plan, dose }) => (
@@ -44,6 +47,8 @@ export function DoseGroupRows({ group, today, leads }: DoseGroupRowsProps): Reac
   const undoable = logged.flatMap(({ dose }) => (dose.otherLogs ? [] : dose.log!.id));
   const isAllTaken = taken.length === lines.length;
   const canTime = timeableLines(group).length > 1;
+  // With large text each row fills a screen. Those that need a look of their own stay out.
+  const foldsRows = isCrowded && needingForm.length === 0 && undoable.length === logged.length;
   return (
     <Stack role="group" aria-label={`Doses: ${name}`} style={styles.group}>
       <Text role="heading" aria-level={3} variant="strong">
@@ -53,7 +58,7 @@ export function DoseGroupRows({ group, today, leads }: DoseGroupRowsProps): Reac
       {tickable.length > 0 ? (
         <Button
           compact
-          variant={leads ? 'primary' : 'secondary'}
+          variant={leads ? 'primary' : 'neutral'}
           label={markLabel(group)}
           aria-label={`${markLabel(group)}: ${name}`}
           onPress={() => run(() => takeGroup(group))}
@@ -71,7 +76,13 @@ export function DoseGroupRows({ group, today, leads }: DoseGroupRowsProps): Reac
           Log separately, for the amount or place: {needingForm.map(({ plan }) => planName(plan)).join(', ')}.
         </Text>
       )}
-      {rows}
+      {foldsRows ? (
+        <FoldedDoses name={`Each dose: ${name}`} summary={lines.map(({ plan }) => planName(plan)).join('\n')}>
+          {rows}
+        </FoldedDoses>
+      ) : (
+        rows
+      )}
       {(canTime || undoable.length > 1) && (
         <Inline style={styles.more}>
           {canTime && (

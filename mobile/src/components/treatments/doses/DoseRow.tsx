@@ -47,7 +47,7 @@ interface SideButtonProps {
 function SideButton({ icon, action, dose, ...rest }: SideButtonProps): ReactElement {
   const name = `${action}: ${dose}`;
   return useTextScale().isCrowded ? (
-    <Button compact variant="plain" label={action} aria-label={name} {...rest} />
+    <Button compact variant="neutral" label={action} aria-label={name} {...rest} />
   ) : (
     <IconButton icon={icon} tone="quiet" label={name} {...rest} />
   );
@@ -67,7 +67,7 @@ function Row({ plan, dose, today, leads }: DoseRowProps): ReactElement {
         <Text variant="strong">
           {planName(plan)} <Text tone="quiet">{amount.replace(/(\d) /, '$1\u00a0')}</Text>
         </Text>
-        <Text variant="detail" tone={markTone(state)}>
+        <Text variant="detail" tone={log ? markTone(state) : 'quiet'}>
           {describeDoseState(plan, dose, today)}
         </Text>
         {(otherLogs || log?.sync) && (
@@ -112,7 +112,7 @@ function Row({ plan, dose, today, leads }: DoseRowProps): ReactElement {
             />
             <Button
               compact
-              variant={leads ? 'primary' : 'secondary'}
+              variant={leads ? 'primary' : 'neutral'}
               label="Mark taken"
               aria-label={`Mark taken: ${name}`}
               style={styles.tick}

@@ -20,7 +20,7 @@ export function FoldedDoses({ name, summary, isAllTaken, children }: FoldedDoses
   const { isCrowded } = useTextScale();
   const [isOpen, setOpen] = useState(false);
   return (
-    <Stack role="group" aria-label={name} gap="sm" style={[styles.fold, !isOpen && styles.shut]}>
+    <Stack role="group" aria-label={name} gap="sm" style={styles.fold}>
       <Touchable
         aria-label={summary}
         aria-expanded={isOpen}
@@ -45,7 +45,6 @@ export function FoldedDoses({ name, summary, isAllTaken, children }: FoldedDoses
 
 const useStyles = themedStyles((colors) => ({
   fold: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  shut: { marginBottom: -SPACE.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
   words: { flex: 1 },
 }));
