@@ -13,6 +13,15 @@ async function settle(page: Page) {
   await page.evaluate(() => document.fonts.ready);
 }
 
+/** An earlier stop may have left this form half filled. */
+async function discardAnyDraft(page: Page) {
+  if (!(await page.getByText('Draft restored').isVisible())) return;
+  await press(page, 'Discard draft');
+  await press(page, 'Discard');
+  await expect(page.getByText('Draft restored')).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 /** `tour` calls `inspect` on every screen and dialog. Those before Settings can be reached are always dark. */
 export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | 'Light'): Promise<void> }>({
   timezoneId: 'UTC',
@@ -30,6 +39,7 @@ export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | '
               await page.context().setOffline(false);
               await page.goto(`/app${path}`);
               await settle(page);
+              await discardAnyDraft(page);
               for (const step of steps) await step(page);
               await settle(page);
               await inspect(name);

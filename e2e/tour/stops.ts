@@ -2,6 +2,7 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { choose, chooseFile, field, press } from '../steps';
+import { expect, readStorage } from '../support';
 import type { ExampleDiary } from './exampleDiary';
 
 type Step = (page: Page) => Promise<unknown>;
@@ -25,6 +26,13 @@ const text =
   (words: string | RegExp): Step =>
   (page) =>
     page.getByText(words).first().waitFor();
+
+const reopen: Step = async (page) => {
+  await expect
+    .poll(async () => Object.keys((await readStorage(page)).indexed).join())
+    .toContain('drafts/log/bruise');
+  await page.reload();
+};
 
 const file =
   (content: string | Buffer): Step =>
@@ -88,6 +96,7 @@ export function fullDiaryStops({ planId, longNameId, doseLink, countLink }: Exam
     ['Run of counts', '/log/platelets', type('Platelet count', '<5'), tap('Save and add another'), text(/1 so far/), type('Platelet count', '1000')],
     ['Delete an entry', countLink, tap('Delete'), dialog],
     ['Bruise', '/log/bruise', pick('Medium')],
+    ['Restored draft', '/log/bruise', pick('Large'), reopen, text('Draft restored')],
     ['Petechiae', '/log/petechiae'],
     ['Discard changes', '/log/petechiae', pick('Few'), tap('Back'), dialog],
     ['Bleed', '/log/bleed', pick('Severe'), pick('Nose')],
