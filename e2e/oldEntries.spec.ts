@@ -36,7 +36,7 @@ test('a run of old counts takes three actions each, and keeps "<" and the lack o
       { takenAt: '2021-05-17', value: 10, below: true },
     ]);
 
-  await latest.getByRole('button').click();
+  await latest.getByRole('button').first().click();
   await page.getByRole('checkbox', { name: 'Less than' }).click();
   await picker(page, 'Time').fill('08:30');
   await press(page, 'Save');
