@@ -43,7 +43,7 @@ touring('no screen or dialog shows a 24-hour time or a day-first date', async ({
 test('a time reads as it was typed, and weeks start on Sunday', async ({ page, api, signIn }) => {
   const { id } = await api.create('plans', planFields({ times: ['20:00'] }));
   await signIn(page);
-  await expect(page.getByText(/8:00\sPM/).first()).toBeVisible();
+  await expect(page.getByText(/Due 8:00\u00A0PM · not\u00A0logged/)).toBeVisible();
 
   await page.goto(`/app/treatments/${id}`);
   const [saturday, sunday, monday, first] = await Promise.all(

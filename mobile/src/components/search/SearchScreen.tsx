@@ -6,6 +6,7 @@ import { SPACE } from '@/constants/layout';
 import { useToday } from '@/hooks/clock';
 import { useSearch, type Found } from '@/hooks/search';
 import { useSyncStatus } from '@/hooks/sync';
+import { useConventionsKey } from '@/stores/conventions';
 import { EmptyPrompt } from '@/components/common/EmptyPrompt';
 import { TextField } from '@/components/common/fields/TextField';
 import { Screen, SCREEN_CONTENT } from '@/components/common/Screen';
@@ -59,6 +60,7 @@ const Results = memo(function Results({ query }: { query: string }): ReactElemen
 export function SearchScreen(): ReactElement {
   // Not in the link, where a browser's history would keep it.
   const [query, setQuery] = useState('');
+  const conventionsKey = useConventionsKey();
   return (
     <Screen title="Search" scroll={false}>
       <TextField
@@ -73,7 +75,7 @@ export function SearchScreen(): ReactElement {
         enterKeyHint="search"
         style={styles.field}
       />
-      <Results query={useDeferredValue(query)} />
+      <Results key={conventionsKey} query={useDeferredValue(query)} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { followDeviceConventions } from '@/stores/conventions';

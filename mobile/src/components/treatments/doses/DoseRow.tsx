@@ -68,7 +68,8 @@ function Row({ plan, dose, today, leads }: DoseRowProps): ReactElement {
           {planName(plan)} <Text tone="quiet">{amount.replace(/(\d) /, '$1\u00a0')}</Text>
         </Text>
         <Text variant="detail" tone={log ? markTone(state) : 'quiet'}>
-          {describeDoseState(plan, dose, today)}
+          {/* Alone on a line, "logged" would read as done. */}
+          {describeDoseState(plan, dose, today).replace('not logged', 'not\u00a0logged')}
         </Text>
         {(otherLogs || log?.sync) && (
           <Inline gap="xs">
