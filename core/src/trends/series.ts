@@ -48,7 +48,7 @@ export function symptomChart(
   const mondays = Array.from({ length: weekOf(range.to) + 1 }, (_, week) => firstMonday + week * 7);
   const rowsAt = mondays.map((monday) => monday + 3.5);
 
-  const panels = (Object.keys(SYMPTOMS) as Symptom[]).flatMap((symptom): Panel[] => {
+  const everyWeek = (Object.keys(SYMPTOMS) as Symptom[]).flatMap((symptom): Panel[] => {
     if (!entries[symptom]) return [];
     const points = rowsAt.map((at) => ({ at, days: 7, value: 0 }));
     for (const { occurredAt } of entries[symptom]) {
@@ -56,28 +56,28 @@ export function symptomChart(
       const point = isWithin(day, range) && points[weekOf(day)];
       if (point) point.value += 1;
     }
-    const counted = points.filter(({ value }) => value > 0);
-    return [{ label: SYMPTOMS[symptom], ink: symptom, style: 'bars', barDays: 7, points: counted, height }];
+    return [{ label: SYMPTOMS[symptom], ink: symptom, style: 'bars', barDays: 7, points, height }];
   });
 
   // One scale for all, so that bars of the same height mean the same count.
-  const highest = panels
-    .flatMap(({ points }) => points)
-    .reduce((most, { value }) => Math.max(most, value), 2);
-  const ticks = valueTicks(highest, 2);
-  const counts = panels.map(({ points }) => new Map(points.map(({ at, value }) => [at, value])));
+  const peaks = everyWeek.map(({ points }) => points.reduce((most, { value }) => Math.max(most, value), 0));
+  const ticks = valueTicks(Math.max(2, ...peaks), 2);
 
   return {
     title: 'Symptoms by week',
     range,
-    panels: panels.map((panel) => ({ ...panel, ticks })),
+    panels: everyWeek.map((panel) => ({
+      ...panel,
+      ticks,
+      points: panel.points.filter(({ value }) => value > 0),
+    })),
     lanes: [],
     note: 'Counts entries: an entry of 20 bruises is 1.',
     table: {
-      columns: [PERIODS.week.column, ...panels.map(({ label }) => label)],
-      rows: mondays.map((monday) => [
+      columns: [PERIODS.week.column, ...everyWeek.map(({ label }) => label)],
+      rows: mondays.map((monday, week) => [
         formatDay(dayFromNumber(monday)),
-        ...counts.map((byWeek) => String(byWeek.get(monday + 3.5) ?? 0)),
+        ...everyWeek.map(({ points }) => String(points[week]!.value)),
       ]),
     },
     rowsAt,
