@@ -102,7 +102,7 @@ describe.each(['android', 'ios'] as const)('the %s bundle', (platform) => {
     });
 
     test('ticks an earlier dose, and undoes the tick', async () => {
-      await phone.press(/^Mark taken: /, 'At the scheduled time');
+      await phone.press('Yesterday: 1 dose not logged', /^Mark taken: /, 'At the scheduled time');
       await serverHas('doses', { status: 'taken', amount: PLAN.dose });
       await phone.press('Undo');
       await serverHasNo('doses');
