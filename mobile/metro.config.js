@@ -9,8 +9,8 @@ const config = getDefaultConfig(__dirname);
 // Metro's default cache is shared by every checkout on the machine, and holds absolute paths.
 config.cacheStores = ({ FileStore }) => [new FileStore({ root: path.join(__dirname, '../.cache/metro') })];
 
-// The address is compiled into the code, and Metro would otherwise reuse code that holds an earlier one.
-config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? 'same-origin';
+// Metro would otherwise reuse code that was compiled with an earlier address, or other Babel options.
+config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_API_URL, require('./babel.config')]);
 
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: {

@@ -1,9 +1,9 @@
-import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { FONTS } from '@/constants/fonts';
 import { RADIUS } from '@/constants/layout';
 import { themedStyles, useColors } from '@/hooks/theme';
+import { GLYPHS } from './glyphs';
 import { TONES, type Tone } from './Text';
 
 export type IconName = keyof typeof GLYPHS;
