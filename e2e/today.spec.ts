@@ -11,6 +11,13 @@ const setTextSize = (page: Page, size: string) =>
 
 test.describe('twenty seconds a day', () => {
   test.use({ sample: twentySeconds(), viewport: { width: 320, height: 568 }, locale: 'en-US' });
+  let hoursOn = 0;
+  test.use({
+    async now({ now }, use) {
+      hoursOn = 0;
+      await use(() => new Date(+now() + hoursOn * 3_600_000));
+    },
+  });
   test.beforeEach(async ({ page, storeSample, signIn }) => {
     await storeSample();
     await signIn(page);
@@ -20,6 +27,7 @@ test.describe('twenty seconds a day', () => {
     page,
     api,
     sample,
+    now,
   }) => {
     await setTextSize(page, '200%');
     const markAll = button(page, /^Mark all taken: Today, 0?8:00/);
@@ -31,7 +39,8 @@ test.describe('twenty seconds a day', () => {
       .poll(async () => (await api.list('doses')).filter(({ scheduledDate }) => scheduledDate === today))
       .toMatchObject(Array(4).fill({ status: 'taken', scheduledTime: '08:00' }));
 
-    await page.clock.setSystemTime(Date.parse(sample.now) + 14 * 3_600_000);
+    hoursOn = 14;
+    await page.clock.setSystemTime(now());
     await page.reload();
     await setTextSize(page, '200%');
     await expect(button(page, /^Missed or skipped/)).toHaveText('Missed or skipped');

@@ -49,11 +49,14 @@ export function DoseGroupRows({ group, today, leads }: DoseGroupRowsProps): Reac
   const canTime = timeableLines(group).length > 1;
   // With large text each row fills a screen. Those that need a look of their own stay out.
   const foldsRows = isCrowded && needingForm.length === 0 && undoable.length === logged.length;
+  const names = lines.map(({ plan, dose: { log } }) =>
+    log && !isAllTaken ? `${planName(plan)} (${log.status})` : planName(plan),
+  );
   return (
     <Stack role="group" aria-label={`Doses: ${name}`} style={styles.group}>
       <Text role="heading" aria-level={3} variant="strong">
         {group.date === today ? formatTime(group.time) : name}{' '}
-        <Text tone="quiet">· {lines.length}&nbsp;doses</Text>
+        {!foldsRows && <Text tone="quiet">· {lines.length}&nbsp;doses</Text>}
       </Text>
       {tickable.length > 0 ? (
         <Button
@@ -77,7 +80,7 @@ export function DoseGroupRows({ group, today, leads }: DoseGroupRowsProps): Reac
         </Text>
       )}
       {foldsRows ? (
-        <FoldedDoses name={`Each dose: ${name}`} summary={lines.map(({ plan }) => planName(plan)).join('\n')}>
+        <FoldedDoses name={`Each dose: ${name}`} summary={names.join('\n')}>
           {rows}
         </FoldedDoses>
       ) : (
