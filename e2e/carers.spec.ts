@@ -51,7 +51,7 @@ test('a tick and its undoing show on whichever screen the other has open', async
 });
 
 test('an open form warns, keeps its text, and asks before a second log', async ({ ann, ben, api }) => {
-  await button(ben, /Due 08:00 · not logged/).click();
+  await button(ben, /Due 08:00 · not\slogged/).click();
   await field(ben, 'Amount').fill('25');
   await tick(ann);
   await expect(ben.getByRole('alert')).toHaveText(LOGGED);

@@ -73,7 +73,7 @@ test.describe('at 00:25, with last night logged at 00:20', () => {
     await isAskedAfter('Mark all taken: Today, 23:00');
     await isAskedAfter('Missed or skipped: Amlodipine, Today, 23:00', 'Missed');
     await isAskedAfter('Another time: Today, 23:00', 'Save');
-    await isAskedAfter('Back', /^Amlodipine.*Due 23:00 · not logged/, 'Save');
+    await isAskedAfter('Back', /^Amlodipine.*Due 23:00 · not\slogged/, 'Save');
     expect(await api.list('doses')).toHaveLength(4);
 
     await button(page, 'Save').click();

@@ -45,7 +45,10 @@ for (const [viewport, gapMs] of [
       const behind = (await tab.boundingBox())!;
       await add(page, 'Platelet count');
       await field(page, 'Platelet count').fill('42');
-      const touchAgain = await touch(button(page, 'Save'), { x: viewport.width / 2, y: behind.y + 12 });
+      const touchAgain = await touch(button(page, 'Save'), {
+        x: behind.x + behind.width / 2,
+        y: behind.y + 12,
+      });
       await tab.waitFor();
       await touchAgain(gapMs);
       await expect(page.getByText('Saved', { exact: true })).toBeHidden();

@@ -46,7 +46,7 @@ test.describe('twenty seconds a day', () => {
     await expect(button(page, /^Missed or skipped/)).toHaveText('Missed or skipped');
     await expect(button(page, /^Mark taken: Eltrombopag, Today/)).toBeInViewport({ ratio: 1 });
     await press(page, 'Earlier today: 4 doses taken');
-    await press(page, /^Amlodipine/);
+    await press(page, /^Amlodipine\sHydrochlorothiazide/);
     await expect(group(page, /^Metformin, Today/)).toContainText('Taken');
   });
 
