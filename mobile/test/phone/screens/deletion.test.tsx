@@ -18,7 +18,7 @@ jest.mock('@/data/api', () => require('./server'));
 
 test('every device service is erased by the wipe, or is known to keep nothing', () => {
   const emptiedByTheWipeItself = ['secrets', 'storage'];
-  const keepNothing = ['idle.ts', 'network', 'notices', 'region', 'tabLock', 'timeZone'];
+  const keepNothing = ['idle.ts', 'network', 'notices', 'region', 'tabLock', 'textScale', 'timeZone'];
   const folders = readdirSync(path.resolve(__dirname, '../../../src/services')).filter(
     (name) => name !== 'erasers.ts',
   );
