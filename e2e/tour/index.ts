@@ -7,7 +7,7 @@ import { EMPTY_DIARY, fullDiaryStops, ONBOARDING, SIGNED_OUT, TROUBLE, type Stop
 
 type Inspect = (name: string) => Promise<void>;
 
-async function settle(page: Page) {
+export async function settle(page: Page) {
   await page.getByRole('heading').first().waitFor();
   await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
   await page.evaluate(() => document.fonts.ready);
