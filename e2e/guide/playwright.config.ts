@@ -5,5 +5,6 @@ export default defineConfig(tests, {
   testDir: '.',
   testMatch: 'screenshots.ts',
   outputDir: '../../test-results',
-  use: { deviceScaleFactor: 1.5 },
+  // Headless Chromium's own date fields are American in any locale, so the app's wording is made to match.
+  use: { deviceScaleFactor: 1.5, locale: 'en-US' },
 });

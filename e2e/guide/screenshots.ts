@@ -2,8 +2,10 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { buildSummary, PAPERS, summaryHtml } from '@symptom-diary/core/summary';
+import { setConventions } from '@symptom-diary/core/time';
 import { twentySeconds } from '../../core/test/diaries';
 import { requestFor } from '../../core/test/summary/requests';
+import { AMERICAN } from '../../core/test/time/conventions';
 import { choose, openTab, press } from '../steps';
 import { expect } from '../support';
 import { test } from '../support/sampleDiary';
@@ -88,6 +90,7 @@ test('a summary', async ({ browser, sample }) => {
     viewport: { width: pixels(width), height: pixels(height) },
     deviceScaleFactor: 1.25,
   });
+  setConventions(AMERICAN);
   const summary = buildSummary(requestFor(sample));
   await page.setContent(summaryHtml({ ...summary, pages: summary.pages.slice(0, 1) }));
   await page.addStyleTag({ content: `body { margin: ${margin}pt; }` });
