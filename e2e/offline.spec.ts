@@ -43,7 +43,9 @@ test('the worker keeps only the app’s own files', async ({ diary, server }) =>
   const { cachedUrls } = await readStorage(diary);
   expect(cachedUrls.length).toBeGreaterThan(2);
   expect(
-    cachedUrls.filter((url) => !/^\/app\/.+\.(html|js|css|ttf|png|ico|txt)$/.test(new URL(url).pathname)),
+    cachedUrls.filter(
+      (url) => !/^\/app\/.+\.(html|js|css|ttf|png|ico|txt|webmanifest)$/.test(new URL(url).pathname),
+    ),
   ).toEqual([]);
 });
 

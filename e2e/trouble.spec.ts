@@ -18,7 +18,7 @@ for (const [minutes, words] of [
     await signIn(page);
     await expect(page.getByText(`clock is ${words}`)).toBeVisible();
     await button(page, TICK).click();
-    if (minutes > 120) await expect(page.getByText(/1 entry dated ahead .* sent when/)).toBeVisible();
+    if (minutes > 120) await expect(page.getByText(/1 entry dated in the future .* sent when/)).toBeVisible();
     else await expect.poll(() => api.list('doses')).toHaveLength(1);
     await expect(page.getByText('Failed')).toBeHidden();
   });

@@ -1,6 +1,5 @@
 // Half-filled forms, kept in the account's corner of the store so that they outlast the app being closed.
 import { toInstant } from '@symptom-diary/core/time';
-import { APP_VERSION } from '../constants/version';
 import type { KeyValueStore } from '../services/storage/types';
 import { StorageFailure } from './accountStorage';
 import { logFailure } from './failureLog';
@@ -8,6 +7,8 @@ import { createSerialQueue } from './serialQueue';
 import { parseStored } from './storedJson';
 
 const PREFIX = 'drafts/';
+/** Goes up, with a migration, when a form comes to mean something else by a stored field. */
+const FORMAT = 1;
 const KEPT_MS = 30 * 24 * 3_600_000;
 // Android cannot read back a value of over 2 MB.
 const MOST_CHARACTERS = 500_000;
@@ -16,8 +17,7 @@ const MOST_CHARACTERS = 500_000;
 export type DraftParts = Record<string, { value?: unknown }>;
 
 export interface Draft {
-  /** Another version's forms may hold other fields, or mean something else by them. */
-  appVersion: string;
+  format: number;
   startedAt: string;
   storedMs: number;
   parts: DraftParts;
@@ -52,7 +52,7 @@ export class Drafts {
   keep(subject: string, parts: DraftParts): Promise<void> {
     const now = this.now();
     const startedAt = this.find(subject)?.startedAt ?? toInstant(now);
-    this.drafts.set(subject, { appVersion: APP_VERSION, startedAt, storedMs: now.getTime(), parts });
+    this.drafts.set(subject, { format: FORMAT, startedAt, storedMs: now.getTime(), parts });
     return this.storeLatest(subject);
   }
 
@@ -89,8 +89,8 @@ export class Drafts {
     });
   }
 
-  private isUsable({ appVersion, storedMs }: Draft): boolean {
-    return appVersion === APP_VERSION && this.now().getTime() - storedMs < KEPT_MS;
+  private isUsable({ format, storedMs }: Draft): boolean {
+    return format === FORMAT && this.now().getTime() - storedMs < KEPT_MS;
   }
 
   /** Keys typed while the disk is busy share the next write. */

@@ -6,6 +6,8 @@ export class OpenDraft {
   private readonly drafts = accountManager.session?.drafts;
   /** What the form opened on, until that is saved, discarded or emptied. */
   restored?: Draft;
+  /** Resolves once the disk has the latest change. */
+  stored?: Promise<void>;
   private parts: DraftParts;
   private isUnsaved: boolean;
 
@@ -44,6 +46,8 @@ export class OpenDraft {
   }
 
   private store(): void {
-    void (this.isUnsaved ? this.drafts?.keep(this.subject, this.parts) : this.drafts?.remove(this.subject));
+    this.stored = this.isUnsaved
+      ? this.drafts?.keep(this.subject, this.parts)
+      : this.drafts?.remove(this.subject);
   }
 }

@@ -22,7 +22,7 @@ test('quick typing shares a write, and the last of it is found after a launch', 
 
 test.each([
   ['cut short', (text) => text.slice(0, -3)],
-  ['from another version', (text) => JSON.stringify({ ...JSON.parse(text), appVersion: '9.0.0' })],
+  ['in a later format', (text) => JSON.stringify({ ...JSON.parse(text), format: 99 })],
   [
     'over 30 days old',
     (text) => JSON.stringify({ ...JSON.parse(text), storedMs: Date.now() - 31 * 86_400_000 }),

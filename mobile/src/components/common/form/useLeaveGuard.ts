@@ -23,6 +23,7 @@ export async function releaseForms(): Promise<boolean> {
   for (const [guard, draft] of unloadGuards) {
     window.removeEventListener('beforeunload', guard);
     draft?.discard();
+    await draft?.stored;
   }
   return true;
 }
