@@ -35,7 +35,7 @@ export function findClippedText(page: Page) {
 
     function isSplit(text: Node) {
       const range = document.createRange();
-      return [...text.textContent.matchAll(/[^\s\-–—/]+/g)].some(({ 0: word, index }) => {
+      return [...text.textContent.matchAll(/[^ \t\r\n\-–—]+/g)].some(({ 0: word, index }) => {
         range.setStart(text, index);
         range.setEnd(text, index + word.length);
         const lines = new Set([...range.getClientRects()].map(({ top }) => top));

@@ -25,6 +25,8 @@ async function discardAnyDraft(page: Page) {
 /** `tour` calls `inspect` on every screen and dialog. Those before Settings can be reached are always dark. */
 export const test = base.extend<{ tour(inspect: Inspect, appearance?: 'Dark' | 'Light'): Promise<void> }>({
   timezoneId: 'UTC',
+  // A server with another date would put its warning on every screen.
+  serverOptions: { now: () => new Date(NOW) },
   contextOptions: { reducedMotion: 'reduce' },
 
   tour: ({ page, api, server, signIn }, use) =>

@@ -52,18 +52,22 @@ function drawTimeAxis(
     }),
   );
   const y = top + 16;
+  // The last label is pushed in from the edge, and left out if it then meets the one before.
+  const placed = ticks.map(({ x, label }) => ({
+    text: label,
+    x: Math.min(x, frame.right + EDGE - textWidth(label) / 2),
+  }));
   const lines = ticks.flatMap(({ x }) =>
     plots.map(([from, to], index) => `M${x} ${from}V${(index < plots.length - 1 ? to : top) + 3}`),
   );
   return {
     paths: [{ d: lines.join(''), ink: 'grid', strokeWidth: 1 }],
-    labels: ticks.map(({ x, label }) => ({
-      text: label,
-      x: Math.min(x, frame.right + EDGE - textWidth(label) / 2),
-      y,
-      ink: 'quiet',
-      anchor: 'middle',
-    })),
+    labels: placed
+      .filter(({ text, x }, index) => {
+        const before = placed[index - 1];
+        return !before || x - before.x >= (textWidth(text) + textWidth(before.text)) / 2 + 2;
+      })
+      .map((label) => ({ ...label, y, ink: 'quiet', anchor: 'middle' })),
   };
 }
 

@@ -7,6 +7,8 @@ interface TextScale {
   scale: number;
   /** A line holds only two or three words, so decoration should give them its room. */
   isCrowded: boolean;
+  /** Where text stops growing in this part of the screen. */
+  mostScale?: number;
 }
 
 /** The screen's width, in points of normal text. */

@@ -6,6 +6,7 @@ import { FLAT_HEIGHT, LaneShapes, type DrawnStep } from './laneShapes';
 import { extentOf, LEAST_SPAN, meet, Rows, type Extent } from './packing';
 
 const HEADING_HEIGHT = 16;
+const HEADING_LINE = 13;
 const STEPS_HEIGHT = 20;
 const LANE_GAP = 4;
 const MOST_OVERVIEW_ROWS = 5;
@@ -47,6 +48,21 @@ function onlyValue(values: (string | undefined)[]): string {
   return new Set(values).size === 1 ? (values[0] ?? '') : '';
 }
 
+/** A long name takes the scale's margin too, and then sends its amount to a second line, before it is cut. */
+function headingLabels(name: string, amount: string, frame: Frame, top: number): ChartLabel[] {
+  const whole = amount ? `${name}, ${amount}` : name;
+  const lines = amount && textWidth(whole) > frame.right ? [name, amount] : [whole];
+  const x = tenths(Math.max(0, Math.min(frame.left, frame.right - Math.max(...lines.map(textWidth)))));
+  return lines.map((line, index) => ({
+    text: fitText(line, frame.right),
+    x,
+    y: top + CHART_TEXT_SIZE + index * HEADING_LINE,
+    ink: 'text',
+    anchor: 'start',
+    strong: true,
+  }));
+}
+
 /** Each medicine under its name. An amount that never changes, or else a shared unit, is said once, in the heading. */
 export function drawLanes(lanes: Lane[], frame: Frame, top: number): Band {
   const shapes = new LaneShapes(frame);
@@ -61,14 +77,12 @@ export function drawLanes(lanes: Lane[], frame: Frame, top: number): Band {
     const hasSteps = measured.length > 0 && !amount;
     const hasFigures = hasSteps || (given.length > 0 && !amount);
     const height = hasSteps ? STEPS_HEIGHT : FLAT_HEIGHT;
+    const heading = headingLabels(lane.label, amount || unit, frame, y);
+    labels.push(...heading);
+    y += (heading.length - 1) * HEADING_LINE;
     const floor = y + HEADING_HEIGHT + (hasFigures ? CHART_TEXT_SIZE : 0) + height;
     const steps = shapes.addLane(lane, floor, height).filter((step) => step.amount);
 
-    // A long name gives way, since the steps' figures mean nothing without their unit.
-    const width = frame.right - frame.left;
-    const ending = amount || unit ? fitText(`, ${amount || unit}`, width / 2) : '';
-    const text = fitText(lane.label, width - textWidth(ending)) + ending;
-    labels.push({ text, x: frame.left, y: y + CHART_TEXT_SIZE, ink: 'text', anchor: 'start', strong: true });
     if (hasFigures) {
       const singles = given.map(({ day, label }) => ({
         ...extentOf({ from: day, to: day }, frame, 0),

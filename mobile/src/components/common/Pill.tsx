@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -41,7 +41,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.round,
+    // Round on one line, without cutting into the corners of two.
+    borderRadius: 26,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.card,

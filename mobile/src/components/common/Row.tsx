@@ -56,7 +56,7 @@ export function Row(props: RowProps): ReactElement {
           )}
         </View>
       )}
-      <View style={styles.words}>
+      <View style={[styles.words, isCrowded && styles.mostOfRow]}>
         <View style={styles.head}>
           <Text variant="strong" tone={danger ? 'danger' : 'normal'} style={styles.title}>
             {title}
@@ -90,7 +90,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.cardEdge,
     backgroundColor: colors.card,
   },
-  close: { gap: SPACE.xs },
+  close: { gap: SPACE.xs, flexWrap: 'wrap' },
+  mostOfRow: { minWidth: '65%' },
   narrowEdges: { paddingLeft: SPACE.md, paddingRight: SPACE.sm },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   icon: { alignSelf: 'flex-start', marginVertical: 2 },

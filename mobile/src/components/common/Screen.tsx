@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { themedStyles, useColors } from '@/hooks/theme';
 import { AboveKeyboard } from './AboveKeyboard';
+import { PinnedText } from './PinnedText';
 import { InnerHeader, TabHeader } from './ScreenHeader';
 
 export interface ScreenProps {
@@ -62,7 +63,9 @@ export function Screen(props: ScreenProps): ReactElement {
         )}
         {!!footer && (
           <View style={styles.footerEdge}>
-            <View style={styles.footer}>{footer}</View>
+            <View style={styles.footer}>
+              <PinnedText>{footer}</PinnedText>
+            </View>
           </View>
         )}
       </View>

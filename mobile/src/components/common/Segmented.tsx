@@ -16,24 +16,33 @@ interface SegmentedProps<Value extends string | number> {
 
 export function Segmented<Value extends string | number>(props: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
+  const segments = optionPairs(props.options).map(([value, label]) => {
+    const selected = value === props.value;
+    return (
+      <Touchable
+        key={value}
+        role="radio"
+        aria-checked={selected}
+        onPress={() => props.onChange(value)}
+        style={[styles.segment, selected && styles.selected]}
+      >
+        <Text variant="label" tone={selected ? 'onFill' : 'quiet'} centred>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  });
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.track}>
-      {optionPairs(props.options).map(([value, label]) => {
-        const selected = value === props.value;
-        return (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => props.onChange(value)}
-            style={[styles.segment, selected && styles.selected]}
-          >
-            <Text variant="label" tone={selected ? 'onFill' : 'quiet'} centred>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {segments.length > 3 ? (
+        <>
+          {segments.slice(0, -2)}
+          {/* These wrap together, so that the last is never alone on a row. */}
+          <View style={styles.pair}>{segments.slice(-2)}</View>
+        </>
+      ) : (
+        segments
+      )}
     </View>
   );
 }
@@ -48,6 +57,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 2, maxWidth: '100%' },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: 9 },
   selected: { backgroundColor: colors.gold },
 }));

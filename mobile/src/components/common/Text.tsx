@@ -4,7 +4,8 @@ import type { Colors } from '@/constants/colors';
 import { TYPE } from '@/constants/typography';
 import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
-import { EnlargedText } from './EnlargedText';
+import { FittedText } from './FittedText';
+import { LONG_WORD } from './words';
 
 export const TONES = {
   normal: 'text',
@@ -32,7 +33,8 @@ export function Text({
 }: TextProps): ReactElement {
   const styles = useStyles();
   const { scale } = useTextScale();
-  const Words = scale > 1 ? EnlargedText : PlainText;
+  const hasLongWord = typeof rest.children === 'string' && LONG_WORD.test(rest.children);
+  const Words = scale > 1 || hasLongWord ? FittedText : PlainText;
   return <Words {...rest} style={[styles[variant], styles[TONES[tone]], centred && styles.centred, style]} />;
 }
 

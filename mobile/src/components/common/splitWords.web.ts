@@ -1,20 +1,23 @@
 import type { LayoutChangeEvent, TextProps } from 'react-native';
-import { WORD } from './words';
+import { LONGEST_WORD, WORD } from './words';
 
 const WORDS = new RegExp(WORD, 'g');
 
 function leastFittingShare(element: HTMLElement): number {
   const range = document.createRange();
   const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  const room = element.getBoundingClientRect().width;
+  // Letters are no wider than the font is high, so most words need no measuring.
+  const surelyFitting = room / parseFloat(getComputedStyle(element).fontSize);
   let least = 1;
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
     for (const { 0: word, index } of (text.textContent ?? '').matchAll(WORDS)) {
+      if (word.length <= surelyFitting || word.length > LONGEST_WORD) continue;
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const pieces = [...range.getClientRects()];
-      const [head] = pieces;
-      if (!head || head.top === pieces.at(-1)?.top) continue;
-      least = Math.min(least, head.width / pieces.reduce((sum, { width }) => sum + width, 0));
+      if (pieces[0]?.top === pieces.at(-1)?.top) continue;
+      least = Math.min(least, room / pieces.reduce((sum, { width }) => sum + width, 0));
     }
   }
   return least;

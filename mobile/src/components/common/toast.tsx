@@ -8,6 +8,7 @@ import { accountStore } from '@/stores/accountStore';
 import { logFailure } from '@/stores/failures';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { PinnedText } from './PinnedText';
 import { Text } from './Text';
 
 interface Toast {
@@ -73,20 +74,22 @@ export function ToastHost(): ReactElement {
             name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
             tone={toast.failed ? 'danger' : 'done'}
           />
-          <Text variant="label" style={styles.message}>
-            {toast.message}
-          </Text>
-          {toast.action && (
-            <Button
-              compact
-              variant="plain"
-              label={toast.action.label}
-              onPress={() => {
-                hideToast();
-                toast.action?.onPress();
-              }}
-            />
-          )}
+          <PinnedText>
+            <Text variant="label" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Button
+                compact
+                variant="plain"
+                label={toast.action.label}
+                onPress={() => {
+                  hideToast();
+                  toast.action?.onPress();
+                }}
+              />
+            )}
+          </PinnedText>
         </View>
       )}
     </View>

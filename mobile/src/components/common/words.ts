@@ -1,7 +1,13 @@
-/** A pattern for what must stay on one line. Lines may end at a dash or a slash, and anywhere in Thai, Chinese or emoji. */
-export const WORD = '[^ \\t\\n\\-–—/\\u0E00-\\u0EFF\\u2E80-\\uFFFF]+';
+/** A pattern for what must stay on one line. Lines may end at a dash, and anywhere in Thai, Chinese or emoji. */
+export const WORD = '[^ \\t\\r\\n\\-–—\\u0E00-\\u0EFF\\u2E80-\\uFFFF]+';
 
-const SPACE_BEFORE_UNIT = /(\d) (?=×|(?:mg|mcg|µg|g|ml|iu|am|pm)\b)/gi;
+/** Anything longer is an address, which fits no line at a size that can be read. */
+export const LONGEST_WORD = 28;
+
+/** May not fit a row on a small phone even at normal size, as "Phenoxymethylpenicillin" does not. */
+export const LONG_WORD = /[a-z]{20}/i;
+
+const SPACE_BEFORE_UNIT = /(\d) (?=×|(?:mg|mcg|µg|g|ml|iu|cm|min|am|pm)\b)/gi;
 
 /** Keeps "50 mg" and "8:00 PM" on one line. */
 export function joinAmounts(text: string): string {

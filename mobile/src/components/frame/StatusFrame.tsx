@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { SPACE } from '@/constants/layout';
 import { useSyncStatus } from '@/hooks/sync';
 import { themedStyles, useColors } from '@/hooks/theme';
+import { PinnedText } from '@/components/common/PinnedText';
 import { Strip } from './Strip';
 import { useStrips } from './useStrips';
 
@@ -35,9 +36,11 @@ export function StatusFrame({ children }: { children: ReactNode }): ReactElement
     <>
       {hasStrip && (
         <View style={[styles.strips, { paddingTop: insets.top }]}>
-          {strips.map((strip) => (
-            <Strip key={strip.icon} {...strip} />
-          ))}
+          <PinnedText>
+            {strips.map((strip) => (
+              <Strip key={strip.icon} {...strip} />
+            ))}
+          </PinnedText>
         </View>
       )}
       <View style={styles.screens}>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTextScale } from '@/hooks/textScale';
 import { useColors, useScheme } from '@/hooks/theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -17,6 +18,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, onChange, error, hint, style, unit, icon, large, onFocus, onBlur, ...input } = props;
   const styles = useFieldStyles();
   const colors = useColors();
+  const { isCrowded } = useTextScale();
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
   return (
@@ -39,7 +41,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
+          style={[styles.input, large && !isCrowded && styles.large, input.multiline && styles.multiline]}
         />
         {!!unit && <Text tone="quiet">{unit}</Text>}
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { textSize } from '@/constants/fonts';
 import { TYPE } from '@/constants/typography';
 import { SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { Button, IconButton } from '@/components/common/Button';
 import { Inline } from '@/components/common/Stack';
 
@@ -35,9 +36,10 @@ interface AddRowProps {
 }
 
 export function AddRow({ beside, ...button }: AddRowProps): ReactElement {
+  const { isCrowded } = useTextScale();
   return (
     <View>
-      {beside && <View style={styles.labelSpace} />}
+      {beside && !isCrowded && <View style={styles.labelSpace} />}
       <Button compact variant="plain" icon="add-circle-outline" {...button} style={!beside && styles.add} />
     </View>
   );

@@ -2,7 +2,6 @@ import { DOSE_STATES, type DoseCounts } from '@symptom-diary/core/dosing';
 import { countOf } from '@symptom-diary/core/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { textSize } from '@/constants/fonts';
 import { useSyncCaveat, useSyncStatus } from '@/hooks/sync';
 import { Card } from '@/components/common/Card';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -81,4 +80,4 @@ export function CountsCard({ title, counts, ranEarlier }: CountsCardProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ count: { flexGrow: 1, flexBasis: textSize(66) } });
+const styles = StyleSheet.create({ count: { flexGrow: 1 } });

@@ -104,5 +104,5 @@ export function ChartCard({ title, chart: current, empty, children }: ChartCardP
 const styles = StyleSheet.create({
   outdated: { opacity: 0.5 },
   // Its touch area reaches into the card's padding, so the title stays where other cards have theirs.
-  toggle: { marginVertical: -14, marginRight: -SPACE.sm },
+  toggle: { marginVertical: -14, marginHorizontal: -SPACE.sm },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PagedRows } from '@/components/common/PagedRows';
 import { Text } from '@/components/common/Text';
 import { SPACE } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { themedStyles } from '@/hooks/theme';
 
 /** A phone's screen reader knows no tables, so each row is read whole, with its headings. */
@@ -15,8 +16,11 @@ export function spokenRow({ columns, rows, details }: Table, row: number): strin
 /** Without a row, the headings. */
 function TableRow({ table, row }: { table: Table; row?: number }): ReactElement {
   const styles = useStyles();
+  const { isCrowded } = useTextScale();
   const isHead = row === undefined;
   const details = isHead ? '' : table.details?.(row).join('\n');
+  // Cells one under another have no column to name them.
+  const namesCells = isCrowded && !isHead && table.columns.length > 2;
   return (
     <View
       accessible
@@ -30,13 +34,13 @@ function TableRow({ table, row }: { table: Table; row?: number }): ReactElement 
           role={isHead ? 'columnheader' : 'cell'}
           variant={isHead ? 'caption' : 'detail'}
           tone={isHead ? 'quiet' : 'normal'}
-          style={index === 0 ? styles.first : styles.other}
+          style={isCrowded ? styles.ownLine : index === 0 ? styles.first : styles.other}
         >
-          {cell}
+          {namesCells && index > 0 ? `${table.columns[index]}: ${cell || 'none'}` : cell}
         </Text>
       ))}
       {!!details && (
-        <Text role="cell" variant="caption" tone="quiet" style={styles.details}>
+        <Text role="cell" variant="caption" tone="quiet" style={styles.ownLine}>
           {details}
         </Text>
       )}
@@ -46,11 +50,12 @@ function TableRow({ table, row }: { table: Table; row?: number }): ReactElement 
 
 /** Takes rows oldest first, and shows the newest first. */
 export function ChartTable({ label, table }: { label: string; table: Table }): ReactElement {
+  const { isCrowded } = useTextScale();
   return (
     <PagedRows rows={[...table.rows.keys()].reverse()} firstPage={14}>
       {(rows) => (
         <View role="table" aria-label={label}>
-          <TableRow table={table} />
+          {!isCrowded && <TableRow table={table} />}
           {rows.map((row) => (
             <TableRow key={row} table={table} row={row} />
           ))}
@@ -69,7 +74,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  details: { width: '100%' },
+  ownLine: { width: '100%' },
   first: { flex: 1.5, minWidth: 0, fontVariant: ['tabular-nums'] },
   other: { flex: 1, minWidth: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

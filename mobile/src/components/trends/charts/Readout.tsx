@@ -4,7 +4,8 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Inline, Stack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { SPACE } from '@/constants/layout';
+import { SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useTextScale } from '@/hooks/textScale';
 import { spokenRow } from './ChartTable';
 
 const TWO_LINES = 40;
@@ -79,14 +80,19 @@ export function Readout({ hasDetails, ...props }: ReadoutProps & { hasDetails: b
   const { columns, rows, details } = props.table;
   const [when, ...cells] = rows[props.row] ?? [];
   const [whenHeading, ...names] = columns;
+  const { isCrowded } = useTextScale();
   const hasSteps = !!details && rows.length > 1;
   return (
     <View>
       <Stack accessible aria-live="polite" aria-atomic gap="xs">
-        <Text variant="detail" tone="quiet" style={hasSteps && styles.besideSteps}>
+        <Text
+          variant="detail"
+          tone="quiet"
+          style={hasSteps && [styles.besideSteps, isCrowded && styles.asHighAsSteps]}
+        >
           {whenHeading === 'Date' ? when : `${whenHeading} ${when}`}
         </Text>
-        <Inline gap="xl" style={[styles.values, hasSteps && styles.besideSteps]}>
+        <Inline gap="xl" style={[styles.values, hasSteps && !isCrowded && styles.besideSteps]}>
           {cells.length === 1 ? (
             <Value cell={cells[0] || '–'} />
           ) : (
@@ -105,5 +111,6 @@ const styles = StyleSheet.create({
   value: { maxWidth: '100%' },
   unit: { letterSpacing: 0 },
   steps: { position: 'absolute', top: SPACE.xs, right: -SPACE.sm, flexDirection: 'row' },
+  asHighAsSteps: { minHeight: TOUCH_TARGET },
   besideSteps: { marginRight: 80 },
 });

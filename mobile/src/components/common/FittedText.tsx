@@ -7,6 +7,7 @@ import { joinAmounts } from './words';
 
 /** Each try is at least this much smaller than the last, so that a few are enough. */
 const LEAST_STEP = 0.96;
+const LEAST_SCALE = 0.8;
 
 function sizedAt(style: TextProps['style'], scale: number): TextStyle {
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
@@ -17,8 +18,8 @@ function sizedAt(style: TextProps['style'], scale: number): TextStyle {
 }
 
 /** Text that grows with the user's setting only as far as its longest word fits a line. */
-export function EnlargedText({ children, style, maxFontSizeMultiplier, ...rest }: TextProps): ReactElement {
-  const { scale, isCrowded } = useTextScale();
+export function FittedText({ children, style, maxFontSizeMultiplier, ...rest }: TextProps): ReactElement {
+  const { scale, isCrowded, mostScale = scale } = useTextScale();
   const parts = Children.toArray(children);
   const subject = [
     scale,
@@ -26,11 +27,13 @@ export function EnlargedText({ children, style, maxFontSizeMultiplier, ...rest }
     ...parts.filter((part) => typeof part !== 'object'),
   ].join();
   const [fit, setFit] = useState<{ subject: string; scale: number }>();
-  const shown = fit?.subject === subject ? fit.scale : Math.min(scale, maxFontSizeMultiplier ?? scale);
+  const shown =
+    fit?.subject === subject ? fit.scale : Math.min(scale, mostScale, maxFontSizeMultiplier ?? scale);
   const isHeldBack = shown < scale;
 
   function shrink(fittingShare: number): void {
-    if (shown > 1) setFit({ subject, scale: Math.max(1, shown * Math.min(fittingShare, LEAST_STEP)) });
+    if (shown > LEAST_SCALE)
+      setFit({ subject, scale: Math.max(LEAST_SCALE, shown * Math.min(fittingShare, LEAST_STEP)) });
   }
 
   return (
