@@ -128,7 +128,8 @@ test('the calendar keeps a day’s amounts apart, and a long name leaves a lane 
     plateletChart({ plans: [plan] }, { range: SPRING, today: TODAY, reference: 30 }),
     280,
   );
-  expect(labels.find(({ text }) => text.startsWith('A very')).text).toMatch(/…, mg$/);
+  const name = labels.findIndex(({ text }) => text.startsWith('A very'));
+  expect(labels.slice(name, name + 2).map(({ text }) => text)).toEqual([expect.stringMatching(/…$/), 'mg']);
 });
 
 test('no two logs of a dose have the same label', () => {

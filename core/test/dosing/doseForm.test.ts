@@ -103,7 +103,7 @@ describe('untouched fields', () => {
   });
 
   test("keep a taken log's own time and amount when it is given to another dose", () => {
-    const edited = makeLog(TODAY, '08:00', { amount: 45 });
+    const edited = makeLog(TODAY, '08:00', { amount: 45, at: at(TODAY, '08:05') });
     expect(fill(stepped, { occasion: `${YESTERDAY} 08:00` }, { edited }).value).toMatchObject({
       at: edited.at,
       amount: 45,
