@@ -4,6 +4,7 @@ const { buildSync } = require('esbuild');
 
 const LISTS = [
   '../../core/src/records/zod.ts',
+  '../../core/src/records/uuid.ts',
   '../../core/src/import/libraries.ts',
   '../src/components/common/form/hookForm.ts',
 ].map((list) => path.join(__dirname, list));

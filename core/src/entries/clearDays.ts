@@ -1,5 +1,5 @@
 // Days marked as having no bruising or bleeding.
-import { v5 as uuidFromName } from 'uuid';
+import { uuidFromName } from '../records/uuid';
 import { recordDays, type FieldsOf, type RecordOf } from '../records';
 import { addDays, isWithin, localDay, overlaps, type DayRange } from '../time';
 import { bleedDays } from './describe';

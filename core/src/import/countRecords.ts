@@ -2,7 +2,7 @@
 import { groupBy } from '../groupBy';
 import { formatCount, type FieldsOf, type RecordOf } from '../records';
 import { dayOf, localMoment, toInstant, type DayRange } from '../time';
-import { uuidFromName } from './libraries';
+import { uuidFromName } from '../records/uuid';
 import type { CountsReading, ImportedCount } from './types';
 
 type Count = FieldsOf<'platelets'>;
